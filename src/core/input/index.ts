@@ -1,0 +1,3 @@
+export * from './joinCode';
+export * from './nickname';
+export * from './reading';

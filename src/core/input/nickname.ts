@@ -1,0 +1,37 @@
+import { readLine, tidyText, type Reading } from './reading';
+
+export type NicknameProblem = 'empty' | 'tooShort' | 'tooLong' | 'notLetters' | 'strayPunctuation';
+
+const FEWEST_LETTERS = 2;
+const MOST_LETTERS = 16;
+const MOST_CODE_POINTS = 48;
+
+const FOREIGN = /[^\p{L}\p{M} '‘’\u2010\u2011\u200C\u200D-]/u;
+const WELL_FORMED = /^\p{L}\p{M}*(?:[^\p{L}\p{M}]?\p{L}\p{M}*)*$/u;
+
+export function readNickname(text: string): Reading<NicknameProblem> {
+  const line = readLine(text, MOST_CODE_POINTS);
+  if (!line.ok) return line;
+  if (FOREIGN.test(line.value)) return { ok: false, reason: 'notLetters' };
+
+  const letters = line.value.match(/\p{L}/gu)?.length ?? 0;
+  if (letters < FEWEST_LETTERS) return { ok: false, reason: 'tooShort' };
+  if (letters > MOST_LETTERS) return { ok: false, reason: 'tooLong' };
+  return WELL_FORMED.test(line.value) ? line : { ok: false, reason: 'strayPunctuation' };
+}
+
+/** Equal for nicknames that differ only in case, or in which keyboard typed their punctuation. */
+export function nicknameKey(nickname: string): string {
+  return (
+    tidyText(nickname)
+      // Through upper case and back, so that ß meets SS and Turkish ı meets I.
+      .toLowerCase()
+      .toUpperCase()
+      .toLowerCase()
+      .replace(/i\u0307/g, 'i')
+      .replace(/[‘’]/g, "'")
+      .replace(/[\u2010\u2011]/g, '-')
+      .replace(/\u200C|\u200D/g, '')
+      .normalize('NFC')
+  );
+}

@@ -1,0 +1,22 @@
+/** What became of typed text: a clean value, or the reason that it was refused. */
+export type Reading<Reason extends string, Value = string> =
+  { ok: true; value: Value } | { ok: false; reason: Reason };
+
+// Pasting brings these along unseen: soft hyphens, zero-width spaces and direction marks.
+const UNSEEN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+
+export function tidyText(text: string): string {
+  return text
+    .replace(UNSEEN, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+/** Reads a one-line name or title of 1 to `most` characters. */
+export function readLine(text: string, most: number): Reading<'empty' | 'tooLong'> {
+  const value = tidyText(text);
+  if (value === '') return { ok: false, reason: 'empty' };
+  if ([...value].length > most) return { ok: false, reason: 'tooLong' };
+  return { ok: true, value };
+}

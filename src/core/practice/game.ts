@@ -1,0 +1,95 @@
+import type { Level, Operation, Question } from '../arithmetic';
+import { localDay, type Day } from '../days';
+import { scoreAnswers, type Answer, type Score } from './marking';
+
+export const GAME_TYPES = ['practice', 'task', 'challenge'] as const;
+/** A set number of questions, free play, or a replay of missed facts. */
+export const GAME_FORMATS = ['set', 'free', 'review'] as const;
+export const GAME_ENDINGS = ['finished', 'abandoned'] as const;
+export const ROUND_LENGTHS = [10, 20, 30, 'free'] as const;
+
+/** Free play ends here, which keeps a game and its answers within one write to the server. */
+export const MOST_ANSWERS = 400;
+export const MOST_DIGITS = 4;
+/** Thinking time is capped per answer, so a device left on overnight records nothing absurd. */
+export const MOST_ANSWER_MS = 3_600_000;
+
+export type GameType = (typeof GAME_TYPES)[number];
+export type GameFormat = (typeof GAME_FORMATS)[number];
+export type GameEnding = (typeof GAME_ENDINGS)[number];
+export type RoundLength = (typeof ROUND_LENGTHS)[number];
+
+/** What a pupil chooses in Play setup. */
+export interface PlaySettings {
+  operation: Operation;
+  level: Level;
+  table: number | null;
+  length: RoundLength;
+  timer: boolean;
+}
+
+export const FIRST_SETTINGS: PlaySettings = {
+  operation: 'add',
+  level: 1,
+  table: null,
+  length: 10,
+  timer: false,
+};
+
+/** What is known about a game from its start. Times are epoch milliseconds. */
+export interface GameBasics {
+  id: string;
+  type: GameType;
+  format: GameFormat;
+  operation: Operation;
+  level: Level;
+  taskId: string | null;
+  taskTitle: string | null;
+  challengeId: string | null;
+  startedAt: number;
+}
+
+/** A game in progress. */
+export interface Round extends GameBasics {
+  table: number | null;
+  timer: boolean;
+  /** The pupil's best streak when the game began. */
+  recordToBeat: number;
+  /** When the last answer was given, or else when the game began. */
+  playedAt: number;
+  questions: Question[];
+  answers: Answer[];
+}
+
+/** An ended game, as a line of history. */
+export interface GameLine extends GameBasics, Score {
+  status: GameEnding;
+  questionCount: number;
+  finishedAt: number;
+  day: Day;
+}
+
+export interface Game extends GameLine {
+  answers: Answer[];
+}
+
+export function isComplete(round: Round): boolean {
+  return round.answers.length >= round.questions.length;
+}
+
+/**
+ * Ends a game. One with every question answered is finished however it was left, and one with no
+ * answer never is. It is dated by its last answer, since it may be closed days after it was played.
+ */
+export function closeRound(round: Round, ending: GameEnding): Game {
+  const { table, timer, recordToBeat, playedAt, questions, ...kept } = round;
+  const finished = isComplete(round) || (ending === 'finished' && round.answers.length > 0);
+  return {
+    ...kept,
+    ...scoreAnswers(round.answers),
+    status: finished ? 'finished' : 'abandoned',
+    questionCount: round.format === 'free' ? round.answers.length : questions.length,
+    finishedAt: playedAt,
+    day: localDay(playedAt),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './game';
+export * from './loop';
+export * from './marking';

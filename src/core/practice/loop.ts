@@ -1,0 +1,88 @@
+import type { Question } from '../arithmetic';
+import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, type Round } from './game';
+import { currentStreak, markAnswer, scoreAnswers } from './marking';
+
+/** Next takes Submit's place on screen, so the second half of a double tap must not reach it. */
+export const CORRECTION_GUARD_MS = 500;
+
+export interface Loop {
+  round: Round;
+  stage: 'asking' | 'right' | 'correction' | 'over';
+  /** The digits typed for the next unanswered question. */
+  entry: string;
+  paused: boolean;
+  /** When this stage began, or play last resumed. */
+  since: number;
+  /** Thinking time on this question before the last pause. */
+  bankedMs: number;
+}
+
+export type LoopInput =
+  | { type: 'digit'; digit: number }
+  | { type: 'delete' | 'submit' | 'skip' | 'next' | 'pause' | 'resume' };
+
+/** Starts a game, or picks a stored one up at its first unanswered question. */
+export function openLoop(round: Round, now: number): Loop {
+  const stage = isComplete(round) ? 'over' : 'asking';
+  return { round, stage, entry: '', paused: false, since: now, bankedMs: 0 };
+}
+
+/** The whole Game loop. An input that does not apply returns the same object. */
+export function stepLoop(loop: Loop, input: LoopInput, now: number): Loop {
+  if (loop.stage === 'over') return loop;
+  if (loop.paused) return input.type === 'resume' ? { ...loop, paused: false, since: now } : loop;
+
+  const asking = loop.stage === 'asking';
+  const correcting = loop.stage === 'correction';
+  switch (input.type) {
+    case 'digit':
+      if (correcting || loop.entry.length >= MOST_DIGITS) return loop;
+      return { ...loop, entry: String(Number(`${loop.entry}${input.digit}`)) };
+    case 'delete':
+      return loop.entry === '' ? loop : { ...loop, entry: loop.entry.slice(0, -1) };
+    case 'submit':
+      return asking && loop.entry !== '' ? answer(loop, Number(loop.entry), now) : loop;
+    case 'skip':
+      return asking ? answer(loop, null, now) : loop;
+    case 'next':
+      if (asking || (correcting && Math.abs(now - loop.since) < CORRECTION_GUARD_MS)) return loop;
+      return { ...openLoop(loop.round, now), entry: loop.entry };
+    case 'pause':
+      return { ...loop, paused: true, bankedMs: thinkingMs(loop, now) };
+    case 'resume':
+      return loop;
+  }
+}
+
+function answer(loop: Loop, given: number | null, now: number): Loop {
+  const marked = markAnswer(shownQuestion(loop), given, thinkingMs(loop, now));
+  const round = { ...loop.round, answers: [...loop.round.answers, marked], playedAt: now };
+  return { ...openLoop(round, now), stage: marked.correct ? 'right' : 'correction' };
+}
+
+function thinkingMs(loop: Loop, now: number): number {
+  const running = loop.stage === 'asking' && !loop.paused;
+  return Math.min(loop.bankedMs + (running ? Math.max(0, now - loop.since) : 0), MOST_ANSWER_MS);
+}
+
+/** What the timer shows: thinking time alone, without pauses or corrections. */
+export function elapsedMs(loop: Loop, now: number): number {
+  return scoreAnswers(loop.round.answers).durationMs + thinkingMs(loop, now);
+}
+
+/** The place of the question on screen, which stays there while its answer is shown. */
+export function shownIndex({ round, stage }: Loop): number {
+  return round.answers.length - (stage === 'asking' ? 0 : 1);
+}
+
+export function shownQuestion(loop: Loop): Question {
+  return loop.round.questions[shownIndex(loop)]!;
+}
+
+/** True when the latest answer is the first of its game to beat the pupil's best streak. */
+export function justBeatRecord({ answers, recordToBeat }: Round): boolean {
+  return (
+    currentStreak(answers) > recordToBeat &&
+    scoreAnswers(answers.slice(0, -1)).longestStreak <= recordToBeat
+  );
+}
