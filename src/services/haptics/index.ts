@@ -1,0 +1,22 @@
+import * as Haptics from 'expo-haptics';
+
+const FEEDBACK = {
+  tap: () => Haptics.selectionAsync(),
+  right: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  // Two soft pulses. The error pattern feels like a telling-off.
+  wrong: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  reward: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+export type HapticCue = keyof typeof FEEDBACK;
+
+let hapticsOn = true;
+
+export function buzz(cue: HapticCue): void {
+  // Many tablets cannot vibrate, and nothing depends on it.
+  if (hapticsOn) FEEDBACK[cue]().catch(() => {});
+}
+
+export function setHapticsOn(on: boolean): void {
+  hapticsOn = on;
+}

@@ -1,0 +1,10 @@
+export { Avatar } from './Avatar';
+export { BadgePicture, RankPicture } from './Awards';
+export { Frog, FrogOnPad } from './Frog';
+export type { FrogMood } from './frogArtwork';
+export { Icon, iconFont, type IconName } from './Icon';
+export { LilyPad } from './LilyPad';
+export { OPERATION_HUES, OperationSign } from './OperationSign';
+export { Picture } from './Picture';
+export type { PictureName } from './pictures';
+export { Pond } from './Pond';

@@ -1,0 +1,77 @@
+import abacus from '@iconify-icons/fluent-emoji-flat/abacus';
+import backpack from '@iconify-icons/fluent-emoji-flat/backpack';
+import chart from '@iconify-icons/fluent-emoji-flat/bar-chart';
+import books from '@iconify-icons/fluent-emoji-flat/books';
+import target from '@iconify-icons/fluent-emoji-flat/bullseye';
+import clipboard from '@iconify-icons/fluent-emoji-flat/clipboard';
+import cloud from '@iconify-icons/fluent-emoji-flat/cloud';
+import comet from '@iconify-icons/fluent-emoji-flat/comet';
+import compass from '@iconify-icons/fluent-emoji-flat/compass';
+import crown from '@iconify-icons/fluent-emoji-flat/crown';
+import tree from '@iconify-icons/fluent-emoji-flat/deciduous-tree';
+import fire from '@iconify-icons/fluent-emoji-flat/fire';
+import dice from '@iconify-icons/fluent-emoji-flat/game-die';
+import gem from '@iconify-icons/fluent-emoji-flat/gem-stone';
+import star from '@iconify-icons/fluent-emoji-flat/glowing-star';
+import handshake from '@iconify-icons/fluent-emoji-flat/handshake';
+import hatchling from '@iconify-icons/fluent-emoji-flat/hatching-chick';
+import bolt from '@iconify-icons/fluent-emoji-flat/high-voltage';
+import house from '@iconify-icons/fluent-emoji-flat/house';
+import hundred from '@iconify-icons/fluent-emoji-flat/hundred-points';
+import key from '@iconify-icons/fluent-emoji-flat/key';
+import bulb from '@iconify-icons/fluent-emoji-flat/light-bulb';
+import lock from '@iconify-icons/fluent-emoji-flat/locked';
+import printer from '@iconify-icons/fluent-emoji-flat/printer';
+import puzzle from '@iconify-icons/fluent-emoji-flat/puzzle-piece';
+import rocket from '@iconify-icons/fluent-emoji-flat/rocket';
+import school from '@iconify-icons/fluent-emoji-flat/school';
+import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
+import mountain from '@iconify-icons/fluent-emoji-flat/snow-capped-mountain';
+import speaker from '@iconify-icons/fluent-emoji-flat/speaker-high-volume';
+import calendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
+import medal from '@iconify-icons/fluent-emoji-flat/sports-medal';
+import stopwatch from '@iconify-icons/fluent-emoji-flat/stopwatch';
+import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
+import vibration from '@iconify-icons/fluent-emoji-flat/vibration-mode';
+import volcano from '@iconify-icons/fluent-emoji-flat/volcano';
+
+export const PICTURES = {
+  abacus,
+  backpack,
+  bolt,
+  books,
+  bulb,
+  calendar,
+  chart,
+  clipboard,
+  cloud,
+  comet,
+  compass,
+  crown,
+  dice,
+  fire,
+  gem,
+  handshake,
+  hatchling,
+  house,
+  hundred,
+  key,
+  lock,
+  medal,
+  mountain,
+  printer,
+  puzzle,
+  rocket,
+  school,
+  seedling,
+  speaker,
+  star,
+  stopwatch,
+  target,
+  tree,
+  trophy,
+  vibration,
+  volcano,
+};
+
+export type PictureName = keyof typeof PICTURES;
