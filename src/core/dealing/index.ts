@@ -1,0 +1,2 @@
+export { dealQuestions } from './deal';
+export { tablesFor } from './levels';

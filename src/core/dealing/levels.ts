@@ -1,0 +1,89 @@
+import type { Fact, Level, Op, Operation } from '../arithmetic';
+
+export type Span = readonly [least: number, most: number];
+
+/**
+ * An operation's facts at one level, as a grid in which each fact has exactly one cell. For + and ×
+ * a cell is the two operands. For − and ÷, `x` is the second operand and `y` the answer, so no
+ * answer can be negative or a fraction.
+ */
+export interface Grid {
+  x: Span;
+  y: Span;
+  /** Which cells belong to the level, where not all do. */
+  holds?: (x: number, y: number) => boolean;
+  /** Whether the operands come either way round. */
+  turns?: boolean;
+}
+
+// Booklets and challenges are rebuilt from their seeds, and any change here changes their questions.
+const GRIDS: Record<Op, Record<Level, Grid>> = {
+  add: {
+    1: { x: [0, 10], y: [0, 10], turns: true, holds: (x, y) => x <= y },
+    2: { x: [0, 20], y: [0, 20], turns: true, holds: (x, y) => x <= y },
+    3: {
+      x: [0, 50],
+      y: [11, 100],
+      turns: true,
+      holds: (x, y) => x <= y && x + y > 20 && x + y <= 100,
+    },
+    4: {
+      x: [10, 99],
+      y: [51, 990],
+      turns: true,
+      holds: (x, y) => x <= y && x + y > 100 && x + y <= 1000,
+    },
+    5: {
+      x: [100, 500],
+      y: [100, 900],
+      turns: true,
+      holds: (x, y) => x <= y && x + y <= 1000 && (x % 10 === 0 || y % 10 === 0),
+    },
+    6: { x: [100, 999], y: [100, 999], turns: true, holds: (x, y) => x <= y },
+  },
+  sub: {
+    1: { x: [0, 10], y: [0, 10], holds: (x, y) => x + y <= 10 },
+    2: { x: [0, 20], y: [0, 20], holds: (x, y) => x + y <= 20 },
+    3: { x: [0, 100], y: [0, 100], holds: (x, y) => x + y > 20 && x + y <= 100 },
+    4: { x: [10, 99], y: [2, 990], holds: (x, y) => x + y > 100 && x + y <= 1000 },
+    5: { x: [100, 990], y: [0, 899], holds: (x, y) => x + y <= 999 && x % 10 === 0 },
+    6: { x: [100, 999], y: [0, 899], holds: (x, y) => x + y <= 999 },
+  },
+  mul: {
+    1: { x: [0, 4], y: [0, 10], turns: true, holds: (x, y) => x <= y && x * y <= 20 },
+    2: { x: [0, 5], y: [0, 10], turns: true, holds: (x, y) => x <= y && x * y <= 30 },
+    3: { x: [2, 5], y: [1, 10], turns: true, holds: (x, y) => x <= y || y === 1 },
+    4: { x: [2, 10], y: [1, 10], turns: true, holds: (x, y) => x <= y || y === 1 },
+    5: { x: [10, 99], y: [2, 9] },
+    6: { x: [26, 99], y: [6, 9] },
+  },
+  div: {
+    1: { x: [1, 10], y: [0, 10], holds: (x, y) => x * y <= 10 },
+    2: { x: [1, 20], y: [0, 20], holds: (x, y) => x * y <= 20 },
+    3: { x: [2, 5], y: [1, 10] },
+    4: { x: [2, 10], y: [1, 10] },
+    5: { x: [2, 9], y: [10, 99] },
+    6: { x: [10, 99], y: [2, 20], holds: (x, y) => x * y <= 999 },
+  },
+};
+
+const TABLES: Partial<Record<Level, readonly number[]>> = {
+  3: [2, 3, 4, 5],
+  4: [2, 3, 4, 5, 6, 7, 8, 9, 10],
+};
+
+/** The times tables that a round can be narrowed to. Empty where there is no such choice. */
+export function tablesFor(operation: Operation, level: Level): readonly number[] {
+  return operation === 'mul' || operation === 'div' ? (TABLES[level] ?? []) : [];
+}
+
+export function gridFor(op: Op, level: Level, table: number | null): Grid {
+  const grid = GRIDS[op][level];
+  return table === null ? grid : { x: [table, table], y: grid.y, turns: grid.turns };
+}
+
+export function factAt(op: Op, x: number, y: number): Fact {
+  if (op === 'sub') return { a: x + y, op, b: x };
+  if (op === 'div') return { a: x * y, op, b: x };
+  return { a: x, op, b: y };
+}
