@@ -1,0 +1,101 @@
+import type { Level, Operation } from '../arithmetic';
+import type { AvatarId } from '../avatars';
+import type { Summary } from '../progress';
+import type {
+  AdultDoc,
+  AdultRole,
+  ChallengeDoc,
+  ClassDoc,
+  LinkRequestDoc,
+  PupilDoc,
+} from './documents';
+
+export const FUNCTIONS_REGION = 'europe-west2';
+
+/** All that a device needs to set a pupil's profile up. */
+export interface PupilPass extends Pick<
+  PupilDoc<never>,
+  'nickname' | 'avatarId' | 'classId' | 'guardianId' | 'joinedAt'
+> {
+  pupilId: string;
+  /** For `signInWithCustomToken`, within the hour. */
+  token: string;
+  summary: Summary;
+}
+
+/**
+ * A new pupil needs `nickname` and `avatarId`, and a `code` unless the caller is an adult, who
+ * becomes the guardian. An existing pupil (the caller, or a guardian's `pupilId`) needs a `code`,
+ * and may take a new `nickname`.
+ */
+export interface JoinInput {
+  /** A random UUID, kept until the reply arrives, even if the other fields are edited. */
+  requestId: string;
+  code?: string | null;
+  nickname?: string | null;
+  avatarId?: AvatarId | null;
+  pupilId?: string | null;
+}
+
+export interface ClassReply {
+  classId: string;
+  schoolClass: ClassDoc;
+}
+
+/** The challenge as it stands after the call. A call that comes too late is not an error. */
+export interface ChallengeReply {
+  challengeId: string;
+  challenge: ChallengeDoc;
+  /** The server's clock. */
+  now: number;
+}
+
+/** `stored` is told only to the pupil or their adults; anyone else gets `neither` for it. */
+export type Fate = 'deleted' | 'stored' | 'neither';
+
+type Call<Input, Output = null> = { input: Input; output: Output };
+type ChallengeCall = Call<{ challengeId: string }, ChallengeReply>;
+
+/** Every callable function. Each can be sent again after a lost reply. */
+export interface Calls {
+  /** Creates the adult, or makes a parent a teacher. A teacher stays one. */
+  setRole: Call<{ role: AdultRole }, AdultDoc>;
+  deleteAccount: Call<null>;
+
+  createClass: Call<{ requestId: string; name: string }, ClassReply>;
+  renewCode: Call<{ classId: string }, ClassReply>;
+  endCode: Call<{ classId: string }, ClassReply>;
+  deleteClass: Call<{ classId: string }>;
+
+  joinClass: Call<JoinInput, PupilPass>;
+  addPupils: Call<
+    { requestId: string; classId: string; nicknames: string[] },
+    { pupilIds: string[] }
+  >;
+  issuePasses: Call<{ pupilIds: string[] } | { classId: string }, { passes: PupilPass[] }>;
+  renamePupil: Call<{ pupilId: string; nickname: string }, { nickname: string }>;
+  removeFromClass: Call<{ classId: string; pupilId: string }>;
+  deletePupil: Call<{ pupilId: string }>;
+  askFate: Call<{ pupilId: string; gameId?: string | null }, { fate: Fate }>;
+
+  requestLink: Call<
+    { code: string; nickname: string; profileId?: string | null },
+    { linkId: string; link: LinkRequestDoc }
+  >;
+  answerLink: Call<{ linkId: string; approve: boolean }>;
+  /** The parent withdraws a pending request, or clears an answered one away. */
+  dismissLink: Call<{ linkId: string }>;
+
+  serverTime: Call<null, { now: number }>;
+  /** If the two already share an active challenge, whoever sent it, the reply is that one. */
+  sendInvite: Call<{ toPupil: string; operation: Operation; level: Level }, ChallengeReply>;
+  acceptInvite: ChallengeCall;
+  declineInvite: ChallengeCall;
+  /** Takes an invite back. One that was accepted meanwhile stays live. */
+  cancelInvite: ChallengeCall;
+  /** Forfeits a live challenge, unless the caller has finished it. Ends an invite either way. */
+  leaveChallenge: ChallengeCall;
+  settleChallenge: ChallengeCall;
+}
+
+export type CallName = keyof Calls;

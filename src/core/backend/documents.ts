@@ -1,0 +1,130 @@
+// What Firestore holds. Times are epoch milliseconds, but for those that the rules compare with the
+// server's clock: they have the type `Time`, which is the Timestamp of whichever SDK reads them.
+import type { AvatarId } from '../avatars';
+import type { Challenge, ChallengeProgress } from '../challenge';
+import type { Task, TaskState } from '../classroom';
+import type { Answer, GameLine, Score } from '../practice';
+import type { BadgeId, Summary } from '../progress';
+
+export const ADULT_ROLES = ['teacher', 'parent'] as const;
+export type AdultRole = (typeof ADULT_ROLES)[number];
+
+/** `adults/{uid}` */
+export interface AdultDoc {
+  role: AdultRole;
+  /** Empty when the Google account has no name. */
+  displayName: string;
+  createdAt: number;
+}
+
+/** `classes/{id}` */
+export interface ClassDoc {
+  ownerId: string;
+  name: string;
+  /** Both are null once the teacher has ended the code. */
+  joinCode: string | null;
+  codeExpiresAt: number | null;
+  createdAt: number;
+}
+
+/** `pupils/{uid}` */
+export interface PupilDoc<Time> extends Pick<
+  Summary,
+  'rank' | 'totalCorrect' | 'totalAnswered' | 'bestStreak'
+> {
+  nickname: string;
+  avatarId: AvatarId;
+  guardianId: string | null;
+  /** These four are null outside a class. `seat` is which of the class's places the pupil holds. */
+  classId: string | null;
+  teacherId: string | null;
+  joinedAt: number | null;
+  seat: number | null;
+  online: boolean;
+  /** Null until the first heartbeat or game. */
+  lastActiveAt: Time | null;
+  /** How the server recognises a retry of the pupil's latest `joinClass`. */
+  joinDigest: string | null;
+}
+
+/** `summaries/{pupilId}`, which exists for as long as the pupil does. */
+export type SummaryDoc = Summary;
+
+/** The server's own marking of a game. */
+export interface GameStamp extends Score {
+  /** A summary of this revision or later includes the game, and the task that it completed. */
+  revision: number;
+}
+
+/** `games/{id}` */
+export interface GameDoc extends Omit<GameLine, 'id'> {
+  pupilId: string;
+  /** The server adds these two. */
+  stamp?: GameStamp;
+  taskDeleted?: true;
+}
+
+/** `games/{gameId}/answers/{index}` */
+export interface AnswerDoc extends Answer {
+  pupilId: string;
+  gameId: string;
+  index: number;
+}
+
+/** `pupilBadges/{pupilId}_{badgeId}` */
+export interface PupilBadgeDoc {
+  pupilId: string;
+  badgeId: BadgeId;
+  earnedAt: number;
+}
+
+/** `tasks/{id}` */
+export type TaskDoc = Task;
+
+/** `taskProgress/{taskId}_{pupilId}`. It follows a new task by a moment, so it may be missing. */
+export interface TaskProgressDoc {
+  taskId: string;
+  pupilId: string;
+  classId: string;
+  /** Null once the pupil has left the class. */
+  teacherId: string | null;
+  /** Can be an hour behind. Screens call `taskState` with `finishedAt`. */
+  state: TaskState;
+  dueAt: number;
+  /** These three come from the earliest finished game. The score is `score` out of `outOf`. */
+  gameId: string | null;
+  score: number | null;
+  outOf: number | null;
+  /** That game's time, capped at when the server received it. */
+  finishedAt: number | null;
+}
+
+/** `linkRequests/{id}` */
+export interface LinkRequestDoc {
+  parentId: string;
+  parentName: string;
+  /** Null once the pupil has left the class, which also declines a pending request. */
+  teacherId: string | null;
+  classId: string;
+  pupilId: string;
+  nickname: string;
+  /** The device-only profile that becomes this pupil on approval. */
+  profileId: string | null;
+  state: 'pending' | 'approved' | 'declined';
+  createdAt: number;
+}
+
+/** `challenges/{id}` */
+export type ChallengeDoc = Challenge;
+
+/** `challenges/{id}/progress/{pupilId}` */
+export type ChallengeProgressDoc<Time> = ChallengeProgress<Time>;
+
+/** A progress document with plain times, as the judge takes it. */
+export function progressInMillis({
+  heartbeatAt,
+  doneAt,
+  ...tally
+}: ChallengeProgressDoc<{ toMillis(): number }>): ChallengeProgress {
+  return { ...tally, heartbeatAt: heartbeatAt.toMillis(), doneAt: doneAt?.toMillis() ?? null };
+}

@@ -1,0 +1,4 @@
+export * from './calls';
+export * from './documents';
+export * from './gameDocuments';
+export * from './refusals';

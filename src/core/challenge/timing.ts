@@ -1,0 +1,18 @@
+export const INVITE_MS = 30_000;
+export const CHALLENGE_COUNTDOWN_MS = 3_000;
+export const CHALLENGE_MS = 120_000;
+export const CHALLENGE_CORRECTION_MS = 1_000;
+export const CHALLENGE_HEARTBEAT_MS = 5_000;
+/** A player who is silent for longer than this has disconnected. */
+export const CHALLENGE_SILENCE_MS = 15_000;
+
+export const LOBBY_HEARTBEAT_MS = 60_000;
+const LOBBY_SILENCE_MS = 150_000;
+
+/** A closed app can't clear `online`, so the heartbeat has to be recent too. */
+export function isInLobby(
+  { online, lastActiveAt }: { online: boolean; lastActiveAt: number | null },
+  now: number,
+): boolean {
+  return online && lastActiveAt !== null && now - lastActiveAt < LOBBY_SILENCE_MS;
+}

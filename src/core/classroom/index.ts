@@ -1,0 +1,4 @@
+export * from './limits';
+export * from './roster';
+export * from './task';
+export * from './taskDraft';
