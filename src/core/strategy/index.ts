@@ -1,0 +1,2 @@
+export type { StrategyKind } from './kinds';
+export { strategyFor } from './strategy';
