@@ -24,8 +24,8 @@ export const Pond = memo(function Pond() {
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.pond]}>
       <View style={styles.hills}>
         <Svg width="100%" height="100%" viewBox="0 0 390 90" preserveAspectRatio="none">
-          <Path d="M0 28Q70-12 160 12T300 28T390 6V88H0z" fill="#DCEED5" />
-          <Path d="M0 42Q80 68 190 42T390 32V89H0z" fill="#BFE3BD" />
+          <Path d="M0 26C50-4 110-4 170 18S320 46 390 6V88H0z" fill="#DCEED5" />
+          <Path d="M0 44C60 62 120 58 190 40S330 12 390 34V89H0z" fill="#BFE3BD" />
           <Path d="M0 86Q195 62 390 86V90H0z" fill={palette.water} />
         </Svg>
       </View>

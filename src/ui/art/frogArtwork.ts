@@ -1,6 +1,6 @@
 import { hues, palette } from '../tokens';
 import { line, type Artwork } from './artwork';
-import { PAD_GREEN, PAD_OUTLINE, PAD_SHADE } from './pondArtwork';
+import { lilyPad, PAD_GREEN, PAD_SHADE } from './pondArtwork';
 
 export type FrogMood = 'happy' | 'cheering' | 'thinking' | 'asleep' | 'waving';
 
@@ -29,9 +29,8 @@ const SEATED = pair(HIND_LEG) + TORSO;
 const RESTING_HAND = `<rect x="33" y="102" width="19" height="9" rx="4.5" fill="${SKIN}"/>`;
 const RAISED_ARM =
   line('M38 78Q13 72 11 46', BACK, 9) + line('M11 46L4 40M11 46L9 35M11 46L16 37', BACK, 6);
-const HAND_ON_CHIN =
-  line('M88 92Q90 82 80 77', MARKINGS, 9) +
-  line('M80 77L71 76M80 77L74 70M80 77L81 69', MARKINGS, 5.5);
+const SCRATCHING_ARM = line('M83 82C112 74 119 54 103 41', SHADE, 9);
+const SCRATCHING_HAND = line('M103 41L93 45M103 41L92 38M103 41L97 32', SHADE, 6);
 
 const SKULL = `<ellipse cx="60" cy="49" rx="47" ry="30" fill="${SKIN}"/>
   ${pair(`<circle cx="35" cy="22" r="19" fill="${SKIN}"/>`)}
@@ -52,6 +51,7 @@ const EYES_SHUT = pair(line('M26 23q9 9 18 0', INK, 3.5));
 const GRIN = `<path d="M43 50q17 5 34 0q-2 18-17 18t-17-18z" fill="${INK}" stroke="${INK}" stroke-width="2" stroke-linejoin="round"/>
   <path d="M51 64.5q9-8 18 0q-9 6-18 0z" fill="${hues.coral.face}"/>`;
 const LAUGH = moved('translate(-12 -15) scale(1.2 1.25)', GRIN);
+const SMALL_SMILE = line('M53 55q7 7 14 0', INK, 3.5);
 const SMILE = line('M48 54q12 11 24 0', INK, 3.5);
 
 function sparkle(x: number, y: number, scale: number): string {
@@ -60,10 +60,15 @@ function sparkle(x: number, y: number, scale: number): string {
 }
 
 const SPARKLES = sparkle(10, 17, 1.3) + sparkle(60, 8, 1) + sparkle(110, 15, 1.5);
+const WAVE_MARKS = line('M104 26q6-3 12 1M104 19q7-3 13 1', hues.gold.face, 2.4);
 const QUESTION_MARK = `${line('M105 9c0-8 12-8 12 0c0 5-6 4-6 10', hues.purple.edge, 3.6)}
   <circle cx="111" cy="26" r="2.3" fill="${hues.purple.edge}"/>`;
 const SNORES =
   line('M96 19h7l-7 8h7', hues.blue.edge, 2.4) + line('M107 3h10l-10 11h10', hues.blue.edge, 3);
+
+const NIGHTCAP = `<path d="M46 18Q46 6 36 5Q27 5 20 11Q23-12 48-11Q72-9 75 18z" fill="${hues.purple.face}"/>
+  ${line('M48 17Q60 19 73 17', hues.purple.edge, 7)}
+  <circle cx="19" cy="9" r="6" fill="${hues.gold.face}"/>`;
 
 /** The head tilted about the chin, and a little smaller to leave room for arms and thoughts. */
 function posedHead(face: string, tilt: number, drop: number): string {
@@ -79,15 +84,22 @@ const MOODS: Record<FrogMood, string> = {
     posedHead(EYES_LAUGHING + LAUGH, 0, -6) +
     SPARKLES,
   thinking:
-    SEATED + RESTING_HAND + posedHead(EYES_UP + SMILE, -7, 0) + HAND_ON_CHIN + QUESTION_MARK,
-  asleep: SEATED + pair(RESTING_HAND) + posedHead(EYES_SHUT + SMILE, -9, 4) + SNORES,
+    pair(HIND_LEG) +
+    SCRATCHING_ARM +
+    TORSO +
+    RESTING_HAND +
+    posedHead(EYES_UP + SMILE, -7, 0) +
+    SCRATCHING_HAND +
+    QUESTION_MARK,
+  asleep:
+    SEATED + pair(RESTING_HAND) + posedHead(EYES_SHUT + SMALL_SMILE + NIGHTCAP, -8, 3) + SNORES,
   waving:
     pair(HIND_LEG) +
     onRight(RAISED_ARM) +
     TORSO +
     RESTING_HAND +
     posedHead(EYES_AHEAD + GRIN, -7, 0) +
-    line('M104 26q6-3 12 1M104 19q7-3 13 1', hues.gold.face, 2.4),
+    WAVE_MARKS,
 };
 
 export function frog(mood: FrogMood): Artwork {
@@ -95,11 +107,10 @@ export function frog(mood: FrogMood): Artwork {
 }
 
 export function frogOnPad(mood: FrogMood): Artwork {
-  const pad = (y: number, color: string): string =>
-    moved(`translate(0 ${y}) scale(1.5)`, `<path d="${PAD_OUTLINE}" fill="${color}"/>`);
+  const pad = lilyPad(PAD_GREEN).body + line('M30 22L14 26M41 24L31 32M53 25L55 34', PAD_SHADE, 1);
   return {
     width: 150,
-    height: 142,
-    body: pad(84, PAD_SHADE) + pad(80, PAD_GREEN) + moved('translate(15 0)', MOODS[mood]),
+    height: 140,
+    body: moved('translate(0 82) scale(1.5)', pad) + moved('translate(15 0)', MOODS[mood]),
   };
 }

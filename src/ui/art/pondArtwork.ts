@@ -5,7 +5,7 @@ export const PAD_GREEN = '#8FD098';
 export const PAD_SHADE = '#77C083';
 
 /** An ellipse that fills 100 × 38, with a notch at the lower right. */
-export const PAD_OUTLINE =
+const PAD_OUTLINE =
   'M60 22L75 35.5C67.4 37.1 58.8 38 50 38C22.4 38 0 29.5 0 19S22.4 0 50 0S100 8.5 100 19C100 22.3 97.7 25.6 93.3 28.5z';
 
 export function lilyPad(color: string): Artwork {
