@@ -8,7 +8,7 @@ const FEEDBACK = {
   reward: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
-export type HapticCue = keyof typeof FEEDBACK;
+type HapticCue = keyof typeof FEEDBACK;
 
 let hapticsOn = true;
 

@@ -8,8 +8,6 @@ function shareTheSpeaker(): Promise<void> {
   audioMode ??= setAudioModeAsync({
     playsInSilentMode: false,
     interruptionMode: 'mixWithOthers',
-    shouldPlayInBackground: false,
-    allowsBackgroundRecording: false,
   }).catch((error: unknown) => {
     audioMode = undefined;
     throw error;
@@ -18,10 +16,14 @@ function shareTheSpeaker(): Promise<void> {
 }
 
 export function loadClip(source: number): Clip {
-  // Otherwise iOS closes the audio session after each sound, and reopening it delays the next.
+  // Asked for now so that the first sound does not wait. A failure is retried on rewinding.
+  shareTheSpeaker().catch(() => {});
+  // By default iOS closes the audio session after each sound, and reopening it delays the next.
   const player = createAudioPlayer(source, { keepAudioSessionActive: true });
   return {
     rewind: async () => {
+      // A finished Android player restarts on a seek, skipping play()'s check for silent mode.
+      player.pause();
       // Unless its tolerances are zero, iOS may seek to anywhere near the start.
       await Promise.all([player.seekTo(0, 0, 0), shareTheSpeaker()]);
     },

@@ -11,7 +11,7 @@ const SOURCES = {
   tick: () => require('../../../assets/sounds/tick.wav'),
 };
 
-export type SoundCue = keyof typeof SOURCES;
+type SoundCue = keyof typeof SOURCES;
 
 const clips = new Map<SoundCue, Clip>();
 let soundOn = true;

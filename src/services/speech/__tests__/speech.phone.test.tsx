@@ -1,0 +1,26 @@
+import * as Speech from 'expo-speech';
+import { speak, stopSpeaking } from '..';
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+
+beforeEach(() => jest.clearAllMocks());
+
+test('it reads slowly in British English, apart from the sound effects', () => {
+  speak('7 times 8');
+  expect(Speech.speak.mock.calls).toEqual([
+    ['7 times 8', { language: 'en-GB', rate: 0.85, useApplicationAudioSession: false }],
+  ]);
+});
+
+test('it stops before it speaks, since the phone would queue the text', () => {
+  speak('7 times 8');
+  expect(Speech.stop.mock.invocationCallOrder[0]).toBeLessThan(
+    Speech.speak.mock.invocationCallOrder[0],
+  );
+});
+
+test('stopping says nothing more', () => {
+  stopSpeaking();
+  expect(Speech.stop).toHaveBeenCalledTimes(1);
+  expect(Speech.speak).not.toHaveBeenCalled();
+});
