@@ -1,0 +1,125 @@
+import { SIGNS, type Operation, type Question } from '../arithmetic';
+import { artDefinitions, EMBLEM_PICTURE, FROG_PICTURE, trailPicture } from './art';
+import { dealSheets, KEY_PAGE_COUNT, SHEET_COUNT, type Booklet, type Sheet } from './sheets';
+import { styleSheet, type BookletFonts } from './styles';
+import { MOST_BOOKLET_TITLE, readBookletTitle } from './title';
+
+const TOPICS: Record<Operation, string> = {
+  add: 'Addition',
+  sub: 'Subtraction',
+  mul: 'Multiplication',
+  div: 'Division',
+  mixed: 'Mixed operations',
+};
+
+/** A phone lays the preview out this wide and zooms out, as Android sets no text below 8 px. */
+const PHONE_LAYOUT_WIDTH = 720;
+const DIGIT_WIDE_SPACE = '\u2007';
+
+/** What all the pages of one booklet share. */
+interface Layout {
+  heading: string;
+  write: (question: Question) => string;
+}
+
+/**
+ * The whole booklet as one document with no script or link, for the printer and for the preview.
+ * Throws a RangeError for a bad title, operation, level or seed.
+ */
+export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } = {}): string {
+  const reading = readBookletTitle(booklet.title);
+  if (!reading.ok) throw new RangeError(`The title must be 1 to ${MOST_BOOKLET_TITLE} characters.`);
+  const title = escapeText(reading.value);
+  const sheets = dealSheets(booklet);
+
+  const topic = `${TOPICS[booklet.operation]}, level ${booklet.level}`;
+  const layout = {
+    heading: `${EMBLEM_PICTURE}<div><h1 dir="auto">${title}</h1> <p>${topic}</p></div>`,
+    write: questionWriter(sheets),
+  };
+  // The youngest pupils have the shortest questions, and get the largest figures.
+  const figureSize = booklet.level <= 2 ? 0.78 : 0.66;
+  const pages = [
+    ...sheets.map((sheet) => worksheetPage(layout, sheet)),
+    ...(booklet.withAnswers ? keyPages(layout, sheets) : []),
+  ];
+
+  return `<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=${PHONE_LAYOUT_WIDTH}">
+<title>${title}</title>
+<style>${styleSheet(options.fonts)}</style>
+</head>
+<body style="--title: ${titleSize(reading.value)}rem; --figures: ${figureSize}rem">
+${artDefinitions(booklet.operation)}
+<main>${pages.join('\n')}</main>
+</body>
+</html>`;
+}
+
+function worksheetPage({ heading, write }: Layout, { number, questions }: Sheet): string {
+  const items = questions.map(
+    (question, index) => `<li><small>${index + 1}</small> ${write(question)}</li>`,
+  );
+  return page(
+    `Sheet ${number} of ${SHEET_COUNT}`,
+    `<header>${heading} <p class="score">Score <b>/ ${questions.length}</b></p></header>
+<p class="blanks"><span>Name</span> <span>Date</span></p>
+<ol class="questions">${items.join('\n')}</ol>`,
+    trailPicture(number, SHEET_COUNT),
+  );
+}
+
+function keyPages(layout: Layout, sheets: Sheet[]): string[] {
+  const each = SHEET_COUNT / KEY_PAGE_COUNT;
+  return Array.from({ length: KEY_PAGE_COUNT }, (_, index) => {
+    const keys = sheets
+      .slice(index * each, (index + 1) * each)
+      .map((sheet) => sheetKey(layout, sheet));
+    return page(
+      `Answer key ${index + 1} of ${KEY_PAGE_COUNT}`,
+      `<header>${layout.heading} <p class="tag">Answers</p></header>
+<div class="keys">${keys.join('\n')}</div>`,
+    );
+  });
+}
+
+function sheetKey({ write }: Layout, { number, questions }: Sheet): string {
+  const items = questions.map(
+    (question, index) =>
+      `<li><small>${index + 1})</small> ${write(question)} <b>${question.expected}</b></li>`,
+  );
+  return `<div><h2>Sheet ${number}</h2> <ol>${items.join('\n')}</ol></div>`;
+}
+
+function page(name: string, content: string, trail = ''): string {
+  return `<section class="page" aria-label="${name}">${content}
+<footer><p class="brand">${FROG_PICTURE}Tallyhop</p>${trail} <p>${name}</p></footer></section>`;
+}
+
+/**
+ * Pads each operand to the booklet's longest, so that the signs line up. A line of text lays out
+ * several times faster than a row of boxes, which the preview feels.
+ */
+function questionWriter(sheets: Sheet[]): Layout['write'] {
+  const questions = sheets.flatMap((sheet) => sheet.questions);
+  const padder = (side: 'a' | 'b') => {
+    const digits = `${Math.max(...questions.map((question) => question[side]))}`.length;
+    return (n: number) => `${n}`.padStart(digits, DIGIT_WIDE_SPACE);
+  };
+  const first = padder('a');
+  const second = padder('b');
+  return ({ a, op, b }) => `${first(a)} ${SIGNS[op]} ${second(b)} =`;
+}
+
+/** Smaller for a longer title, so that even the widest letters take three lines at most. */
+function titleSize(title: string): number {
+  const { length } = [...title];
+  return length <= 26 ? 0.8 : length <= 40 ? 0.6 : 0.5;
+}
+
+function escapeText(text: string): string {
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+}

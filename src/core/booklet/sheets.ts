@@ -1,0 +1,35 @@
+import type { Level, Operation, Question } from '../arithmetic';
+import { dealQuestions } from '../dealing';
+import { LAST_SEED, randomFrom } from '../dealing/random';
+
+export const SHEET_COUNT = 10;
+export const KEY_PAGE_COUNT = 2;
+const QUESTIONS_PER_SHEET = 20;
+
+/** All that is needed to build a booklet, or to build the same one again. */
+export interface Booklet {
+  title: string;
+  operation: Operation;
+  level: Level;
+  withAnswers: boolean;
+  /** An unsigned 32-bit integer. */
+  seed: number;
+}
+
+export interface Sheet {
+  number: number;
+  questions: Question[];
+}
+
+export function bookletPageCount(withAnswers: boolean): number {
+  return SHEET_COUNT + (withAnswers ? KEY_PAGE_COUNT : 0);
+}
+
+export function dealSheets({ operation, level, seed }: Booklet): Sheet[] {
+  // Counting on from the booklet's own seed would give neighbouring booklets nine sheets in common.
+  const first = randomFrom(seed)(0, LAST_SEED - SHEET_COUNT);
+  return Array.from({ length: SHEET_COUNT }, (_, index) => ({
+    number: index + 1,
+    questions: dealQuestions({ operation, level, count: QUESTIONS_PER_SHEET, seed: first + index }),
+  }));
+}

@@ -1,0 +1,138 @@
+import { readFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { LEVELS, OPERATIONS, SIGNS } from '../../src/core/arithmetic';
+import { bookletHtml } from '../../src/core/booklet';
+import { nearTheEdgeOf, overlapsOn, readPdf } from './support/pdf';
+
+const font = (file) => readFileSync(require.resolve(`@expo-google-fonts/${file}`), 'base64');
+const fonts = {
+  display: font('fredoka/600SemiBold/Fredoka_600SemiBold.ttf'),
+  bold: font('nunito/700Bold/Nunito_700Bold.ttf'),
+  heavy: font('nunito/800ExtraBold/Nunito_800ExtraBold.ttf'),
+};
+
+const PAPER_HEIGHTS = { A4: 842, Letter: 792 };
+const HALF_INCH = 36;
+const WIDEST = { title: 'Big sums', operation: 'add', level: 6, withAnswers: true, seed: 6 };
+
+async function print(page, booklet, paper, options = { fonts }) {
+  await page.setContent(bookletHtml(booklet, options));
+  const pages = await readPdf(await page.pdf(paper));
+  expect(pages[0].height).toBeCloseTo(PAPER_HEIGHTS[paper.format], -1);
+  return pages;
+}
+
+/** Works each printed question out afresh, and writes it as the key should. */
+function solved(sheetText) {
+  return [...sheetText.matchAll(/(\d+) (\d+) ([+−×÷]) (\d+) =/g)].map(([, number, a, sign, b]) => {
+    const answer = { '+': +a + +b, '−': a - b, '×': a * b, '÷': a / b }[sign];
+    return { number: Number(number), sign, line: `${number}) ${a} ${sign} ${b} = ${answer}` };
+  });
+}
+
+function expectWhole(pages, { title, operation, level, withAnswers }) {
+  expect(pages).toHaveLength(withAnswers ? 12 : 10);
+  const keys = pages.slice(10).flatMap(({ text }) => text.match(/Sheet \d+ [\d\s)+−×÷=]+\d/g));
+
+  pages.slice(0, 10).forEach(({ text }, index) => {
+    const questions = solved(text);
+    expect(text).toMatch(new RegExp(`Score / 20 Name Date .+ Sheet ${index + 1} of 10$`));
+    expect(questions.map(({ number }) => number)).toEqual([...Array(21).keys()].slice(1));
+    expect(new Set(questions.map(({ sign }) => sign))).toEqual(
+      new Set(operation === 'mixed' ? Object.values(SIGNS) : [SIGNS[operation]]),
+    );
+    if (withAnswers) {
+      expect(keys[index]).toBe(`Sheet ${index + 1} ${questions.map(({ line }) => line).join(' ')}`);
+    }
+  });
+
+  // A long title breaks over lines, which read back as spaces.
+  const unspaced = (text) => text.replace(/ /g, '');
+  for (const page of pages) {
+    expect(unspaced(page.text)).toContain(unspaced(title));
+    expect(page.text).toContain(`level ${level}`);
+    expect([...overlapsOn(page), ...nearTheEdgeOf(page, HALF_INCH)]).toEqual([]);
+  }
+}
+
+/** Clipped text is still in a PDF, so the browser is asked what does not fit in its box. */
+function spills(page) {
+  return page.$$eval('h1, li, ol, .page', (boxes) =>
+    boxes
+      .filter(
+        (box) =>
+          Math.max(box.scrollWidth - box.clientWidth, box.scrollHeight - box.clientHeight) > 2,
+      )
+      .map((box) => box.textContent),
+  );
+}
+
+for (const [shift, format] of Object.keys(PAPER_HEIGHTS).entries()) {
+  test.describe(`a booklet printed on ${format}`, () => {
+    for (const level of LEVELS) {
+      const operation = OPERATIONS[(level + shift * 3) % OPERATIONS.length];
+      test(`has a right key for level ${level} ${operation}`, async ({ page }) => {
+        const booklet = { title: 'Week 3', operation, level, withAnswers: true, seed: level };
+        expectWhole(await print(page, booklet, { format }), booklet);
+      });
+    }
+
+    test('holds the widest sums and their 200 answers, under a title with markup', async ({
+      page,
+    }) => {
+      const booklet = { ...WIDEST, title: "Łucja's <b>sums</b> & more" };
+      const pages = await print(page, booklet, { format });
+      expectWhole(pages, booklet);
+      for (const { text } of pages) expect(text).toContain(booklet.title);
+    });
+
+    test('is ten pages without the key, also in the fallback font', async ({ page }) => {
+      const booklet = { ...WIDEST, withAnswers: false };
+      expectWhole(await print(page, booklet, { format }, {}), booklet);
+    });
+
+    for (const title of ['W'.repeat(60), '算数の練習'.repeat(12)]) {
+      test(`fits a 60-character title of ${title.slice(0, 5)}`, async ({ page }) => {
+        const booklet = { ...WIDEST, title };
+        await page.emulateMedia({ media: 'print' });
+        const pages = await print(page, booklet, { format });
+        // Other scripts come from the computer's own fonts, and without one they do not read back.
+        expectWhole(pages, { ...booklet, title: title.replace(/\W/g, '') });
+        await expect(page.locator('h1')).toHaveText(Array(12).fill(title));
+        expect(await spills(page)).toEqual([]);
+      });
+    }
+
+    test("keeps to its pages at WebKit's larger print scale", async ({ page }) => {
+      expect(await print(page, WIDEST, { format, scale: 16 / 15 })).toHaveLength(12);
+    });
+  });
+}
+
+test.describe('the booklet on a screen', () => {
+  // As in a frame, where the width is the frame's own and not the one the page asks a phone for.
+  test.use({ isMobile: false });
+
+  for (const width of [290, 800]) {
+    test(`shows every page whole at ${width} px`, async ({ page }) => {
+      await page.setViewportSize({ width, height: 640 });
+      await page.setContent(bookletHtml({ ...WIDEST, title: 'W'.repeat(60) }, { fonts }));
+      await expect(page.getByRole('region')).toHaveCount(12);
+      const last = page.getByRole('region', { name: 'Answer key 2 of 2' });
+      await last.scrollIntoViewIfNeeded();
+      await expect(last.getByText('Sheet 8')).toBeInViewport();
+
+      const sheet = await last.boundingBox();
+      expect(sheet.width).toBeGreaterThan(width * 0.9);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+      expect(await spills(page)).toEqual([]);
+    });
+  }
+
+  test('passes the accessibility checks', async ({ page }) => {
+    await page.setContent(bookletHtml(WIDEST, { fonts }));
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations).toEqual([]);
+  });
+});
