@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+import { ADULT_ROLES, tidyText, type AdultDoc } from '@/core';
+import { closeClass } from '../classes/leaving';
+import { ADULTS, refuse, type Handler } from '../platform/call';
+import { deleteSignIn, findSignIn } from '../platform/signIns';
+import {
+  adults,
+  classes,
+  db,
+  deleteAll,
+  linkRequests,
+  pupils,
+  tombstones,
+} from '../platform/store';
+import { erasePupil, finishDeletions } from '../pupils/deletion';
+
+const LONGEST_NAME = 60;
+
+export const setRole: Handler<'setRole'> = {
+  callers: ['newcomer', ...ADULTS],
+  input: v.strictObject({ role: v.picklist(ADULT_ROLES) }),
+  async run({ role }, { uid, clock }) {
+    // A deleted account's token works for up to an hour, and must not bring the account back.
+    const user = (await findSignIn(uid)) ?? refuse('signInNeeded');
+    const displayName = [...tidyText(user.displayName ?? '')].slice(0, LONGEST_NAME).join('');
+
+    return db.runTransaction(async (tx) => {
+      const known = (await tx.get(adults.doc(uid))).data();
+      if (known?.role === 'teacher') return known;
+      const adult: AdultDoc = { displayName, createdAt: clock(), ...known, role };
+      tx.set(adults.doc(uid), adult);
+      return adult;
+    });
+  },
+};
+
+export const deleteAccount: Handler<'deleteAccount'> = {
+  callers: ['newcomer', ...ADULTS],
+  input: v.null(),
+  async run(_, { uid, clock }) {
+    // Requests go first, so that none is approved meanwhile, and the account last, so that a
+    // failure leaves it able to try again.
+    await deleteAll(linkRequests.where('parentId', '==', uid));
+    for (const { id } of (await classes.where('ownerId', '==', uid).get()).docs) {
+      await closeClass(id, uid, clock());
+    }
+    for (const { id } of (await pupils.where('guardianId', '==', uid).get()).docs) {
+      await erasePupil(id, uid);
+    }
+    await finishDeletions(tombstones.where('pendingFor', '==', uid));
+    await adults.doc(uid).delete();
+    await deleteSignIn(uid);
+    return null;
+  },
+};

@@ -1,0 +1,77 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import {
+  INVITE_MS,
+  isChallengeActive,
+  isInLobby,
+  LEVELS,
+  OPERATIONS,
+  type ChallengeDoc,
+  type ChallengeReply,
+} from '@/core';
+import { refuse, type Handler } from '../platform/call';
+import { id } from '../platform/fields';
+import { challenges, db, lastChallenges, pupils, readAll, type Pupil } from '../platform/store';
+import { settleOverdue } from './settling';
+
+export const sendInvite: Handler<'sendInvite'> = {
+  callers: ['pupil'],
+  input: v.strictObject({
+    toPupil: id,
+    operation: v.picklist(OPERATIONS),
+    level: v.picklist(LEVELS),
+  }),
+  async run({ toPupil, operation, level }, { uid: fromPupil, clock }) {
+    if (toPupil === fromPupil) refuse('notClassmates');
+    // A challenge that everyone walked away from must not keep its players busy.
+    await Promise.all([settleOverdue(clock, fromPupil), settleOverdue(clock, toPupil)]);
+
+    return db.runTransaction(async (tx) => {
+      const [from, to] = await readAll(tx, pupils.doc(fromPupil), pupils.doc(toPupil));
+      if (!from?.classId || to?.classId !== from.classId) refuse('notClassmates');
+      const [mine, theirs] = await Promise.all([activeOf(tx, fromPupil), activeOf(tx, toPupil)]);
+
+      const now = clock();
+      if (mine?.challenge.players.includes(toPupil)) return { ...mine, now };
+      if (mine) refuse('alreadyInChallenge');
+      if (theirs) refuse('opponentBusy');
+      const lastActiveAt = to.lastActiveAt?.toMillis() ?? null;
+      if (!isInLobby({ online: to.online, lastActiveAt }, now)) refuse('opponentAway');
+
+      const challenge: ChallengeDoc = {
+        classId: from.classId,
+        fromPupil,
+        toPupil,
+        players: [fromPupil, toPupil],
+        faces: { [fromPupil]: faceOf(from), [toPupil]: faceOf(to) },
+        operation,
+        level,
+        state: 'invited',
+        createdAt: now,
+        expiresAt: now + INVITE_MS,
+        seed: null,
+        startsAt: null,
+        endsAt: null,
+        progress: {},
+        winnerId: null,
+        reason: null,
+      };
+      const challengeId = challenges.doc().id;
+      tx.create(challenges.doc(challengeId), challenge);
+      for (const pupilId of challenge.players) tx.set(lastChallenges.doc(pupilId), { challengeId });
+      return { challengeId, challenge, now };
+    });
+  },
+};
+
+const faceOf = ({ nickname, avatarId }: Pupil) => ({ nickname, avatarId });
+
+async function activeOf(
+  tx: Transaction,
+  pupilId: string,
+): Promise<Omit<ChallengeReply, 'now'> | null> {
+  const [last] = await readAll(tx, lastChallenges.doc(pupilId));
+  if (!last) return null;
+  const [challenge] = await readAll(tx, challenges.doc(last.challengeId));
+  return challenge && isChallengeActive(challenge) ? { ...last, challenge } : null;
+}

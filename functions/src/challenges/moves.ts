@@ -1,0 +1,59 @@
+import { randomInt } from 'node:crypto';
+import { Timestamp } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { CHALLENGE_COUNTDOWN_MS, CHALLENGE_MS, opponentOf } from '@/core';
+import { ANYONE, refuse, type Handler } from '../platform/call';
+import { id } from '../platform/fields';
+import { playersOf } from '../platform/store';
+import { advanceChallenge, endingOf, type Move } from './settling';
+
+const DECLINED = { state: 'declined' } as const;
+const WITHDRAWN = { state: 'cancelled', reason: 'withdrawn' } as const;
+
+function playing(move?: Move): Handler<'settleChallenge'> {
+  return {
+    callers: ['pupil'],
+    input: v.strictObject({ challengeId: id }),
+    run: async ({ challengeId }, { uid, clock }) =>
+      (await advanceChallenge(challengeId, uid, clock, move)) ?? refuse('notAllowed'),
+  };
+}
+
+function answeringInvite(side: 'fromPupil' | 'toPupil', move: Move): Handler<'settleChallenge'> {
+  return playing((turn) => {
+    if (turn.challenge[side] !== turn.pupilId) refuse('notAllowed');
+    return turn.challenge.state === 'invited' ? move(turn) : null;
+  });
+}
+
+export const acceptInvite = answeringInvite('toPupil', ({ challengeId, challenge, now, batch }) => {
+  const unstarted = {
+    answered: 0,
+    correct: 0,
+    heartbeatAt: Timestamp.fromMillis(now),
+    doneAt: null,
+  };
+  for (const pupilId of challenge.players)
+    batch.set(playersOf(challengeId).doc(pupilId), unstarted);
+  const startsAt = now + CHALLENGE_COUNTDOWN_MS;
+  return { state: 'live', seed: randomInt(2 ** 32), startsAt, endsAt: startsAt + CHALLENGE_MS };
+});
+
+export const declineInvite = answeringInvite('toPupil', () => DECLINED);
+export const cancelInvite = answeringInvite('fromPupil', () => WITHDRAWN);
+
+export const leaveChallenge = playing(({ challenge, progress, pupilId }) => {
+  if (challenge.state === 'invited') return pupilId === challenge.toPupil ? DECLINED : WITHDRAWN;
+  // A pupil who has answered everything is only waiting, and gives nothing up by going.
+  if (progress[pupilId]?.doneAt) return null;
+  const winnerId = opponentOf(challenge, pupilId);
+  return endingOf({ state: 'finished', winnerId, reason: 'forfeit' }, progress);
+});
+
+export const settleChallenge = playing();
+
+export const serverTime: Handler<'serverTime'> = {
+  callers: ANYONE,
+  input: v.null(),
+  run: async (_, { clock }) => ({ now: clock() }),
+};

@@ -1,0 +1,68 @@
+// A pupil holds a claim on one of the class's numbered seats and one on their nickname. So the
+// limit and unique nicknames hold under any race, with no document that a whole class writes.
+import { randomInt } from 'node:crypto';
+import type { Transaction } from 'firebase-admin/firestore';
+import { MOST_CLASS_PUPILS, nicknameKey, readNickname, type ClassDoc } from '@/core';
+import { refuse } from '../platform/call';
+import { digest } from '../platform/digest';
+import { claims, classes, pupils, readAll, type Pupil, type Reader } from '../platform/store';
+
+type Roster = (Pupil & { id: string })[];
+
+export const NO_CLASS = { classId: null, teacherId: null, joinedAt: null, seat: null };
+
+export async function ownClass(reader: Reader, classId: string, uid: string): Promise<ClassDoc> {
+  const [schoolClass] = await readAll(reader, classes.doc(classId));
+  return schoolClass?.ownerId === uid ? schoolClass : refuse('notAllowed');
+}
+
+/** Takes no locks, so pupils who join together don't wait for each other. */
+export async function rosterOf(classId: string, withoutId?: string): Promise<Roster> {
+  const { docs } = await pupils.where('classId', '==', classId).get();
+  return docs.filter(({ id }) => id !== withoutId).map((doc) => ({ id: doc.id, ...doc.data() }));
+}
+
+export function cleanNicknames(typed: string[]): string[] {
+  const readings = typed.map(readNickname);
+  const nicknames = typed.filter((_, place) => !readings[place]?.ok);
+  return readings.map((name) => (name.ok ? name.value : refuse('badNickname', { nicknames })));
+}
+
+export function requireFreeNicknames(roster: Roster, wanted: string[]): void {
+  const keys = [...roster.map((pupil) => pupil.nickname), ...wanted].map(nicknameKey);
+  const nicknames = wanted.filter(
+    (name, place) => keys.indexOf(nicknameKey(name)) < roster.length + place,
+  );
+  if (nicknames.length > 0) refuse('nicknameTaken', { nicknames });
+}
+
+/** Picks at random, so that pupils who join together seldom want the same seat. */
+export function pickSeats(roster: Roster, count: number): number[] {
+  const seats = [...Array(MOST_CLASS_PUPILS).keys()];
+  const free = seats.filter((seat) => !roster.some((pupil) => pupil.seat === seat));
+  if (free.length < count) refuse('classFull');
+  return Array.from({ length: count }).flatMap(() => free.splice(randomInt(free.length), 1));
+}
+
+function claimIds(pupil: Pupil | undefined): string[] {
+  if (!pupil?.classId) return [];
+  const name = digest(pupil.classId, nicknameKey(pupil.nickname));
+  return [`seat_${pupil.classId}_${pupil.seat}`, `name_${name}`];
+}
+
+/**
+ * Creates, changes or deletes a pupil together with their claims. The transaction fails if a new
+ * claim is someone else's, so run it under `retryOnClash`.
+ */
+export function writePupil(
+  tx: Transaction,
+  pupilId: string,
+  before: Pupil | undefined,
+  after: Pupil | undefined,
+): void {
+  const [held, wanted] = [claimIds(before), claimIds(after)];
+  for (const id of held) if (!wanted.includes(id)) tx.delete(claims.doc(id));
+  for (const id of wanted) if (!held.includes(id)) tx.create(claims.doc(id), { holderId: pupilId });
+  if (after) tx.set(pupils.doc(pupilId), after);
+  else tx.delete(pupils.doc(pupilId));
+}

@@ -1,0 +1,11 @@
+export { deleteAccount, setRole } from './adults/account';
+export { answerLink, dismissLink, requestLink } from './adults/links';
+export { sendInvite } from './challenges/invite';
+export * from './challenges/moves';
+export { createClass, deleteClass, endCode, renewCode } from './classes/classes';
+export { removeFromClass } from './classes/leaving';
+export { deletePupil } from './pupils/deletion';
+export { askFate } from './pupils/fate';
+export { joinClass } from './pupils/join';
+export { issuePasses } from './pupils/passes';
+export { addPupils, renamePupil } from './pupils/roster';

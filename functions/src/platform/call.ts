@@ -1,0 +1,75 @@
+import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+import * as v from 'valibot';
+import type { CallName, Calls, Refusal, RefusalDetails } from '@/core';
+import { adults, read } from './store';
+
+export type Clock = () => number;
+
+/** A `newcomer` has signed in with Google and has no role yet. */
+type CallerKind = 'nobody' | 'pupil' | 'newcomer' | 'parent' | 'teacher';
+
+export const ADULTS = ['parent', 'teacher'] as const;
+export const ANYONE = ['nobody', 'pupil', 'newcomer', ...ADULTS] as const;
+
+/** What is known of a request besides its input. */
+export interface Visit {
+  signIn: { uid: string; provider: string } | null;
+  address: string;
+  clock: Clock;
+}
+
+export interface Context extends Omit<Visit, 'signIn'> {
+  /** Empty for nobody, so that it matches no document's owner. */
+  uid: string;
+  isPupil: boolean;
+}
+
+interface Handling<Input, Output> {
+  callers: readonly CallerKind[];
+  input: v.GenericSchema<unknown, Input>;
+  run: (input: Input, context: Context) => Promise<Output>;
+}
+
+export type Handler<Name extends CallName> = Handling<Calls[Name]['input'], Calls[Name]['output']>;
+
+const ERROR_CODES: Partial<Record<Refusal, FunctionsErrorCode>> = {
+  badInput: 'invalid-argument',
+  signInNeeded: 'unauthenticated',
+  teachersOnly: 'permission-denied',
+  notAllowed: 'permission-denied',
+  tooManyTries: 'resource-exhausted',
+};
+
+export function refuse(reason: Refusal, more?: Omit<RefusalDetails, 'reason'>): never {
+  throw new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', reason, { reason, ...more });
+}
+
+/** Checks the kind of caller and the shape of the input. Handlers check who owns what. */
+export async function runCall<Name extends CallName>(
+  handler: Handler<Name>,
+  data: unknown,
+  { signIn, ...visit }: Visit,
+): Promise<Calls[Name]['output']> {
+  // Only this server makes custom tokens, and only for pupils.
+  const isPupil = signIn?.provider === 'custom';
+  const { callers } = handler;
+
+  if (callers !== ANYONE) {
+    const kind = !signIn ? 'nobody' : isPupil ? 'pupil' : await adultKind(signIn);
+    if (!callers.includes(kind)) refuse(whyNot(kind, callers));
+  }
+  const input = v.safeParse(handler.input, data, { abortEarly: true });
+  if (!input.success) refuse('badInput');
+  return handler.run(input.output, { ...visit, uid: signIn?.uid ?? '', isPupil });
+}
+
+async function adultKind({ uid, provider }: NonNullable<Visit['signIn']>): Promise<CallerKind> {
+  if (provider !== 'google.com') refuse('signInNeeded');
+  return (await read(adults.doc(uid)))?.role ?? 'newcomer';
+}
+
+function whyNot(kind: CallerKind, callers: readonly CallerKind[]): Refusal {
+  if (kind === 'nobody') return 'signInNeeded';
+  if (kind === 'pupil' || !callers.includes('teacher')) return 'notAllowed';
+  return kind === 'newcomer' ? 'roleNeeded' : 'teachersOnly';
+}

@@ -1,0 +1,97 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import {
+  getFirestore,
+  GrpcStatus,
+  type CollectionReference,
+  type DocumentReference,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Timestamp,
+} from 'firebase-admin/firestore';
+import type * as core from '@/core';
+
+const app = initializeApp();
+export const auth = getAuth(app);
+export const db = getFirestore(app);
+
+/** How many documents one batch or transaction of clean-up takes on. */
+export const PAGE_SIZE = 200;
+
+export type Pupil = core.PupilDoc<Timestamp>;
+/** A transaction, or the database itself. */
+export type Reader = Pick<typeof db, 'getAll'>;
+
+const collection = <Doc>(path: string) => db.collection(path) as CollectionReference<Doc>;
+
+export const adults = collection<core.AdultDoc>('adults');
+export const classes = collection<core.ClassDoc>('classes');
+export const pupils = collection<Pupil>('pupils');
+export const summaries = collection<core.SummaryDoc>('summaries');
+export const games = collection<core.GameDoc>('games');
+export const pupilBadges = collection<core.PupilBadgeDoc>('pupilBadges');
+export const tasks = collection<core.TaskDoc>('tasks');
+export const taskProgress = collection<core.TaskProgressDoc>('taskProgress');
+export const linkRequests = collection<core.LinkRequestDoc>('linkRequests');
+export const challenges = collection<core.ChallengeDoc>('challenges');
+
+// No client can read the four below.
+/** One per class code, seat and nickname in use. Creating it twice fails, which keeps it unique. */
+export const claims = collection<{ holderId: string }>('claims');
+/** By pupil id. `pendingFor` is who asked for the deletion, until all of it is done. */
+export const tombstones = collection<{ pendingFor: string | null }>('tombstones');
+/** By pupil id. Kept apart from the pupil, whose every change the whole lobby reads. */
+export const lastChallenges = collection<{ challengeId: string }>('lastChallenges');
+export const failedCodes = collection<{ hour: number; count: number }>('failedCodes');
+
+export function answersOf(gameId: string): CollectionReference<core.AnswerDoc> {
+  return collection(`games/${gameId}/answers`);
+}
+
+export function playersOf(
+  challengeId: string,
+): CollectionReference<core.ChallengeProgressDoc<Timestamp>> {
+  return collection(`challenges/${challengeId}/progress`);
+}
+
+/** Reads documents of any types in one round trip. A missing one is undefined. */
+export async function readAll<Docs extends unknown[]>(
+  reader: Reader,
+  ...refs: { [Place in keyof Docs]: DocumentReference<Docs[Place]> }
+): Promise<{ [Place in keyof Docs]: Docs[Place] | undefined }> {
+  const found = refs.length > 0 ? await reader.getAll(...(refs as DocumentReference[])) : [];
+  return found.map((snapshot) => snapshot.data()) as Docs;
+}
+
+export async function read<Doc>(ref: DocumentReference<Doc>): Promise<Doc | undefined> {
+  return (await ref.get()).data();
+}
+
+/** Repeats a limited query until it is empty. `work` must take each document out of the query. */
+export async function drain<Doc>(
+  query: Query<Doc>,
+  work: (docs: QueryDocumentSnapshot<Doc>[]) => Promise<unknown>,
+): Promise<void> {
+  for (let page = await query.get(); !page.empty; page = await query.get()) await work(page.docs);
+}
+
+export function deleteAll(query: Query<unknown>): Promise<void> {
+  return drain(query.limit(PAGE_SIZE), (docs) =>
+    docs.reduce((batch, { ref }) => batch.delete(ref), db.batch()).commit(),
+  );
+}
+
+const CLASHES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
+const MOST_ATTEMPTS = 10;
+
+/** Runs `work` afresh when its write fails because another request got there first. */
+export async function retryOnClash<Result>(work: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await work();
+    } catch (error) {
+      const clashed = CLASHES.includes((error as { code: GrpcStatus }).code);
+      if (!clashed || attempt === MOST_ATTEMPTS) throw error;
+    }
+  }
+}

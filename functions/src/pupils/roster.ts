@@ -1,0 +1,83 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { leastUsedAvatar, MOST_CLASS_PUPILS, nicknameKey } from '@/core';
+import {
+  cleanNicknames,
+  ownClass,
+  pickSeats,
+  requireFreeNicknames,
+  rosterOf,
+  writePupil,
+} from '../classes/places';
+import { ADULTS, refuse, type Context, type Handler } from '../platform/call';
+import { digest } from '../platform/digest';
+import { id, requestId, typed } from '../platform/fields';
+import { db, pupils, readAll, retryOnClash, tombstones } from '../platform/store';
+import { followArrivals } from '../tasks/following';
+import { createPupil, isAdultOf } from './records';
+
+export const addPupils: Handler<'addPupils'> = {
+  callers: ['teacher'],
+  input: v.strictObject({
+    requestId,
+    classId: id,
+    nicknames: v.pipe(v.array(typed), v.nonEmpty(), v.maxLength(MOST_CLASS_PUPILS)),
+  }),
+  async run({ classId, ...input }, context) {
+    // Each id follows from its name, so a retry with an edited list adds only the new names.
+    const listed = cleanNicknames(input.nicknames).map((nickname) => ({
+      pupilId: digest('listed', classId, input.requestId, nicknameKey(nickname)),
+      nickname,
+    }));
+    await retryOnClash(() => db.runTransaction((tx) => addListed(tx, classId, listed, context)));
+    const pupilIds = listed.map(({ pupilId }) => pupilId);
+    await followArrivals(classId, pupilIds, context.clock());
+    return { pupilIds };
+  },
+};
+
+async function addListed(
+  tx: Transaction,
+  classId: string,
+  listed: { pupilId: string; nickname: string }[],
+  { uid, clock }: Context,
+): Promise<void> {
+  await ownClass(tx, classId, uid);
+  const [known, deleted] = await Promise.all([
+    readAll(tx, ...listed.map(({ pupilId }) => pupils.doc(pupilId))),
+    readAll(tx, ...listed.map(({ pupilId }) => tombstones.doc(pupilId))),
+  ]);
+  const anyLeft = known.some((pupil) => pupil && pupil.classId !== classId);
+  if (anyLeft || deleted.some(Boolean)) refuse('requestUsed');
+
+  const added = listed.filter((_, place) => !known[place]);
+  const nicknames = added.map(({ nickname }) => nickname);
+  const roster = await rosterOf(classId);
+  requireFreeNicknames(roster, nicknames);
+  const seats = pickSeats(roster, added.length);
+  const avatars = roster.map(({ avatarId }) => avatarId);
+  const inClass = { classId, teacherId: uid, joinedAt: clock() };
+
+  added.forEach(({ pupilId, nickname }, place) => {
+    const avatarId = leastUsedAvatar(avatars);
+    avatars.push(avatarId);
+    createPupil(tx, pupilId, { ...inClass, nickname, avatarId, seat: seats[place] });
+  });
+}
+
+export const renamePupil: Handler<'renamePupil'> = {
+  callers: ADULTS,
+  input: v.strictObject({ pupilId: id, nickname: typed }),
+  async run({ pupilId, ...input }, { uid }) {
+    const nickname = cleanNicknames([input.nickname])[0]!;
+    return retryOnClash(() =>
+      db.runTransaction(async (tx) => {
+        const [pupil] = await readAll(tx, pupils.doc(pupilId));
+        if (!pupil || !isAdultOf(pupil, uid)) refuse('notAllowed');
+        if (pupil.classId) requireFreeNicknames(await rosterOf(pupil.classId, pupilId), [nickname]);
+        writePupil(tx, pupilId, pupil, { ...pupil, nickname });
+        return { nickname };
+      }),
+    );
+  },
+};

@@ -1,0 +1,10 @@
+import { forgetFailedCodes } from './classes/throttle';
+import { tombstones } from './platform/store';
+import { finishDeletions } from './pupils/deletion';
+import { markMissedTasks } from './tasks/following';
+
+export async function doUpkeep(now: number): Promise<void> {
+  await markMissedTasks(now);
+  await forgetFailedCodes(now);
+  await finishDeletions(tombstones.where('pendingFor', '!=', null));
+}
