@@ -1,8 +1,238 @@
 rules_version = '2';
+
+// A client writes only its own documents, and only the fields listed here. All else, and every
+// collection not named here, is the server's. docs/data-and-rules.md has the table.
 service cloud.firestore {
   match /databases/{database}/documents {
-    match /{document=**} {
-      allow read, write: if false;
+    function isMe(id) {
+      return request.auth != null && request.auth.uid == id;
+    }
+
+    function at(collection, id) {
+      return /databases/$(database)/documents/$(collection)/$(id);
+    }
+
+    // A deleted pupil's token works for up to an hour.
+    function isLivingPupil(id) {
+      return isMe(id) && exists(at('pupils', id));
+    }
+
+    function isAdultOf(pupil) {
+      return isMe(pupil.guardianId) || isMe(pupil.teacherId);
+    }
+
+    function isPupilOrTheirAdult(id) {
+      return request.auth != null && (isMe(id) || isAdultOf(get(at('pupils', id)).data));
+    }
+
+    // From the pupil's document, because a claim in a token would outlive removal from the class.
+    function isInClass(classId) {
+      return request.auth != null && classId != null
+        && get(at('pupils', request.auth.uid)).data.classId == classId;
+    }
+
+    function changed() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}');
+    }
+
+    // A pattern counts characters as the app does, where size() would count an emoji twice.
+    function isLine(value, longest) {
+      return value is string && value.matches('.{1,' + string(longest) + '}') && value.trim() != '';
+    }
+
+    function isWhole(value, least, most) {
+      return value is int && value >= least && value <= most;
+    }
+
+    function isSpan(value, most) {
+      return value is number && value >= 0 && value <= most;
+    }
+
+    // Any moment that a device's clock can show, right or wrong: the years 1900 to 9999.
+    function isTime(value) {
+      return isWhole(value, -2208988800000, 253402300799999);
+    }
+
+    function isDay(value) {
+      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
+    function hasTopic(data) {
+      return data.operation in ['add', 'sub', 'mul', 'div', 'mixed'] && isWhole(data.level, 1, 6);
+    }
+
+    match /adults/{adultId} {
+      allow get: if isMe(adultId);
+      allow update: if isMe(adultId)
+        && changed().hasOnly(['displayName'])
+        && isLine(request.resource.data.displayName, 60);
+    }
+
+    match /classes/{classId} {
+      allow read: if isMe(resource.data.ownerId);
+      allow update: if isMe(resource.data.ownerId)
+        && changed().hasOnly(['name'])
+        && isLine(request.resource.data.name, 40);
+    }
+
+    match /pupils/{pupilId} {
+      function isAvatar(value) {
+        return value in [
+          'fox', 'panda', 'unicorn', 'koala', 'lion', 'owl', 'penguin', 'octopus',
+          'turtle', 'tiger', 'rabbit', 'cat', 'dog', 'monkey', 'bear', 'pig',
+          'hamster', 'chick', 'whale', 'butterfly', 'ladybird', 'dinosaur', 'dragon', 'robot'
+        ];
+      }
+
+      allow get: if isMe(pupilId);
+      allow read: if isAdultOf(resource.data)
+        || (resource.data.online == true && isInClass(resource.data.classId));
+      allow update: if isMe(pupilId)
+        && changed().hasOnly(['avatarId', 'online', 'lastActiveAt'])
+        && isAvatar(request.resource.data.avatarId)
+        && request.resource.data.online is bool
+        && request.resource.data.lastActiveAt in [resource.data.lastActiveAt, request.time];
+    }
+
+    match /summaries/{pupilId} {
+      allow get: if isPupilOrTheirAdult(pupilId);
+    }
+
+    match /games/{gameId} {
+      function isGame(game) {
+        return game.keys().hasOnly([
+            'pupilId', 'type', 'format', 'operation', 'level', 'taskId', 'taskTitle',
+            'challengeId', 'status', 'questionCount', 'answered', 'correct', 'longestStreak',
+            'durationMs', 'startedAt', 'finishedAt', 'day'
+          ])
+          && game.type in ['practice', 'task', 'challenge']
+          && game.format in ['set', 'free', 'review']
+          && hasTopic(game)
+          && (game.type == 'task'
+            ? isId(game.taskId) && isLine(game.taskTitle, 60)
+            : game.taskId == null && game.taskTitle == null)
+          && (game.type == 'challenge' ? isId(game.challengeId) : game.challengeId == null)
+          && game.status in ['finished', 'abandoned']
+          && isWhole(game.questionCount, 0, 400)
+          && isWhole(game.answered, 0, game.questionCount)
+          && isWhole(game.correct, 0, game.answered)
+          && isWhole(game.longestStreak, 0, game.correct)
+          && isSpan(game.durationMs, 400 * 3600000)
+          && isTime(game.startedAt)
+          && isTime(game.finishedAt)
+          && isDay(game.day);
+      }
+
+      allow read: if isPupilOrTheirAdult(resource.data.pupilId);
+      allow create: if isId(gameId)
+        && isGame(request.resource.data)
+        && isLivingPupil(request.resource.data.pupilId);
+
+      match /answers/{answerId} {
+        function isAnswerOf(answer, game) {
+          return answer.keys().hasOnly([
+              'pupilId', 'gameId', 'index', 'a', 'op', 'b', 'expected', 'given', 'correct', 'ms'
+            ])
+            && answer.pupilId == game.pupilId
+            && answer.gameId == gameId
+            && isWhole(answer.index, 0, game.answered - 1)
+            && answerId == string(answer.index)
+            && answer.op in ['add', 'sub', 'mul', 'div']
+            && isWhole(answer.a, 0, 9999)
+            && isWhole(answer.b, answer.op == 'div' ? 1 : 0, 9999)
+            && isWhole(answer.expected, 0, 9999)
+            && (answer.given == null || isWhole(answer.given, 0, 9999))
+            && answer.correct is bool
+            && isSpan(answer.ms, 3600000);
+        }
+
+        allow read: if isPupilOrTheirAdult(get(at('games', gameId)).data.pupilId);
+        // Only in the batch that creates the game, whose own rule checks that the pupil exists.
+        allow create: if isMe(request.resource.data.pupilId)
+          && !exists(at('games', gameId))
+          && isAnswerOf(request.resource.data, getAfter(at('games', gameId)).data);
+      }
+    }
+
+    match /pupilBadges/{badgeId} {
+      allow read: if isPupilOrTheirAdult(resource.data.pupilId);
+    }
+
+    match /tasks/{taskId} {
+      function isSelection(ids) {
+        return ids is list && isWhole(ids.size(), 1, 60)
+          && ids.join(' ').matches('[A-Za-z0-9_ -]+') && ids.join(' ').size() <= 60 * 65
+          && ids.join(' ').split(' ') == ids;
+      }
+
+      function isTask(task) {
+        return task.keys().hasOnly([
+            'ownerId', 'classId', 'createdAt', 'title', 'operation', 'level', 'questionCount',
+            'dueDate', 'dueAt', 'assignees'
+          ])
+          && isLine(task.title, 60)
+          && hasTopic(task)
+          && isWhole(task.questionCount, 5, 50)
+          && isDay(task.dueDate)
+          && isTime(task.dueAt)
+          && isTime(task.createdAt)
+          && (task.assignees == 'all' || isSelection(task.assignees));
+      }
+
+      function isForMyClass(task) {
+        return isMe(task.ownerId) && isId(task.classId)
+          && isMe(get(at('classes', task.classId)).data.ownerId);
+      }
+
+      allow read: if isMe(resource.data.ownerId) || isInClass(resource.data.classId);
+      allow create: if isId(taskId)
+        && isTask(request.resource.data)
+        && isForMyClass(request.resource.data);
+      allow update: if isMe(resource.data.ownerId)
+        && !changed().hasAny(['ownerId', 'classId', 'createdAt'])
+        && isTask(request.resource.data);
+      allow delete: if isMe(resource.data.ownerId);
+    }
+
+    match /taskProgress/{progressId} {
+      allow read: if isMe(resource.data.teacherId) || isPupilOrTheirAdult(resource.data.pupilId);
+    }
+
+    match /linkRequests/{linkId} {
+      allow read: if isMe(resource.data.parentId) || isMe(resource.data.teacherId);
+    }
+
+    match /challenges/{challengeId} {
+      function isPlayer(challenge) {
+        return request.auth != null && request.auth.uid in challenge.players;
+      }
+
+      allow read: if isPlayer(resource.data);
+
+      match /progress/{pupilId} {
+        function isRunning(challenge) {
+          return challenge.state == 'live' && request.time.toMillis() <= challenge.endsAt;
+        }
+
+        // Counts are totals, not increments, so a write can be repeated or skipped.
+        function isStep(before, after) {
+          return isWhole(after.answered, before.answered, 10)
+            && isWhole(after.correct, before.correct, before.correct + after.answered - before.answered)
+            && after.heartbeatAt == request.time
+            && after.doneAt
+              == (before.doneAt == null && after.answered == 10 ? request.time : before.doneAt);
+        }
+
+        allow read: if isPlayer(get(at('challenges', challengeId)).data);
+        allow update: if changed().hasOnly(['answered', 'correct', 'heartbeatAt', 'doneAt'])
+          && isStep(resource.data, request.resource.data)
+          && isLivingPupil(pupilId)
+          && isRunning(get(at('challenges', challengeId)).data);
+      }
     }
   }
 }
