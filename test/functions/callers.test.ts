@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { call, goOnline, handlers, invite, newAdult, newClass, outcome } from './server';
+
+const ADULTS = ['guardian', 'teacher', 'otherAdult'];
+const CALLERS = ['pupil', 'rival', 'classmate', 'outsider', ...ADULTS, 'newcomer', 'nobody'];
+const ABOUT_THE_CALLER = [
+  'signInNeeded',
+  'roleNeeded',
+  'teachersOnly',
+  'notAllowed',
+  'notClassmates',
+  'hasGuardian',
+];
+
+/** `pupil` has invited `rival`, and their guardian has asked to be linked to `classmate` too. */
+async function newSchool() {
+  const [oak, elm, guardian, newcomer] = await Promise.all([
+    newClass(),
+    newClass(),
+    newAdult('parent'),
+    newAdult(),
+  ]);
+  const [pupil, rival, classmate, outsider] = await Promise.all([
+    oak.enrol('Lia', guardian),
+    oak.enrol('Ben'),
+    oak.enrol('Cy'),
+    elm.enrol('Di'),
+  ]);
+  await goOnline(pupil, rival, classmate);
+  const { challengeId } = await invite(pupil, rival);
+  const { classId, code, teacher } = oak;
+  const { linkId } = await call(guardian, 'requestLink', { code, nickname: 'Cy' });
+  return {
+    people: {
+      pupil,
+      rival,
+      classmate,
+      outsider,
+      guardian,
+      teacher,
+      otherAdult: elm.teacher,
+      newcomer,
+      nobody: null,
+    },
+    values: {
+      classId,
+      code,
+      linkId,
+      challengeId,
+      pupilId: pupil.uid,
+      pupilIds: [pupil.uid],
+      toPupil: rival.uid,
+      requestId: randomUUID(),
+      role: 'parent',
+      name: 'Ash',
+      nickname: 'Lia',
+      nicknames: ['Eve'],
+      avatarId: 'owl',
+      approve: true,
+      operation: 'add',
+      level: 1,
+    },
+  };
+}
+
+// Each function, the fields that it is sent, and who may call it so.
+const TABLE = [
+  ['serverTime', [], CALLERS],
+  ['askFate', ['pupilId'], CALLERS],
+  ['setRole', ['role'], [...ADULTS, 'newcomer']],
+  ['deleteAccount', [], [...ADULTS, 'newcomer']],
+  ['createClass', ['requestId', 'name'], ['teacher', 'otherAdult']],
+  ['renewCode', ['classId'], ['teacher']],
+  ['endCode', ['classId'], ['teacher']],
+  ['deleteClass', ['classId'], ['teacher']],
+  ['joinClass', ['requestId', 'code', 'pupilId'], ['pupil', 'guardian']],
+  ['addPupils', ['requestId', 'classId', 'nicknames'], ['teacher']],
+  ['issuePasses', ['pupilIds'], ['guardian', 'teacher']],
+  ['issuePasses', ['classId'], ['teacher']],
+  ['renamePupil', ['pupilId', 'nickname'], ['guardian', 'teacher']],
+  ['removeFromClass', ['classId', 'pupilId'], ['teacher']],
+  ['deletePupil', ['pupilId'], ['guardian']],
+  ['requestLink', ['code', 'nickname'], ['guardian']],
+  ['answerLink', ['linkId', 'approve'], ['teacher']],
+  ['dismissLink', ['linkId'], ['guardian']],
+  ['sendInvite', ['toPupil', 'operation', 'level'], ['pupil'], 'opponentBusy'],
+  ['acceptInvite', ['challengeId'], ['rival']],
+  ['declineInvite', ['challengeId'], ['rival']],
+  ['cancelInvite', ['challengeId'], ['pupil']],
+  ['leaveChallenge', ['challengeId'], ['pupil', 'rival']],
+  ['settleChallenge', ['challengeId'], ['pupil', 'rival']],
+].map(([name, fields, welcome, otherReason]) => ({ name, fields, welcome, otherReason }));
+
+test('the table has every function', () => {
+  expect(new Set(TABLE.map(({ name }) => name))).toEqual(new Set(Object.keys(handlers)));
+});
+
+test.each(TABLE)('$name with $fields', async ({ name, fields, welcome, otherReason }) => {
+  const { people, values } = await newSchool();
+  const input =
+    fields.length > 0 ? Object.fromEntries(fields.map((key) => [key, values[key]])) : null;
+  const ask = (caller, data = input) => outcome(call(people[caller], name, data));
+
+  for (const caller of CALLERS.filter((other) => !welcome.includes(other))) {
+    const refusals = [...ABOUT_THE_CALLER, otherReason].map((reason) => `${caller}: ${reason}`);
+    expect(refusals).toContain(`${caller}: ${await ask(caller)}`);
+  }
+
+  const broken = fields.map((key) => ({ ...input, [key]: key.endsWith('Id') ? 'a/b' : 0.5 }));
+  for (const data of ['text', { ...input, premium: true }, ...broken]) {
+    expect(await ask(welcome[0], data)).toBe('badInput');
+  }
+  for (const caller of welcome) expect([caller, await ask(caller)]).toEqual([caller, 'ok']);
+});
+
+test('only a Google sign-in makes an adult', async () => {
+  const { uid } = await newAdult();
+  const request = call({ uid, provider: 'anonymous' }, 'setRole', { role: 'teacher' });
+  expect(await outcome(request)).toBe('signInNeeded');
+});
+
+test('a parent can become a teacher, and a teacher stays one', async () => {
+  const adult = await newAdult('parent');
+  expect((await call(adult, 'setRole', { role: 'teacher' })).role).toBe('teacher');
+  expect((await call(adult, 'setRole', { role: 'parent' })).role).toBe('teacher');
+});

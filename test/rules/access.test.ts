@@ -1,0 +1,158 @@
+import {
+  collection,
+  getCountFromServer,
+  getDocs,
+  query,
+  serverTimestamp,
+  where,
+} from 'firebase/firestore';
+import { accepted, allowed, CALLERS, openSchool, SCHOOL } from './school';
+
+const { as, seed, change, remove } = openSchool();
+
+const CARERS = ['pupil', 'guardian', 'teacher'];
+const CLASS = ['pupil', 'rival', 'classmate'];
+const PLAYERS = ['pupil', 'rival'];
+const theirs = { get: CARERS, list: CARERS, filter: [['pupilId', '==', 'pupil']] };
+
+// Who may do what to each document. An action that a row leaves out is open to no one.
+const TABLE = {
+  'adults/guardian': { get: ['guardian'], update: ['guardian'], edit: { displayName: 'Mum' } },
+  'classes/oak': {
+    get: ['teacher'],
+    list: ['teacher'],
+    filter: [['ownerId', '==', 'teacher']],
+    update: ['teacher'],
+    edit: { name: 'Ash' },
+  },
+  'pupils/pupil': {
+    get: CARERS,
+    list: ['guardian'],
+    filter: [['guardianId', '==', 'guardian']],
+    update: ['pupil'],
+    edit: { avatarId: 'owl' },
+  },
+  'pupils/rival': {
+    get: [...CLASS, 'teacher'],
+    list: CLASS,
+    filter: [
+      ['classId', '==', 'oak'],
+      ['online', '==', true],
+    ],
+    update: ['rival'],
+    edit: { online: false },
+  },
+  'summaries/pupil': { get: CARERS },
+  'games/played': { ...theirs, create: ['pupil'] },
+  'games/played/answers/0': { get: CARERS, list: CARERS },
+  'pupilBadges/pupil_firstGame': theirs,
+  'tasks/bonds': {
+    get: [...CLASS, 'teacher'],
+    list: CLASS,
+    filter: [['classId', '==', 'oak']],
+    create: ['teacher'],
+    update: ['teacher'],
+    edit: { title: 'Doubles' },
+    delete: ['teacher'],
+  },
+  'taskProgress/bonds_pupil': theirs,
+  'linkRequests/asked': {
+    get: ['guardian', 'teacher'],
+    list: ['guardian'],
+    filter: [['parentId', '==', 'guardian']],
+  },
+  'challenges/race': {
+    get: PLAYERS,
+    list: ['pupil'],
+    filter: [
+      ['players', 'array-contains', 'pupil'],
+      ['state', 'in', ['invited', 'live']],
+    ],
+  },
+  'challenges/race/progress/pupil': {
+    get: PLAYERS,
+    list: PLAYERS,
+    update: ['pupil'],
+    edit: { heartbeatAt: serverTimestamp() },
+  },
+  'claims/code_ABCDEF': {},
+  'tombstones/gone': {},
+  'lastChallenges/pupil': {},
+  'failedCodes/1_abcdef': {},
+};
+
+const list = (caller, path, filter = []) =>
+  getDocs(query(collection(as(caller), path), ...filter.map((clause) => where(...clause))));
+
+describe.each(Object.entries(TABLE))('%s', (path, row) => {
+  const restore = () => seed({ [path]: SCHOOL[path] });
+  const actions = {
+    get: (caller) => as(caller).doc(path).get(),
+    list: (caller) => list(caller, path.replace(/\/[^/]+$/, ''), row.filter),
+    create: (caller) => remove(path).then(() => as(caller).doc(path).set(SCHOOL[path])),
+    update: (caller) =>
+      as(caller)
+        .doc(path)
+        .update(row.edit ?? SCHOOL[path])
+        .then(restore),
+    delete: (caller) => as(caller).doc(path).delete().then(restore),
+  };
+
+  test.each(Object.keys(actions))('%s', async (action) => {
+    expect(await accepted(CALLERS, actions[action])).toEqual(row[action] ?? []);
+  });
+});
+
+const ofTeacher = ['teacherId', '==', 'teacher'];
+const ofOak = ['classId', '==', 'oak'];
+
+test.each([
+  ['pupils', [ofTeacher, ofOak]],
+  ['tasks', [['ownerId', '==', 'teacher']]],
+  ['taskProgress', [ofTeacher, ['taskId', '==', 'bonds']]],
+  ['linkRequests', [ofTeacher, ofOak, ['state', '==', 'pending']]],
+])('only the teacher can run their query on %s', async (path, filter) => {
+  expect(await accepted(CALLERS, (caller) => list(caller, path, filter))).toEqual(['teacher']);
+});
+
+test('only the teacher can count who has finished a task', async () => {
+  const finished = [
+    where(...ofTeacher),
+    where('taskId', '==', 'bonds'),
+    where('state', 'in', ['done', 'late']),
+  ];
+  const count = (caller) =>
+    getCountFromServer(query(collection(as(caller), 'taskProgress'), ...finished));
+  expect(await accepted(CALLERS, count)).toEqual(['teacher']);
+  expect((await count('teacher')).data().count).toBe(1);
+});
+
+test('nobody lists a whole collection, or the offline pupils of a class', async () => {
+  const collections = new Set(Object.keys(TABLE).map((path) => path.split('/')[0]));
+  for (const caller of ['pupil', 'teacher']) {
+    expect(await accepted(collections, (name) => list(caller, name))).toEqual([]);
+  }
+  expect(await allowed(list('pupil', 'pupils', [ofOak]))).toBe(false);
+});
+
+test('pupils with no class are not classmates', async () => {
+  for (const id of PLAYERS) await change(`pupils/${id}`, { classId: null, teacherId: null });
+  const atHome = [
+    ['classId', '==', null],
+    ['online', '==', true],
+  ];
+  expect(await allowed(as('pupil').doc('pupils/rival').get())).toBe(false);
+  expect(await allowed(list('pupil', 'pupils', atHome))).toBe(false);
+});
+
+test('leaving a class ends access both ways, and the history stays the pupil’s', async () => {
+  await change('pupils/pupil', { classId: null, teacherId: null });
+  await change('taskProgress/bonds_pupil', { teacherId: null });
+  const history = Object.keys(TABLE).filter((path) => TABLE[path].get === CARERS);
+  const readBy = (caller) => (path) => as(caller).doc(path).get();
+
+  expect(await accepted(history, readBy('teacher'))).toEqual([]);
+  expect(await accepted([...history, 'tasks/bonds', 'pupils/rival'], readBy('pupil'))).toEqual(
+    history,
+  );
+});
