@@ -1,7 +1,7 @@
 import { SIGNS, type Operation, type Question } from '../arithmetic';
 import { artDefinitions, EMBLEM_PICTURE, FROG_PICTURE, trailPicture } from './art';
 import { dealSheets, KEY_PAGE_COUNT, SHEET_COUNT, type Booklet, type Sheet } from './sheets';
-import { styleSheet, type BookletFonts } from './styles';
+import { fontStyles, STYLES, type BookletFonts } from './styles';
 import { MOST_BOOKLET_TITLE, readBookletTitle } from './title';
 
 const TOPICS: Record<Operation, string> = {
@@ -50,11 +50,12 @@ export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } 
 <meta charset="utf-8">
 <meta name="viewport" content="width=${PHONE_LAYOUT_WIDTH}">
 <title>${title}</title>
-<style>${styleSheet(options.fonts)}</style>
+<style>${STYLES}</style>
 </head>
 <body style="--title: ${titleSize(reading.value)}rem; --figures: ${figureSize}rem">
 ${artDefinitions(booklet.operation)}
 <main>${pages.join('\n')}</main>
+${options.fonts ? `<style>${fontStyles(options.fonts)}</style>` : ''}
 </body>
 </html>`;
 }
@@ -100,8 +101,8 @@ function page(name: string, content: string, trail = ''): string {
 }
 
 /**
- * Pads each operand to the booklet's longest, so that the signs line up. A line of text lays out
- * several times faster than a row of boxes, which the preview feels.
+ * Pads each operand to the booklet's longest, so that the signs line up. Plain text in place of
+ * a box per figure keeps the preview quick to lay out.
  */
 function questionWriter(sheets: Sheet[]): Layout['write'] {
   const questions = sheets.flatMap((sheet) => sheet.questions);

@@ -74,21 +74,21 @@ const KEY = `
 .keys div { display: flex; flex: 1; flex-direction: column; padding: .2rem .4rem; border: .03rem solid #555; border-radius: .32rem }
 .tag { padding: .16rem .45rem; border: .05rem solid #000; border-radius: 1rem; font: 600 .54rem/1.3 Fredoka, sans-serif }
 h2 { font: 600 .48rem/1.4 Fredoka, sans-serif }
-.keys ol { flex: 1; grid-template-rows: repeat(5, 1fr); color: #444; font-size: .36rem }
+.keys ol { flex: 1; grid-template-rows: repeat(5, 1fr); color: #555; font-size: .37rem }
 .keys small { width: .5rem; margin-right: .2rem; font-size: .28rem; text-align: right }
-.keys b { margin-left: .1rem; color: #000; font-size: .4rem; font-weight: 800 }`;
+.keys b { margin-left: .1rem; color: #000; font-weight: 800 }`;
+
+export const STYLES = [PAGE, WORKSHEET, KEY, PAPER, PREVIEW].join('\n');
 
 function fontFace(family: string, weight: number, base64: string): string {
   return `@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}) }`;
 }
 
-export function styleSheet(fonts?: BookletFonts): string {
-  const faces = fonts
-    ? [
-        fontFace('Fredoka', 600, fonts.display),
-        fontFace('Nunito', 700, fonts.bold),
-        fontFace('Nunito', 800, fonts.heavy),
-      ]
-    : [];
-  return [...faces, PAGE, WORKSHEET, KEY, PAPER, PREVIEW].join('\n');
+/** Goes after the pages, so that the preview can be drawn before this bulk has been read. */
+export function fontStyles({ display, bold, heavy }: BookletFonts): string {
+  return [
+    fontFace('Fredoka', 600, display),
+    fontFace('Nunito', 700, bold),
+    fontFace('Nunito', 800, heavy),
+  ].join('\n');
 }
