@@ -12,7 +12,7 @@ export const ADULTS = ['parent', 'teacher'] as const;
 export const ANYONE = ['nobody', 'pupil', 'newcomer', ...ADULTS] as const;
 
 /** What is known of a request besides its input. */
-export interface Visit {
+interface Visit {
   signIn: { uid: string; provider: string } | null;
   address: string;
   clock: Clock;
