@@ -35,3 +35,9 @@ export function nicknameKey(nickname: string): string {
       .normalize('NFC')
   );
 }
+
+/** A copy of the list, in the order of a class register. */
+export function byNickname<Named extends { nickname: string }>(list: readonly Named[]): Named[] {
+  const alphabet = new Intl.Collator('en');
+  return [...list].sort((one, other) => alphabet.compare(one.nickname, other.nickname));
+}

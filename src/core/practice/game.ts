@@ -93,3 +93,10 @@ export function closeRound(round: Round, ending: GameEnding): Game {
     day: localDay(playedAt),
   };
 }
+
+/** After a perfect round that was too short to beat the record, the shortest length that could. */
+export function lengthToBeatRecord(game: Game, bestStreak: number): RoundLength | null {
+  const perfect = game.status === 'finished' && game.correct === game.answered;
+  if (!perfect || game.type !== 'practice' || game.format !== 'set') return null;
+  return ROUND_LENGTHS.find((length) => length !== 'free' && length > bestStreak) ?? 'free';
+}

@@ -1,3 +1,5 @@
 export * from './game';
 export * from './loop';
 export * from './marking';
+export * from './samples';
+export * from './plans';

@@ -1,0 +1,68 @@
+import type { Level, Operation, Question } from '../arithmetic';
+import { dealQuestions } from '../dealing';
+import { MOST_ANSWERS, type PlaySettings, type Round } from './game';
+
+/** A game that is ready to start. */
+export type RoundPlan = Omit<Round, 'id' | 'startedAt' | 'playedAt' | 'recordToBeat' | 'answers'>;
+
+export interface Topic {
+  operation: Operation;
+  level: Level;
+}
+
+function basicPlan({ operation, level }: Topic, questions: Question[]): RoundPlan {
+  const unattached = { taskId: null, taskTitle: null, challengeId: null };
+  return {
+    ...unattached,
+    type: 'practice',
+    format: 'set',
+    operation,
+    level,
+    table: null,
+    timer: false,
+    questions,
+  };
+}
+
+function dealtPlan(
+  { operation, level }: Topic,
+  count: number,
+  seed: number,
+  table: number | null = null,
+): RoundPlan {
+  return {
+    ...basicPlan({ operation, level }, dealQuestions({ operation, level, count, seed, table })),
+    table,
+  };
+}
+
+export function planPractice(settings: PlaySettings, seed: number): RoundPlan {
+  const { length, table, timer } = settings;
+  return length === 'free'
+    ? { ...dealtPlan(settings, MOST_ANSWERS, seed, table), format: 'free' }
+    : { ...dealtPlan(settings, length, seed, table), timer };
+}
+
+export function planReview(review: Topic & { questions: Question[] }): RoundPlan {
+  return { ...basicPlan(review, review.questions), format: 'review' };
+}
+
+export function planTask(
+  task: Topic & { id: string; title: string; questionCount: number },
+  seed: number,
+): RoundPlan {
+  return {
+    ...dealtPlan(task, task.questionCount, seed),
+    type: 'task',
+    taskId: task.id,
+    taskTitle: task.title,
+  };
+}
+
+export function planChallenge(
+  challenge: Topic & { id: string },
+  count: number,
+  seed: number,
+): RoundPlan {
+  return { ...dealtPlan(challenge, count, seed), type: 'challenge', challengeId: challenge.id };
+}
