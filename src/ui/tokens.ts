@@ -62,6 +62,7 @@ export const textLooks = {
   body: { fontFamily: typeface.bold, fontSize: 16, lineHeight: 22 },
   tag: { fontFamily: typeface.heavy, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: typeface.bold, fontSize: 14, lineHeight: 19 },
+  fine: { fontFamily: typeface.bold, fontSize: 13, lineHeight: 16 },
 } as const;
 
 export type TextLook = keyof typeof textLooks;

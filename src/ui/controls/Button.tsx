@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, Picture, type IconName, type PictureName } from '../art';
+import { Txt } from '../text/Txt';
+import { measure, palette, size, space, type Hue } from '../tokens';
+import { Chunky } from './Chunky';
+
+interface Props {
+  label: string;
+  /** For screen readers, where the label alone does not say what the button acts on. */
+  spoken?: string;
+  onPress: () => void;
+  /** Green is for a screen's one main action. */
+  hue?: Hue;
+  icon?: IconName;
+  picture?: PictureName;
+  /** Shows that work is under way, and ignores presses until it is done. */
+  busy?: boolean;
+  /** Takes the free width of a row. */
+  grow?: boolean;
+  /** Stays a comfortable width on a wide screen. */
+  centered?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  spoken,
+  onPress,
+  hue = 'green',
+  icon,
+  picture,
+  busy,
+  grow,
+  centered,
+  style,
+}: Props): ReactNode {
+  return (
+    <Chunky
+      hue={hue}
+      aria-label={spoken ?? label}
+      aria-busy={busy}
+      onPress={() => !busy && onPress()}
+      style={[grow && styles.grow, centered && styles.centered, style]}
+      faceStyle={styles.face}
+    >
+      {busy && <ActivityIndicator aria-hidden color={palette.ink} />}
+      {!busy && icon && <Icon name={icon} size={21} />}
+      {!busy && picture && <Picture name={picture} size={26} />}
+      <Txt look="button" center>
+        {label}
+      </Txt>
+    </Chunky>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  centered: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
+  face: { minHeight: size.button, paddingHorizontal: space.md, paddingVertical: space.xs },
+});

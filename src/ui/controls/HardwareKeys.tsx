@@ -1,0 +1,46 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import type { KeyPress } from './Keypad';
+
+export interface HardwareKeysProps {
+  onKey: (key: KeyPress) => void;
+  /** Browsers only. Android turns Escape into Back, and iOS does not pass it on. */
+  onEscape?: () => void;
+}
+
+// Longer than a keyboard's delay before a held key starts to repeat.
+const HELD_KEY_GAP_MS = 700;
+
+/** A phone reports a hardware keyboard only to a focused text field, so this is an unseen one. */
+export function HardwareKeys({ onKey }: HardwareKeysProps): ReactNode {
+  const typed = useRef('');
+  const lastEnter = useRef(0);
+
+  return (
+    <TextInput
+      aria-hidden
+      autoFocus
+      caretHidden
+      autoCorrect={false}
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      style={styles.unseen}
+      onChangeText={(text) => {
+        if (text.length < typed.current.length) onKey({ type: 'delete' });
+        for (const digit of text.slice(typed.current.length).match(/\d/g) ?? []) {
+          onKey({ type: 'digit', digit: Number(digit) });
+        }
+        typed.current = text;
+        lastEnter.current = 0;
+      }}
+      onSubmitEditing={() => {
+        if (Date.now() - lastEnter.current > HELD_KEY_GAP_MS) onKey({ type: 'submit' });
+        lastEnter.current = Date.now();
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { buzz } from '@/services/haptics';
+import { Icon } from '../art';
+import { Column } from '../layout/stacks';
+import { Motion } from '../motion/Motion';
+import { Txt } from '../text/Txt';
+import { words } from '../text/words';
+import { hues, palette, size, space } from '../tokens';
+import { Chunky } from './Chunky';
+
+const HOLD_MS = 1200;
+
+interface Props {
+  label: string;
+  busy?: boolean;
+  onHeld: () => void;
+}
+
+/** Confirms what can't be undone. It fills while held, and letting go early does nothing. */
+export function HoldButton({ label, busy, onHeld }: Props): ReactNode {
+  const [holding, setHolding] = useState(false);
+  const confirm = (): void => {
+    setHolding(false);
+    if (busy) return;
+    buzz('tap');
+    onHeld();
+  };
+  const heldLongEnough = useEffectEvent(confirm);
+
+  useEffect(() => {
+    if (!holding) return;
+    const timer = setTimeout(heldLongEnough, HOLD_MS);
+    return () => clearTimeout(timer);
+  }, [holding]);
+
+  return (
+    <Column gap="xs">
+      <Chunky
+        hue="coral"
+        aria-label={label}
+        aria-busy={busy}
+        accessibilityHint={words('holdHint')}
+        // Screen readers and switch controls can't hold, so they get a deliberate action instead.
+        accessibilityActions={[{ name: 'longpress', label }]}
+        onAccessibilityAction={confirm}
+        onPressIn={() => setHolding(true)}
+        onPressOut={() => setHolding(false)}
+        faceStyle={styles.face}
+      >
+        <Motion
+          glide={{ property: 'width', ms: holding ? HOLD_MS : 120, steady: true }}
+          style={[styles.fill, { width: holding ? '100%' : '0%' }]}
+        />
+        {busy ? (
+          <ActivityIndicator aria-hidden color={palette.ink} />
+        ) : (
+          <Icon name="trash" size={20} />
+        )}
+        <Txt look="button" center>
+          {label}
+        </Txt>
+      </Chunky>
+      <Txt look="small" soft center aria-hidden>
+        {words(holding ? 'keepHolding' : 'holdHint')}
+      </Txt>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { minHeight: size.button, paddingHorizontal: space.md, overflow: 'hidden' },
+  fill: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: hues.coral.tint },
+});

@@ -1,0 +1,75 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { buzz } from '@/services/haptics';
+import { Icon } from '../art';
+import { Tiles } from '../layout/stacks';
+import { useViewport } from '../layout/useViewport';
+import { addStrings } from '../text/strings';
+import { Txt } from '../text/Txt';
+import { space, type Hue } from '../tokens';
+import { Chunky } from './Chunky';
+
+export type KeyPress = { type: 'digit'; digit: number } | { type: 'delete' | 'submit' };
+
+interface Props {
+  onKey: (key: KeyPress) => void;
+  /** Without Submit, for entries of a fixed length. */
+  digitsOnly?: boolean;
+}
+
+const t = addStrings('keypad', { delete: 'Delete', submit: 'Submit' });
+
+/** Fills its parent. Memoised, so that typing a digit does not draw twelve keys again. */
+export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactNode {
+  const { tablet, tight, low } = useViewport();
+  const zoom = tablet ? 1.35 : 1;
+
+  const key = (label: string, press: KeyPress, face: ReactNode, hue: Hue = 'white'): ReactNode => (
+    <Chunky
+      key={label}
+      hue={hue}
+      aria-label={label}
+      style={styles.key}
+      faceStyle={styles.face}
+      onPress={() => {
+        onKey(press);
+        if (press.type !== 'submit') buzz('tap');
+      }}
+    >
+      {face}
+    </Chunky>
+  );
+  const digitKey = (digit: number): ReactNode =>
+    key(
+      String(digit),
+      { type: 'digit', digit },
+      <Txt look="figure" zoom={zoom * 1.1}>
+        {digit}
+      </Txt>,
+    );
+
+  return (
+    <Tiles columns={3} gap={tablet ? 'gap' : 'sm'} grow>
+      {[1, 2, 3, 4, 5, 6, 7, 8, 9].map(digitKey)}
+      {key(t('delete'), { type: 'delete' }, <Icon name="backspace-outline" size={30 * zoom} />)}
+      {digitKey(0)}
+      {digitsOnly ? (
+        <View />
+      ) : (
+        key(
+          t('submit'),
+          { type: 'submit' },
+          <>
+            <Icon name="checkmark-circle" size={(tight || low ? 18 : 22) * zoom} />
+            <Txt look="button" zoom={tight || low ? 0.9 : zoom}>
+              {t('submit')}
+            </Txt>
+          </>,
+          'green',
+        )
+      )}
+    </Tiles>
+  );
+});
+
+const styles = StyleSheet.create({ key: { flex: 1 }, face: { gap: space.xs } });

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconName } from '../art';
+import { Txt } from '../text/Txt';
+import { hues, palette, radius, shadow, size, space, type Hue } from '../tokens';
+import { Tappable } from './Tappable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  hue?: Hue;
+}
+
+/** An icon alone. Its label is for screen readers. */
+export function RoundButton({
+  icon,
+  label,
+  onPress,
+  hue = 'white',
+}: Props & { icon: IconName }): ReactNode {
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={[styles.round, ...fill(hue)]}>
+      <Icon name={icon} size={24} />
+    </Tappable>
+  );
+}
+
+interface PillProps extends Props {
+  icon?: IconName;
+  spoken?: string;
+  busy?: boolean;
+}
+
+/** A quiet button, for whatever is not the main action. */
+export function PillButton({
+  icon,
+  label,
+  spoken,
+  busy,
+  onPress,
+  hue = 'sand',
+}: PillProps): ReactNode {
+  return (
+    <Tappable
+      aria-label={spoken ?? label}
+      aria-busy={busy}
+      onPress={() => !busy && onPress()}
+      style={[styles.round, styles.pill, ...fill(hue)]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette.ink} />
+      ) : (
+        icon && <Icon name={icon} size={18} />
+      )}
+      <Txt look="strong" center>
+        {label}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const fill = (hue: Hue) => [{ backgroundColor: hues[hue].face }, hue === 'white' && shadow.card];
+
+const styles = StyleSheet.create({
+  round: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pill: { flexDirection: 'row', gap: space.xs + 2, paddingHorizontal: space.md, maxWidth: '100%' },
+});

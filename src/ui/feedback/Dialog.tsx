@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RoundButton } from '../controls/RoundButton';
+import { Row } from '../layout/stacks';
+import { Txt } from '../text/Txt';
+import { words } from '../text/words';
+import { measure, palette, radius, shadow, space } from '../tokens';
+
+interface Props {
+  title: string;
+  /** The title holds a user's own text, so it is set in the fuller font. */
+  named?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open while mounted. iOS can't present a modal while another is leaving, so a flow of several
+ * steps keeps one Dialog mounted and changes what is in it.
+ */
+export function Dialog({ title, named, onClose, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.sheet,
+            { marginTop: insets.top + space.gap, marginBottom: insets.bottom + space.gap },
+          ]}
+        >
+          <Row style={styles.head}>
+            <Txt role="heading" look={named ? 'name' : 'title'} grow>
+              {title}
+            </Txt>
+            <RoundButton icon="close" label={words('close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.gap,
+    backgroundColor: palette.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: measure.dialog,
+    borderRadius: radius.xl,
+    backgroundColor: palette.page,
+    overflow: 'hidden',
+    ...shadow.floating,
+  },
+  head: { padding: space.md, paddingLeft: space.md + space.xs, paddingBottom: space.xs },
+  body: { gap: space.gap, padding: space.md + space.xs, paddingTop: space.sm },
+});

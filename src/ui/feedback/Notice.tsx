@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { FrogOnPad, type FrogMood } from '../art';
+import { Column } from '../layout/stacks';
+import { useViewport } from '../layout/useViewport';
+import { Txt } from '../text/Txt';
+import { words } from '../text/words';
+import { hues, measure, space } from '../tokens';
+
+interface Props {
+  mood: FrogMood;
+  title: string;
+  detail?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** An empty, offline or error state. */
+export function Notice({ mood, title, detail, children }: Props): ReactNode {
+  const { height } = useViewport();
+  return (
+    <Column center style={styles.notice}>
+      <FrogOnPad mood={mood} size={height < 600 ? 96 : 156} />
+      <Column gap="xs">
+        <Txt role="heading" look="title" center>
+          {title}
+        </Txt>
+        {detail !== undefined && (
+          <Txt soft center>
+            {detail}
+          </Txt>
+        )}
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+export function Loading(): ReactNode {
+  return (
+    <Column center style={styles.notice}>
+      <ActivityIndicator size="large" color={hues.green.edge} aria-label={words('loading')} />
+      <Txt soft aria-hidden>
+        {words('loading')}…
+      </Txt>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: measure.dialog,
+    alignSelf: 'center',
+    padding: space.gap,
+  },
+});
