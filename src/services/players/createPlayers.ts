@@ -1,0 +1,124 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  closeRound,
+  foldSummary,
+  rewardsBetween,
+  type Game,
+  type GameEnding,
+  type Rewards,
+  type Round,
+  type RoundPlan,
+} from '@/core';
+import type { Clock } from '../clock';
+import type { Shelf } from '../storage';
+import { gameSchema, packGame, packRound } from './gameRecords';
+import { EMPTY_LEDGER, enterGame, type Ledger } from './ledger';
+import { eraseFolders, loadPlayers } from './loadPlayers';
+import { keys, type Player } from './player';
+import { newProfile, type Identity, type Profile } from './profile';
+
+export interface Outcome {
+  game: Game;
+  rewards: Rewards;
+}
+
+/** The children on this device. Changes show at once, and reach the disk in order behind. */
+export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
+  load(): Promise<void>;
+  find(id: string): Player | undefined;
+  findPupil(pupilId: string): Player | undefined;
+  add(profile: Identity & Partial<Profile>): string;
+  remove(id: string): void;
+  changeProfile(id: string, changes: Partial<Profile>): void;
+  changeAvatar(id: string, avatarId: Profile['avatarId']): void;
+  changeLedger(id: string, change: (ledger: Ledger) => Partial<Ledger>): void;
+  /** Abandons any game in progress. */
+  startRound(id: string, plan: RoundPlan): void;
+  saveRound(id: string, round: Round): void;
+  endRound(id: string, ending: GameEnding, wonChallenge?: boolean): Outcome | null;
+  /** Null when the record is damaged. */
+  readGame(id: string, slot: number): Promise<Game | null>;
+}
+
+export function createPlayers(shelf: Shelf, clock: Clock, newId: () => string): Players {
+  const { setState, ...state } = createStore<Player[]>(() => []);
+  const find = (id: string): Player | undefined =>
+    state.getState().find((player) => player.id === id);
+  const ids = (): string[] => state.getState().map((player) => player.id);
+
+  // A late change to a removed player is dropped, so nothing of theirs returns to the disk.
+  function update(id: string, change: (player: Player) => Partial<Player>): void {
+    const player = find(id);
+    if (!player) return;
+    const next = { ...player, ...change(player) };
+    if (next.profile !== player.profile) shelf.write(keys.profile(id), next.profile);
+    if (next.ledger !== player.ledger) shelf.write(keys.ledger(id), next.ledger);
+    if (next.round !== player.round)
+      shelf.write(keys.round(id), next.round && packRound(next.round));
+    setState((players) => players.map((other) => (other.id === id ? next : other)), true);
+  }
+
+  // The game is written first, then the ledger, then the round's removal. Loading completes the
+  // sequence from any point.
+  function endRound(id: string, ending: GameEnding, wonChallenge = false): Outcome | null {
+    const player = find(id);
+    if (!player?.round) return null;
+    const game = closeRound(player.round, ending);
+    const ledger = enterGame(player.ledger, game);
+    if (wonChallenge)
+      ledger.summary = foldSummary(ledger.summary, { kind: 'challengeWon', at: clock.now() });
+
+    shelf.write(keys.game(id, player.ledger.games), packGame(game));
+    update(id, () => ({ ledger, round: null }));
+    return { game, rewards: rewardsBetween(player.ledger.summary, ledger.summary) };
+  }
+
+  return {
+    ...state,
+    find,
+    endRound,
+    findPupil: (pupilId) =>
+      state.getState().find(({ profile }) => profile.link?.pupilId === pupilId),
+    load: async () => setState(await loadPlayers(shelf, newId), true),
+    readGame: async (id, slot) => (await shelf.read(keys.game(id, slot), gameSchema)).value,
+    changeProfile: (id, changes) =>
+      update(id, ({ profile }) => ({ profile: { ...profile, ...changes } })),
+    changeAvatar: (id, avatarId) =>
+      update(id, ({ profile }) => ({
+        profile: { ...profile, avatarId, avatarUnsent: profile.link !== null },
+      })),
+    changeLedger: (id, change) =>
+      update(id, ({ ledger }) => ({ ledger: { ...ledger, ...change(ledger) } })),
+    saveRound: (id, round) =>
+      update(id, (player) => (player.round?.id === round.id ? { round } : {})),
+
+    add(given) {
+      const id = newId();
+      const profile = { ...newProfile(given, newId()), ...given };
+      shelf.write(keys.profile(id), profile);
+      shelf.write(keys.list, { ids: [...ids(), id], erasing: [] });
+      setState((players) => [...players, { id, profile, ledger: EMPTY_LEDGER, round: null }], true);
+      return id;
+    },
+
+    remove(id) {
+      setState((players) => players.filter((player) => player.id !== id), true);
+      eraseFolders(shelf, { ids: ids(), erasing: [id] });
+    },
+
+    startRound(id, plan) {
+      endRound(id, 'abandoned');
+      const now = clock.now();
+      update(id, ({ ledger }) => ({
+        round: {
+          ...plan,
+          id: newId(),
+          startedAt: now,
+          playedAt: now,
+          recordToBeat: ledger.summary.bestStreak,
+          answers: [],
+        },
+      }));
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import * as v from 'valibot';
+import {
+  GAME_ENDINGS,
+  GAME_FORMATS,
+  GAME_TYPES,
+  markAnswer,
+  scoreAnswers,
+  toQuestion,
+  type Answer,
+  type Game,
+  type GameBasics,
+  type Round,
+} from '@/core';
+import { field, type RecordSchema } from '../storage';
+
+// Games are the bulk of what a device stores, so they are kept as rows without field names, and
+// without anything that marking them again gives back.
+
+const { count, time, textOrNull } = field;
+
+const basics = v.pipe(
+  v.tuple([
+    v.string(),
+    v.picklist(GAME_TYPES),
+    v.picklist(GAME_FORMATS),
+    field.operation,
+    field.level,
+    textOrNull,
+    textOrNull,
+    textOrNull,
+    time,
+  ]),
+  v.transform(([id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt]) => {
+    return { id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt };
+  }),
+);
+
+function packBasics(game: GameBasics): v.InferInput<typeof basics> {
+  const { id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt } = game;
+  return [id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt];
+}
+
+const question = v.pipe(
+  v.tuple([count, field.op, count]),
+  v.transform(([a, op, b]) => toQuestion({ a, op, b })),
+);
+
+const answer = v.pipe(
+  v.tuple([count, field.op, count, v.nullable(count), count]),
+  v.transform(([a, op, b, given, ms]) => markAnswer({ a, op, b }, given, ms)),
+);
+
+function packAnswer({ a, op, b, given, ms }: Answer): v.InferInput<typeof answer> {
+  return [a, op, b, given, ms];
+}
+
+export const gameSchema: RecordSchema<Game> = v.pipe(
+  v.tuple([basics, v.picklist(GAME_ENDINGS), count, time, field.day, v.array(answer)]),
+  v.transform(([game, status, questionCount, finishedAt, day, answers]) => {
+    return { ...game, ...scoreAnswers(answers), status, questionCount, finishedAt, day, answers };
+  }),
+);
+
+export function packGame(game: Game): unknown {
+  const { status, questionCount, finishedAt, day, answers } = game;
+  return [packBasics(game), status, questionCount, finishedAt, day, answers.map(packAnswer)];
+}
+
+export const roundSchema: RecordSchema<Round> = v.pipe(
+  v.tuple([
+    basics,
+    v.nullable(count),
+    v.boolean(),
+    count,
+    time,
+    v.pipe(v.array(question), v.nonEmpty()),
+    v.array(answer),
+  ]),
+  v.transform(([game, table, timer, recordToBeat, playedAt, questions, answers]) => {
+    return { ...game, table, timer, recordToBeat, playedAt, questions, answers };
+  }),
+);
+
+export function packRound(round: Round): unknown {
+  const { table, timer, recordToBeat, playedAt } = round;
+  const questions = round.questions.map(({ a, op, b }) => [a, op, b]);
+  return [
+    packBasics(round),
+    table,
+    timer,
+    recordToBeat,
+    playedAt,
+    questions,
+    round.answers.map(packAnswer),
+  ];
+}

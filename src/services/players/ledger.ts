@@ -1,0 +1,89 @@
+import * as v from 'valibot';
+import { BADGE_IDS, EMPTY_SUMMARY, foldSummary, RANKS, type Game, type Summary } from '@/core';
+import { field, type RecordSchema } from '../storage';
+
+const { count } = field;
+const tally = v.object({ answered: count, correct: count });
+
+const summarySchema: RecordSchema<Summary> = v.object({
+  ...v.entriesFromList(
+    [
+      'revision',
+      'totalCorrect',
+      'totalAnswered',
+      'bestStreak',
+      'gamesFinished',
+      'longestPerfectRound',
+      'topLevel',
+      'daysPlayed',
+      'factsFixed',
+      'tasksCompleted',
+      'challengesWon',
+    ],
+    count,
+  ),
+  rank: v.picklist(RANKS),
+  badges: v.record(v.picklist(BADGE_IDS), field.time),
+  perOp: v.object({ add: tally, sub: tally, mul: tally, div: tally }),
+  perDay: v.record(field.day, tally),
+  recent: v.record(v.string(), v.string()),
+  tricky: v.array(
+    v.object({ a: count, op: field.op, b: count, level: field.level, rightSince: count }),
+  ),
+});
+
+const taskResultSchema = v.object({ finishedAt: field.time, score: count, outOf: count });
+
+/**
+ * A profile's games lie in numbered slots, oldest first. The ledger says how many of them its
+ * summary holds and how far each stage of sending has come, so one write moves them all together.
+ */
+export const ledgerSchema = v.object({
+  games: count,
+  lastGameId: field.textOrNull,
+  summary: summarySchema,
+  /** The earliest finished game of each task. */
+  taskResults: v.record(v.string(), taskResultSchema),
+  /** How many slots the server has taken or refused. */
+  sent: count,
+  /** How many slots the server has counted, and the summary revision that covers them. */
+  stamped: count,
+  stampRevision: count,
+  /** Slots that the server will not take. */
+  refused: v.array(count),
+});
+
+export type TaskResult = v.InferOutput<typeof taskResultSchema>;
+export type Ledger = v.InferOutput<typeof ledgerSchema>;
+
+export const NOTHING_SENT = {
+  sent: 0,
+  stamped: 0,
+  stampRevision: 0,
+  refused: [],
+} satisfies Partial<Ledger>;
+
+export const EMPTY_LEDGER: Ledger = {
+  games: 0,
+  lastGameId: null,
+  summary: EMPTY_SUMMARY,
+  taskResults: {},
+  ...NOTHING_SENT,
+};
+
+/** Enters the game in the next slot. */
+export function enterGame(ledger: Ledger, game: Game): Ledger {
+  const summary = foldSummary(ledger.summary, { kind: 'game', game });
+  const entered = { ...ledger, summary, games: ledger.games + 1, lastGameId: game.id };
+  const { taskId, finishedAt } = game;
+  if (taskId === null || game.status !== 'finished' || taskId in ledger.taskResults) return entered;
+
+  return {
+    ...entered,
+    summary: foldSummary(summary, { kind: 'taskCompleted', at: finishedAt }),
+    taskResults: {
+      ...ledger.taskResults,
+      [taskId]: { finishedAt, score: game.correct, outOf: game.answered },
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import type { Shelf } from '../storage';
+import { gameSchema, roundSchema } from './gameRecords';
+import { EMPTY_LEDGER, enterGame, ledgerSchema, type Ledger } from './ledger';
+import { keys, type Player } from './player';
+import { newProfile, profileSchema, type Identity } from './profile';
+
+const listSchema = v.object({ ids: v.array(v.string()), erasing: v.array(v.string()) });
+type PlayerList = v.InferOutput<typeof listSchema>;
+
+/** Stands in for a profile that can't be read, so that the child's games can still be reached. */
+const NAMELESS: Identity = { nickname: 'Player', avatarId: 'robot' };
+
+/** Reads every player, and completes whatever a crash cut short. */
+export async function loadPlayers(shelf: Shelf, newId: () => string): Promise<Player[]> {
+  const stored = await shelf.read(keys.list, listSchema);
+  if (!stored.exists) return [];
+
+  const { ids, erasing } = stored.value ?? (await listFromKeys(shelf));
+  if (erasing.length > 0) eraseFolders(shelf, { ids, erasing });
+  return Promise.all(ids.map((id) => loadPlayer(shelf, id, newId)));
+}
+
+/** The list names a folder as being erased until it is gone, so a crash leaves nothing behind. */
+export function eraseFolders(shelf: Shelf, list: PlayerList): void {
+  shelf.write(keys.list, list);
+  for (const id of list.erasing) shelf.removeUnder(keys.folder(id));
+  shelf.write(keys.list, { ...list, erasing: [] });
+}
+
+async function listFromKeys(shelf: Shelf): Promise<PlayerList> {
+  const ids = (await shelf.keysUnder(keys.everyone)).map((key) => key.split('/')[1]!);
+  return { ids: [...new Set(ids)], erasing: [] };
+}
+
+async function loadPlayer(shelf: Shelf, id: string, newId: () => string): Promise<Player> {
+  const [profile, ledger, round] = await Promise.all([
+    shelf.read(keys.profile(id), profileSchema),
+    loadLedger(shelf, id),
+    shelf.read(keys.round(id), roundSchema),
+  ]);
+  return {
+    id,
+    profile: profile.value ?? newProfile(NAMELESS, newId()),
+    ledger,
+    // A round that is also the last game has ended; only its removal was lost.
+    round: round.value?.id === ledger.lastGameId ? null : round.value,
+  };
+}
+
+/** Enters any games beyond the ledger's count: one after a crash, all of them if it was damaged. */
+async function loadLedger(shelf: Shelf, id: string): Promise<Ledger> {
+  let ledger = (await shelf.read(keys.ledger(id), ledgerSchema)).value ?? EMPTY_LEDGER;
+  for (;;) {
+    const game = await shelf.read(keys.game(id, ledger.games), gameSchema);
+    if (!game.exists) return ledger;
+    ledger = game.value ? enterGame(ledger, game.value) : { ...ledger, games: ledger.games + 1 };
+  }
+}

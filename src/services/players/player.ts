@@ -1,0 +1,24 @@
+import type { Round } from '@/core';
+import type { Ledger } from './ledger';
+import type { Profile } from './profile';
+
+/** Everything about one child that the device holds in memory. Ended games stay on disk. */
+export interface Player {
+  id: string;
+  profile: Profile;
+  ledger: Ledger;
+  round: Round | null;
+}
+
+export const MOST_PLAYERS = 60;
+
+export const keys = {
+  list: 'players',
+  everyone: 'player/',
+  folder: (id: string): string => `player/${id}/`,
+  profile: (id: string): string => `player/${id}/profile`,
+  ledger: (id: string): string => `player/${id}/ledger`,
+  round: (id: string): string => `player/${id}/round`,
+  games: (id: string): string => `player/${id}/game/`,
+  game: (id: string, slot: number): string => `player/${id}/game/${slot}`,
+};

@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+import { AVATAR_IDS, ROUND_LENGTHS } from '@/core';
+import { field } from '../storage';
+
+const linkSchema = v.object({
+  pupilId: v.string(),
+  classId: field.textOrNull,
+  guardianId: field.textOrNull,
+  joinedAt: v.nullable(field.time),
+});
+
+export const profileSchema = v.object({
+  nickname: v.string(),
+  avatarId: v.picklist(AVATAR_IDS),
+  /** The avatar was changed here, and the server has yet to hear of it. */
+  avatarUnsent: v.boolean(),
+  /** Sent when this profile joins a class or is adopted, so that a retry makes no second pupil. */
+  requestId: v.string(),
+  /** The pupil on the server, or null for a device-only profile. */
+  link: v.nullable(linkSchema),
+  lastSettings: v.nullable(
+    v.object({
+      operation: field.operation,
+      level: field.level,
+      table: v.nullable(field.count),
+      length: v.picklist(ROUND_LENGTHS),
+      timer: v.boolean(),
+    }),
+  ),
+});
+
+export type PupilLink = v.InferOutput<typeof linkSchema>;
+export type Profile = v.InferOutput<typeof profileSchema>;
+export type Identity = Pick<Profile, 'nickname' | 'avatarId'>;
+
+export function newProfile({ nickname, avatarId }: Identity, requestId: string): Profile {
+  return { nickname, avatarId, avatarUnsent: false, requestId, link: null, lastSettings: null };
+}

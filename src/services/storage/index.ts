@@ -1,0 +1,3 @@
+export * from './shelf';
+export * from './storedValue';
+export * as field from './fields';
