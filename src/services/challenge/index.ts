@@ -1,0 +1,3 @@
+export * from './desk';
+export * from './liveLink';
+export * from './presence';

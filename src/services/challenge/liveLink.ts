@@ -1,0 +1,78 @@
+import { CHALLENGE_HEARTBEAT_MS, CHALLENGE_QUESTIONS, opponentOf, type Tally } from '@/core';
+import type { Clock } from '../clock';
+import { reasonOf } from '../failure';
+import type { Duel } from '../firebase';
+import type { ChallengeDesk } from './desk';
+
+export interface LiveLink {
+  report(tally: Tally): void;
+  stop(): void;
+}
+
+interface Needs {
+  desk: ChallengeDesk;
+  duel: Duel;
+  clock: Clock;
+  /** The server refused a write although the challenge goes on. */
+  onRefused: () => void;
+}
+
+const RETRY_MS = 700;
+
+/** Sends this pupil's progress and heartbeat through a live challenge, and follows the opponent's. */
+export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: Tally): LiveLink {
+  const { server, pupilId } = desk;
+  let tally = starting;
+  let stopped = false;
+  let wake = (): void => {};
+
+  const follow = (playerId: string): (() => void) =>
+    server.watchProgress(duel.id, playerId)(
+      (progress) => progress && desk.noteProgress(duel.id, playerId, progress),
+      onRefused,
+    );
+  const stops = [follow(opponentOf(duel, pupilId))];
+
+  /** Resolves to how long to wait before sending again, or null when there is no more to send. */
+  async function send(sending: Tally): Promise<number | null> {
+    const finished = sending.answered === CHALLENGE_QUESTIONS;
+    try {
+      await server.sendProgress(duel.id, sending);
+    } catch (error) {
+      if (reasonOf(error) !== 'denied') throw error;
+      // A finish can be written only once, so that refusal may be of a write whose reply was lost.
+      if (finished) return null;
+      await desk.answer('settleChallenge', duel.id);
+      const latest = desk.getState().duel;
+      if (!stopped && latest?.id === duel.id && latest.state === 'live') onRefused();
+      return null;
+    }
+    return finished ? null : CHALLENGE_HEARTBEAT_MS;
+  }
+
+  // One write at a time, each with the latest totals, so a slow network skips rather than queues.
+  async function keepSending(): Promise<void> {
+    while (!stopped) {
+      const sending = tally;
+      const waitMs = await send(sending).catch(() => RETRY_MS);
+      if (waitMs === null) break;
+      if (sending === tally)
+        await Promise.race([clock.sleep(waitMs), new Promise<void>((resolve) => (wake = resolve))]);
+    }
+    // The desk settles as soon as the server holds both finishes.
+    if (!stopped) stops.push(follow(pupilId));
+  }
+
+  void keepSending();
+  return {
+    report(latest) {
+      if (latest.answered === tally.answered) return;
+      tally = latest;
+      wake();
+    },
+    stop() {
+      stopped = true;
+      stops.forEach((stop) => stop());
+    },
+  };
+}

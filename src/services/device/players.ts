@@ -1,0 +1,15 @@
+import { useStore } from 'zustand';
+import { deviceClock } from '../clock';
+import { createPlayers, type Player } from '../players';
+import { randomId } from '../random';
+import { shelf } from './shelf';
+
+export const players = createPlayers(shelf, deviceClock, randomId);
+
+export function usePlayers(): Player[] {
+  return useStore(players);
+}
+
+export function usePlayer(id: string | undefined): Player | undefined {
+  return useStore(players, (all) => all.find((player) => player.id === id));
+}

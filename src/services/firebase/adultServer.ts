@@ -1,0 +1,80 @@
+import { where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getCount,
+  query,
+  setDoc,
+  updateDoc,
+  where as whereOnce,
+} from 'firebase/firestore/lite';
+import type { AdultDoc, TaskProgressDoc } from '@/core';
+import type { Call, Connection } from './connection';
+import { pupilRecords, toPupil, type PupilRecords } from './records';
+import type { ClassTask, LinkRequest, Pupil, SchoolClass, Watch } from './types';
+
+/** The server, as the signed-in teacher or parent sees it. */
+export interface AdultServer {
+  call: Call;
+  watchSelf: Watch<AdultDoc | null>;
+  recordsOf(pupilId: string): PupilRecords;
+
+  watchChildren: Watch<Pupil[]>;
+  watchOwnRequests: Watch<LinkRequest[]>;
+
+  watchClasses: Watch<SchoolClass[]>;
+  watchClass(classId: string): Watch<SchoolClass | null>;
+  renameClass(classId: string, name: string): Promise<void>;
+  countPupils(classId: string): Promise<number>;
+  watchRoster(classId: string): Watch<Pupil[]>;
+  watchPendingRequests(classId: string): Watch<LinkRequest[]>;
+
+  watchTasks(classId: string): Watch<ClassTask[]>;
+  watchTaskProgress(taskId: string): Watch<TaskProgressDoc[]>;
+  countFinished(taskId: string): Promise<number>;
+  saveTask(task: Omit<ClassTask, 'ownerId'>): Promise<void>;
+  deleteTask(taskId: string): Promise<void>;
+}
+
+// Rules are not filters: each query has to name the field that its rule tests.
+export function adultServer(connection: Connection, uid: string): AdultServer {
+  const { call, request, watchDocument, watchList } = connection;
+  const matching = (fields: Record<string, string>) =>
+    Object.entries(fields).map(([name, value]) => where(name, '==', value));
+  const countTaught = (path: string, ...filters: ReturnType<typeof whereOnce>[]) =>
+    request(async (db) => {
+      const taught = query(collection(db, path), whereOnce('teacherId', '==', uid), ...filters);
+      return (await getCount(taught)).data().count;
+    });
+
+  return {
+    call,
+    watchSelf: watchDocument(`adults/${uid}`),
+    recordsOf: (pupilId) => pupilRecords(connection, pupilId),
+
+    watchChildren: watchList('pupils', matching({ guardianId: uid }), toPupil),
+    watchOwnRequests: watchList('linkRequests', matching({ parentId: uid })),
+
+    watchClasses: watchList('classes', matching({ ownerId: uid })),
+    watchClass: (classId) => watchDocument(`classes/${classId}`),
+    renameClass: (classId, name) =>
+      request((db) => updateDoc(doc(db, 'classes', classId), { name })),
+    countPupils: (classId) => countTaught('pupils', whereOnce('classId', '==', classId)),
+    watchRoster: (classId) => watchList('pupils', matching({ teacherId: uid, classId }), toPupil),
+    watchPendingRequests: (classId) =>
+      watchList('linkRequests', matching({ teacherId: uid, classId, state: 'pending' })),
+
+    watchTasks: (classId) => watchList('tasks', matching({ ownerId: uid, classId })),
+    watchTaskProgress: (taskId) => watchList('taskProgress', matching({ teacherId: uid, taskId })),
+    countFinished: (taskId) =>
+      countTaught(
+        'taskProgress',
+        whereOnce('taskId', '==', taskId),
+        whereOnce('state', 'in', ['done', 'late']),
+      ),
+    saveTask: ({ id, ...task }) =>
+      request((db) => setDoc(doc(db, 'tasks', id), { ...task, ownerId: uid })),
+    deleteTask: (taskId) => request((db) => deleteDoc(doc(db, 'tasks', taskId))),
+  };
+}

@@ -1,0 +1,61 @@
+import {
+  collection,
+  documentId,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type DocumentData,
+} from 'firebase/firestore/lite';
+import { markAnswer, type Answer, type AnswerDoc, type GameDoc, type Summary } from '@/core';
+import type { Connection } from './connection';
+import type { HistoryLine, Pupil, Watch } from './types';
+
+/** What a pupil and their adults can all read about that pupil. */
+export interface PupilRecords {
+  watchPupil: Watch<Pupil | null>;
+  watchSummary: Watch<Summary | null>;
+  /** Newest first. */
+  readGames(count: number, after?: HistoryLine): Promise<HistoryLine[]>;
+  readAnswers(gameId: string): Promise<Answer[]>;
+}
+
+export function toPupil(fields: DocumentData): Pupil {
+  return { ...(fields as Pupil), lastActiveAt: fields.lastActiveAt?.toMillis() ?? null };
+}
+
+export function pupilRecords(
+  { request, watchDocument }: Connection,
+  pupilId: string,
+): PupilRecords {
+  const theirs = where('pupilId', '==', pupilId);
+  return {
+    watchPupil: watchDocument(`pupils/${pupilId}`, toPupil),
+    watchSummary: watchDocument(`summaries/${pupilId}`, ({ id, ...summary }) => summary as Summary),
+
+    readGames: (count, after) =>
+      request(async (db) => {
+        const newestFirst = [orderBy('finishedAt', 'desc'), orderBy(documentId(), 'desc')];
+        const from = after ? [startAfter(after.finishedAt, after.id)] : [];
+        const page = await getDocs(
+          query(collection(db, 'games'), theirs, ...newestFirst, ...from, limit(count)),
+        );
+        return page.docs.map((found) => {
+          const { stamp, ...game } = found.data() as GameDoc;
+          // The server's marking stands over the score that the device sent.
+          return { ...game, ...stamp, id: found.id };
+        });
+      }),
+
+    readAnswers: (gameId) =>
+      request(async (db) => {
+        const { docs } = await getDocs(query(collection(db, 'games', gameId, 'answers'), theirs));
+        return docs
+          .map((found) => found.data() as AnswerDoc)
+          .sort((one, other) => one.index - other.index)
+          .map((answer) => markAnswer(answer, answer.given, answer.ms));
+      }),
+  };
+}

@@ -1,0 +1,31 @@
+import { applicationId } from 'expo-application';
+import { exchangeCodeAsync } from 'expo-auth-session';
+import { discovery } from 'expo-auth-session/providers/google';
+import { Platform } from 'react-native';
+import { Failure } from '../failure';
+import { promptGoogle, type GoogleClientIds } from './prompt';
+
+/** Phones get a code from Google and exchange it, with PKCE in place of a client secret. */
+export async function askGoogle(clientIds: GoogleClientIds): Promise<string | null> {
+  const redirectUri = `${applicationId}:/oauthredirect`;
+  const consent = await promptGoogle(Platform.select(clientIds), { redirectUri });
+  if (!consent) return null;
+
+  const { clientId, codeVerifier = '' } = consent.request;
+  const { idToken } = await exchangeCodeAsync(
+    {
+      clientId,
+      redirectUri,
+      code: consent.params.code ?? '',
+      extraParams: { code_verifier: codeVerifier },
+    },
+    discovery,
+  );
+  if (!idToken) throw new Failure('signInRefused');
+  return idToken;
+}
+
+/** True in the pop-up window that a browser opens for Google. Phones have none. */
+export function closesSignInWindow(): boolean {
+  return false;
+}

@@ -1,0 +1,32 @@
+import { AuthRequest, Prompt, type AuthRequestConfig } from 'expo-auth-session';
+import { discovery } from 'expo-auth-session/providers/google';
+import { Failure } from '../failure';
+
+export interface GoogleClientIds {
+  ios?: string;
+  android?: string;
+  web?: string;
+}
+
+interface Consent {
+  request: AuthRequest;
+  params: Record<string, string>;
+}
+
+/** Shows Google's own page. Resolves to null if it is closed, and rejects if Google refuses. */
+export async function promptGoogle(
+  clientId: string | undefined,
+  config: Omit<AuthRequestConfig, 'clientId'>,
+): Promise<Consent | null> {
+  if (!clientId) throw new Failure('notSetUp');
+  const request = new AuthRequest({
+    ...config,
+    clientId,
+    scopes: ['openid', 'profile', 'email'],
+    prompt: Prompt.SelectAccount,
+  });
+  // A private session on iOS leaves no Google cookie for a child to sign in with afterwards.
+  const result = await request.promptAsync(discovery, { preferEphemeralSession: true });
+  if (result.type === 'error') throw new Failure('signInRefused', { cause: result.error });
+  return result.type === 'success' ? { request, params: result.params } : null;
+}

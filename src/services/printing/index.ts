@@ -1,0 +1,38 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+export interface Printer {
+  print(html: string, fileName: string): Promise<void>;
+  /** Absent in a browser, whose print dialog saves the PDF itself. */
+  share?(html: string, fileName: string): Promise<void>;
+}
+
+// In points. Without these, expo-print makes US Letter.
+const A4 = { width: 595, height: 842 };
+const IOS_CANCELLED = 'ERR_PRINT_INCOMPLETE';
+
+async function writePdf(html: string, fileName: string): Promise<string> {
+  const pdf = new File((await printToFileAsync({ html, ...A4, textZoom: 100 })).uri);
+  const named = new File(Paths.cache, fileName);
+  await pdf.move(named, { overwrite: true });
+  return named.uri;
+}
+
+export const printer: Printer = {
+  async print(html, fileName) {
+    const uri = await writePdf(html, fileName);
+    await printAsync({ uri }).catch((error: { code?: string }) => {
+      if (error.code !== IOS_CANCELLED) throw error;
+    });
+  },
+  share: async (html, fileName) =>
+    shareAsync(await writePdf(html, fileName), {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+    }),
+};
+
+export function readBase64(uri: string): Promise<string> {
+  return new File(uri).base64();
+}

@@ -1,0 +1,29 @@
+import type { Printer } from './index';
+
+let frame: HTMLIFrameElement | undefined;
+
+// In a browser expo-print prints the whole app, so the booklet is given a frame of its own.
+export const printer: Printer = {
+  async print(html) {
+    frame?.remove();
+    const page = (frame = document.createElement('iframe'));
+    page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+    page.srcdoc = html;
+    await new Promise((loaded) => {
+      page.onload = loaded;
+      document.body.append(page);
+    });
+    await Promise.all([...page.contentDocument!.fonts].map((font) => font.load()));
+    page.contentWindow!.print();
+  },
+};
+
+export async function readBase64(uri: string): Promise<string> {
+  const file = await (await fetch(uri, { cache: 'force-cache' })).blob();
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).split(',')[1]!);
+    reader.onerror = reject;
+    reader.readAsDataURL(file);
+  });
+}

@@ -1,0 +1,2 @@
+export * from './createSync';
+export { takeSummary } from './sendQueue';

@@ -1,0 +1,86 @@
+import { adoptSummary, type Game, type Summary } from '@/core';
+import { Failure, reasonOf } from '../failure';
+import type { PupilServer } from '../firebase';
+import type { Ledger, Players } from '../players';
+
+/** One profile and its pupil on the server. */
+export interface Channel {
+  players: Players;
+  playerId: string;
+  pupilId: string;
+  server: PupilServer;
+}
+
+/** Runs `step` on each slot from one of the ledger's counts up to another. The step moves it on. */
+async function eachSlot(
+  { players, playerId }: Channel,
+  [from, to]: ['sent', 'games'] | ['stamped', 'sent'],
+  step: (game: Game | null, ledger: Ledger) => Promise<Partial<Ledger> | null>,
+): Promise<boolean> {
+  for (;;) {
+    const ledger = players.find(playerId)?.ledger;
+    if (!ledger || ledger[from] >= ledger[to]) return true;
+    const changes = await step(await players.readGame(playerId, ledger[from]), ledger);
+    if (!changes) return false;
+    players.changeLedger(playerId, () => ({ ...changes, [from]: ledger[from] + 1 }));
+  }
+}
+
+/** Sends the waiting games, oldest first. One leaves the queue only once its fate is known. */
+export async function sendGames(channel: Channel): Promise<void> {
+  await eachSlot(channel, ['sent', 'games'], async (game, { sent, refused }) =>
+    game && (await deliver(channel, game)) ? {} : { refused: [...refused, sent] },
+  );
+}
+
+async function deliver({ server, pupilId }: Channel, game: Game): Promise<boolean> {
+  try {
+    await server.sendGame(game);
+    return true;
+  } catch (error) {
+    if (reasonOf(error) !== 'denied') throw error;
+  }
+  // A resend, a bad game and a deleted pupil all look alike, so the server is asked which it was.
+  const { fate } = await server.call('askFate', { pupilId, gameId: game.id });
+  if (fate === 'deleted') throw new Failure('signedOut');
+  return fate === 'stored';
+}
+
+/** True once the server has counted every game that it took. */
+export function readStamps(channel: Channel): Promise<boolean> {
+  return eachSlot(
+    channel,
+    ['stamped', 'sent'],
+    async (game, { stamped, refused, stampRevision }) => {
+      if (!game || refused.includes(stamped)) return {};
+      const revision = await channel.server.readStamp(game.id);
+      return revision === null ? null : { stampRevision: Math.max(stampRevision, revision) };
+    },
+  );
+}
+
+/** Takes the server's summary, provided that it holds every game that this device has played. */
+export async function takeSummary(
+  players: Players,
+  playerId: string,
+  summary: Summary,
+): Promise<void> {
+  const slots = players.find(playerId)?.ledger.refused ?? [];
+  const refused = await Promise.all(slots.map((slot) => players.readGame(playerId, slot)));
+
+  const player = players.find(playerId);
+  if (!player) return;
+  const { ledger, round } = player;
+  const covered = ledger.stamped === ledger.games && summary.revision >= ledger.stampRevision;
+  // The server counts a win before the device ends that game, and the device would count it again.
+  if (!covered || ledger.refused.length !== slots.length || round?.type === 'challenge') return;
+
+  players.changeLedger(playerId, () => ({
+    summary: adoptSummary(
+      ledger.summary,
+      summary,
+      refused.filter((game) => game !== null),
+    ),
+    stampRevision: summary.revision,
+  }));
+}
