@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { chooseRole, signOutAdult } from '@/services/backend';
+import {
+  Column,
+  LinkRow,
+  Loading,
+  Notice,
+  PictureWell,
+  Problem,
+  Screen,
+  TitleBar,
+  useSystemBack,
+} from '@/ui';
+import { t } from './strings';
+import { useAction } from './useAction';
+
+const ROLES = [
+  { role: 'teacher', picture: 'school', hue: 'blue' },
+  { role: 'parent', picture: 'house', hue: 'orange' },
+] as const;
+
+export function RoleChoice(): ReactNode {
+  const action = useAction();
+  const back = (): void => action.run(signOutAdult);
+  useSystemBack(back);
+
+  return (
+    <Screen column header={<TitleBar title={t('role.welcome')} onBack={back} />}>
+      {action.busy ? (
+        <Loading />
+      ) : (
+        <Column>
+          <Notice mood="waving" title={t('role.title')} />
+          <Problem text={action.problem} />
+          {ROLES.map(({ role, picture, hue }) => (
+            <LinkRow
+              key={role}
+              lead={<PictureWell name={picture} hue={hue} size={72} />}
+              label={t(`role.${role}`)}
+              detail={t(`role.${role}Detail`)}
+              onPress={() => action.run(() => chooseRole(role))}
+            />
+          ))}
+        </Column>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { pinRecord, useAdult } from '@/services/device';
+import { RoleChoice } from '../RoleChoice';
+import { GrownUpsCheck } from './GrownUpsCheck';
+import { useLock, useNeedsCheck } from './lock';
+import { PinSetup } from './PinSetup';
+
+interface Props {
+  /** Only the screen in front asks; those under it just stay hidden. */
+  inFront: boolean;
+  onBack: () => void;
+  children: ReactNode;
+}
+
+/** Stands before a grown-ups' screen: the check, then whatever a new sign-in still has to set. */
+export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
+  const needsCheck = useNeedsCheck();
+  const adult = useAdult();
+  const hasPin = useStore(pinRecord).hash !== null;
+  const freshSignIn = useLock((lock) => lock.freshSignIn);
+
+  // An adult let through on an empty device must not be stopped on adding its first profile.
+  useEffect(() => {
+    if (inFront && !needsCheck) useLock.setState({ passed: true });
+  }, [inFront, needsCheck]);
+
+  let step: ReactNode = null;
+  if (needsCheck) step = <GrownUpsCheck onBack={onBack} />;
+  else if (adult && !adult.role) step = <RoleChoice />;
+  else if (adult && (freshSignIn || !hasPin)) step = <PinSetup hasPin={hasPin} />;
+
+  // Once opened, a screen stays mounted while locked, so that nothing typed into it is lost.
+  const [opened, setOpened] = useState(false);
+  if (!step && !opened) setOpened(true);
+
+  return (
+    <>
+      {inFront && step}
+      {opened && <View style={step ? styles.hidden : styles.shown}>{children}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' }, shown: { flex: 1 } });

@@ -1,0 +1,95 @@
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { leastUsedAvatar } from '@/core';
+import { players } from '@/services/device';
+import type { Identity } from '@/services/players';
+import { randomId } from '@/services/random';
+import {
+  Avatar,
+  Button,
+  Column,
+  Motion,
+  moves,
+  Problem,
+  Screen,
+  Section,
+  Spread,
+  TitleBar,
+  useViewport,
+} from '@/ui';
+import { AvatarGrid } from './AvatarGrid';
+import { CodeField, NicknameField } from './fields';
+import { t } from './strings';
+import { usePupilForm } from './usePupilForm';
+
+interface Props {
+  title: string;
+  submitLabel?: string;
+  withCode?: boolean;
+  starting?: Identity;
+  /** `requestId` stays the same however often the form is sent. */
+  onSubmit: (identity: Identity, more: { code: string; requestId: string }) => Promise<unknown>;
+  onBack: () => void;
+}
+
+/** A nickname and an avatar, and a class code where one is needed. */
+export function NewProfileScreen({
+  title,
+  submitLabel = t('form.go'),
+  withCode = false,
+  starting,
+  onSubmit,
+  onBack,
+}: Props): ReactNode {
+  const { width, height, tablet } = useViewport();
+  const scroller = useRef<ScrollView>(null);
+  const form = usePupilForm(withCode, starting?.nickname);
+  const [requestId] = useState(randomId);
+  const [avatarId, setAvatarId] = useState(
+    () =>
+      starting?.avatarId ??
+      leastUsedAvatar(players.getState().map(({ profile }) => profile.avatarId)),
+  );
+
+  function submit(): void {
+    // The fields, and so their errors, may have scrolled away above the pictures.
+    scroller.current?.scrollTo({ y: 0 });
+    form.send(({ nickname, code }) => onSubmit({ nickname, avatarId }, { code, requestId }));
+  }
+
+  return (
+    <Screen
+      scroller={scroller}
+      header={<TitleBar title={title} onBack={onBack} />}
+      footer={
+        <>
+          <Problem text={form.problem} />
+          <Button
+            centered
+            icon="checkmark-circle"
+            label={submitLabel}
+            busy={form.action.busy}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Spread>
+        <Column>
+          {height >= 700 && (
+            <Column center>
+              <Motion key={avatarId} move={moves.pop}>
+                <Avatar id={avatarId} size={tablet ? 180 : 96} />
+              </Motion>
+            </Column>
+          )}
+          {withCode && <CodeField {...form.code} />}
+          <NicknameField {...form.nickname} />
+        </Column>
+        <Section title={t('form.avatar')}>
+          <AvatarGrid columns={width > 1000 ? 6 : 4} chosen={avatarId} onChoose={setAvatarId} />
+        </Section>
+      </Spread>
+    </Screen>
+  );
+}

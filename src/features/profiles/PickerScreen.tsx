@@ -1,0 +1,132 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { byNickname } from '@/core';
+import { useAdult, usePlayers } from '@/services/device';
+import {
+  Avatar,
+  Column,
+  Icon,
+  palette,
+  PillButton,
+  radius,
+  RoundButton,
+  Row,
+  Screen,
+  Shore,
+  space,
+  surfaces,
+  Tappable,
+  Tiles,
+  Txt,
+  useViewport,
+  words,
+} from '@/ui';
+import { t } from './strings';
+
+interface Props {
+  onPick: (playerId: string) => void;
+  onRemove: (playerId: string) => void;
+  onAdd: () => void;
+  onAdult: () => void;
+  onSettings: () => void;
+}
+
+const CROWD = 8;
+const WIDEST_TILE = 220;
+
+export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: Props): ReactNode {
+  const { width, wide, low, largeText } = useViewport();
+  const adult = useAdult();
+  const everyone = byNickname(
+    usePlayers().map((player) => ({ ...player, nickname: player.profile.nickname })),
+  );
+
+  // A whole class gets smaller tiles, so that a child finds their own without much scrolling.
+  const dense = everyone.length >= CROWD && !largeText;
+  const fitting = Math.max(
+    2,
+    Math.floor(Math.min(width, 1100) / (dense ? (wide ? 140 : 125) : 190)),
+  );
+  const columns = Math.min(fitting, everyone.length + 1);
+  const avatarSize = dense || low ? 68 : 104;
+
+  return (
+    <Screen
+      backdrop={<Shore height={low ? 110 : 170} />}
+      header={
+        <Row style={styles.bar}>
+          {adult && (
+            <PillButton
+              hue="white"
+              icon="lock-closed"
+              label={t('picker.grownUps')}
+              onPress={onAdult}
+            />
+          )}
+          <RoundButton icon="settings" label={words('settings')} onPress={onSettings} />
+        </Row>
+      }
+    >
+      <Txt role="heading" look="hero" center>
+        {t('picker.title')}
+      </Txt>
+      <Tiles columns={columns} style={[styles.tiles, { maxWidth: columns * WIDEST_TILE }]}>
+        {everyone.map(({ id, profile, ledger }) => (
+          <Tappable
+            key={id}
+            aria-label={profile.nickname}
+            accessibilityHint={t('picker.holdHint')}
+            delayLongPress={800}
+            onPress={() => onPick(id)}
+            onLongPress={() => onRemove(id)}
+            style={[surfaces.card, styles.tile]}
+          >
+            <Avatar id={profile.avatarId} size={avatarSize} />
+            <Txt
+              look={dense || profile.nickname.length > 10 ? 'strong' : 'name'}
+              center
+              style={styles.name}
+            >
+              {profile.nickname}
+            </Txt>
+            <Txt look="small" soft>
+              {words(`rank.${ledger.summary.rank}`)}
+            </Txt>
+          </Tappable>
+        ))}
+        <Tappable aria-label={t('picker.add')} onPress={onAdd} style={[styles.tile, styles.add]}>
+          <Column center style={[surfaces.card, styles.plus]}>
+            <Icon name="add" size={28} />
+          </Column>
+          <Txt look="heading" center>
+            {t('picker.add')}
+          </Txt>
+        </Tappable>
+      </Tiles>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'flex-end' },
+  tiles: { width: '100%', alignSelf: 'center', paddingTop: space.sm },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+    userSelect: 'none',
+  },
+  name: { alignSelf: 'stretch', marginTop: space.xs },
+  add: {
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: 140,
+    borderRadius: radius.lg,
+    borderWidth: 3,
+    borderStyle: 'dashed',
+    borderColor: palette.sandEdge,
+    backgroundColor: palette.page,
+  },
+  plus: { padding: space.gap, borderRadius: radius.round },
+});

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { signInWithGoogle, useAction } from '@/features/account';
+import { backendSetup, needRoomFor } from '@/services/backend';
+import { useAdult } from '@/services/device';
+import {
+  Button,
+  Column,
+  FrogOnPad,
+  measure,
+  Problem,
+  RoundButton,
+  Screen,
+  Shore,
+  Txt,
+  useViewport,
+  words,
+} from '@/ui';
+import { t } from './strings';
+
+interface Props {
+  onPupil: () => void;
+  /** Called once an adult is signed in. */
+  onAdult: () => void;
+  onPractise: () => void;
+  onBack?: () => void;
+}
+
+export function WelcomeScreen({ onPupil, onAdult, onPractise, onBack }: Props): ReactNode {
+  const { width, height, sideways, wide } = useViewport();
+  const adult = useAdult();
+  const action = useAction();
+  const beside = sideways && wide;
+
+  const joinClass = async (): Promise<void> => {
+    backendSetup();
+    onPupil();
+  };
+  const signIn = async (): Promise<void> => {
+    if (!adult) await signInWithGoogle();
+    onAdult();
+  };
+  const practise = async (): Promise<void> => {
+    needRoomFor(1);
+    onPractise();
+  };
+
+  return (
+    <Screen backdrop={<Shore height={beside ? '52%' : '62%'} />}>
+      <Column style={[styles.room, beside && styles.beside]}>
+        <Column gap="none" style={styles.hero}>
+          <Column gap="none">
+            <Txt role="heading" look="logo" center>
+              {t('welcome.name')}
+            </Txt>
+            <Txt soft center>
+              {t('welcome.tagline')}
+            </Txt>
+          </Column>
+          <FrogOnPad mood="waving" size={Math.min(width * 0.66, height * (beside ? 0.5 : 0.32))} />
+        </Column>
+        <Column style={[styles.choices, beside && styles.half]}>
+          <Problem text={action.problem} />
+          <Button
+            picture="backpack"
+            label={t('welcome.pupil')}
+            onPress={() => action.run(joinClass)}
+          />
+          <Button
+            hue="white"
+            picture="books"
+            label={t('welcome.adult')}
+            busy={action.busy}
+            onPress={() => action.run(signIn)}
+          />
+          <Button
+            hue="white"
+            picture="house"
+            label={t('welcome.home')}
+            onPress={() => action.run(practise)}
+          />
+        </Column>
+        {onBack && (
+          <View style={styles.back}>
+            <RoundButton icon="chevron-back" label={words('back')} onPress={onBack} />
+          </View>
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1 },
+  beside: { flexDirection: 'row' },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly' },
+  choices: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
+  half: { width: '44%', marginRight: '4%' },
+  back: { position: 'absolute', top: 0, left: 0 },
+});

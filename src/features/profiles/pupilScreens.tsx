@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { joinAsNewPupil, joinWithProfile } from '@/services/backend';
+import { players, usePlayer } from '@/services/device';
+import { NewProfileScreen } from './NewProfileScreen';
+import { t } from './strings';
+
+interface Props {
+  onReady: (playerId: string) => void;
+  onBack: () => void;
+}
+
+/** Makes a profile that needs no account, and that nothing leaves the device about. */
+export function HomePlayerScreen({ onReady, onBack }: Props): ReactNode {
+  return (
+    <NewProfileScreen
+      title={t('form.newPlayer')}
+      onBack={onBack}
+      onSubmit={async (identity) => onReady(players.add(identity))}
+    />
+  );
+}
+
+/** Joins a class as a new pupil, or as an existing player with all that they have played. */
+export function JoinScreen({
+  playerId,
+  onReady,
+  onBack,
+}: Props & { playerId?: string }): ReactNode {
+  const player = usePlayer(playerId);
+  return (
+    <NewProfileScreen
+      title={t('form.join')}
+      withCode
+      starting={player?.profile}
+      onBack={onBack}
+      onSubmit={async (identity, { code, requestId }) =>
+        onReady(
+          await (player
+            ? joinWithProfile(player, identity, code)
+            : joinAsNewPupil(identity, code, requestId)),
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ComponentProps } from 'react';
+import { readJoinCode, readNickname } from '@/core';
+import { useAction, type Action } from '@/features/account';
+import type { FailureReason } from '@/services/failure';
+import type { NicknameField } from './fields';
+
+type FieldName = 'code' | 'nickname';
+
+export interface PupilForm extends Record<FieldName, ComponentProps<typeof NicknameField>> {
+  action: Action;
+  /** A failure that concerns neither field. */
+  problem: string | null;
+  /** Runs the work with clean values, or shows what is wrong with them. */
+  send: (work: (clean: Record<FieldName, string>) => Promise<unknown>) => void;
+}
+
+const FIELD_AT_FAULT: Partial<Record<FailureReason, FieldName>> = {
+  codeNotFound: 'code',
+  classFull: 'code',
+  tooManyTries: 'code',
+  nicknameTaken: 'nickname',
+  nicknameNotFound: 'nickname',
+  badNickname: 'nickname',
+};
+
+/** A nickname, perhaps with a class code. Each error lands beside the field that it concerns. */
+export function usePupilForm(withCode: boolean, startingNickname = ''): PupilForm {
+  const [typed, setTyped] = useState({ code: '', nickname: startingNickname });
+  const [checked, setChecked] = useState(false);
+  const action = useAction();
+  const atFault = action.failure && FIELD_AT_FAULT[action.failure];
+
+  const field = (name: FieldName): PupilForm[FieldName] => ({
+    value: typed[name],
+    checked,
+    refusal: atFault === name ? action.problem : null,
+    onChangeText(text) {
+      setTyped({ ...typed, [name]: text });
+      action.clear();
+    },
+  });
+
+  return {
+    action,
+    code: field('code'),
+    nickname: field('nickname'),
+    problem: atFault ? null : action.problem,
+    send(work) {
+      setChecked(true);
+      const nickname = readNickname(typed.nickname);
+      const code = withCode ? readJoinCode(typed.code) : { ok: true, value: '' };
+      if (nickname.ok && code.ok)
+        action.run(() => work({ nickname: nickname.value, code: code.value }));
+    },
+  };
+}

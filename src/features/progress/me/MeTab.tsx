@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { hasBackend, sync } from '@/services/backend';
+import type { Player } from '@/services/players';
+import { waitingGames } from '@/services/sync';
+import { Card, Column, Icon, LinkRow, Picture, Problem, Row, Spread, Txt } from '@/ui';
+import { t } from '../strings';
+import { BadgeShelf } from './BadgeShelf';
+import { RankCard } from './RankCard';
+
+interface Props {
+  player: Player;
+  onStatistics: () => void;
+  onJoinClass: () => void;
+}
+
+export function MeTab({ player, onStatistics, onJoinClass }: Props): ReactNode {
+  const waiting = waitingGames(player);
+  const signedOut = useStore(sync.signedOut)[player.id];
+  return (
+    <Spread>
+      <Column>
+        <RankCard player={player} />
+        <LinkRow
+          lead={<Picture name="chart" size={30} />}
+          label={t('statistics.title')}
+          onPress={onStatistics}
+        />
+        {hasBackend() && !player.profile.link?.classId && (
+          <LinkRow
+            lead={<Picture name="school" size={30} />}
+            label={t('me.join')}
+            detail={t('me.joinDetail')}
+            onPress={onJoinClass}
+          />
+        )}
+        {waiting > 0 && (
+          <Card hue="blue">
+            <Row gap="gap">
+              <Icon name="cloud-upload" size={26} />
+              <Txt look="strong">{t('me.waiting', { count: waiting })}</Txt>
+            </Row>
+          </Card>
+        )}
+        <Problem text={signedOut ? t('me.signedOut') : null} />
+      </Column>
+      <BadgeShelf summary={player.ledger.summary} />
+    </Spread>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { nextRankGoal } from '@/core';
+import { AvatarGrid } from '@/features/profiles';
+import { players } from '@/services/device';
+import type { Player } from '@/services/players';
+import {
+  Avatar,
+  Card,
+  Column,
+  Dialog,
+  Meter,
+  RankPicture,
+  RoundButton,
+  Row,
+  Txt,
+  words,
+} from '@/ui';
+import { t } from '../strings';
+
+export function RankCard({ player: { id, profile, ledger } }: { player: Player }): ReactNode {
+  const [editing, setEditing] = useState(false);
+  const { rank, totalCorrect, totalAnswered } = ledger.summary;
+  const goal = nextRankGoal(rank, totalCorrect, totalAnswered);
+  const next = { rank: words(`rank.${goal?.rank ?? rank}`) };
+
+  return (
+    <Card center gap="sm">
+      <View>
+        <Avatar id={profile.avatarId} size={104} />
+        <View style={styles.edit}>
+          <RoundButton
+            hue="sand"
+            icon="pencil"
+            label={t('me.changeAvatar')}
+            onPress={() => setEditing(true)}
+          />
+        </View>
+      </View>
+      <Txt look="title">{words(`rank.${rank}`)}</Txt>
+      <Row style={styles.path} center>
+        <RankPicture rank={rank} size={36} />
+        {goal && (
+          <>
+            <Column grow>
+              <Meter
+                hue="green"
+                label={t('me.towards', next)}
+                value={totalCorrect}
+                most={goal.correctNeeded}
+              />
+            </Column>
+            <RankPicture rank={goal.rank} size={36} />
+          </>
+        )}
+      </Row>
+      <Column gap="none">
+        <Txt look="small" center>
+          {goal ? t('me.answersToGo', { ...next, count: goal.correctToGo }) : t('me.top')}
+        </Txt>
+        {goal && goal.percentNeeded > 0 && (
+          <Txt look="small" soft center>
+            {t('me.accuracyNeeded', { ...next, needed: goal.percentNeeded, percent: goal.percent })}
+          </Txt>
+        )}
+      </Column>
+      {editing && (
+        <Dialog title={t('me.changeAvatar')} onClose={() => setEditing(false)}>
+          <AvatarGrid
+            columns={4}
+            chosen={profile.avatarId}
+            onChoose={(avatarId) => {
+              players.changeAvatar(id, avatarId);
+              setEditing(false);
+            }}
+          />
+        </Dialog>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  edit: { position: 'absolute', right: -26, bottom: -2 },
+  path: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,8 @@
+import { localDay } from '@/core';
+import type { Pupil } from '@/services/firebase';
+import { dayText } from '@/ui';
+import { t } from '../strings';
+
+export function lastActiveText({ lastActiveAt }: Pupil): string {
+  return lastActiveAt === null ? t('report.never') : dayText(localDay(lastActiveAt));
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { factText, type Answer } from '@/core';
+import { Waiting } from '@/features/account';
+import { once, useLive } from '@/services/backend';
+import type { HistoryLine, PupilRecords } from '@/services/firebase';
+import { Card, Dialog, Row, Tag, topicText, Txt } from '@/ui';
+import { t } from '../strings';
+
+interface Props {
+  line: HistoryLine;
+  about: string;
+  records?: () => Promise<PupilRecords>;
+  onClose: () => void;
+}
+
+export function AnswersDialog({ line, about, records, onClose }: Props): ReactNode {
+  const fetchAnswers = async (): Promise<Answer[]> =>
+    (await records?.())?.readAnswers(line.id) ?? [];
+  const fetched = useLive(line.answers ? null : line.id, async () => once(fetchAnswers()));
+  const answers = line.answers ?? fetched.value;
+
+  return (
+    <Dialog title={topicText(line)} onClose={onClose}>
+      <Row>
+        <Txt look="small" soft grow>
+          {about}
+        </Txt>
+        <Txt look="name">
+          {line.correct}/{line.answered}
+        </Txt>
+      </Row>
+      {!answers && <Waiting on={[fetched]} />}
+      {answers && answers.length > 0 && (
+        <Card role="list">
+          {answers.map(({ given, correct, expected, ...fact }, index) => (
+            <Row key={index} role="listitem">
+              <Txt look="strong" grow>
+                {factText(fact)} = {expected}
+              </Txt>
+              {correct ? (
+                <Tag hue="green" icon="checkmark-circle" label={t('history.right')} />
+              ) : (
+                <Tag
+                  hue="coral"
+                  icon="close-circle"
+                  label={given === null ? t('history.skipped') : t('history.said', { given })}
+                />
+              )}
+            </Row>
+          ))}
+        </Card>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,124 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '@/services/backend';
+import type { HistoryLine, PupilRecords } from '@/services/firebase';
+import { mergeHistory, type GameSource, type History } from '@/services/history';
+import {
+  Card,
+  Column,
+  dayText,
+  Loading,
+  OperationWell,
+  PillButton,
+  Section,
+  size,
+  space,
+  Tappable,
+  topicText,
+  Txt,
+  words,
+} from '@/ui';
+import { t } from '../strings';
+import { AnswersDialog } from './AnswersDialog';
+
+export interface HistoryProps {
+  /** A new array reads the history afresh. */
+  sources: GameSource[];
+  /** Where to read the answers of a game that is not on this device. */
+  records?: () => Promise<PupilRecords>;
+}
+
+const PAGE = 15;
+
+export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
+  const [wanted, setWanted] = useState({ count: PAGE });
+  const [{ lines, failure, loading }, setHistory] = useState<History>({
+    lines: [],
+    failure: null,
+    loading: true,
+  });
+  const [opened, setOpened] = useState<HistoryLine | null>(null);
+  const online = useOnline();
+
+  useEffect(() => {
+    let current = true;
+    // One more than is shown, to know whether there are more.
+    void mergeHistory(sources, wanted.count + 1, (history) => current && setHistory(history));
+    return () => void (current = false);
+  }, [sources, wanted, online]);
+
+  return (
+    <Card>
+      <Section title={t('history.title')}>
+        {lines.slice(0, wanted.count).map((line) => (
+          <HistoryRow key={line.id} line={line} onPress={() => setOpened(line)} />
+        ))}
+      </Section>
+      {loading && lines.length === 0 && <Loading />}
+      {failure && (
+        <Txt look="small" soft center>
+          {t(failure === 'offline' ? 'history.offline' : 'history.failed')}
+        </Txt>
+      )}
+      {failure && online && (
+        <PillButton
+          icon="refresh"
+          label={words('retry')}
+          onPress={() => setWanted({ ...wanted })}
+        />
+      )}
+      {lines.length > wanted.count && (
+        <PillButton
+          label={t('history.more')}
+          onPress={() => setWanted({ count: wanted.count + PAGE })}
+        />
+      )}
+      {opened && (
+        <AnswersDialog
+          line={opened}
+          about={aboutGame(opened)}
+          records={records}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function aboutGame({ day, type, taskTitle, taskDeleted, status }: HistoryLine): string {
+  const kind =
+    taskTitle === null
+      ? t(`history.${type}`)
+      : t(taskDeleted ? 'history.deletedTask' : 'history.namedTask', { title: taskTitle });
+  return [dayText(day), kind, status === 'abandoned' && t('history.abandoned')]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void }): ReactNode {
+  const [topic, about] = [topicText(line), aboutGame(line)];
+  const score = words('outOf', { part: line.correct, whole: line.answered });
+  return (
+    <Tappable
+      testID="history-row"
+      aria-label={`${topic}, ${about}, ${score}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <OperationWell operation={line.operation} size={44} />
+      <Column gap="none" grow>
+        <Txt look="strong">{topic}</Txt>
+        <Txt look="small" soft>
+          {about}
+        </Txt>
+      </Column>
+      <Txt look="name">
+        {line.correct}/{line.answered}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: size.touch },
+});

@@ -1,0 +1,35 @@
+import { useMemo, type ReactNode } from 'react';
+import { reachAsPupil } from '@/services/backend';
+import { players } from '@/services/device';
+import { deviceGames, serverGames } from '@/services/history';
+import type { Player } from '@/services/players';
+import { Notice, Screen, TitleBar } from '@/ui';
+import { t } from '../strings';
+import { StatisticsView } from './StatisticsView';
+
+export function StatisticsScreen({
+  player,
+  onBack,
+}: {
+  player: Player;
+  onBack: () => void;
+}): ReactNode {
+  const { summary } = player.ledger;
+  const pupilId = player.profile.link?.pupilId;
+  const history = useMemo(() => {
+    const onDevice = deviceGames(players, player.id);
+    if (!pupilId) return { sources: [onDevice] };
+    const records = () => reachAsPupil(pupilId);
+    return { sources: [onDevice, serverGames(records)], records };
+  }, [player.id, pupilId]);
+
+  return (
+    <Screen header={<TitleBar title={t('statistics.title')} onBack={onBack} />}>
+      {summary.totalAnswered === 0 ? (
+        <Notice mood="asleep" title={t('statistics.empty')} />
+      ) : (
+        <StatisticsView summary={summary} {...history} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { accuracyBand, accuracyPercent, OPS, type Op, type Summary, type Tally } from '@/core';
+import {
+  BandTag,
+  Card,
+  Column,
+  Meter,
+  OPERATION_HUES,
+  OperationWell,
+  Row,
+  Section,
+  space,
+  Spread,
+  Tiles,
+  Txt,
+  words,
+} from '@/ui';
+import { t } from '../strings';
+import { HistoryCard, type HistoryProps } from './HistoryCard';
+import { TrendCard } from './TrendCard';
+
+interface Props extends HistoryProps {
+  summary: Summary;
+  /** More cards, above the history. */
+  children?: ReactNode;
+}
+
+/** A pupil's progress, for the pupil and for their adults. */
+export function StatisticsView({ summary, children, ...history }: Props): ReactNode {
+  const totals = {
+    right: summary.totalCorrect,
+    overall: `${accuracyPercent(summary.totalCorrect, summary.totalAnswered)}%`,
+    bestStreak: summary.bestStreak,
+  };
+  return (
+    <Spread>
+      <Column>
+        <Tiles columns={3} gap="sm">
+          {(['right', 'overall', 'bestStreak'] as const).map((name) => (
+            <Card key={name} gap="none" style={styles.total}>
+              <Txt testID={`total-${name}`} look="figure" center>
+                {totals[name]}
+              </Txt>
+              <Txt look="fine" soft center>
+                {t(`statistics.${name}`)}
+              </Txt>
+            </Card>
+          ))}
+        </Tiles>
+        <Card>
+          <Section title={t('statistics.accuracy')}>
+            {OPS.map((op) => (
+              <AccuracyRow key={op} op={op} {...summary.perOp[op]} />
+            ))}
+          </Section>
+        </Card>
+        <TrendCard summary={summary} />
+      </Column>
+      <Column>
+        {children}
+        <HistoryCard {...history} />
+      </Column>
+    </Spread>
+  );
+}
+
+function AccuracyRow({ op, correct, answered }: Tally & { op: Op }): ReactNode {
+  const operation = words(`operation.${op}`);
+  const known = accuracyBand(correct, answered) !== null;
+  return (
+    <Row testID={`accuracy-${op}`} gap="gap" style={styles.accuracy}>
+      <OperationWell operation={op} size={44} />
+      <Column grow gap="xs">
+        <Row wrap gap="xs" style={styles.apart}>
+          <Txt look="strong">
+            {known ? `${operation} ${accuracyPercent(correct, answered)}%` : operation}
+          </Txt>
+          <BandTag correct={correct} answered={answered} />
+        </Row>
+        <Meter
+          hue={OPERATION_HUES[op]}
+          label={t('statistics.accuracyOf', { operation })}
+          value={known ? correct : 0}
+          most={answered}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, paddingHorizontal: space.xs, paddingVertical: space.gap },
+  accuracy: { paddingVertical: 2 },
+  apart: { justifyContent: 'space-between' },
+});
