@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+import { Button, Column, Dialog, FrogOnPad, Txt, useViewport } from '@/ui';
+import { t } from '../strings';
+
+export function PauseDialog({
+  onResume,
+  onQuit,
+}: {
+  onResume: () => void;
+  onQuit: () => void;
+}): ReactNode {
+  const [quitting, setQuitting] = useState(false);
+  const { low } = useViewport();
+  const resume = <Button icon="play" label={t('pause.resume')} onPress={onResume} />;
+  return (
+    <Dialog title={t(quitting ? 'pause.quitTitle' : 'pause.title')} onClose={onResume}>
+      <Column center>
+        <FrogOnPad mood={quitting ? 'thinking' : 'asleep'} size={low ? 80 : 150} />
+        {quitting && (
+          <Txt soft center>
+            {t('pause.quitDetail')}
+          </Txt>
+        )}
+      </Column>
+      {/* The buttons change places, so that a double tap on Quit does not confirm it too. */}
+      {quitting ? (
+        <Button hue="white" icon="exit" label={t('pause.confirmQuit')} onPress={onQuit} />
+      ) : (
+        resume
+      )}
+      {quitting ? (
+        resume
+      ) : (
+        <Button hue="white" icon="exit" label={t('pause.quit')} onPress={() => setQuitting(true)} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { factText, type Fact } from '@/core';
+import { Column, fitFigures, palette, radius, textLooks, Txt } from '@/ui';
+import { t } from '../strings';
+
+interface Props {
+  question: Fact;
+  entry: string;
+  edgeColor: string;
+  /** The room that it has to fit. */
+  width: number;
+  height: number;
+}
+
+const EM = textLooks.giant.fontSize;
+const LINE = textLooks.giant.lineHeight;
+
+/** The question and the answer box: one above the other, or in a line if that makes them larger. */
+export function Sum({ question, entry, edgeColor, width, height }: Props): ReactNode {
+  const text = factText(question);
+  const largest = Math.min(1.8, width / 300);
+  const stacked = Math.min(largest, fitFigures(text, 'giant', width), height / (LINE * 2.2));
+  const inLine = Math.min(
+    largest,
+    fitFigures(`${text} = 00000`, 'giant', width),
+    height / (LINE * 1.1),
+  );
+  const zoom = Math.max(stacked, inLine);
+
+  return (
+    <Column
+      grow
+      center
+      style={[
+        { gap: EM * zoom * 0.12 },
+        inLine > stacked && { flexDirection: 'row', gap: EM * zoom * 0.26 },
+      ]}
+    >
+      <Txt role="heading" testID="question" look="giant" zoom={zoom}>
+        {text}
+      </Txt>
+      {inLine > stacked && (
+        <Txt aria-hidden look="giant" zoom={zoom}>
+          =
+        </Txt>
+      )}
+      <Column
+        center
+        accessible
+        role="img"
+        aria-label={entry === '' ? t('game.noEntry') : t('game.entry', { entry })}
+        style={[
+          styles.entry,
+          { width: EM * zoom * 2.6, height: LINE * zoom, boxShadow: `0 4px 0 ${edgeColor}` },
+        ]}
+      >
+        <Txt testID="entry" look="giant" zoom={zoom * 0.88}>
+          {entry}
+        </Txt>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { borderRadius: radius.md, backgroundColor: palette.card },
+});

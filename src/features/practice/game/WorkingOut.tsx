@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { strategyFor, type Level, type Question } from '@/core';
+import { Card, Picture, Row, space, Txt, useViewport } from '@/ui';
+import { t } from '../strings';
+import { Counters } from './Counters';
+
+const LAST_LEVEL_WITH_COUNTERS = 2;
+
+// A long line breaks before an equals sign, never inside one of its sums.
+const keepSumsWhole = (equation: string): string => equation.replace(/ (?!=)/g, '\u00A0');
+
+/** One way to work the question out in your head. */
+export function WorkingOut({ question, level }: { question: Question; level: Level }): ReactNode {
+  const { tablet, height } = useViewport();
+  const { kind, steps } = strategyFor(question);
+  const drawn = level <= LAST_LEVEL_WITH_COUNTERS;
+  const zoom = tablet ? 1.15 : height < 700 ? 0.8 : 1;
+  const line = steps.map(keepSumsWhole).join(t('game.so').replace(' ', '\n'));
+
+  return (
+    <Card grow center gap={zoom < 1 ? 'xs' : 'gap'} style={zoom < 1 && { padding: space.sm }}>
+      <Row>
+        <Picture name="bulb" size={28 * zoom} />
+        <Txt look="title" zoom={zoom}>
+          {t(`strategy.${kind}`)}
+        </Txt>
+      </Row>
+      {drawn && <Counters question={question} />}
+      <Txt testID="strategy" look="figure" center zoom={zoom * (drawn ? 0.8 : 0.92)}>
+        {line}
+      </Txt>
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+export { GameScreen } from './game/GameScreen';
+export { GameView } from './game/GameView';
+export { useLoop } from './game/useLoop';
+export { ResultsLayout } from './results/ResultsLayout';
+export { ResultsScreen } from './results/ResultsScreen';
+export { SetupScreen } from './setup/SetupScreen';
+export { startPractice, startReview, startTask } from './start';
