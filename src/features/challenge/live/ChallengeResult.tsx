@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CHALLENGE_QUESTIONS as total, opponentOf, type Rewards } from '@/core';
+import { ResultsLayout } from '@/features/practice';
+import type { Duel } from '@/services/firebase';
+import { Avatar, Button, Card, space, Tag, Tiles, Txt, words } from '@/ui';
+import { t } from '../strings';
+
+interface Props {
+  duel: Duel;
+  pupilId: string;
+  rewards: Rewards | undefined;
+  onLobby: () => void;
+  onHome: () => void;
+}
+
+const MOODS = { won: 'cheering', lost: 'waving', draw: 'happy', cancelled: 'thinking' } as const;
+
+function reasonText({ reason }: Duel, won: boolean, name: string): string {
+  switch (reason) {
+    case 'higherScore':
+    case 'quicker':
+    case 'disconnect':
+    case 'forfeit':
+      return t(`result.${won ? 'winning' : 'losing'}.${reason}`, { name });
+    case 'draw':
+      return t('result.level');
+    case 'bothSilent':
+      return t('result.bothSilent');
+    default:
+      return t('result.stopped');
+  }
+}
+
+export function ChallengeResult({ duel, pupilId, rewards, onLobby, onHome }: Props): ReactNode {
+  const rivalId = opponentOf(duel, pupilId);
+  const won = duel.winnerId === pupilId;
+  const verdict = duel.winnerId
+    ? won
+      ? 'won'
+      : 'lost'
+    : duel.state === 'finished'
+      ? 'draw'
+      : 'cancelled';
+
+  return (
+    <ResultsLayout
+      mood={MOODS[verdict]}
+      headline={t(`result.${verdict}`)}
+      rewards={rewards}
+      triumph={won}
+      actions={
+        <>
+          <Button icon="flash" label={t('result.again')} onPress={onLobby} />
+          <Button hue="white" icon="home" label={words('home')} onPress={onHome} />
+        </>
+      }
+    >
+      <Tiles columns={2}>
+        {[pupilId, rivalId].map((id) => (
+          <ScoreCard key={id} duel={duel} pupilId={id} />
+        ))}
+      </Tiles>
+      <Txt soft center>
+        {reasonText(duel, won, duel.faces[rivalId]!.nickname)}
+      </Txt>
+    </ResultsLayout>
+  );
+}
+
+function ScoreCard({ duel, pupilId }: Pick<Props, 'duel' | 'pupilId'>): ReactNode {
+  const { nickname: name, avatarId } = duel.faces[pupilId]!;
+  const correct = duel.progress[pupilId]?.correct ?? 0;
+  const winner = duel.winnerId === pupilId;
+  const spoken = [winner && t('result.winner'), t('result.score', { name, correct, total })]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Card
+      accessible
+      role="img"
+      aria-label={spoken}
+      hue={winner ? 'gold' : undefined}
+      gap="xs"
+      style={styles.card}
+    >
+      <Avatar id={avatarId} size={72} />
+      <Txt look="strong" center style={styles.name}>
+        {name}
+      </Txt>
+      <Txt look="figure">
+        {correct}/{total}
+      </Txt>
+      {winner && <Tag hue="white" icon="flag" label={t('result.winner')} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.sm },
+  name: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import type { Topic } from '@/core';
+import { useAction } from '@/features/account';
+import type { ChallengeDesk } from '@/services/challenge';
+import type { Pupil } from '@/services/firebase';
+import { Button, Dialog, LevelPicker, OperationPicker, Problem } from '@/ui';
+import { t } from '../strings';
+
+interface Props {
+  desk: ChallengeDesk;
+  mate: Pupil;
+  starting: Topic;
+  onClose: () => void;
+}
+
+export function InviteDialog({ desk, mate, starting, onClose }: Props): ReactNode {
+  const [operation, setOperation] = useState(starting.operation);
+  const [level, setLevel] = useState(starting.level);
+  const action = useAction();
+  const send = (): void =>
+    action.run(() => desk.invite(mate.id, { operation, level }).then(onClose));
+
+  return (
+    <Dialog named title={t('lobby.challengeName', { name: mate.nickname })} onClose={onClose}>
+      <OperationPicker operation={operation} onChange={setOperation} />
+      <LevelPicker operation={operation} level={level} onChange={setLevel} />
+      <Problem text={action.problem} />
+      <Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={send} />
+    </Dialog>
+  );
+}

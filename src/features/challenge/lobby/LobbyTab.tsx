@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { byNickname, FIRST_SETTINGS, isInLobby } from '@/core';
+import { Waiting } from '@/features/account';
+import { useLive, useOnline } from '@/services/backend';
+import type { ChallengeDesk } from '@/services/challenge';
+import type { Pupil } from '@/services/firebase';
+import type { Player } from '@/services/players';
+import {
+  Avatar,
+  Loading,
+  Notice,
+  Section,
+  space,
+  surfaces,
+  Tag,
+  Tappable,
+  Tiles,
+  Txt,
+  useNow,
+  useViewport,
+} from '@/ui';
+import { t } from '../strings';
+import { useDesk } from '../useDesk';
+import { InviteDialog } from './InviteDialog';
+
+interface Props {
+  player: Player;
+  classId: string;
+}
+
+/** Listens to the class only while it is mounted. */
+export function LobbyTab(props: Props): ReactNode {
+  const desk = useDesk();
+  if (!useOnline())
+    return <Notice mood="asleep" title={t('lobby.offline')} detail={t('lobby.offlineDetail')} />;
+  return desk ? <Classmates {...props} desk={desk} /> : <Loading />;
+}
+
+function Classmates({ player, classId, desk }: Props & { desk: ChallengeDesk }): ReactNode {
+  const { width } = useViewport();
+  const [chosen, setChosen] = useState<Pupil | null>(null);
+  const live = useLive(classId, () =>
+    desk.setClock().then(() => desk.server.watchClassmates(classId)),
+  );
+  const now = useNow(10_000, desk.now);
+  if (!live.value) return <Waiting on={[live]} />;
+
+  const here = byNickname(live.value).filter(
+    (pupil) => pupil.id !== desk.pupilId && isInLobby(pupil, now),
+  );
+
+  return (
+    <>
+      {here.length === 0 ? (
+        <Notice mood="waving" title={t('lobby.nobody')} detail={t('lobby.nobodyDetail')} />
+      ) : (
+        <Section large title={t('lobby.title')}>
+          <Tiles columns={Math.min(6, Math.max(2, Math.floor(width / 180)))}>
+            {here.map((pupil) => (
+              <Tappable
+                key={pupil.id}
+                aria-label={t('lobby.challengeName', { name: pupil.nickname })}
+                onPress={() => setChosen(pupil)}
+                style={[surfaces.card, styles.mate]}
+              >
+                <Avatar id={pupil.avatarId} size={84} />
+                <Txt
+                  look={pupil.nickname.length > 10 ? 'strong' : 'name'}
+                  center
+                  style={styles.name}
+                >
+                  {pupil.nickname}
+                </Txt>
+                <Tag hue="gold" icon="flash" label={t('lobby.challenge')} />
+              </Tappable>
+            ))}
+          </Tiles>
+        </Section>
+      )}
+      {chosen && (
+        <InviteDialog
+          desk={desk}
+          mate={chosen}
+          starting={player.profile.lastSettings ?? FIRST_SETTINGS}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  mate: { flexGrow: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  name: { alignSelf: 'stretch', flexGrow: 1 },
+});

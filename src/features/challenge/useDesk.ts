@@ -1,0 +1,75 @@
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { create, createStore, useStore } from 'zustand';
+import { reachAsPupil, useOnline } from '@/services/backend';
+import { openDesk, stayOnline, type ChallengeDesk, type DeskState } from '@/services/challenge';
+import { deviceClock } from '@/services/clock';
+import type { Duel } from '@/services/firebase';
+import type { Player } from '@/services/players';
+
+/** The open pupil's desk, shared by Home and the challenge that is played over it. */
+export const useDesk = create<ChallengeDesk | null>(() => null);
+
+/** Challenges that this device has walked away from, so that Home does not open them again. */
+export const leftBehind = new Set<string>();
+
+const NO_DESK = createStore<DeskState>(() => ({ duel: null, progress: {} }));
+
+export function useLatestDuel(): Duel | null {
+  return useStore(useDesk() ?? NO_DESK, (state) => state.duel);
+}
+
+function followAppState(onChange: () => void): () => void {
+  const watching = AppState.addEventListener('change', onChange);
+  return () => watching.remove();
+}
+
+/**
+ * Makes a class pupil available for challenges while Home is in front, and calls `onChallenge`
+ * when there is one to play, to resume, or to hear the end of.
+ */
+export function useChallenges(player: Player, inFront: boolean, onChallenge: () => void): void {
+  const { link } = player.profile;
+  const pupilId = link?.classId ? link.pupilId : null;
+  const desk = useDesk();
+  const duel = useLatestDuel();
+  const online = useOnline();
+  const awake = useSyncExternalStore(followAppState, () => AppState.currentState !== 'background');
+
+  useEffect(() => {
+    if (!pupilId) return;
+    let wanted = true;
+    const open = (): void =>
+      void reachAsPupil(pupilId).then(
+        (server) =>
+          wanted &&
+          !useDesk.getState() &&
+          useDesk.setState(openDesk(server, pupilId, deviceClock), true),
+        // A browser that is offline can't fetch Firebase; reconnecting tries again.
+        () => {},
+      );
+    const stopRetrying = useOnline.subscribe(open);
+    open();
+    return () => {
+      wanted = false;
+      stopRetrying();
+      useDesk.getState()?.close();
+      useDesk.setState(null, true);
+    };
+  }, [pupilId]);
+
+  const present = inFront && awake && online;
+  useEffect(
+    () => (desk && present ? stayOnline(desk.server, deviceClock) : undefined),
+    [desk, present],
+  );
+
+  const calling =
+    duel !== null && (duel.state === 'live' || duel.id === player.round?.challengeId)
+      ? duel.id
+      : null;
+  const call = useEffectEvent(onChallenge);
+  useEffect(() => {
+    if (inFront && calling && !leftBehind.has(calling)) call();
+  }, [inFront, calling]);
+}

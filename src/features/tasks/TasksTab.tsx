@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { startTask } from '@/features/practice';
+import { useOnline } from '@/services/backend';
+import type { Player } from '@/services/players';
+import {
+  Button,
+  Card,
+  Column,
+  Notice,
+  OperationWell,
+  Row,
+  Section,
+  Tag,
+  Tiles,
+  Txt,
+  useViewport,
+  words,
+} from '@/ui';
+import { StandingTag } from './labels';
+import { t } from './strings';
+import type { PupilTask } from './usePupilTasks';
+
+interface Props {
+  player: Player;
+  tasks: PupilTask[];
+  onStarted: () => void;
+}
+
+export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
+  const { wide } = useViewport();
+  const online = useOnline();
+
+  function start(task: PupilTask): void {
+    startTask(player.id, task);
+    onStarted();
+  }
+
+  return (
+    <>
+      {!online && <Tag large hue="blue" icon="cloud-offline" label={t('offline')} />}
+      {tasks.length === 0 ? (
+        <Notice mood="asleep" title={t('none')} detail={t('noneDetail')} />
+      ) : (
+        <Section large title={t('title')}>
+          <Tiles columns={wide ? 2 : 1}>
+            {tasks.map((task, index) => (
+              <TaskCard
+                key={task.id}
+                task={task}
+                first={index === 0}
+                begun={player.round?.taskId === task.id}
+                onStart={() => start(task)}
+              />
+            ))}
+          </Tiles>
+        </Section>
+      )}
+    </>
+  );
+}
+
+interface CardProps {
+  task: PupilTask;
+  first: boolean;
+  begun: boolean;
+  onStart: () => void;
+}
+
+function TaskCard({ task, first, begun, onStart }: CardProps): ReactNode {
+  const { title, state, level, questionCount } = task;
+  return (
+    <Card testID="task" style={styles.card}>
+      <Row gap="gap">
+        <OperationWell operation={task.operation} size={68} />
+        <Column grow gap="xs">
+          <Txt look="name">{title}</Txt>
+          <Txt look="small" soft>
+            {words('level', { level })} · {words('questions', { count: questionCount })}
+          </Txt>
+          <Row wrap gap="xs">
+            {state === 'assigned' ? (
+              <Tag hue={first ? 'gold' : 'blue'} icon="calendar" label={task.due} />
+            ) : (
+              <StandingTag {...task} />
+            )}
+            {state === 'missed' && (
+              <Txt look="small" soft>
+                {task.due}
+              </Txt>
+            )}
+          </Row>
+        </Column>
+      </Row>
+      {(state === 'assigned' || state === 'missed') && (
+        <Button
+          hue={first ? 'green' : 'sand'}
+          icon="play"
+          label={begun ? t('carryOn') : words('start')}
+          spoken={t(begun ? 'carryOnWith' : 'start', { title })}
+          onPress={onStart}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { daysBetween, localDay, type Day, type TaskState } from '@/core';
+import { dayText, formatDay, Tag, type TagLook } from '@/ui';
+import { t } from './strings';
+
+export interface Standing {
+  state: TaskState;
+  score?: number | null;
+  outOf?: number | null;
+}
+
+const LOOKS: Record<TaskState, TagLook> = {
+  assigned: { hue: 'sand', icon: 'time' },
+  done: { hue: 'green', icon: 'checkmark-circle' },
+  late: { hue: 'gold', icon: 'flag' },
+  missed: { hue: 'coral', icon: 'alert-circle' },
+};
+
+export function standingText({ state, score, outOf }: Standing): string {
+  return outOf ? `${t(`state.${state}`)} · ${score}/${outOf}` : t(`state.${state}`);
+}
+
+export function StandingTag(standing: Standing): ReactNode {
+  return <Tag label={standingText(standing)} {...LOOKS[standing.state]} />;
+}
+
+export function dueText(dueDate: Day, now: number): string {
+  const daysLeft = daysBetween(localDay(now), dueDate);
+  if (daysLeft === 0) return t('due.today');
+  if (daysLeft === 1) return t('due.tomorrow');
+  if (daysLeft === -1) return t('due.yesterday');
+  const day = Math.abs(daysLeft) < 7 ? formatDay(dueDate, { weekday: 'long' }) : dayText(dueDate);
+  return t(daysLeft > 0 ? 'due.later' : 'due.earlier', { day });
+}

@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { localDay, MOST_BOOKLET_TITLE, readBookletTitle, type Level, type Operation } from '@/core';
+import { booklets, useAdult, type BookletRecord } from '@/services/device';
+import { randomId, randomSeed } from '@/services/random';
+import {
+  Button,
+  Column,
+  dayText,
+  Field,
+  LevelPicker,
+  LinkRow,
+  OperationPicker,
+  OperationWell,
+  Picture,
+  Screen,
+  Section,
+  showToast,
+  Spread,
+  SwitchRow,
+  TitleBar,
+  topicText,
+} from '@/ui';
+import { loadBookletFonts } from './fonts';
+import { t } from './strings';
+
+interface Props {
+  onPreview: (booklet: BookletRecord) => void;
+  onBack: () => void;
+}
+
+const MOST_RECENT = 10;
+
+export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
+  const { recent } = useStore(booklets);
+  const ownerId = useAdult()?.uid ?? null;
+  const [operation, setOperation] = useState<Operation>(recent[0]?.operation ?? 'add');
+  const [level, setLevel] = useState<Level>(recent[0]?.level ?? 1);
+  const [withAnswers, setWithAnswers] = useState(recent[0]?.withAnswers ?? false);
+  const [typedTitle, setTypedTitle] = useState<string | null>(null);
+  useEffect(() => loadBookletFonts(), []);
+
+  const shownTitle = typedTitle ?? t(`usualTitle.${operation}`);
+  const title = readBookletTitle(shownTitle);
+  const titleProblem = title.ok
+    ? ''
+    : t(`titleProblem.${title.reason}`, { most: MOST_BOOKLET_TITLE });
+
+  function generate(): void {
+    if (!title.ok) return showToast(titleProblem, 'bad');
+    const booklet = {
+      id: randomId(),
+      ownerId,
+      title: title.value,
+      operation,
+      level,
+      withAnswers,
+      seed: randomSeed(),
+      createdAt: Date.now(),
+    };
+    booklets.change({ recent: [booklet, ...recent].slice(0, MOST_RECENT) });
+    onPreview(booklet);
+  }
+
+  return (
+    <Screen
+      header={<TitleBar title={t('title')} onBack={onBack} />}
+      footer={<Button centered icon="document-text" label={t('generate')} onPress={generate} />}
+    >
+      <Spread>
+        <Column>
+          <OperationPicker operation={operation} onChange={setOperation} />
+          <LevelPicker operation={operation} level={level} onChange={setLevel} />
+        </Column>
+        <Column>
+          <Field
+            label={t('titleField')}
+            hint={t('about')}
+            problem={titleProblem}
+            value={shownTitle}
+            onChangeText={setTypedTitle}
+          />
+          <SwitchRow
+            lead={<Picture name="key" size={28} />}
+            label={t('key')}
+            detail={t('keyDetail')}
+            on={withAnswers}
+            onChange={setWithAnswers}
+          />
+          {recent.length > 0 && (
+            <Section title={t('recent')}>
+              {recent.map((booklet) => (
+                <LinkRow
+                  key={booklet.id}
+                  lead={<OperationWell operation={booklet.operation} size={44} />}
+                  label={booklet.title}
+                  detail={`${topicText(booklet)} · ${dayText(localDay(booklet.createdAt))}`}
+                  onPress={() => onPreview(booklet)}
+                />
+              ))}
+            </Section>
+          )}
+        </Column>
+      </Spread>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { PreviewScreen } from './PreviewScreen';
+export { WorksheetsRow } from './WorksheetsRow';
+export { WorksheetsScreen } from './WorksheetsScreen';
