@@ -1,0 +1,141 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { byNickname } from '@/core';
+import { Waiting } from '@/features/account';
+import { useAdultLive, useOnline } from '@/services/backend';
+import type { ClassTask, Pupil, SchoolClass } from '@/services/firebase';
+import { Button, Column, RoundButton, Screen, Tag, TitleBar, useViewport } from '@/ui';
+import { t } from '../strings';
+import { ClassMenu } from './ClassMenu';
+import { CodeCard } from './CodeCard';
+import { LinkRequests } from './LinkRequests';
+import { Roster } from './Roster';
+import { TaskList } from './TaskList';
+import { useStandings } from './useStandings';
+
+interface Actions {
+  onBoard: () => void;
+  onAddPupils: () => void;
+  onWorksheets: () => void;
+  /** Null for a new task. */
+  onTask: (task: ClassTask | null) => void;
+  onReport: (pupilId: string) => void;
+  onBack: () => void;
+}
+
+export function ClassScreen({ classId, ...go }: Actions & { classId: string }): ReactNode {
+  const schoolClass = useAdultLive(classId, (server) => server.watchClass(classId));
+  const pupils = useAdultLive(classId, (server) => server.watchRoster(classId));
+  const tasks = useAdultLive(classId, (server) => server.watchTasks(classId));
+
+  return schoolClass.value && pupils.value && tasks.value ? (
+    <ClassDetail
+      schoolClass={schoolClass.value}
+      pupils={byNickname(pupils.value)}
+      tasks={[...tasks.value].sort((one, other) => other.createdAt - one.createdAt)}
+      go={go}
+    />
+  ) : (
+    <Screen header={<TitleBar title={t('detail.title')} onBack={go.onBack} />}>
+      <Waiting on={[schoolClass, pupils, tasks]} />
+    </Screen>
+  );
+}
+
+interface DetailProps {
+  schoolClass: SchoolClass;
+  pupils: Pupil[];
+  /** Newest first. */
+  tasks: ClassTask[];
+  go: Actions;
+}
+
+function ClassDetail({ schoolClass, pupils, tasks, go }: DetailProps): ReactNode {
+  const { width, wide, largeText } = useViewport();
+  const online = useOnline();
+  const [menuOpen, setMenuOpen] = useState(false);
+  // A choice lasts until there is a newer task, which is then the one that the teacher wants to see.
+  const [choice, setChoice] = useState<{ taskId: string; newestId?: string }>();
+  const [newest] = tasks;
+  const task =
+    tasks.find(({ id }) => id === choice?.taskId && choice.newestId === newest?.id) ?? newest;
+  const standings = useStandings(task, pupils);
+
+  const roomy = width >= 960 && !largeText;
+  const newTask = <Button icon="add" label={t('detail.newTask')} onPress={() => go.onTask(null)} />;
+
+  return (
+    <Screen
+      header={
+        <TitleBar
+          title={schoolClass.name}
+          subtitle={t('pupils', { count: pupils.length })}
+          onBack={go.onBack}
+        >
+          {roomy && (
+            <Button
+              hue="white"
+              icon="person-add"
+              label={t('detail.addPupils')}
+              onPress={go.onAddPupils}
+            />
+          )}
+          {roomy && (
+            <Button
+              hue="white"
+              icon="print"
+              label={t('detail.worksheets')}
+              onPress={go.onWorksheets}
+            />
+          )}
+          {wide && newTask}
+          <RoundButton
+            icon="ellipsis-horizontal"
+            label={t('detail.more')}
+            onPress={() => setMenuOpen(true)}
+          />
+        </TitleBar>
+      }
+      footer={!wide && newTask}
+    >
+      {!online && <Tag large hue="blue" icon="cloud-offline" label={t('detail.offline')} />}
+      <LinkRequests classId={schoolClass.id} />
+      <Column gap="md" style={wide && styles.beside}>
+        <Column style={wide && styles.side}>
+          <CodeCard schoolClass={schoolClass} onBoard={go.onBoard} />
+          <TaskList
+            tasks={tasks}
+            pupils={pupils}
+            chosen={task}
+            standings={standings}
+            onChoose={(taskId) => setChoice({ taskId, newestId: newest?.id })}
+            onEdit={go.onTask}
+          />
+        </Column>
+        <Column grow={wide}>
+          <Roster
+            table={roomy}
+            pupils={pupils}
+            task={task}
+            standings={standings}
+            onReport={go.onReport}
+            onAddPupils={go.onAddPupils}
+          />
+        </Column>
+      </Column>
+      {menuOpen && (
+        <ClassMenu
+          schoolClass={schoolClass}
+          hasPupils={pupils.length > 0}
+          onClose={() => setMenuOpen(false)}
+          {...go}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexGrow: 1, flexDirection: 'row' },
+  side: { width: 280 },
+});

@@ -1,0 +1,5 @@
+export { AddPupilsScreen } from './AddPupilsScreen';
+export { BoardScreen } from './BoardScreen';
+export { ClassScreen } from './detail/ClassScreen';
+export { TaskEditor } from './taskEditor/TaskEditor';
+export { TeacherHome } from './TeacherHome';

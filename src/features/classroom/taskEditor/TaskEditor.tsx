@@ -1,0 +1,190 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import {
+  FEWEST_TASK_QUESTIONS,
+  localDay,
+  LONGEST_TASK_TITLE,
+  MOST_TASK_QUESTIONS,
+  readTaskDraft,
+  type Day,
+  type TaskDraft,
+  type TaskProblems,
+} from '@/core';
+import { Irreversible, useAction } from '@/features/account';
+import { reachAsAdult } from '@/services/backend';
+import type { ClassTask } from '@/services/firebase';
+import { randomId } from '@/services/random';
+import {
+  Button,
+  Column,
+  DayField,
+  Dialog,
+  Field,
+  LevelPicker,
+  OperationPicker,
+  Problem,
+  RoundButton,
+  Screen,
+  showToast,
+  Spread,
+  TitleBar,
+  topicText,
+  useLeaveQuestion,
+  useNow,
+} from '@/ui';
+import { t } from '../strings';
+import { AssigneePicker } from './AssigneePicker';
+
+interface Props {
+  classId: string;
+  /** Null for a new task. */
+  task: ClassTask | null;
+  onBack: () => void;
+}
+
+/** Until the teacher types a title, it follows the operation and level. */
+type Form = Omit<TaskDraft, 'title'> & { title: string | null };
+
+const LIMITS = {
+  fewest: FEWEST_TASK_QUESTIONS,
+  most: MOST_TASK_QUESTIONS,
+  longest: LONGEST_TASK_TITLE,
+};
+
+function openingForm(task: ClassTask | null, today: Day): Form {
+  if (task) return { ...task, questionCount: String(task.questionCount) };
+  return {
+    title: null,
+    operation: 'add',
+    level: 1,
+    questionCount: '10',
+    dueDate: today,
+    assignees: 'all',
+  };
+}
+
+function sentences({
+  title,
+  questionCount,
+  dueDate,
+  assignees,
+}: TaskProblems): Partial<Record<keyof TaskProblems, string>> {
+  return {
+    title: title && t(`task.problems.title.${title}`, LIMITS),
+    questionCount: questionCount && t(`task.problems.questionCount.${questionCount}`, LIMITS),
+    dueDate: dueDate && t(`task.problems.dueDate.${dueDate}`),
+    assignees: assignees && t(`task.problems.assignees.${assignees}`),
+  };
+}
+
+export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
+  const now = useNow(60_000);
+  const today = localDay(now);
+  // Fixed from the start, so that saving again after a lost reply makes no second task.
+  const [{ id, createdAt }] = useState(() => task ?? { id: randomId(), createdAt: now });
+  const [opening] = useState(() => openingForm(task, today));
+  const [form, setForm] = useState(opening);
+  const [checked, setChecked] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const saving = useAction();
+  const { back, question } = useLeaveQuestion(form !== opening, onBack);
+
+  const change = (changes: Partial<Form>): void => setForm({ ...form, ...changes });
+  const changeDue = useCallback(
+    (dueDate: Day) => setForm((latest) => ({ ...latest, dueDate })),
+    [],
+  );
+
+  const title = form.title ?? topicText(form);
+  const reading = readTaskDraft({ ...form, title }, now, task ?? undefined);
+  const flagged = checked && !reading.ok;
+  const problems = sentences(flagged ? reading.problems : {});
+
+  function save(): void {
+    setChecked(true);
+    if (!reading.ok) return;
+    saving.run(async () => {
+      await (await reachAsAdult()).saveTask({ ...reading.value, id, classId, createdAt });
+      onBack();
+    });
+  }
+
+  async function erase(): Promise<void> {
+    await (await reachAsAdult()).deleteTask(id);
+    showToast(t('task.deleted'));
+    onBack();
+  }
+
+  return (
+    <Screen
+      header={
+        <TitleBar title={t(task ? 'task.edit' : 'detail.newTask')} onBack={back}>
+          {task && (
+            <RoundButton icon="trash" label={t('task.delete')} onPress={() => setDeleting(true)} />
+          )}
+        </TitleBar>
+      }
+      footer={
+        <>
+          <Problem text={flagged ? t('task.notSaved') : saving.problem} />
+          <Button
+            centered
+            icon="checkmark-circle"
+            label={t('task.save')}
+            busy={saving.busy}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <Spread>
+        <Column>
+          <Field
+            label={t('task.title')}
+            problem={problems.title}
+            value={title}
+            onChangeText={(text) => change({ title: text })}
+            selectTextOnFocus={form.title === null}
+          />
+          <OperationPicker
+            operation={form.operation}
+            onChange={(operation) => change({ operation })}
+          />
+          <LevelPicker
+            operation={form.operation}
+            level={form.level}
+            onChange={(level) => change({ level })}
+          />
+        </Column>
+        <Column>
+          <Field
+            inputMode="numeric"
+            label={t('task.count')}
+            hint={t('task.countHint', LIMITS)}
+            problem={problems.questionCount}
+            value={form.questionCount}
+            onChangeText={(questionCount) => change({ questionCount })}
+          />
+          <DayField
+            label={t('task.due')}
+            problem={problems.dueDate}
+            day={form.dueDate}
+            earliest={today}
+            onChange={changeDue}
+          />
+          <AssigneePicker
+            classId={classId}
+            assignees={form.assignees}
+            problem={problems.assignees}
+            onChange={(assignees) => change({ assignees })}
+          />
+        </Column>
+      </Spread>
+      {question}
+      {deleting && (
+        <Dialog title={t('task.delete')} onClose={() => setDeleting(false)}>
+          <Irreversible warning={t('task.deleteWarning')} label={t('task.delete')} work={erase} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { CodeField, NicknameField, usePupilForm } from '@/features/profiles';
+import { adoptProfile, callAsAdult, joinChildToClass } from '@/services/backend';
+import { usePlayer } from '@/services/device';
+import { Button, Card, PictureWell, Problem, Row, Screen, showToast, TitleBar, Txt } from '@/ui';
+import { t } from './strings';
+
+/** A child of this parent's, or a device-only profile that becomes one by joining. */
+export interface Joiner {
+  nickname: string;
+  pupilId?: string;
+  playerId?: string;
+  inClass?: boolean;
+}
+
+interface Props {
+  /** Null to ask for a link with a child who is in the class already. */
+  child: Joiner | null;
+  onBack: () => void;
+}
+
+export function JoinChildScreen({ child, onBack }: Props): ReactNode {
+  const form = usePupilForm(true, child?.nickname);
+  const player = usePlayer(child?.playerId);
+  const { busy, failure } = form.action;
+  const taken = failure === 'nicknameTaken';
+
+  const join = (): void =>
+    form.send(async ({ code, nickname }) => {
+      if (child?.pupilId) await joinChildToClass(child.pupilId, nickname, code);
+      else if (player) await adoptProfile(player, { code, nickname });
+      showToast(t('join.joined', { name: nickname }));
+      onBack();
+    });
+  const askForLink = (): void =>
+    form.send(async (clean) => {
+      await callAsAdult('requestLink', { ...clean, profileId: player?.id ?? null });
+      showToast(t('link.sent'));
+      onBack();
+    });
+
+  return (
+    <Screen
+      column
+      header={<TitleBar title={t(child ? 'join.title' : 'link.title')} onBack={onBack} />}
+      footer={
+        <>
+          <Problem text={form.problem} />
+          {child && !taken ? (
+            <Button icon="school" label={t('join.submit')} busy={busy} onPress={join} />
+          ) : (
+            <Button icon="link" label={t('link.ask')} busy={busy} onPress={askForLink} />
+          )}
+        </>
+      }
+    >
+      <CodeField {...form.code} />
+      <NicknameField {...form.nickname} {...(taken && { refusal: t('join.taken') })} />
+      <Card hue="blue">
+        <Row gap="gap">
+          <PictureWell name="school" hue="white" size={56} />
+          <Txt look="small" grow>
+            {t(child ? 'join.about' : 'link.about')} {child?.inClass && t('join.moving')}
+          </Txt>
+        </Row>
+      </Card>
+    </Screen>
+  );
+}

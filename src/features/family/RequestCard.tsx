@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useAction } from '@/features/account';
+import { callAsAdult, completeLink } from '@/services/backend';
+import { usePlayer } from '@/services/device';
+import type { LinkRequest } from '@/services/firebase';
+import { Card, Icon, PillButton, Problem, Row, Txt, words } from '@/ui';
+import { t } from './strings';
+
+const HUES = { pending: 'blue', approved: 'green', declined: 'coral' } as const;
+
+export function RequestCard({ request }: { request: LinkRequest }): ReactNode {
+  const action = useAction();
+  const { id: linkId, state, nickname: name, profileId } = request;
+  const asker = usePlayer(profileId ?? undefined);
+  const toMerge = state === 'approved' && !asker?.profile.link ? asker : undefined;
+
+  const finish = (): void =>
+    action.run(() =>
+      toMerge ? completeLink(request, toMerge) : callAsAdult('dismissLink', { linkId }),
+    );
+  const merge = useEffectEvent(finish);
+  const merging = toMerge !== undefined;
+  useEffect(() => {
+    if (merging) merge();
+  }, [merging]);
+
+  const label = merging
+    ? words('retry')
+    : t(state === 'pending' ? 'link.withdraw' : 'link.dismiss');
+  return (
+    <Card hue={HUES[state]}>
+      <Row gap="gap">
+        <Icon name="link" size={24} />
+        <Txt look="small" grow>
+          {t(`link.${state}`, { name })}
+        </Txt>
+        <PillButton hue="white" label={label} busy={action.busy} onPress={finish} />
+      </Row>
+      <Problem text={action.problem} />
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export { AddChildScreen } from './AddChildScreen';
+export { JoinChildScreen, type Joiner } from './JoinChildScreen';
+export { ParentHome } from './ParentHome';

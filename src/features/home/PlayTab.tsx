@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Operation } from '@/core';
+import type { PupilTask } from '@/features/tasks';
+import type { Player } from '@/services/players';
+import { Column, LinkRow, Picture, Section, useViewport } from '@/ui';
+import { PracticeTiles } from './PracticeTiles';
+import { t } from './strings';
+import { UpNextCard } from './UpNextCard';
+
+export interface PlayActions {
+  player: Player;
+  onSetup: (operation: Operation) => void;
+  /** The player has a game in progress to go to. */
+  onStarted: () => void;
+}
+
+export function PlayTab({
+  due,
+  onTasks,
+  ...actions
+}: PlayActions & { due: PupilTask[]; onTasks: () => void }): ReactNode {
+  const { wide, sideways } = useViewport();
+  const upNext = (
+    <UpNextCard player={actions.player} task={due[0] ?? null} onStarted={actions.onStarted} />
+  );
+  const tasks = due.length > 0 && (
+    <LinkRow
+      hue="gold"
+      lead={<Picture name="clipboard" size={28} />}
+      label={t('tasksDue', { count: due.length })}
+      onPress={onTasks}
+    />
+  );
+
+  if (wide && sideways) {
+    return (
+      <Column gap="md" style={styles.beside}>
+        <Column style={styles.lead}>
+          {upNext}
+          {tasks}
+        </Column>
+        <PracticeTiles fill {...actions} />
+      </Column>
+    );
+  }
+  return (
+    <>
+      {upNext}
+      {tasks}
+      <Section large title={t('pick')}>
+        <PracticeTiles {...actions} />
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexGrow: 1, flexDirection: 'row' },
+  lead: { width: '36%' },
+});

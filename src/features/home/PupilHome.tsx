@@ -1,0 +1,92 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { failureText } from '@/features/account';
+import { InviteBanner, LobbyTab, useChallenges } from '@/features/challenge';
+import { MeTab } from '@/features/progress';
+import { TasksTab, usePupilTasks } from '@/features/tasks';
+import { followPupil, hasBackend, useOnline } from '@/services/backend';
+import { Button, Notice, Screen, useViewport } from '@/ui';
+import { PlayerBar } from './PlayerBar';
+import { PlayTab, type PlayActions } from './PlayTab';
+import { t } from './strings';
+import { TabRow, type HomeTab } from './TabRow';
+
+interface Props extends PlayActions {
+  /** Home stays mounted under the screens that it opens. */
+  inFront: boolean;
+  tab: HomeTab;
+  onTab: (tab: HomeTab) => void;
+  onChallenge: () => void;
+  onStatistics: () => void;
+  onJoinClass: () => void;
+  onSwitch: () => void;
+  onSettings: () => void;
+}
+
+export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactNode {
+  const { low, wide } = useViewport();
+  const scroller = useRef<ScrollView>(null);
+  const tasks = usePupilTasks(player);
+  const due = tasks.filter((task) => task.state === 'assigned');
+  const { pupilId, classId = null } = player.profile.link ?? {};
+  const online = useOnline();
+
+  useEffect(
+    () => (pupilId && online ? followPupil(player.id, { pupilId, classId }) : undefined),
+    [player.id, pupilId, classId, online],
+  );
+  useChallenges(player, inFront, go.onChallenge);
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [tab]);
+
+  function body(): ReactNode {
+    if (tab === 'play')
+      return (
+        <PlayTab
+          player={player}
+          due={due}
+          onSetup={go.onSetup}
+          onStarted={go.onStarted}
+          onTasks={() => onTab('tasks')}
+        />
+      );
+    if (tab === 'me')
+      return <MeTab player={player} onStatistics={go.onStatistics} onJoinClass={go.onJoinClass} />;
+    if (!classId) return <NoClass title={t(`noClass.${tab}`)} onJoinClass={go.onJoinClass} />;
+    if (tab === 'tasks') return <TasksTab player={player} tasks={tasks} onStarted={go.onStarted} />;
+    return inFront && <LobbyTab player={player} classId={classId} />;
+  }
+
+  // A phone on its side has no height to spare, so its tabs share the top row.
+  const tabsOnTop = low && wide;
+  const tabs = <TabRow tab={tab} tasksDue={due.length} onTab={onTab} />;
+  return (
+    <Screen
+      scroller={scroller}
+      header={
+        <>
+          <PlayerBar player={player} onSwitch={go.onSwitch} onSettings={go.onSettings}>
+            {tabsOnTop && tabs}
+          </PlayerBar>
+          {inFront && <InviteBanner />}
+        </>
+      }
+      footer={!tabsOnTop && tabs}
+    >
+      {body()}
+    </Screen>
+  );
+}
+
+function NoClass({ title, onJoinClass }: { title: string; onJoinClass: () => void }): ReactNode {
+  return (
+    <Notice
+      mood="waving"
+      title={title}
+      detail={hasBackend() ? t('noClass.detail') : failureText('notSetUp')}
+    >
+      {hasBackend() && (
+        <Button centered icon="school" label={t('noClass.join')} onPress={onJoinClass} />
+      )}
+    </Notice>
+  );
+}

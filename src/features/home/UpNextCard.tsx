@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { upNext, type Operation, type Suggestion } from '@/core';
+import { startPractice, startReview, startTask } from '@/features/practice';
+import type { PupilTask } from '@/features/tasks';
+import type { Player } from '@/services/players';
+import {
+  Button,
+  Card,
+  Column,
+  OperationWell,
+  PictureWell,
+  PondScene,
+  Row,
+  topicText,
+  Txt,
+  useViewport,
+  words,
+} from '@/ui';
+import { t } from './strings';
+
+interface Props {
+  player: Player;
+  task: PupilTask | null;
+  onStarted: () => void;
+}
+
+interface Offer {
+  operation?: Operation;
+  title: string;
+  why: string;
+  start?: () => void;
+}
+
+function toOffer(playerId: string, next: Suggestion<PupilTask>): Offer {
+  switch (next.kind) {
+    case 'resume': {
+      const { operation, taskTitle, answers, questions } = next.round;
+      const number = Math.min(answers.length + 1, questions.length);
+      return {
+        operation,
+        title: taskTitle ?? topicText(next.round),
+        why: t('upNext.resume', { number }),
+      };
+    }
+    case 'task': {
+      const { operation, title, due } = next.task;
+      return {
+        operation,
+        title,
+        why: t('upNext.task', { due }),
+        start: () => startTask(playerId, next.task),
+      };
+    }
+    case 'tricky':
+      return {
+        title: t('tricky'),
+        why: t('upNext.tricky', { count: next.review.questions.length }),
+        start: () => startReview(playerId, next.review),
+      };
+    default:
+      return {
+        operation: next.settings.operation,
+        title: topicText(next.settings),
+        why: t(`upNext.${next.kind}`),
+        start: () => startPractice(playerId, next.settings),
+      };
+  }
+}
+
+export function UpNextCard({
+  player: { id, round, profile, ledger },
+  task,
+  onStarted,
+}: Props): ReactNode {
+  const { tablet, sideways, wide } = useViewport();
+  const { operation, title, why, start } = toOffer(
+    id,
+    upNext({ round, task, lastSettings: profile.lastSettings, summary: ledger.summary }),
+  );
+
+  return (
+    <Card testID="up-next" style={(tablet || (sideways && wide)) && styles.tall}>
+      {tablet && <PondScene mood="happy" frogSize={sideways ? 210 : 140} style={styles.scene} />}
+      <Row gap="gap" style={!tablet && styles.tall}>
+        {operation ? (
+          <OperationWell operation={operation} size={72} />
+        ) : (
+          <PictureWell name="puzzle" hue="green" size={72} />
+        )}
+        <Column grow gap="none">
+          <Txt look="small" soft>
+            {t('upNext.title')}
+          </Txt>
+          <Txt look="name" numberOfLines={2}>
+            {title}
+          </Txt>
+          <Txt look="small" soft>
+            {why}
+          </Txt>
+        </Column>
+      </Row>
+      <Button
+        icon="play"
+        label={start ? words('start') : t('upNext.carryOn')}
+        onPress={() => {
+          start?.();
+          onStarted();
+        }}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tall: { flexGrow: 1 }, scene: { flexGrow: 1, minHeight: 160 } });

@@ -1,0 +1,2 @@
+export { PupilHome } from './PupilHome';
+export type { HomeTab } from './TabRow';

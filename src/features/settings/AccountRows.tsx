@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { Irreversible, signInWithGoogle, useAction } from '@/features/account';
+import { chooseRole, deleteAccount, signOutAdult } from '@/services/backend';
+import { useAdult } from '@/services/device';
+import {
+  Dialog,
+  Icon,
+  LinkRow,
+  Loading,
+  Problem,
+  showToast,
+  Well,
+  type Hue,
+  type IconName,
+} from '@/ui';
+import { t } from './strings';
+
+const lead = (icon: IconName, hue: Hue): ReactNode => (
+  <Well hue={hue} size={44}>
+    <Icon name={icon} size={22} />
+  </Well>
+);
+
+export function AccountRows({
+  onAdultHome,
+  onSignedOut,
+}: {
+  onAdultHome: () => void;
+  onSignedOut: () => void;
+}): ReactNode {
+  const adult = useAdult();
+  const { busy, problem, run } = useAction();
+  const [deleting, setDeleting] = useState(false);
+
+  async function erase(): Promise<void> {
+    await deleteAccount();
+    showToast(t('account.deleted'));
+    onSignedOut();
+  }
+
+  if (busy) return <Loading />;
+  if (!adult?.role) {
+    return (
+      <>
+        <LinkRow
+          lead={lead('logo-google', 'green')}
+          label={t('account.signIn')}
+          detail={t('account.signInDetail')}
+          onPress={() => run(signInWithGoogle)}
+        />
+        <Problem text={problem} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Problem text={problem} />
+      <LinkRow
+        lead={lead('person', 'green')}
+        label={t(`account.${adult.role}`)}
+        detail={adult.displayName}
+        onPress={onAdultHome}
+      />
+      {adult.role === 'parent' && (
+        <LinkRow
+          lead={lead('school', 'blue')}
+          label={t('account.becomeTeacher')}
+          detail={t('account.becomeTeacherDetail')}
+          onPress={() =>
+            run(() => chooseRole('teacher').then(() => showToast(t('account.nowTeacher'))))
+          }
+        />
+      )}
+      <LinkRow
+        lead={lead('log-out', 'sand')}
+        label={t('account.signOut')}
+        detail={t('account.signOutDetail')}
+        onPress={() => run(() => signOutAdult().then(onSignedOut))}
+      />
+      <LinkRow
+        lead={lead('trash', 'coral')}
+        label={t('account.delete')}
+        onPress={() => setDeleting(true)}
+      />
+      {deleting && (
+        <Dialog title={t('account.delete')} onClose={() => setDeleting(false)}>
+          <Irreversible
+            warning={t('account.deleteWarning')}
+            label={t('account.delete')}
+            work={erase}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

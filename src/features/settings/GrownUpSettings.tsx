@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { DeleteClass, Waiting } from '@/features/account';
+import { WorksheetsRow } from '@/features/worksheets';
+import { useAdultLive } from '@/services/backend';
+import { useAdult, usePlayers } from '@/services/device';
+import type { SchoolClass } from '@/services/firebase';
+import {
+  Avatar,
+  Column,
+  Dialog,
+  LinkRow,
+  PictureWell,
+  Screen,
+  Section,
+  Spread,
+  TitleBar,
+} from '@/ui';
+import { AccountRows } from './AccountRows';
+import { PreferenceRows } from './PreferenceRows';
+import { t } from './strings';
+
+interface Props {
+  onAdultHome: () => void;
+  onWorksheets: () => void;
+  onRemove: (playerId: string) => void;
+  onSignedOut: () => void;
+  onBack: () => void;
+}
+
+export function GrownUpSettings({
+  onAdultHome,
+  onWorksheets,
+  onRemove,
+  onSignedOut,
+  onBack,
+}: Props): ReactNode {
+  const adult = useAdult();
+  const everyone = usePlayers();
+  return (
+    <Screen header={<TitleBar title={t('grownUps')} onBack={onBack} />}>
+      <Spread>
+        <Column>
+          <Section title={t('account.title')}>
+            <AccountRows onAdultHome={onAdultHome} onSignedOut={onSignedOut} />
+          </Section>
+        </Column>
+        <Column>
+          <Section title={t('device')}>
+            <WorksheetsRow onPress={onWorksheets} />
+            <PreferenceRows />
+          </Section>
+          {adult?.role === 'teacher' && <ClassRows uid={adult.uid} />}
+          {everyone.length > 0 && (
+            <Section title={t('profiles')}>
+              {everyone.map(({ id, profile }) => (
+                <LinkRow
+                  key={id}
+                  lead={<Avatar id={profile.avatarId} size={44} />}
+                  label={t('remove', { name: profile.nickname })}
+                  onPress={() => onRemove(id)}
+                />
+              ))}
+            </Section>
+          )}
+        </Column>
+      </Spread>
+    </Screen>
+  );
+}
+
+function ClassRows({ uid }: { uid: string }): ReactNode {
+  const classes = useAdultLive(uid, (server) => server.watchClasses);
+  const [doomed, setDoomed] = useState<SchoolClass | null>(null);
+  const close = (): void => setDoomed(null);
+  if (classes.value?.length === 0) return null;
+
+  return (
+    <Section title={t('classes')}>
+      {classes.value?.map((each) => (
+        <LinkRow
+          key={each.id}
+          lead={<PictureWell name="school" hue="blue" size={44} />}
+          label={t('deleteClass', { name: each.name })}
+          onPress={() => setDoomed(each)}
+        />
+      )) ?? <Waiting on={[classes]} />}
+      {doomed && (
+        <Dialog named title={doomed.name} onClose={close}>
+          <DeleteClass schoolClass={doomed} onDone={close} />
+        </Dialog>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { LinkRow, PictureWell, Screen, Shore, TitleBar, Txt, useViewport, words } from '@/ui';
+import { PreferenceRows } from './PreferenceRows';
+import { t } from './strings';
+
+export function SettingsScreen({
+  onGrownUps,
+  onBack,
+}: {
+  onGrownUps: () => void;
+  onBack: () => void;
+}): ReactNode {
+  const { low } = useViewport();
+  return (
+    <Screen
+      column
+      backdrop={!low && <Shore height={170} />}
+      header={<TitleBar title={words('settings')} onBack={onBack} />}
+    >
+      <PreferenceRows />
+      <LinkRow
+        lead={<PictureWell name="lock" hue="gold" size={44} />}
+        label={t('grownUps')}
+        detail={t('grownUpsDetail')}
+        onPress={onGrownUps}
+      />
+      <Txt look="small" soft center>
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </Txt>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { GrownUpSettings } from './GrownUpSettings';
+export { SettingsScreen } from './SettingsScreen';
