@@ -1,0 +1,45 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/chromium.mjs';
+
+const PORTS = { emulated: 4173, release: 4174, connected: 4175 };
+const on = (build) => ({ baseURL: `http://127.0.0.1:${PORTS[build]}` });
+
+export default defineConfig({
+  timeout: process.env.SCREENSHOTS ? 400_000 : 150_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  retries: 0,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    },
+  },
+  projects: [
+    { name: 'app', testDir: 'test/e2e', testIgnore: 'release/**', use: on('emulated') },
+    { name: 'app-release', testMatch: 'test/e2e/release/standalone.spec.ts', use: on('release') },
+    {
+      name: 'app-connected',
+      testMatch: 'test/e2e/release/connected.spec.ts',
+      use: on('connected'),
+    },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.ts',
+      timeout: 900_000,
+      use: on('release'),
+    },
+  ],
+  webServer: Object.entries(PORTS).map(([build, port]) => ({
+    command: `node dev/serve.mjs .build/${build} ${port}`,
+    port,
+  })),
+});

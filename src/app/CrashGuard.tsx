@@ -1,0 +1,33 @@
+import { hideAsync } from 'expo-splash-screen';
+import { Component, type ReactNode } from 'react';
+import { Button, Notice, Screen, words } from '@/ui';
+import { t } from './strings';
+
+/** Turns a crash into a way to start again. Games are saved answer by answer, so none is lost. */
+export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override componentDidCatch(): void {
+    void hideAsync();
+  }
+
+  override render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <Screen>
+        <Notice mood="thinking" title={t('crashed')} detail={t('crashedDetail')}>
+          <Button
+            centered
+            icon="refresh"
+            label={words('retry')}
+            onPress={() => this.setState({ crashed: false })}
+          />
+        </Notice>
+      </Screen>
+    );
+  }
+}

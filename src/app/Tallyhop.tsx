@@ -1,0 +1,59 @@
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { startSync } from '@/services/backend';
+import { shelf } from '@/services/device';
+import { loadMotion, Notice, Screen, ToastHost } from '@/ui';
+import { CrashGuard } from './CrashGuard';
+import { AppNavigator } from './navigation/AppNavigator';
+import { t } from './strings';
+import { useStartup } from './useStartup';
+
+const FIRST_PAINT_MS = 100;
+let started = false;
+
+/** Starts what the first screen can do without. */
+function afterFirstScreen(): void {
+  if (started) return;
+  started = true;
+  void hideAsync();
+  setTimeout(() => {
+    startSync();
+    // If a browser can't fetch it, the app is whole but still.
+    loadMotion().catch(() => {});
+  }, FIRST_PAINT_MS);
+}
+
+function Screens(): ReactNode {
+  const startup = useStartup();
+  const notSaving = useStore(shelf.failing);
+
+  if (startup === 'loading') return null;
+  if (startup === 'openElsewhere') {
+    return (
+      <Screen>
+        <Notice mood="asleep" title={t('elsewhere')} detail={t('elsewhereDetail')} />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <AppNavigator onReady={afterFirstScreen} />
+      <ToastHost standing={notSaving ? t('notSaving') : null} />
+    </>
+  );
+}
+
+export function Tallyhop({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <CrashGuard>
+        <Screens />
+      </CrashGuard>
+      {children}
+    </SafeAreaProvider>
+  );
+}

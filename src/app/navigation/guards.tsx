@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { GrownUpsOnly, lockGrownUps } from '@/features/account';
+import { useAdult, usePlayer } from '@/services/device';
+import type { Adult } from '@/services/firebase';
+import type { Player } from '@/services/players';
+import { playersDoor, startAt, type RouteProps, type Routes } from './routes';
+
+type Name = keyof Routes;
+type PlayerRoute = {
+  [Each in Name]: Routes[Each] extends { playerId: string } ? Each : never;
+}[Name];
+type Guarded<Route extends Name, Given = unknown> = (
+  props: RouteProps<Route> & Given & { inFront: boolean },
+) => ReactNode;
+
+/** Leaves for the players' door when what a screen is about has gone. */
+function useLeaveWithout(subject: unknown, navigation: Parameters<typeof startAt>[0]): void {
+  const stranded = useIsFocused() && !subject;
+  useEffect(() => {
+    if (stranded) startAt(navigation, playersDoor());
+  }, [stranded, navigation]);
+}
+
+/** A screen that children use. Arriving at one locks the grown-ups' screens again. */
+export function forChildren<Route extends Name>(
+  draw: Guarded<Route>,
+): ComponentType<RouteProps<Route>> {
+  return function ChildrenRoute(props) {
+    const inFront = useIsFocused();
+    useEffect(() => {
+      if (inFront) lockGrownUps();
+    }, [inFront]);
+    return draw({ ...props, inFront });
+  };
+}
+
+/** Hands a screen its player. */
+export function withPlayer<Route extends PlayerRoute>(
+  draw: Guarded<Route, { player: Player }>,
+): Guarded<Route> {
+  function PlayerRoute(props: Parameters<Guarded<Route>>[0]): ReactNode {
+    const { playerId } = props.route.params as { playerId: string };
+    // A screen under the Game keeps the player that it last showed, or each answer would redraw it.
+    const current = usePlayer(props.inFront ? playerId : undefined);
+    const [shown, setShown] = useState(current);
+    if (props.inFront && shown !== current) setShown(current);
+    useLeaveWithout(current, props.navigation);
+    return shown && draw({ ...props, player: shown });
+  }
+  return function drawPlayerRoute(props) {
+    return <PlayerRoute {...props} />;
+  };
+}
+
+/** A screen behind the grown-ups check. */
+export function forGrownUps<Route extends Name>(
+  draw: Guarded<Route>,
+): ComponentType<RouteProps<Route>> {
+  return function GrownUpsRoute(props) {
+    const { navigation } = props;
+    const inFront = useIsFocused();
+    const back = (): void =>
+      navigation.canGoBack() ? navigation.goBack() : startAt(navigation, playersDoor());
+    return (
+      <GrownUpsOnly inFront={inFront} onBack={back}>
+        {draw({ ...props, inFront })}
+      </GrownUpsOnly>
+    );
+  };
+}
+
+/** A screen for the signed-in adult. */
+export function forAdult<Route extends Name>(
+  draw: Guarded<Route, { adult: Adult }>,
+): ComponentType<RouteProps<Route>> {
+  const Checked = forGrownUps(draw as Guarded<Route>) as ComponentType<
+    RouteProps<Route> & { adult: Adult }
+  >;
+  return function AdultRoute(props) {
+    const adult = useAdult();
+    useLeaveWithout(adult, props.navigation);
+    return adult && <Checked key={adult.uid} {...props} adult={adult} />;
+  };
+}

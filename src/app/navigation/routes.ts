@@ -1,0 +1,75 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { CHALLENGE_MS, type Operation } from '@/core';
+import type { Joiner } from '@/features/family';
+import type { HomeTab } from '@/features/home';
+import { account, pinRecord, players, type BookletRecord } from '@/services/device';
+import type { ClassTask } from '@/services/firebase';
+import type { Outcome } from '@/services/players';
+
+type OfPlayer<More = unknown> = { playerId: string } & More;
+type OfClass<More = unknown> = { classId: string } & More;
+
+export type Routes = {
+  Welcome: undefined;
+  Picker: undefined;
+  NewPlayer: undefined;
+  Join: Partial<OfPlayer>;
+  Settings: undefined;
+
+  Home: OfPlayer<{ tab?: HomeTab }>;
+  Setup: OfPlayer<{ operation: Operation }>;
+  Game: OfPlayer;
+  Results: OfPlayer<{ outcome: Outcome }>;
+  Statistics: OfPlayer;
+  Challenge: OfPlayer;
+
+  GrownUpSettings: undefined;
+  RemoveProfile: OfPlayer;
+  Worksheets: undefined;
+  Preview: { booklet: BookletRecord };
+
+  AdultHome: undefined;
+  Family: undefined;
+  AddChild: undefined;
+  JoinChild: { child: Joiner | null };
+  Report: { pupilId: string };
+  Class: OfClass;
+  Board: OfClass;
+  AddPupils: OfClass;
+  TaskEditor: OfClass<{ task: ClassTask | null }>;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Place = { [Name in keyof Routes]: { name: Name; params?: Routes[Name] } }[keyof Routes];
+type Navigation = Pick<RouteProps<keyof Routes>['navigation'], 'reset' | 'goBack' | 'isFocused'>;
+
+export function homeOf(playerId: string): Place {
+  return { name: 'Home', params: { playerId } };
+}
+
+/** Where children choose who is playing. */
+export function playersDoor(): Place {
+  return { name: players.getState().length > 0 ? 'Picker' : 'Welcome' };
+}
+
+export function openingPlace(): Place {
+  const everyone = players.getState();
+  if (account.getState().adult && (everyone.length === 0 || pinRecord.getState().hash === null)) {
+    return { name: 'AdultHome' };
+  }
+  // A pupil cut off in a challenge has seconds to get back to it.
+  const racing = everyone.find(
+    ({ round }) => round?.challengeId && Date.now() - round.startedAt < CHALLENGE_MS,
+  );
+  const only = everyone.length === 1 ? everyone[0] : racing;
+  return only ? homeOf(only.id) : playersDoor();
+}
+
+export function startAt(navigation: Pick<Navigation, 'reset'>, place: Place): void {
+  navigation.reset({ routes: [place] });
+}
+
+/** Work that ends after its screen was left must not close whichever screen is now in front. */
+export function backFrom(navigation: Navigation): () => void {
+  return () => void (navigation.isFocused() && navigation.goBack());
+}

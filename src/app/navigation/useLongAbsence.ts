@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+const LONG_MS = 5 * 60_000;
+
+/** Calls back when the app returns from five minutes or more in the background. */
+export function useLongAbsence(onReturn: () => void): void {
+  const returned = useEffectEvent(onReturn);
+  useEffect(() => {
+    let leftAt: number | null = null;
+    const watching = AppState.addEventListener('change', (state) => {
+      if (state === 'background') leftAt ??= Date.now();
+      if (state !== 'active') return;
+      if (leftAt !== null && Math.abs(Date.now() - leftAt) >= LONG_MS) returned();
+      leftAt = null;
+    });
+    return () => watching.remove();
+  }, []);
+}

@@ -1,0 +1,31 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
+import { loadDevice, shelf, whenOpenedElsewhere } from '@/services/device';
+import { fontFiles, iconFont } from '@/ui';
+
+type Startup = 'loading' | 'ready' | 'openElsewhere';
+
+// Kept outside React, so that starting again after a crash does not read over unsaved changes.
+const useStorage = create<Startup>(() => 'loading');
+
+async function openStorage(): Promise<void> {
+  if (useStorage.getState() !== 'loading') return;
+  await loadDevice();
+  useStorage.setState('ready');
+  whenOpenedElsewhere(() => {
+    shelf.halt();
+    useStorage.setState('openElsewhere');
+  });
+}
+
+/** Loads the fonts and the stored state side by side. Throws if storage can't be read at all. */
+export function useStartup(): Startup {
+  const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
+  const [storageError, setStorageError] = useState<unknown>();
+  const storage = useStorage();
+  useEffect(() => void openStorage().catch(setStorageError), []);
+
+  if (storageError) throw storageError;
+  return fontsLoaded || fontError ? storage : 'loading';
+}
