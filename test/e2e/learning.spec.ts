@@ -1,0 +1,120 @@
+import { expect, figure, heading, openTab, part, radio, sees, tap, test } from './support/device';
+import { look } from './support/look';
+import {
+  answer,
+  enter,
+  makeProfile,
+  quit,
+  readQuestion,
+  right,
+  startRound,
+} from './support/playing';
+import { openWith } from './support/stored';
+
+test('a correction shows a way to work it out, with counters at levels 1 and 2', async ({
+  page,
+}) => {
+  await makeProfile(page);
+  for (const [operation, level] of [
+    ['Add', 2],
+    ['Subtract', 2],
+    ['Multiply', 2],
+    ['Divide', 2],
+    ['Subtract', 6],
+    ['Multiply', 6],
+  ]) {
+    await startRound(page, operation, level);
+    const { sum, result } = await readQuestion(page);
+    await enter(page, result + 1);
+    await expect(part(page, 'correction')).toHaveText(`${sum} = ${result}`);
+    await sees(page, `You said ${result + 1}`);
+    await expect(part(page, 'strategy')).toHaveText(new RegExp(`=\\s${result}$`));
+    await expect(figure(page, `Counters showing ${sum}`)).toHaveCount(level === 2 ? 1 : 0);
+    await look(page, `correction-${operation.toLowerCase()}-${level}`);
+    await quit(page);
+    await tap(page, 'Home');
+  }
+});
+
+test('a missed fact comes back, and leaves after two right answers', async ({ page }) => {
+  await makeProfile(page);
+  await startRound(page, 'Add', 3);
+  const missed = (await answer(page, '000')).map(({ sum }) => sum);
+  await quit(page);
+
+  await tap(page, 'Fix my mistakes');
+  expect((await answer(page, '110')).map(({ sum }) => sum)).toEqual(missed);
+  await expect(heading(page, 'You fixed 2 of 3')).toBeVisible();
+  await look(page, 'results-fixed');
+
+  await tap(page, 'Home', 'Tricky facts');
+  expect((await answer(page, right(3))).map(({ sum }) => sum)).toEqual(missed);
+  await tap(page, 'Home', 'Tricky facts');
+  expect((await answer(page, right(1)))[0].sum).toBe(missed[2]);
+  await tap(page, 'Home', 'Tricky facts');
+  await sees(page, 'No tricky facts');
+});
+
+test('Up next starts an easier level in one tap, when a level is too hard', async ({ page }) => {
+  await openWith(page, { Lia: [{ marks: '10010010010010010010', operation: 'mul', level: 4 }] });
+  await expect(part(page, 'up-next')).toContainText('Multiply, level 3');
+  await tap(page, 'Start');
+  await answer(page, '1000100001');
+  await sees(page, 'Multiply, level 3');
+  await sees(page, /^Low$/);
+  await look(page, 'results-low');
+});
+
+test('the speaker reads the question in words', async ({ page }) => {
+  await makeProfile(page);
+  const spoken = await page.evaluateHandle(() => {
+    const said = [];
+    speechSynthesis.speak = ({ text }) => said.push(text);
+    return said;
+  });
+  await startRound(page, 'Divide', 4);
+  const { a, b } = await readQuestion(page);
+  await tap(page, 'Read the question aloud');
+  await expect.poll(() => spoken.jsonValue()).toEqual([`${a} divided by ${b}`]);
+});
+
+test('Me and Statistics show two weeks of play', async ({ page }) => {
+  const games = [13, 12, 10, 9, 8, 5, 4, 3, 1, 0].flatMap((daysAgo) => [
+    { daysAgo, operation: 'add', level: 2, marks: daysAgo > 8 ? '1111110000' : right(10) },
+    {
+      daysAgo,
+      operation: daysAgo > 5 ? 'sub' : 'mul',
+      level: 4,
+      marks: daysAgo > 5 ? '1010001000' : '1110110110',
+    },
+  ]);
+  await openWith(page, { Lia: games });
+  await expect(part(page, 'up-next')).toContainText('Tricky facts');
+  await look(page, 'home');
+
+  await openTab(page, 'Me');
+  await expect(figure(page, /^Streak 10, Earned/)).toBeVisible();
+  await expect(figure(page, 'Streak 25, Locked, 10 of 25, Get 25 right in a row')).toBeAttached();
+  await look(page, 'me');
+  await tap(page, 'Change your picture');
+  await look(page, 'avatar-editor');
+  await radio(page, 'Owl').click();
+
+  await tap(page, 'Statistics');
+  await expect(part(page, 'accuracy-add')).toHaveText(/Add 88%.*High/);
+  await expect(part(page, 'accuracy-sub')).toHaveText(/Subtract 30%.*Low/);
+  await expect(part(page, 'accuracy-mul')).toHaveText(/Multiply 70%.*Medium/);
+  await expect(part(page, 'accuracy-div')).toHaveText(/Not enough data/);
+  const trend = (await part(page, 'trend').getAttribute('aria-label')).split(', ');
+  expect(trend).toHaveLength(10);
+  expect(trend.slice(-2)).toEqual(['Yesterday: 85%', 'Today: 85%']);
+  await expect(part(page, 'history-row')).toHaveCount(15);
+  await look(page, 'statistics');
+  await tap(page, 'Show more games');
+  await expect(part(page, 'history-row')).toHaveCount(20);
+
+  await page.reload();
+  await openTab(page, 'Me');
+  await tap(page, 'Change your picture');
+  await expect(radio(page, 'Owl')).toBeChecked();
+});

@@ -1,0 +1,76 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+export { expect };
+
+/** `page` is one device. `newDevice` opens another, with storage and sign-ins of its own. */
+export const test = base.extend<{
+  newDevice: (options?: object) => Promise<Page>;
+  crashes: Error[];
+}>({
+  crashes: [
+    async ({ context }, provide) => {
+      const crashes = [];
+      context.on('weberror', (thrown) => crashes.push(thrown.error()));
+      await provide(crashes);
+      expect(crashes).toEqual([]);
+    },
+    { auto: true },
+  ],
+  newDevice: async ({ browser, crashes }, provide) => {
+    const contexts = [];
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
+      context.on('weberror', (thrown) => crashes.push(thrown.error()));
+      contexts.push(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+const named = (role) => (page, name) => page.getByRole(role, { name, exact: true });
+
+export const button = named('button');
+export const heading = named('heading');
+export const figure = named('img');
+export const radio = named('radio');
+export const toggle = named('switch');
+export const field = named('textbox');
+
+// Screens under the one in front stay in the page, hidden.
+export const text = (page, words) => page.getByText(words).filter({ visible: true });
+export const part = (page, id) => page.getByTestId(id).filter({ visible: true });
+
+/** Taps buttons in turn. An open dialog's button comes last in the page, and is the one meant. */
+export async function tap(page, ...names) {
+  for (const name of names) await button(page, name).last().click();
+}
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const sees = (page, words) => expect(text(page, words).first()).toBeVisible();
+
+/** Keeps a finger on a button until that has had its effect. */
+export async function hold(page, name) {
+  const held = await button(page, name).last().elementHandle();
+  await held.hover();
+  await page.mouse.down();
+  await expect
+    .poll(
+      async () => !(await held.isVisible()) || (await held.getAttribute('aria-busy')) === 'true',
+      { intervals: [50] },
+    )
+    .toBe(true);
+  await page.mouse.up();
+}
+
+export async function setVisible(page, visible) {
+  await page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    visible ? 'visible' : 'hidden',
+  );
+}
+
+export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { AVATAR_IDS, DAY_MS, FIRST_SETTINGS, markAnswer, planPractice } from '../../../src/core';
+import { deviceClock } from '../../../src/services/clock';
+import { createPlayers } from '../../../src/services/players';
+import { createShelf } from '../../../src/services/storage';
+import { memoryDisk } from '../../support/memoryDisk';
+
+/**
+ * Opens the app on a device where these children have already played these games, each
+ * `{ marks, operation?, level?, daysAgo? }`. The app's own storage code writes them.
+ */
+export async function openWith(page, gamesByNickname) {
+  const disk = memoryDisk();
+  const shelf = createShelf(disk, deviceClock);
+  const players = createPlayers(shelf, deviceClock, randomUUID);
+
+  for (const [place, [nickname, games]] of Object.entries(gamesByNickname).entries()) {
+    const id = players.add({ nickname, avatarId: AVATAR_IDS[place % AVATAR_IDS.length] });
+    for (const [seed, { marks, daysAgo = 0, ...topic }] of games.entries()) {
+      const lastSettings = { ...FIRST_SETTINGS, ...topic };
+      players.changeProfile(id, { lastSettings });
+      players.startRound(id, planPractice({ ...lastSettings, length: marks.length }, seed));
+      const { round } = players.find(id);
+      const answers = round.questions.map((asked, at) =>
+        markAnswer(asked, asked.expected + 1 - Number(marks[at]), 2500),
+      );
+      players.saveRound(id, { ...round, answers, playedAt: Date.now() - daysAgo * DAY_MS });
+      players.endRound(id, 'finished');
+    }
+  }
+  await shelf.settled();
+
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (entries) => void Object.assign(localStorage, JSON.parse(entries)),
+    JSON.stringify(Object.fromEntries(disk.entries)),
+  );
+  await page.goto('/');
+}
