@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { nextSettleAt, type ChallengeProgress, type ChallengeReply, type Topic } from '@/core';
 import type { Clock } from '../clock';
+import { reasonOf } from '../failure';
 import type { Duel, PupilServer } from '../firebase';
 
 export interface DeskState {
@@ -37,13 +38,19 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
   let alarm = 0;
   const now = (): number => clock.now() + (ahead ?? 0);
 
-  // A reply is old by the time it arrives, so the reading that is furthest ahead is the best one.
-  const readClock = (reply: { now: number }): void =>
-    void (ahead = Math.max(ahead ?? -Infinity, reply.now - clock.now()));
+  // The server read its clock between the request and the reply. A reading that still fits
+  // between the two stands; one that doesn't was slower, or the device's clock has been changed.
+  async function timed<Reply extends { now: number }>(request: Promise<Reply>): Promise<Reply> {
+    const sentAt = clock.now();
+    const reply = await request;
+    const [least, most] = [reply.now - clock.now(), reply.now - sentAt];
+    if (ahead === null || ahead < least || ahead > most) ahead = least;
+    return reply;
+  }
 
   async function setClock(): Promise<void> {
     while (ahead === null && !closed) {
-      await server.call('serverTime', null).then(readClock, () => clock.sleep(RETRY_MS));
+      await timed(server.call('serverTime', null)).catch(() => clock.sleep(RETRY_MS));
     }
   }
 
@@ -57,13 +64,32 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
     }
   }
 
-  function noteReply(reply: ChallengeReply): void {
-    readClock(reply);
-    note({ ...reply.challenge, id: reply.challengeId });
+  async function noteReply(request: Promise<ChallengeReply>): Promise<void> {
+    const { challenge, challengeId } = await timed(request);
+    note({ ...challenge, id: challengeId });
   }
 
-  const answer: ChallengeDesk['answer'] = async (call, challengeId) =>
-    noteReply(await server.call(call, { challengeId }));
+  async function answer(call: Answer, challengeId: string): Promise<void> {
+    try {
+      await noteReply(server.call(call, { challengeId }));
+    } catch (error) {
+      const { duel } = store.getState();
+      const gone = call === 'settleChallenge' && reasonOf(error) === 'notAllowed';
+      if (!gone || duel?.id !== challengeId) throw error;
+      // Deleting a pupil cancels their challenge and then erases it, and this device saw neither.
+      note({ ...duel, state: 'cancelled', reason: 'leftClass' });
+    }
+  }
+
+  function noteLatest([latest]: Duel[]): void {
+    const known = store.getState().duel;
+    if (known && stage(known) < 2 && (latest?.createdAt ?? 0) < known.createdAt) {
+      // Either the listener is behind a reply or the challenge has gone. The server knows which.
+      answer('settleChallenge', known.id).catch(() => {});
+    }
+    if (latest && stage(latest) < 2) void setClock().then(() => note(latest));
+    else if (latest) note(latest);
+  }
 
   async function settleWhenDue({ duel, progress }: DeskState): Promise<void> {
     const mine = ++alarm;
@@ -78,11 +104,8 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
   }
 
   store.subscribe((state) => void settleWhenDue(state));
-  const stop = server.watchLatestChallenge(
-    ([duel]) => duel && (stage(duel) < 2 ? void setClock().then(() => note(duel)) : note(duel)),
-    // The listener on the pupil's own document deals with a lost sign-in.
-    () => {},
-  );
+  // The listener on the pupil's own document deals with a lost sign-in.
+  const stop = server.watchLatestChallenge(noteLatest, () => {});
 
   return {
     ...store,
@@ -91,8 +114,8 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
     now,
     setClock,
     answer,
-    invite: async (toPupil, { operation, level }) =>
-      noteReply(await server.call('sendInvite', { toPupil, operation, level })),
+    invite: (toPupil, { operation, level }) =>
+      noteReply(server.call('sendInvite', { toPupil, operation, level })),
     noteProgress(challengeId, playerId, latest) {
       const { duel, progress } = store.getState();
       if (duel?.id === challengeId) setState({ progress: { ...progress, [playerId]: latest } });

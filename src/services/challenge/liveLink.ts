@@ -26,10 +26,24 @@ export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: 
   let stopped = false;
   let wake = (): void => {};
 
+  // The challenge may just have ended, and then the desk has the result and nothing is wrong.
+  async function explainRefusal(): Promise<void> {
+    while (!stopped) {
+      const failure = await desk.answer('settleChallenge', duel.id).catch(reasonOf);
+      if (failure !== 'offline') {
+        const latest = desk.getState().duel;
+        const unexplained = latest?.id === duel.id ? latest.state === 'live' : Boolean(failure);
+        if (unexplained && !stopped) onRefused();
+        return;
+      }
+      await clock.sleep(RETRY_MS);
+    }
+  }
+
   const follow = (playerId: string): (() => void) =>
     server.watchProgress(duel.id, playerId)(
       (progress) => progress && desk.noteProgress(duel.id, playerId, progress),
-      onRefused,
+      () => void explainRefusal(),
     );
   const stops = [follow(opponentOf(duel, pupilId))];
 
@@ -39,12 +53,10 @@ export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: 
     try {
       await server.sendProgress(duel.id, sending);
     } catch (error) {
-      if (reasonOf(error) !== 'denied') throw error;
+      const reason = reasonOf(error);
+      if (reason !== 'denied' && reason !== 'signedOut') return RETRY_MS;
       // A finish can be written only once, so that refusal may be of a write whose reply was lost.
-      if (finished) return null;
-      await desk.answer('settleChallenge', duel.id);
-      const latest = desk.getState().duel;
-      if (!stopped && latest?.id === duel.id && latest.state === 'live') onRefused();
+      if (!finished || reason === 'signedOut') await explainRefusal();
       return null;
     }
     return finished ? null : CHALLENGE_HEARTBEAT_MS;
@@ -54,7 +66,7 @@ export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: 
   async function keepSending(): Promise<void> {
     while (!stopped) {
       const sending = tally;
-      const waitMs = await send(sending).catch(() => RETRY_MS);
+      const waitMs = await send(sending);
       if (waitMs === null) break;
       if (sending === tally)
         await Promise.race([clock.sleep(waitMs), new Promise<void>((resolve) => (wake = resolve))]);

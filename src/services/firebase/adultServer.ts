@@ -10,6 +10,7 @@ import {
   where as whereOnce,
 } from 'firebase/firestore/lite';
 import type { AdultDoc, TaskProgressDoc } from '@/core';
+import { reasonOf } from '../failure';
 import type { Call, Connection } from './connection';
 import { pupilRecords, toPupil, type PupilRecords } from './records';
 import type { ClassTask, LinkRequest, Pupil, SchoolClass, Watch } from './types';
@@ -75,6 +76,10 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
       ),
     saveTask: ({ id, ...task }) =>
       request((db) => setDoc(doc(db, 'tasks', id), { ...task, ownerId: uid })),
-    deleteTask: (taskId) => request((db) => deleteDoc(doc(db, 'tasks', taskId))),
+    deleteTask: (taskId) =>
+      request((db) => deleteDoc(doc(db, 'tasks', taskId))).catch((error: unknown) => {
+        // A task that has gone has no owner, so the rules deny a retry after a lost reply.
+        if (reasonOf(error) !== 'denied') throw error;
+      }),
   };
 }

@@ -30,13 +30,13 @@ export function pupilRecords(
   { request, watchDocument }: Connection,
   pupilId: string,
 ): PupilRecords {
-  const theirs = where('pupilId', '==', pupilId);
   return {
     watchPupil: watchDocument(`pupils/${pupilId}`, toPupil),
     watchSummary: watchDocument(`summaries/${pupilId}`, ({ id, ...summary }) => summary as Summary),
 
     readGames: (count, after) =>
       request(async (db) => {
+        const theirs = where('pupilId', '==', pupilId);
         const newestFirst = [orderBy('finishedAt', 'desc'), orderBy(documentId(), 'desc')];
         const from = after ? [startAfter(after.finishedAt, after.id)] : [];
         const page = await getDocs(
@@ -51,10 +51,10 @@ export function pupilRecords(
 
     readAnswers: (gameId) =>
       request(async (db) => {
-        const { docs } = await getDocs(query(collection(db, 'games', gameId, 'answers'), theirs));
-        return docs
+        // An answer's `index` is its only indexed field, so no other can be filtered on.
+        const inOrder = query(collection(db, 'games', gameId, 'answers'), orderBy('index'));
+        return (await getDocs(inOrder)).docs
           .map((found) => found.data() as AnswerDoc)
-          .sort((one, other) => one.index - other.index)
           .map((answer) => markAnswer(answer, answer.given, answer.ms));
       }),
   };

@@ -18,6 +18,7 @@ export interface Server {
   signInAdult(googleIdToken: string): Promise<Adult>;
   signOutAdult(): Promise<void>;
   asAdult(uid: string): AdultServer;
+  /** The same object every time for one pupil. */
   asPupil(pupilId: string): PupilServer;
   reconnect(): void;
   close(): Promise<unknown>;
@@ -30,6 +31,7 @@ export function createServer(
   device: string,
 ): Server {
   const connections = new Map<string, Connection>();
+  const pupils = new Map<string, PupilServer>();
 
   function connection(user: string): Connection {
     const open = connections.get(user) ?? connect(settings, persistence, `${device}-${user}`);
@@ -41,9 +43,14 @@ export function createServer(
     callSignedOut: (name, input) => connection('nobody').callSignedOut(name, input),
     signOutAdult: () => connection('adult').withAuth(signOut),
     asAdult: (uid) => adultServer(connection('adult'), uid),
-    asPupil: (pupilId) => pupilServer(connection(`pupil-${pupilId}`), pupilId),
     reconnect: () => connections.forEach((open) => open.reconnect()),
     close: () => Promise.all([...connections.values()].map((open) => open.close())),
+
+    asPupil(pupilId) {
+      const pupil = pupils.get(pupilId) ?? pupilServer(connection(`pupil-${pupilId}`), pupilId);
+      pupils.set(pupilId, pupil);
+      return pupil;
+    },
 
     async signInAdult(googleIdToken) {
       const { withAuth, request } = connection('adult');

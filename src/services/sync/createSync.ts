@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { adoptSummary } from '@/core';
 import type { Clock } from '../clock';
 import { reasonOf } from '../failure';
 import type { Server } from '../firebase';
@@ -39,8 +40,14 @@ function hasWork({ profile, ledger }: Player): boolean {
 export function createSync({ players, clock, reachServer }: Needs): Sync {
   const signedOut = createStore<Record<string, boolean>>(() => ({}));
   const pupilOf = (playerId: string) => players.find(playerId)?.profile.link?.pupilId;
+  const profilesOf = (pupilId: string) =>
+    players.getState().filter(({ profile }) => profile.link?.pupilId === pupilId);
+  /** Profiles whose last try stopped short of reading the summary. */
+  const unfinished = new Set<string>();
   let passes = Promise.resolve();
+  let nextPass: Promise<void> | null = null;
   let latestRun = 0;
+  let lastCutOff: string | undefined;
 
   async function forget(playerId: string): Promise<void> {
     const pupilId = pupilOf(playerId);
@@ -73,32 +80,77 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
     const server = (await reachServer()).asPupil(pupilId);
     const channel = { players, playerId, pupilId, server };
 
+    unfinished.add(playerId);
     await sendGames(channel);
     if (profile.avatarUnsent) {
       await server.saveAvatar(profile.avatarId);
       const changedAgain = players.find(playerId)?.profile.avatarId !== profile.avatarId;
       players.changeProfile(playerId, { avatarUnsent: changedAgain });
     }
-    const summary = (await readStamps(channel)) && (await server.readSummary());
-    if (summary) await takeSummary(players, playerId, summary);
+    if (!(await readStamps(channel))) return;
+    const summary = await server.readSummary();
+    if (summary) for (const { id } of profilesOf(pupilId)) await takeSummary(players, id, summary);
+    unfinished.delete(playerId);
   }
 
-  // Passes never overlap, and only the latest call of `run` goes on retrying.
-  function pass(run: number, retryMs: number): Promise<void> {
-    passes = passes.then(async () => {
-      for (const { id } of players.getState().filter(hasWork)) {
-        await syncPlayer(id).catch((error: unknown) => turnedAway(id, error));
+  // An approved link can make a profile into a pupil whom this device holds already. Once the
+  // server has the games of both, one that keeps nothing else goes.
+  function dropDuplicates(): void {
+    for (const { id, profile, ledger, round } of [...players.getState()].reverse()) {
+      const same = profile.link ? profilesOf(profile.link.pupilId) : [];
+      const kept = same.find((other) => other.id !== id);
+      if (!kept || round || ledger.refused.length > 0 || same.some(isDue)) continue;
+      players.changeLedger(kept.id, ({ summary }) => ({
+        summary: adoptSummary(ledger.summary, summary, []),
+      }));
+      players.remove(id);
+    }
+  }
+
+  function isDue(player: Player): boolean {
+    return hasWork(player) || unfinished.has(player.id);
+  }
+
+  async function syncEveryone(): Promise<void> {
+    // On a dead network each profile would wait out a timeout of its own, so the first ends the
+    // pass. It goes last in the next, in case the trouble was its alone.
+    const due = players.getState().filter(isDue);
+    due.sort((one, other) => Number(one.id === lastCutOff) - Number(other.id === lastCutOff));
+    for (const { id } of due) {
+      try {
+        await syncPlayer(id);
+        if (signedOut.getState()[id]) signedOut.setState({ [id]: false });
+      } catch (error) {
+        await turnedAway(id, error);
+        if (reasonOf(error) !== 'offline') continue;
+        lastCutOff = id;
+        break;
       }
-      if (!players.getState().some(hasWork)) return;
-      void clock.sleep(retryMs).then(() => {
-        if (run === latestRun) void pass(run, Math.min(retryMs * 2, LONGEST_RETRY_MS));
-      });
+    }
+    dropDuplicates();
+  }
+
+  // Passes never overlap, and all who ask during one share the next.
+  function pass(): Promise<void> {
+    nextPass ??= passes = passes.then(() => {
+      nextPass = null;
+      return syncEveryone();
     });
-    return passes;
+    return nextPass;
+  }
+
+  // Only the latest call of `run` goes on retrying, and waiting does not bring a sign-in back.
+  async function keepTrying(run: number, retryMs: number): Promise<void> {
+    await pass();
+    const lost = signedOut.getState();
+    if (!players.getState().some((player) => isDue(player) && !lost[player.id])) return;
+    void clock.sleep(retryMs).then(() => {
+      if (run === latestRun) void keepTrying(run, Math.min(retryMs * 2, LONGEST_RETRY_MS));
+    });
   }
 
   return {
-    run: () => pass(++latestRun, FIRST_RETRY_MS),
+    run: () => keepTrying(++latestRun, FIRST_RETRY_MS),
     eraseIfDeleted,
     forget,
     turnedAway,
