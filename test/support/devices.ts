@@ -1,0 +1,129 @@
+// The app's own services, put together in Node as they are on a device.
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { inMemoryPersistence } from 'firebase/auth';
+import { FIRST_SETTINGS, markAnswer, planPractice } from '@/core';
+import { createServer } from '@/services/firebase/server';
+import { createPlayers } from '@/services/players';
+import { createShelf } from '@/services/storage';
+import { createSync } from '@/services/sync';
+import { testIdToken } from '../../dev/testLogins';
+import { memoryDisk } from './memoryDisk';
+import { openNetwork } from './network';
+import { sampleTask } from './samples';
+
+const running = new Set<() => Promise<void>>();
+
+export const closeDevices = () => Promise.all([...running].map((close) => close()));
+
+/** Resolves to the first truthy result. */
+export async function until(look, patienceMs = 40_000) {
+  for (const end = Date.now() + patienceMs; Date.now() < end; await sleep(10)) {
+    const found = await look();
+    if (found) return found;
+  }
+  throw new Error(`Never came true: ${look}`);
+}
+
+export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...given } = {}) {
+  const network = await openNetwork();
+  const server = given.server ?? createServer(network.settings, inMemoryPersistence, name);
+  const stops = [];
+  // A closed device's timers never fire, as if the app had been killed.
+  const clock = {
+    now: Date.now,
+    sleep: (ms) =>
+      new Promise((resolve) => setTimeout(() => running.has(close) && resolve(), ms).unref()),
+    ...given.clock,
+  };
+  const shelf = createShelf(disk, clock);
+  const players = createPlayers(shelf, clock, randomUUID);
+  const sync = createSync({ players, clock, reachServer: async () => server });
+  await players.load();
+
+  async function close() {
+    running.delete(close);
+    shelf.halt();
+    stops.forEach((stop) => stop());
+    network.close();
+    await server.close();
+  }
+  running.add(close);
+
+  return {
+    network,
+    server,
+    clock,
+    disk,
+    players,
+    sync,
+    onClose: (stop) => void stops.push(stop),
+
+    /** Kills the app, and starts it again from its disk and its stored sign-ins. */
+    restart: () => close().then(() => openDevice({ name, disk, ...given })),
+
+    /** Signs a pupil in, as a new profile or the given one, and gives the profile's id. */
+    async enrol({ token, summary, nickname, avatarId, ...link }, id = null) {
+      await server.asPupil(link.pupilId).signIn(token);
+      id ??= players.add({ nickname, avatarId });
+      players.changeProfile(id, { link });
+      return id;
+    },
+
+    /** Plays a game with one answer per mark: `'110'` is right, right, wrong. */
+    play(id, marks = '1111111100', plan = planPractice({ ...FIRST_SETTINGS, length: 'free' }, 1)) {
+      players.startRound(id, plan);
+      const answers = [...marks].map((mark, place) => {
+        const question = plan.questions[place];
+        return markAnswer(question, question.expected + (mark === '1' ? 0 : 1), 1000);
+      });
+      players.saveRound(id, { ...players.find(id).round, answers });
+      return players.endRound(id, 'finished').game;
+    },
+
+    /** Syncs until the server has counted every game, and the device has taken the summary. */
+    async drain() {
+      await sync.run();
+      const counted = ({ profile, ledger }) => !profile.link || ledger.stamped === ledger.games;
+      await until(() => players.getState().every(counted), 120_000);
+      await sync.run();
+    },
+
+    /** Keeps a watch's latest value, or its failure, until the device closes. */
+    follow(watch) {
+      const seen = {};
+      const note = (key) => (news) => Object.assign(seen, { [key]: news });
+      stops.push((seen.stop = watch(note('value'), note('failure'))));
+      return seen;
+    },
+  };
+}
+
+export async function openAdult(role) {
+  const device = await openDevice();
+  const { uid } = await device.server.signInAdult(testIdToken(randomUUID()));
+  const adult = { ...device.server.asAdult(uid), uid, device };
+  await adult.call('setRole', { role });
+  return adult;
+}
+
+export async function openClass(teacher, nicknames) {
+  const requestId = randomUUID();
+  const { classId, schoolClass } = await teacher.call('createClass', { requestId, name: 'Oak' });
+  const { pupilIds } = await teacher.call('addPupils', { requestId, classId, nicknames });
+  const { passes } = await teacher.call('issuePasses', { pupilIds });
+
+  async function setTask(changes = {}) {
+    const task = { ...sampleTask(teacher.uid, classId), id: randomUUID(), ...changes };
+    await teacher.saveTask(task);
+    return task;
+  }
+  return { classId, code: schoolClass.joinCode, passes, setTask };
+}
+
+/** A device with one pupil on it. `own` is the server as that pupil sees it. */
+export async function openPupil(pass, options = {}) {
+  const device = await openDevice(options);
+  const { pupilId } = pass;
+  return { ...device, id: await device.enrol(pass), pupilId, own: device.server.asPupil(pupilId) };
+}

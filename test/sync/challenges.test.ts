@@ -1,0 +1,162 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Timestamp } from 'firebase-admin/firestore';
+import { stayOnline } from '@/services/challenge';
+import { adminDb } from '../support/admin';
+import { until } from '../support/devices';
+import { duelWhen, joinDuel, startDuel, withDesk } from '../support/duels';
+import { newPupil, school, seen } from './school';
+
+const HOUR_MS = 3_600_000;
+const finish = (correct) => ({ answered: 10, correct });
+const sees = ({ desk }, { pupilId }, answered) =>
+  until(() => desk.getState().progress[pupilId]?.answered === answered);
+
+afterAll(() => adminDb.terminate());
+
+async function liveDuel(anaClock = {}, benClock = {}) {
+  const ana = withDesk(await newPupil({ clock: anaClock }));
+  const ben = withDesk(await newPupil({ clock: benClock }));
+  await ben.own.setOnline(true);
+  const { id } = await startDuel(ana, ben);
+  return { ana, ben, id, stored: adminDb.doc(`challenges/${id}`) };
+}
+
+async function agreedResult(...players) {
+  const [one, other] = await Promise.all(players.map((player) => duelWhen(player, 'finished')));
+  expect(one).toEqual(other);
+  return [one.winnerId, one.reason];
+}
+
+test('two desks agree on the winner, and move on to a rematch', async () => {
+  const { ana, ben, id } = await liveDuel();
+  const links = [joinDuel(ana), joinDuel(ben)];
+  links[0].report(finish(7));
+  await sees(ben, ana, 10);
+  links[1].report(finish(9));
+  expect(await agreedResult(ana, ben)).toEqual([ben.pupilId, 'higherScore']);
+
+  const rematch = await startDuel(ana, ben);
+  expect(rematch.id).not.toBe(id);
+  expect(ana.desk.getState().progress).toEqual({});
+  await ben.desk.answer('leaveChallenge', rematch.id);
+  expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'forfeit']);
+});
+
+test("desks keep the server's time on wrong clocks, and when a clock is put right", async () => {
+  let slowBy = HOUR_MS;
+  const { ana, ben, id } = await liveDuel(
+    { now: () => Date.now() - slowBy },
+    { now: () => Date.now() + 30 * HOUR_MS },
+  );
+  const minutesOut = ({ desk }) => Math.round(Math.abs(desk.now() - Date.now()) / 60_000);
+  expect([ana, ben].map(minutesOut)).toEqual([0, 0]);
+  expect(ben.network.requests).not.toContain('settleChallenge');
+
+  slowBy = 0;
+  await ana.desk.answer('leaveChallenge', id);
+  expect(minutesOut(ana)).toBe(0);
+});
+
+test('a lost reply to the last answer keeps the first finishing time', async () => {
+  const { ana, ben } = await liveDuel();
+  const lost = ana.network.lose('reply', 'commit');
+  const link = joinDuel(ana, finish(8));
+  await lost;
+  await until(() => ana.desk.getState().progress[ana.pupilId]?.doneAt);
+  joinDuel(ben, finish(8));
+  expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'quicker']);
+  expect(link.refusals).toBe(0);
+});
+
+test('a write refused because time has just run out leads to the result', async () => {
+  const { ana, ben, stored } = await liveDuel();
+  const link = joinDuel(ana, { answered: 1, correct: 1 });
+  joinDuel(ben);
+  await sees(ben, ana, 1);
+  await stored.update({ endsAt: Date.now() - 1 });
+  link.report({ answered: 2, correct: 2 });
+  expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
+  expect(link.refusals).toBe(0);
+});
+
+test.each([
+  ['a count that falls', () => {}, 1],
+  ['a lost sign-in', ({ own }) => own.signOut(), 4],
+])('%s is reported as a refusal while the challenge goes on', async (_, spoil, answered) => {
+  const { ana, id } = await liveDuel();
+  await ana.own.sendProgress(id, { answered: 3, correct: 0 });
+  await spoil(ana);
+  const link = joinDuel(ana, { answered, correct: 0 });
+  await until(() => link.refusals);
+  expect(ana.desk.getState().duel.state).toBe('live');
+  ana.desk.close();
+});
+
+test('a short cut resumes, in both directions', async () => {
+  const { ana, ben } = await liveDuel();
+  const links = [joinDuel(ana), joinDuel(ben)];
+  await sees(ana, ben, 0);
+  ana.network.cut();
+  for (const link of links) link.report({ answered: 4, correct: 4 });
+  await sleep(1500);
+  ana.network.mend();
+  await Promise.all([sees(ana, ben, 4), sees(ben, ana, 4)]);
+
+  links.forEach((link, place) => link.report(finish(10 - place)));
+  expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
+  expect(links[0].refusals).toBe(0);
+});
+
+test('a long cut gives the other pupil the win, on both desks', async () => {
+  const { ana, ben, stored } = await liveDuel();
+  ana.network.cut();
+  const [link] = [joinDuel(ana), joinDuel(ben)];
+  const heartbeatAt = Timestamp.fromMillis(Date.now() - 14_500);
+  await stored.collection('progress').doc(ana.pupilId).update({ heartbeatAt });
+  await duelWhen(ben, 'finished');
+
+  ana.network.mend();
+  expect(await agreedResult(ana, ben)).toEqual([ben.pupilId, 'disconnect']);
+  expect(link.refusals).toBe(0);
+});
+
+describe('a challenge that is erased with the opponent ends as cancelled', () => {
+  test.each([
+    ['in mid-game', (ana) => joinDuel(ana)],
+    ['after finishing', (ana) => joinDuel(ana, finish(5))],
+    ['with only Home open', () => null],
+  ])('for a device that was cut off %s', async (_, open) => {
+    const { ana, ben, id } = await liveDuel();
+    ana.network.cut();
+    const link = open(ana);
+    await school.teacher.call('deletePupil', { pupilId: ben.pupilId });
+    ana.network.mend();
+    ana.server.reconnect();
+    expect(await duelWhen(ana, 'cancelled')).toMatchObject({ id, reason: 'leftClass' });
+    expect(link?.refusals).toBeFalsy();
+  });
+});
+
+describe('presence', () => {
+  test('leaving and coming straight back leaves the pupil online, however slow the leaving', async () => {
+    const { server, own, pupilId, clock } = await newPupil();
+    const { setOnline } = own;
+    const written = [];
+    jest.spyOn(own, 'setOnline').mockImplementation(async (online) => {
+      await sleep(online ? 0 : 200);
+      await setOnline(online);
+      written.push(online);
+    });
+    stayOnline(server.asPupil(pupilId), clock)();
+    stayOnline(server.asPupil(pupilId), clock);
+    await until(() => written.length === 3);
+    expect(written).toEqual([true, false, true]);
+  });
+
+  test('a lost heartbeat is sent again long before the next is due', async () => {
+    const { own, network } = await newPupil();
+    void network.lose('request', 'commit');
+    stayOnline(own, { sleep: (ms) => new Promise((wake) => ms <= 5000 && wake()) });
+    expect(await seen(own.watchPupil, ({ online }) => online)).toMatchObject({ online: true });
+  });
+});

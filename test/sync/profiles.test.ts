@@ -1,0 +1,124 @@
+import { FIRST_SETTINGS, planPractice } from '@/core';
+import { Failure } from '@/services/failure';
+import { createSync, waitingGames } from '@/services/sync';
+import { adminDb } from '../support/admin';
+import { openDevice, openPupil, until } from '../support/devices';
+import { newPass, newPupil, reportOn, school, seen, shownTotals } from './school';
+
+const LIA = { nickname: 'Lia', avatarId: 'owl' };
+const deletePupil = ({ pupilId }) => school.teacher.call('deletePupil', { pupilId });
+const idsOn = ({ players }) => players.getState().map(({ id }) => id);
+
+afterAll(() => adminDb.terminate());
+
+test('a device-only profile never reaches for the server', async () => {
+  const { players, clock, play } = await openDevice();
+  const reachServer = jest.fn();
+  const sync = createSync({ players, clock, reachServer });
+  const id = players.add(LIA);
+  play(id);
+  players.changeAvatar(id, 'fox');
+  await sync.run();
+  await sync.eraseIfDeleted(id);
+  await sync.forget(id);
+  expect(reachServer).not.toHaveBeenCalled();
+});
+
+test('an avatar changed offline is sent later', async () => {
+  const lia = await newPupil();
+  lia.network.cut();
+  lia.players.changeAvatar(lia.id, 'robot');
+  await lia.sync.run();
+  lia.network.mend();
+  await until(() => !lia.players.find(lia.id).profile.avatarUnsent);
+  expect((await seen(lia.own.watchPupil)).avatarId).toBe('robot');
+});
+
+describe('a deleted pupil', () => {
+  test.each([
+    ['whose token still works', (device) => device],
+    ['that has restarted', (device) => device.restart()],
+  ])('does not come back from the queue of a device %s', async (_, later) => {
+    const lia = await newPupil();
+    const classmate = await lia.enrol(newPass());
+    const game = lia.play(lia.id);
+    lia.play(classmate);
+    await deletePupil(lia);
+
+    const device = await later(lia);
+    await device.drain();
+    expect(idsOn(device)).toEqual([classmate]);
+    expect([...device.disk.entries].join()).not.toContain(lia.id);
+    for (const path of [`pupils/${lia.pupilId}`, `summaries/${lia.pupilId}`, `games/${game.id}`])
+      expect((await adminDb.doc(path).get()).exists).toBe(false);
+  });
+
+  test('is erased only once the server has said so', async () => {
+    const lia = await newPupil();
+    await deletePupil(lia);
+    void lia.network.lose('reply', 'askFate');
+    await lia.sync.turnedAway(lia.id, new Failure('denied'));
+    expect(idsOn(lia)).toEqual([lia.id]);
+
+    await lia.sync.eraseIfDeleted(lia.id);
+    expect(idsOn(lia)).toEqual([]);
+    await expect(lia.own.readSummary()).rejects.toMatchObject({ reason: 'signedOut' });
+  });
+});
+
+test('no error erases a pupil who still exists', async () => {
+  const lia = await newPupil();
+  for (const reason of ['denied', 'signedOut', 'offline', 'unknown'])
+    await lia.sync.turnedAway(lia.id, new Failure(reason));
+  expect(idsOn(lia)).toEqual([lia.id]);
+});
+
+test('a lost sign-in keeps the queue, without retrying, until the pupil is added again', async () => {
+  const pass = newPass();
+  const lia = await openPupil(pass);
+  const sleep = jest.spyOn(lia.clock, 'sleep');
+  lia.play(lia.id);
+  await lia.own.signOut();
+  await lia.sync.run();
+  expect(lia.sync.signedOut.getState()[lia.id]).toBe(true);
+  expect(waitingGames(lia.players.find(lia.id))).toBe(1);
+  expect(sleep).not.toHaveBeenCalled();
+
+  await lia.enrol(pass, lia.id);
+  await lia.drain();
+  expect(lia.sync.signedOut.getState()[lia.id]).toBe(false);
+  expect(await reportOn(lia.pupilId)).toEqual({ games: 1, totals: '8/10' });
+});
+
+describe('when a profile is linked to a pupil whom the device already holds', () => {
+  async function twoProfiles() {
+    const pass = newPass();
+    const device = await openPupil(pass);
+    const linked = device.players.add(LIA);
+    device.play(device.id, '111');
+    device.play(linked, '10');
+    await device.enrol(pass, linked);
+    return { device, linked };
+  }
+
+  test('one profile is left, with the games of both, once they are sent', async () => {
+    const { device, linked } = await twoProfiles();
+    device.network.cut();
+    await device.sync.run();
+    expect(idsOn(device)).toEqual([device.id, linked]);
+
+    device.network.mend();
+    await device.drain();
+    expect(idsOn(device)).toEqual([device.id]);
+    expect(shownTotals(device, device.id)).toBe('4/5');
+    expect(await device.own.readGames(5)).toHaveLength(2);
+  });
+
+  test('the one with a game in progress is kept', async () => {
+    const { device, linked } = await twoProfiles();
+    device.players.startRound(linked, planPractice(FIRST_SETTINGS, 1));
+    await device.drain();
+    expect(idsOn(device)).toEqual([linked]);
+    expect(shownTotals(device, linked)).toBe('4/5');
+  });
+});
