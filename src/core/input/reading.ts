@@ -4,11 +4,14 @@ export type Reading<Reason extends string, Value = string> =
 
 // Pasting brings these along unseen: soft hyphens, zero-width spaces and direction marks.
 const UNSEEN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+// Normalising sorts a run of accents in quadratic time. What is kept is still too long for any line.
+const HEAP_OF_MARKS = /(\p{M}{100})\p{M}+/gu;
 
 export function tidyText(text: string): string {
   return text
     .replace(UNSEEN, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(HEAP_OF_MARKS, '$1')
     .trim()
     .normalize('NFC');
 }
