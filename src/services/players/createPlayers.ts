@@ -95,6 +95,8 @@ export function createPlayers(shelf: Shelf, clock: Clock, newId: () => string): 
     add(given) {
       const id = newId();
       const profile = { ...newProfile(given, newId()), ...given };
+      // Cut short, this would otherwise leave a nickname on the disk that nobody could remove.
+      shelf.write(keys.list, { ids: ids(), erasing: [id] });
       shelf.write(keys.profile(id), profile);
       shelf.write(keys.list, { ids: [...ids(), id], erasing: [] });
       setState((players) => [...players, { id, profile, ledger: EMPTY_LEDGER, round: null }], true);

@@ -1,0 +1,46 @@
+import { FIRST_SETTINGS, markAnswer, planPractice } from '@/core';
+import { createPlayers } from '..';
+import { createShelf } from '../../storage';
+
+export const LIA = { nickname: 'Lia', avatarId: 'fox' };
+export const MAX = { nickname: 'Max', avatarId: 'owl' };
+
+let ticks = 0;
+const clock = { now: () => Date.UTC(2027, 0, 15) + ++ticks, sleep: async () => {} };
+
+/** The app's storage, started afresh on a disk. */
+export async function switchOn(disk) {
+  const shelf = createShelf(disk, clock);
+  const players = createPlayers(shelf, clock, () => `id${++ticks}x`);
+  await players.load();
+  return { shelf, players };
+}
+
+/** Starts a round, and answers it by marks: `'110'` is right, right, wrong. */
+export function play(players, id, marks, plan = planPractice(FIRST_SETTINGS, 1)) {
+  players.startRound(id, plan);
+  for (const mark of marks) {
+    const { round } = players.find(id);
+    const question = round.questions[round.answers.length];
+    const answer = markAnswer(question, mark === '1' ? question.expected : null, 900);
+    players.saveRound(id, { ...round, answers: [...round.answers, answer] });
+  }
+}
+
+export function finish(players, id, marks, plan) {
+  play(players, id, marks, plan);
+  return players.endRound(id, 'finished');
+}
+
+/** Calls `before` ahead of each write. If it throws, the write fails. */
+export function watched(disk, before) {
+  const guard =
+    (write) =>
+    async (...values) => {
+      before(...values);
+      await write(...values);
+    };
+  return { ...disk, setItem: guard(disk.setItem), multiRemove: guard(disk.multiRemove) };
+}
+
+export const everythingOn = (disk) => JSON.stringify([...disk.entries]);
