@@ -18,6 +18,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // TLS for everything on the internet. A development build reaches its server over the LAN.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
