@@ -18,6 +18,7 @@ export * from './display/Well';
 export * from './feedback/announce';
 export * from './feedback/Dialog';
 export * from './feedback/MenuDialog';
+export * from './feedback/Note';
 export * from './feedback/Notice';
 export * from './feedback/Problem';
 export * from './feedback/Toast';

@@ -3,13 +3,15 @@ export const palette = {
   card: '#FFFFFF',
   ink: '#3B3026',
   softInk: '#6E6357',
-  /** Tracks, dividers and quiet fills. */
+  /** Quiet fills and their edges. */
   sand: '#F1E8D8',
   sandEdge: '#DDD2C1',
   /** Outlines of fields and switches, at 3:1 on a card. */
   outline: '#968A7B',
   /** Marks an error beside text that says the same. */
   alarm: '#C2412F',
+  /** A meter's track, which has to show on a tint as well as on a card. */
+  groove: 'rgba(140, 100, 40, 0.14)',
   water: '#CDEAF6',
   scrim: 'rgba(59, 48, 38, 0.55)',
 } as const;

@@ -44,7 +44,7 @@ export const t = addStrings('classroom', {
     delete: 'Delete class',
     offline: "You're offline. This may be out of date.",
     tasks: 'Tasks',
-    noTasks: 'Set a task, and you see here who has done it.',
+    noTasks: 'No tasks yet. Set one, and you will see here who has done it.',
     allTasks: 'Show all {{count}} tasks',
     fewerTasks: 'Show fewer tasks',
     edit: 'Edit {{title}}',

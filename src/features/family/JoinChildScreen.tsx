@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { CodeField, NicknameField, usePupilForm } from '@/features/profiles';
 import { adoptProfile, callAsAdult, joinChildToClass } from '@/services/backend';
 import { usePlayer } from '@/services/device';
-import { Button, Card, PictureWell, Problem, Row, Screen, showToast, TitleBar, Txt } from '@/ui';
+import { Button, Note, Problem, Screen, showToast, TitleBar } from '@/ui';
 import { t } from './strings';
 
 /** A child of this parent's, or a device-only profile that becomes one by joining. */
@@ -56,14 +56,8 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
     >
       <CodeField {...form.code} />
       <NicknameField {...form.nickname} {...(taken && { refusal: t('join.taken') })} />
-      <Card hue="blue">
-        <Row gap="gap">
-          <PictureWell name="school" hue="white" size={56} />
-          <Txt look="small" grow>
-            {t(child ? 'join.about' : 'link.about')} {child?.inClass && t('join.moving')}
-          </Txt>
-        </Row>
-      </Card>
+      <Note icon="school" text={t(child ? 'join.about' : 'link.about')} />
+      {child?.inClass && <Note hue="gold" icon="alert-circle" text={t('join.moving')} />}
     </Screen>
   );
 }

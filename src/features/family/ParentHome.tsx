@@ -4,7 +4,17 @@ import { AdultBar, Waiting, type AdultHomeProps } from '@/features/account';
 import { WorksheetsRow } from '@/features/worksheets';
 import { useAdultLive } from '@/services/backend';
 import { usePlayers } from '@/services/device';
-import { Button, LinkRow, Notice, PictureWell, Screen, Section, Tiles, useViewport } from '@/ui';
+import {
+  Button,
+  LinkRow,
+  Notice,
+  PictureWell,
+  Screen,
+  Section,
+  Shore,
+  Tiles,
+  useViewport,
+} from '@/ui';
 import { ChildCard, DeviceOnlyCard, type ChildActions } from './childCards';
 import { RequestCard } from './RequestCard';
 import { t } from './strings';
@@ -14,7 +24,8 @@ interface Props extends AdultHomeProps, ChildActions {
 }
 
 export function ParentHome(props: Props): ReactNode {
-  const columns = useViewport().wide ? 2 : 1;
+  const { wide, tablet } = useViewport();
+  const columns = wide ? 2 : 1;
   const { uid } = props.adult;
   const children = useAdultLive(uid, (server) => server.watchChildren);
   const requests = useAdultLive(uid, (server) => server.watchOwnRequests).value ?? [];
@@ -26,6 +37,7 @@ export function ParentHome(props: Props): ReactNode {
 
   return (
     <Screen
+      backdrop={tablet && <Shore />}
       header={<AdultBar title={t('title')} {...props} />}
       footer={<Button centered icon="person-add" label={t('add')} onPress={props.onAddChild} />}
     >

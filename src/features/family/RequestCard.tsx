@@ -3,7 +3,7 @@ import { useAction } from '@/features/account';
 import { callAsAdult, completeLink } from '@/services/backend';
 import { usePlayer } from '@/services/device';
 import type { LinkRequest } from '@/services/firebase';
-import { Card, Icon, PillButton, Problem, Row, Txt, words } from '@/ui';
+import { Note, PillButton, words } from '@/ui';
 import { t } from './strings';
 
 const HUES = { pending: 'blue', approved: 'green', declined: 'coral' } as const;
@@ -28,15 +28,13 @@ export function RequestCard({ request }: { request: LinkRequest }): ReactNode {
     ? words('retry')
     : t(state === 'pending' ? 'link.withdraw' : 'link.dismiss');
   return (
-    <Card hue={HUES[state]}>
-      <Row gap="gap">
-        <Icon name="link" size={24} />
-        <Txt look="small" grow>
-          {t(`link.${state}`, { name })}
-        </Txt>
-        <PillButton hue="white" label={label} busy={action.busy} onPress={finish} />
-      </Row>
-      <Problem text={action.problem} />
-    </Card>
+    <Note
+      hue={HUES[state]}
+      icon="link"
+      text={t(`link.${state}`, { name })}
+      problem={action.problem}
+    >
+      <PillButton hue="white" label={label} busy={action.busy} onPress={finish} />
+    </Note>
   );
 }

@@ -6,7 +6,19 @@ import { adoptProfile } from '@/services/backend';
 import { usePlayers } from '@/services/device';
 import type { Pupil } from '@/services/firebase';
 import type { Identity, Player } from '@/services/players';
-import { Avatar, BandTag, Card, Column, PillButton, Problem, RankTag, Row, Tag, Txt } from '@/ui';
+import {
+  Avatar,
+  BandTag,
+  Card,
+  Column,
+  PillButton,
+  Problem,
+  RankTag,
+  RoundButton,
+  Row,
+  Tag,
+  Txt,
+} from '@/ui';
 import type { Joiner } from './JoinChildScreen';
 import { t } from './strings';
 
@@ -27,7 +39,19 @@ export function ChildCard({
   const day = lastActiveText(child);
   return (
     <Card testID="child" style={styles.card}>
-      <Heading {...child}>
+      <Heading
+        {...child}
+        action={
+          here && (
+            <RoundButton
+              hue="green"
+              icon="play"
+              label={t('playAs', { name })}
+              onPress={() => onPlay(here.id)}
+            />
+          )
+        }
+      >
         <Row wrap>
           <RankTag rank={child.rank} />
           <BandTag correct={child.totalCorrect} answered={child.totalAnswered} />
@@ -37,15 +61,6 @@ export function ChildCard({
         </Txt>
       </Heading>
       <Row wrap>
-        {here && (
-          <PillButton
-            hue="green"
-            icon="play"
-            label={t('play')}
-            spoken={t('playAs', { name })}
-            onPress={() => onPlay(here.id)}
-          />
-        )}
         <PillButton
           icon="stats-chart"
           label={t('report')}
@@ -101,7 +116,12 @@ export function DeviceOnlyCard({
   );
 }
 
-function Heading({ nickname, avatarId, children }: Identity & { children: ReactNode }): ReactNode {
+function Heading({
+  nickname,
+  avatarId,
+  action,
+  children,
+}: Identity & { action?: ReactNode; children: ReactNode }): ReactNode {
   return (
     <Row gap="gap">
       <Avatar id={avatarId} size={68} />
@@ -109,6 +129,7 @@ function Heading({ nickname, avatarId, children }: Identity & { children: ReactN
         <Txt look="name">{nickname}</Txt>
         {children}
       </Column>
+      {action}
     </Row>
   );
 }

@@ -8,7 +8,6 @@ export const t = addStrings('family', {
   noneDetail: 'Add a child, and their progress shows here as they play.',
   inClass: 'In a class',
   lastPlayed: 'Last active: {{day}}',
-  play: 'Play',
   playAs: 'Play as {{name}}',
   report: 'Report',
   reportOf: 'Report for {{name}}',

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Operation } from '@/core';
 import type { PupilTask } from '@/features/tasks';
 import type { Player } from '@/services/players';
-import { Column, LinkRow, Picture, Section, useViewport } from '@/ui';
+import { Column, LinkRow, Picture, space, Txt, useViewport } from '@/ui';
 import { PracticeTiles } from './PracticeTiles';
 import { t } from './strings';
 import { UpNextCard } from './UpNextCard';
@@ -40,7 +40,9 @@ export function PlayTab({
           {upNext}
           {tasks}
         </Column>
-        <PracticeTiles fill {...actions} />
+        <Column grow>
+          <PracticeTiles {...actions} />
+        </Column>
       </Column>
     );
   }
@@ -48,14 +50,16 @@ export function PlayTab({
     <>
       {upNext}
       {tasks}
-      <Section large title={t('pick')}>
-        <PracticeTiles {...actions} />
-      </Section>
+      <Txt role="heading" aria-level={2} look="title" style={styles.heading}>
+        {t('pick')}
+      </Txt>
+      <PracticeTiles {...actions} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   beside: { flexGrow: 1, flexDirection: 'row' },
+  heading: { marginTop: space.xs, marginBottom: -space.xs },
   lead: { width: '36%' },
 });

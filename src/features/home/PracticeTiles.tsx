@@ -23,19 +23,14 @@ import { CountDot } from './CountDot';
 import type { PlayActions } from './PlayTab';
 import { t } from './strings';
 
-/** With `fill`, the tiles share out their parent's height. */
-export function PracticeTiles({
-  player,
-  onSetup,
-  onStarted,
-  fill,
-}: PlayActions & { fill?: boolean }): ReactNode {
-  const { tablet, tight, largeText } = useViewport();
+/** The tiles grow into whatever height is left. */
+export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): ReactNode {
+  const { tablet, wide, tight, largeText } = useViewport();
   const review = trickyReview(
     player.ledger.summary.tricky,
     (player.profile.lastSettings ?? FIRST_SETTINGS).level,
   );
-  const signSize = tablet ? 104 : tight ? 48 : 60;
+  const signSize = tablet ? 104 : tight ? 52 : 64;
 
   function practiseTricky(): void {
     if (!review) return showToast(t('noTricky'), 'news');
@@ -53,10 +48,7 @@ export function PracticeTiles({
     <Tappable key={label} aria-label={label} onPress={onPress} style={[surfaces.card, styles.tile]}>
       <Column
         center
-        style={[
-          styles.well,
-          { minHeight: signSize * (fill ? 1.2 : 1.56), backgroundColor: hues[hue].tint },
-        ]}
+        style={[styles.well, { minHeight: signSize * 1.2, backgroundColor: hues[hue].tint }]}
       >
         {picture}
       </Column>
@@ -68,7 +60,7 @@ export function PracticeTiles({
   );
 
   return (
-    <Tiles columns={largeText && !fill && !tablet ? 2 : 3} gap={tablet ? 'md' : 'sm'} grow={fill}>
+    <Tiles columns={largeText && !wide ? 2 : 3} gap={tablet ? 'md' : 'sm'} style={styles.tiles}>
       {OPERATIONS.map((operation) =>
         tile(
           words(`operation.${operation}`),
@@ -89,6 +81,7 @@ export function PracticeTiles({
 }
 
 const styles = StyleSheet.create({
+  tiles: { flexGrow: 1 },
   tile: { flexGrow: 1, gap: 6, padding: space.sm },
   well: { flexGrow: 1, borderRadius: radius.md },
   label: { marginHorizontal: -space.sm },

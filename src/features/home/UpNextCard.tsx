@@ -73,16 +73,23 @@ export function UpNextCard({
   task,
   onStarted,
 }: Props): ReactNode {
-  const { tablet, sideways, wide } = useViewport();
+  const { tablet, sideways, height } = useViewport();
+  const withScene = tablet || (height >= 840 && !task);
   const { operation, title, why, start } = toOffer(
     id,
     upNext({ round, task, lastSettings: profile.lastSettings, summary: ledger.summary }),
   );
 
   return (
-    <Card testID="up-next" style={(tablet || (sideways && wide)) && styles.tall}>
-      {tablet && <PondScene mood="happy" frogSize={sideways ? 210 : 140} style={styles.scene} />}
-      <Row gap="gap" style={!tablet && styles.tall}>
+    <Card testID="up-next" style={(withScene || sideways) && styles.tall}>
+      {withScene && (
+        <PondScene
+          mood="happy"
+          frogSize={tablet ? (sideways ? 210 : 140) : 84}
+          style={[styles.tall, { minHeight: tablet ? 160 : 96 }]}
+        />
+      )}
+      <Row gap="gap" style={!withScene && styles.tall}>
         {operation ? (
           <OperationWell operation={operation} size={72} />
         ) : (
@@ -112,4 +119,4 @@ export function UpNextCard({
   );
 }
 
-const styles = StyleSheet.create({ tall: { flexGrow: 1 }, scene: { flexGrow: 1, minHeight: 160 } });
+const styles = StyleSheet.create({ tall: { flexGrow: 1 } });

@@ -25,7 +25,7 @@ export const AvatarGrid = memo(function AvatarGrid({
           onChoose={() => onChoose(id)}
           style={{ paddingVertical: space.xs }}
         >
-          <Avatar id={id} size={columns > 4 || width < 380 ? 50 : 62} />
+          <Avatar id={id} size={width < 380 ? 50 : 62} />
         </Choice>
       ))}
     </Tiles>

@@ -13,6 +13,7 @@ import {
   Problem,
   Screen,
   Section,
+  Shore,
   Spread,
   TitleBar,
   useViewport,
@@ -41,7 +42,7 @@ export function NewProfileScreen({
   onSubmit,
   onBack,
 }: Props): ReactNode {
-  const { width, height, tablet } = useViewport();
+  const { height, tablet } = useViewport();
   const scroller = useRef<ScrollView>(null);
   const form = usePupilForm(withCode, starting?.nickname);
   const [requestId] = useState(randomId);
@@ -59,6 +60,7 @@ export function NewProfileScreen({
 
   return (
     <Screen
+      backdrop={tablet && <Shore />}
       scroller={scroller}
       header={<TitleBar title={title} onBack={onBack} />}
       footer={
@@ -74,7 +76,7 @@ export function NewProfileScreen({
         </>
       }
     >
-      <Spread>
+      <Spread short>
         <Column>
           {height >= 700 && (
             <Column center>
@@ -87,7 +89,7 @@ export function NewProfileScreen({
           <NicknameField {...form.nickname} />
         </Column>
         <Section title={t('form.avatar')}>
-          <AvatarGrid columns={width > 1000 ? 6 : 4} chosen={avatarId} onChoose={setAvatarId} />
+          <AvatarGrid columns={tablet ? 6 : 4} chosen={avatarId} onChoose={setAvatarId} />
         </Section>
       </Spread>
     </Screen>

@@ -35,7 +35,7 @@ const CROWD = 8;
 const WIDEST_TILE = 220;
 
 export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: Props): ReactNode {
-  const { width, wide, low, largeText } = useViewport();
+  const { width, wide, low, tablet, largeText } = useViewport();
   const adult = useAdult();
   const everyone = byNickname(
     usePlayers().map((player) => ({ ...player, nickname: player.profile.nickname })),
@@ -48,11 +48,11 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
     Math.floor(Math.min(width, 1100) / (dense ? (wide ? 140 : 125) : 190)),
   );
   const columns = Math.min(fitting, everyone.length + 1);
-  const avatarSize = dense || low ? 68 : 104;
+  const avatarSize = dense || low ? 68 : tablet ? 140 : 104;
 
   return (
     <Screen
-      backdrop={<Shore height={low ? 110 : 170} />}
+      backdrop={<Shore />}
       header={
         <Row style={styles.bar}>
           {adult && (
@@ -67,7 +67,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
         </Row>
       }
     >
-      <Txt role="heading" look="hero" center>
+      <Txt role="heading" look="hero" center style={tablet && !dense && styles.lowered}>
         {t('picker.title')}
       </Txt>
       <Tiles columns={columns} style={[styles.tiles, { maxWidth: columns * WIDEST_TILE }]}>
@@ -108,6 +108,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
 }
 
 const styles = StyleSheet.create({
+  lowered: { marginTop: space.xxl * 2, marginBottom: space.md },
   bar: { justifyContent: 'flex-end' },
   tiles: { width: '100%', alignSelf: 'center', paddingTop: space.sm },
   tile: {

@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function WelcomeScreen({ onPupil, onAdult, onPractise, onBack }: Props): ReactNode {
-  const { width, height, sideways, wide } = useViewport();
+  const { width, height, sideways, wide, tablet } = useViewport();
   const adult = useAdult();
   const action = useAction();
   const beside = sideways && wide;
@@ -50,10 +50,10 @@ export function WelcomeScreen({ onPupil, onAdult, onPractise, onBack }: Props): 
       <Column style={[styles.room, beside && styles.beside]}>
         <Column gap="none" style={styles.hero}>
           <Column gap="none">
-            <Txt role="heading" look="logo" center>
+            <Txt role="heading" look="logo" center zoom={tablet ? 1.5 : 1}>
               {t('welcome.name')}
             </Txt>
-            <Txt soft center>
+            <Txt look={tablet ? 'name' : 'body'} soft center>
               {t('welcome.tagline')}
             </Txt>
           </Column>

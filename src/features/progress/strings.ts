@@ -14,7 +14,7 @@ export const t = addStrings('progress', {
     earned: 'Earned',
     locked: 'Locked',
     join: 'Join a class',
-    joinDetail: 'Your games and badges come with you',
+    joinDetail: 'Your badges come with you',
     waiting_one: '{{count}} game is waiting to be sent',
     waiting_other: '{{count}} games are waiting to be sent',
     signedOut: 'Ask a grown-up to add you to this device again. Your games are safe here.',

@@ -15,7 +15,7 @@ export function SettingsScreen({
   return (
     <Screen
       column
-      backdrop={!low && <Shore height={170} />}
+      backdrop={!low && <Shore />}
       header={<TitleBar title={words('settings')} onBack={onBack} />}
     >
       <PreferenceRows />

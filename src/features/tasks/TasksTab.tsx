@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Column,
+  Note,
   Notice,
   OperationWell,
   Row,
@@ -38,7 +39,7 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
 
   return (
     <>
-      {!online && <Tag large hue="blue" icon="cloud-offline" label={t('offline')} />}
+      {!online && <Note icon="cloud-offline" text={t('offline')} />}
       {tasks.length === 0 ? (
         <Notice mood="asleep" title={t('none')} detail={t('noneDetail')} />
       ) : (

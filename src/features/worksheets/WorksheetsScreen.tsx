@@ -15,11 +15,13 @@ import {
   Picture,
   Screen,
   Section,
+  Shore,
   showToast,
   Spread,
   SwitchRow,
   TitleBar,
   topicText,
+  useViewport,
 } from '@/ui';
 import { loadBookletFonts } from './fonts';
 import { t } from './strings';
@@ -32,6 +34,7 @@ interface Props {
 const MOST_RECENT = 10;
 
 export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
+  const { tablet } = useViewport();
   const { recent } = useStore(booklets);
   const ownerId = useAdult()?.uid ?? null;
   const [operation, setOperation] = useState<Operation>(recent[0]?.operation ?? 'add');
@@ -64,10 +67,11 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
 
   return (
     <Screen
+      backdrop={tablet && <Shore />}
       header={<TitleBar title={t('title')} onBack={onBack} />}
       footer={<Button centered icon="document-text" label={t('generate')} onPress={generate} />}
     >
-      <Spread>
+      <Spread short>
         <Column>
           <OperationPicker operation={operation} onChange={setOperation} />
           <LevelPicker operation={operation} level={level} onChange={setLevel} />

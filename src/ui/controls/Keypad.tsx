@@ -23,6 +23,7 @@ const t = addStrings('keypad', { delete: 'Delete', submit: 'Submit' });
 export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactNode {
   const { tablet, tight, low } = useViewport();
   const zoom = tablet ? 1.35 : 1;
+  const wordZoom = tablet ? 1.15 : tight || low ? 0.9 : 1;
 
   const key = (label: string, press: KeyPress, face: ReactNode, hue: Hue = 'white'): ReactNode => (
     <Chunky
@@ -60,8 +61,8 @@ export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactN
           t('submit'),
           { type: 'submit' },
           <>
-            <Icon name="checkmark-circle" size={(tight || low ? 18 : 22) * zoom} />
-            <Txt look="button" zoom={tight || low ? 0.9 : zoom}>
+            <Icon name="checkmark-circle" size={21 * wordZoom} />
+            <Txt look="button" zoom={wordZoom}>
               {t('submit')}
             </Txt>
           </>,
@@ -72,4 +73,7 @@ export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactN
   );
 });
 
-const styles = StyleSheet.create({ key: { flex: 1 }, face: { gap: space.xs } });
+const styles = StyleSheet.create({
+  key: { flex: 1 },
+  face: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0, columnGap: space.xs },
+});

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   track: {
     alignSelf: 'stretch',
     borderRadius: radius.round,
-    backgroundColor: palette.sand,
+    backgroundColor: palette.groove,
     overflow: 'hidden',
   },
   fill: { height: 10, borderRadius: radius.round },

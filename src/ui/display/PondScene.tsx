@@ -10,7 +10,7 @@ import { FrogOnPad, Pond, type FrogMood } from '../art';
 import { hues, radius } from '../tokens';
 
 /** The pond, along the bottom of its parent. */
-export function Shore({ height }: { height: DimensionValue }): ReactNode {
+export function Shore({ height = '20%' }: { height?: DimensionValue }): ReactNode {
   return (
     <View style={[styles.shore, { height }]}>
       <Pond />

@@ -29,17 +29,23 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const { tablet, low } = useViewport();
+  const { tablet, low, wide } = useViewport();
+  // A phone on its side has no height to spare, so its footer shares the header's row.
+  const footerOnTop = low && wide && Boolean(header) && Boolean(footer);
   const rim = low ? space.gap : space.md;
   const band = [
     styles.band,
     {
-      maxWidth: column ? measure.column : measure.spread,
+      maxWidth: column && !footerOnTop ? measure.column : measure.spread,
       paddingHorizontal: tablet ? space.lg : space.md,
     },
   ];
   const foot = { paddingBottom: Math.max(insets.bottom, rim) };
-  const body = [band, header ? styles.underHeader : null, footer ? styles.overFooter : foot];
+  const body = [
+    band,
+    header ? styles.underHeader : null,
+    footer && !footerOnTop ? styles.overFooter : foot,
+  ];
 
   return (
     <View role="main" style={styles.page}>
@@ -55,7 +61,14 @@ export function Screen({
           },
         ]}
       >
-        {header && <View style={[band, styles.header]}>{header}</View>}
+        {footerOnTop ? (
+          <View style={[band, styles.header, styles.shared]}>
+            <View style={styles.fill}>{header}</View>
+            <View style={styles.aside}>{footer}</View>
+          </View>
+        ) : (
+          header && <View style={[band, styles.header]}>{header}</View>
+        )}
         {fixed ? (
           <View style={[body, styles.fill]}>{children}</View>
         ) : (
@@ -68,7 +81,7 @@ export function Screen({
             {children}
           </ScrollView>
         )}
-        {footer && <View style={[band, styles.footer, foot]}>{footer}</View>}
+        {footer && !footerOnTop && <View style={[band, styles.footer, foot]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -79,6 +92,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   band: { width: '100%', alignSelf: 'center', gap: space.gap },
   header: { paddingBottom: space.sm },
+  shared: { flexDirection: 'row', alignItems: 'center' },
+  aside: { width: '38%', gap: space.xs },
   footer: { paddingTop: space.sm },
   underHeader: { paddingTop: space.xs },
   overFooter: { paddingBottom: space.sm },

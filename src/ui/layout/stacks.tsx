@@ -19,7 +19,7 @@ export function Row({ wrap, style, ...stack }: StackProps & { wrap?: boolean }):
   return <Column gap="sm" style={[styles.row, wrap && styles.wrap, style]} {...stack} />;
 }
 
-/** Equal cells. With `grow`, the rows also share the height. */
+/** Equal cells. The rows share any height that the whole is given. */
 export function Tiles({
   columns,
   children,
@@ -29,7 +29,7 @@ export function Tiles({
   return (
     <Column {...stack}>
       {Array.from({ length: Math.ceil(cells.length / columns) }, (_, row) => (
-        <Column key={row} gap={stack.gap} grow={stack.grow} style={styles.tileRow}>
+        <Column key={row} gap={stack.gap} style={styles.tileRow}>
           {Array.from({ length: columns }, (_, column) => (
             <View key={column} style={styles.grow}>
               {cells[row * columns + column]}
@@ -41,9 +41,16 @@ export function Tiles({
   );
 }
 
+interface SpreadProps {
+  /** Short content, which an upright tablet has the height to show in one column. */
+  short?: boolean;
+  children: ReactNode;
+}
+
 /** Its children stand side by side on a wide screen, and one under the other on a narrow one. */
-export function Spread({ children }: { children: ReactNode }): ReactNode {
-  const { wide } = useViewport();
+export function Spread({ short, children }: SpreadProps): ReactNode {
+  const viewport = useViewport();
+  const wide = viewport.wide && (viewport.sideways || !short);
   return (
     <Column gap={wide ? 'lg' : 'gap'} style={wide && styles.spread}>
       {Children.map(children, (child) => child && <View style={wide && styles.grow}>{child}</View>)}
@@ -59,6 +66,6 @@ const styles = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  tileRow: { flexDirection: 'row' },
+  tileRow: { flexGrow: 1, flexDirection: 'row' },
   spread: { flexDirection: 'row', alignItems: 'flex-start' },
 });

@@ -18,6 +18,7 @@ export function Txt({ look = 'body', soft, center, grow, zoom, style, ...text }:
   const { fontSize, lineHeight } = textLooks[look];
   return (
     <Text
+      aria-level={text.role === 'heading' ? 1 : undefined}
       allowFontScaling={zoom === undefined}
       maxFontSizeMultiplier={fontSize >= LARGE_TYPE ? 1.2 : 2}
       style={[

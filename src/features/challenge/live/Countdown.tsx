@@ -41,7 +41,7 @@ export function Countdown({ seconds, topic, faces: [me, rival] }: Props): ReactN
   );
 
   return (
-    <Screen fixed column backdrop={<Shore height={low ? 90 : 170} />}>
+    <Screen fixed column backdrop={<Shore />}>
       <Column grow center gap={low ? 'xs' : 'md'}>
         <Column gap="none">
           <Txt role="heading" look="hero" center>

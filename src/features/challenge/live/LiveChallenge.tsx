@@ -15,6 +15,7 @@ import {
   RoundButton,
   Row,
   Screen,
+  Shore,
   Txt,
   useNow,
   useSystemBack,
@@ -84,7 +85,7 @@ export function LiveChallenge({
   return (
     <>
       {loop.stage === 'over' || secondsLeft === 0 ? (
-        <Screen column header={<Row>{controls}</Row>}>
+        <Screen column backdrop={<Shore />} header={<Row>{controls}</Row>}>
           {bars}
           <Notice
             mood="happy"

@@ -4,7 +4,7 @@ import { byNickname } from '@/core';
 import { Waiting } from '@/features/account';
 import { useAdultLive, useOnline } from '@/services/backend';
 import type { ClassTask, Pupil, SchoolClass } from '@/services/firebase';
-import { Button, Column, RoundButton, Screen, Tag, TitleBar, useViewport } from '@/ui';
+import { Button, Column, Note, RoundButton, Screen, TitleBar, useViewport } from '@/ui';
 import { t } from '../strings';
 import { ClassMenu } from './ClassMenu';
 import { CodeCard } from './CodeCard';
@@ -98,7 +98,7 @@ function ClassDetail({ schoolClass, pupils, tasks, go }: DetailProps): ReactNode
       }
       footer={!wide && newTask}
     >
-      {!online && <Tag large hue="blue" icon="cloud-offline" label={t('detail.offline')} />}
+      {!online && <Note icon="cloud-offline" text={t('detail.offline')} />}
       <LinkRequests classId={schoolClass.id} />
       <Column gap="md" style={wide && styles.beside}>
         <Column style={wide && styles.side}>

@@ -136,7 +136,7 @@ export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
         </>
       }
     >
-      <Spread>
+      <Spread short>
         <Column>
           <Field
             label={t('task.title')}

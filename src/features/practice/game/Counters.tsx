@@ -22,8 +22,8 @@ const SHAPES: Record<CounterKind, ReactNode> = {
   ),
 };
 
-/** The sum as counters, for children who can't read yet. */
-export function Counters({ question }: { question: Question }): ReactNode {
+/** The sum as counters, for children who can't read yet. It shrinks to the room that there is. */
+export function Counters({ question, zoom }: { question: Question; zoom: number }): ReactNode {
   const layout = layCounters(question);
   const width = layout.width * CELL + 2 * MARGIN;
   const height = layout.height * CELL + 2 * MARGIN;
@@ -32,7 +32,7 @@ export function Counters({ question }: { question: Question }): ReactNode {
       accessible
       role="img"
       aria-label={t('game.counters', { sum: factText(question) })}
-      style={[styles.room, { height }]}
+      style={[styles.room, { height: height * zoom }]}
     >
       <Svg width="100%" height="100%" viewBox={`${-MARGIN} ${-MARGIN} ${width} ${height}`}>
         {layout.frames.map((frame, index) => (

@@ -43,28 +43,36 @@ export function GameView({
   progress,
   children,
 }: Props): ReactNode {
-  const { width, height, sideways } = useViewport();
+  const { width, height, sideways, tablet } = useViewport();
   const gap = height < 700 ? 'sm' : 'gap';
   const streak = currentStreak(loop.round.answers);
   const explaining = teaches && loop.stage !== 'asking' && streak === 0;
   const padSize = sideways
     ? { width: clamp(220, width * 0.38, 400) }
-    : { height: clamp(224, height * 0.4, 440) };
+    : { height: clamp(224, height * 0.4, 440) + (explaining ? height * 0.09 : 0) };
+  const acrossTheTop = sideways && tablet;
+
+  const status = (
+    <>
+      <Row gap="xs" style={styles.bar}>
+        {children}
+        <Motion move={loop.stage === 'right' && moves.pulse}>
+          <Readout picture="fire" text={String(streak)} spoken={t('game.streak', { streak })} />
+        </Motion>
+      </Row>
+      <View>
+        {progress}
+        <RecordBanner round={loop.round} />
+      </View>
+    </>
+  );
 
   return (
     <Screen fixed>
+      {acrossTheTop && status}
       <Column grow gap={sideways ? 'md' : gap} style={sideways && styles.sideways}>
         <Column grow gap={gap}>
-          <Row gap="xs" style={styles.bar}>
-            {children}
-            <Motion move={loop.stage === 'right' && moves.pulse}>
-              <Readout picture="fire" text={String(streak)} spoken={t('game.streak', { streak })} />
-            </Motion>
-          </Row>
-          <View>
-            {progress}
-            <RecordBanner round={loop.round} />
-          </View>
+          {!acrossTheTop && status}
           <QuestionCard loop={loop} send={send} />
         </Column>
         <Column gap={gap} style={padSize}>

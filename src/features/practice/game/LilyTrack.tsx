@@ -25,7 +25,7 @@ const PADS = 10;
 
 /** A pad for each question, ten at a time. The top bar says the same in words. */
 export const LilyTrack = memo(function LilyTrack({ answers, total, frogAt }: Props): ReactNode {
-  const { height, tablet } = useViewport();
+  const { width, height, tablet } = useViewport();
   const frogSize = tablet ? 72 : height < 700 ? 38 : 48;
   const at = Math.min(frogAt, total - 1);
   const first = at - (at % PADS);
@@ -45,7 +45,7 @@ export const LilyTrack = memo(function LilyTrack({ answers, total, frogAt }: Pro
           return (
             <View
               key={index}
-              style={[styles.pad, { gap: frogSize * 0.2, paddingBottom: frogSize * 0.17 }]}
+              style={[styles.pad, { gap: frogSize * 0.2, paddingBottom: frogSize * 0.15 }]}
             >
               {answer && (
                 <Icon
@@ -54,7 +54,7 @@ export const LilyTrack = memo(function LilyTrack({ answers, total, frogAt }: Pro
                   color={palette.softInk}
                 />
               )}
-              <LilyPad width={frogSize * 0.62} color={color} />
+              <LilyPad width={frogSize * (width > 700 ? 0.8 : 0.62)} color={color} />
             </View>
           );
         })}

@@ -108,7 +108,7 @@ function Correction({ answer, box }: { answer: Answer; box: Box }): ReactNode {
         role="heading"
         testID="correction"
         look="giant"
-        zoom={Math.min(zoom, box.height / 230, fitFigures(equation, 'giant', box.width - space.xl))}
+        zoom={Math.min(zoom, box.height / 190, fitFigures(equation, 'giant', box.width - space.xl))}
       >
         {equation}
       </Txt>

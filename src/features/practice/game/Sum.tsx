@@ -13,6 +13,7 @@ interface Props {
   height: number;
 }
 
+const TYPICAL_SUM = '00 + 00';
 const EM = textLooks.giant.fontSize;
 const LINE = textLooks.giant.lineHeight;
 
@@ -20,27 +21,24 @@ const LINE = textLooks.giant.lineHeight;
 export function Sum({ question, entry, edgeColor, width, height }: Props): ReactNode {
   const text = factText(question);
   const largest = Math.min(1.8, width / 300);
-  const stacked = Math.min(largest, fitFigures(text, 'giant', width), height / (LINE * 2.2));
-  const inLine = Math.min(
-    largest,
-    fitFigures(`${text} = 00000`, 'giant', width),
-    height / (LINE * 1.1),
-  );
-  const zoom = Math.max(stacked, inLine);
+  const stacked = (sum: string): number =>
+    Math.min(largest, fitFigures(sum, 'giant', width), height / (LINE * 2.2));
+  const lined = (sum: string): number =>
+    Math.min(largest, fitFigures(`${sum} = 00000`, 'giant', width), height / (LINE * 1.1));
+  // Judged on one typical sum, so that the answer box does not jump about between questions.
+  const inLine = lined(TYPICAL_SUM) > stacked(TYPICAL_SUM);
+  const zoom = inLine ? lined(text) : stacked(text);
 
   return (
     <Column
       grow
       center
-      style={[
-        { gap: EM * zoom * 0.12 },
-        inLine > stacked && { flexDirection: 'row', gap: EM * zoom * 0.26 },
-      ]}
+      style={[{ gap: EM * zoom * 0.12 }, inLine && { flexDirection: 'row', gap: EM * zoom * 0.26 }]}
     >
       <Txt role="heading" testID="question" look="giant" zoom={zoom}>
         {text}
       </Txt>
-      {inLine > stacked && (
+      {inLine && (
         <Txt aria-hidden look="giant" zoom={zoom}>
           =
         </Txt>

@@ -6,15 +6,15 @@ import { Counters } from './Counters';
 
 const LAST_LEVEL_WITH_COUNTERS = 2;
 
-// A long line breaks before an equals sign, never inside one of its sums.
-const keepSumsWhole = (equation: string): string => equation.replace(/ (?!=)/g, '\u00A0');
+// A long line breaks before an equals sign: never inside a sum, nor just before the answer.
+const keepSumsWhole = (equation: string): string => equation.replace(/ (?!=.*=)/g, '\u00A0');
 
 /** One way to work the question out in your head. */
 export function WorkingOut({ question, level }: { question: Question; level: Level }): ReactNode {
-  const { tablet, height } = useViewport();
+  const { tablet, sideways, height } = useViewport();
   const { kind, steps } = strategyFor(question);
   const drawn = level <= LAST_LEVEL_WITH_COUNTERS;
-  const zoom = tablet ? 1.15 : height < 700 ? 0.8 : 1;
+  const zoom = tablet ? 1.15 : height < (sideways ? 360 : 700) ? 0.85 : 1;
   const line = steps.map(keepSumsWhole).join(t('game.so').replace(' ', '\n'));
 
   return (
@@ -25,7 +25,7 @@ export function WorkingOut({ question, level }: { question: Question; level: Lev
           {t(`strategy.${kind}`)}
         </Txt>
       </Row>
-      {drawn && <Counters question={question} />}
+      {drawn && <Counters question={question} zoom={tablet ? 1.5 : 1.15} />}
       <Txt testID="strategy" look="figure" center zoom={zoom * (drawn ? 0.8 : 0.92)}>
         {line}
       </Txt>

@@ -11,6 +11,7 @@ import {
   moves,
   Row,
   Screen,
+  Shore,
   Txt,
   useViewport,
   type FrogMood,
@@ -52,12 +53,14 @@ export function ResultsLayout({
     return () => clearTimeout(timer);
   }, [celebrating]);
 
+  // On a small phone the frog steps aside, so that what was won shows without scrolling.
+  const cramped = height < 700 && !wide;
   const verdict = (
-    <Column center gap="xs">
+    <Column center gap="sm" style={cramped && styles.inLine}>
       <Motion move={moves.pop}>
-        <Frog mood={mood} size={tablet ? 220 : height < 700 ? 76 : 136} />
+        <Frog mood={mood} size={tablet ? 220 : cramped ? 56 : sideways ? 104 : 136} />
       </Motion>
-      <Txt role="heading" look="hero" center>
+      <Txt role="heading" look={cramped ? 'title' : 'hero'} center>
         {headline}
       </Txt>
     </Column>
@@ -73,10 +76,15 @@ export function ResultsLayout({
       {actions}
     </Column>
   );
-  const confetti = celebrating && <Confetti drop={height * 0.7} />;
+  const backdrop = (
+    <>
+      {tablet && <Shore />}
+      {celebrating && <Confetti drop={height * 0.7} />}
+    </>
+  );
 
   return wide && sideways ? (
-    <Screen backdrop={confetti}>
+    <Screen backdrop={backdrop}>
       <Row gap="xl" style={styles.middle}>
         <Column grow gap="lg">
           {verdict}
@@ -86,7 +94,7 @@ export function ResultsLayout({
       </Row>
     </Screen>
   ) : (
-    <Screen column backdrop={confetti} footer={buttons}>
+    <Screen column backdrop={backdrop} footer={buttons}>
       <Column style={styles.middle}>
         {verdict}
         {score}
@@ -97,5 +105,6 @@ export function ResultsLayout({
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
+  inLine: { flexDirection: 'row' },
   unsettled: { pointerEvents: 'none' },
 });

@@ -57,7 +57,7 @@ export function ResultsScreen({
   onStarted,
   onHome,
 }: Props): ReactNode {
-  const { tight } = useViewport();
+  const { tight, tablet, height } = useViewport();
   const { bestStreak, tricky } = player.ledger.summary;
   const { correct, answered, operation, level, taskId, taskTitle } = game;
   const settings = player.profile.lastSettings ?? { ...FIRST_SETTINGS, operation, level };
@@ -106,7 +106,7 @@ export function ResultsScreen({
         <Txt look="small" soft center>
           {taskTitle ?? topicText(game)}
         </Txt>
-        <Txt testID="score" look="giant">
+        <Txt testID="score" look="giant" zoom={tablet ? 1.4 : height < 700 ? 0.7 : 1}>
           {correct}/{answered}
         </Txt>
         <Row wrap style={styles.figures}>

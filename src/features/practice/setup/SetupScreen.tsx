@@ -19,6 +19,7 @@ import {
   Row,
   Screen,
   Section,
+  Shore,
   Spread,
   SwitchRow,
   TitleBar,
@@ -38,7 +39,7 @@ interface Props {
 }
 
 export function SetupScreen({ player, operation: opening, onStarted, onBack }: Props): ReactNode {
-  const { tablet, wide } = useViewport();
+  const { tablet, sideways } = useViewport();
   const [chosen, setChosen] = useState<PlaySettings>({
     ...(player.profile.lastSettings ?? FIRST_SETTINGS),
     operation: opening,
@@ -57,10 +58,11 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
 
   return (
     <Screen
+      backdrop={tablet && <Shore />}
       header={<TitleBar title={words(`operation.${operation}`)} onBack={onBack} />}
       footer={<Button icon="play" label={words('start')} onPress={start} centered />}
     >
-      <Spread>
+      <Spread short>
         <Column>
           <OperationPicker operation={operation} onChange={(next) => choose({ operation: next })} />
           <LevelPicker
@@ -70,7 +72,7 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
           />
         </Column>
         <Column>
-          {tablet && wide && <PondScene mood="waving" frogSize={190} style={{ height: 220 }} />}
+          {tablet && sideways && <PondScene mood="waving" frogSize={190} style={{ height: 220 }} />}
           {tables.length > 0 && (
             <TablePicker
               tables={tables}

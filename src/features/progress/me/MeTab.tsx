@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { hasBackend, sync } from '@/services/backend';
 import type { Player } from '@/services/players';
 import { waitingGames } from '@/services/sync';
-import { Card, Column, Icon, LinkRow, Picture, Problem, Row, Spread, Txt } from '@/ui';
+import { Column, LinkRow, Note, Picture, Problem, Spread } from '@/ui';
 import { t } from '../strings';
 import { BadgeShelf } from './BadgeShelf';
 import { RankCard } from './RankCard';
@@ -34,14 +34,7 @@ export function MeTab({ player, onStatistics, onJoinClass }: Props): ReactNode {
             onPress={onJoinClass}
           />
         )}
-        {waiting > 0 && (
-          <Card hue="blue">
-            <Row gap="gap">
-              <Icon name="cloud-upload" size={26} />
-              <Txt look="strong">{t('me.waiting', { count: waiting })}</Txt>
-            </Row>
-          </Card>
-        )}
+        {waiting > 0 && <Note icon="cloud-upload" text={t('me.waiting', { count: waiting })} />}
         <Problem text={signedOut ? t('me.signedOut') : null} />
       </Column>
       <BadgeShelf summary={player.ledger.summary} />

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from '../art';
+import { Card } from '../display/Card';
+import { Row } from '../layout/stacks';
+import { Txt } from '../text/Txt';
+import { radius, space, type Hue } from '../tokens';
+import { Problem } from './Problem';
+
+interface Props {
+  icon: IconName;
+  text: string;
+  hue?: Hue;
+  /** Buttons, and what went wrong with them. */
+  children?: ReactNode;
+  problem?: string | null;
+}
+
+/** Something worth knowing, which stays on the screen for as long as it is true. */
+export function Note({ icon, text, hue = 'blue', children, problem }: Props): ReactNode {
+  return (
+    <Card hue={hue} style={styles.note}>
+      <Row wrap>
+        <Row gap="gap" style={styles.words}>
+          <Icon name={icon} size={24} />
+          <Txt grow>{text}</Txt>
+        </Row>
+        {children}
+      </Row>
+      <Problem text={problem} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingVertical: space.gap, borderRadius: radius.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});
