@@ -7,7 +7,7 @@ import { t } from './strings';
 export function Pages({ html }: { html: string }): ReactNode {
   return (
     <WebView
-      aria-label={t('preview')}
+      accessibilityLabel={t('preview')}
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}

@@ -1,5 +1,5 @@
 import { applicationId } from 'expo-application';
-import { exchangeCodeAsync } from 'expo-auth-session';
+import { exchangeCodeAsync, TokenError } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
 import { Platform } from 'react-native';
 import { Failure } from '../failure';
@@ -20,7 +20,9 @@ export async function askGoogle(clientIds: GoogleClientIds): Promise<string | nu
       extraParams: { code_verifier: codeVerifier },
     },
     discovery,
-  );
+  ).catch((cause: unknown) => {
+    throw new Failure(cause instanceof TokenError ? 'signInRefused' : 'offline', { cause });
+  });
   if (!idToken) throw new Failure('signInRefused');
   return idToken;
 }

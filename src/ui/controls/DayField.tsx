@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { addDays, endOfLocalDay, localDay, type Day } from '@/core';
 import { Icon } from '../art';
 import { Txt } from '../text/Txt';
@@ -18,6 +18,9 @@ export interface DayFieldProps {
   onChange: (day: Day) => void;
 }
 
+// iOS draws its calendar in the page. Android opens a dialog.
+const INLINE = Platform.OS === 'ios';
+
 const startOf = (day: Day): Date => new Date(endOfLocalDay(addDays(day, -1)) + 1);
 
 export function DayField({ label, problem, day, earliest, onChange }: DayFieldProps): ReactNode {
@@ -26,7 +29,8 @@ export function DayField({ label, problem, day, earliest, onChange }: DayFieldPr
   const dismiss = useCallback(() => setPicking(false), []);
   const pick = useCallback(
     (_: unknown, date: Date) => {
-      setPicking(false);
+      // The calendar also reports each turn of its month wheel, so it has to stay open.
+      setPicking(INLINE);
       onChange(localDay(date.getTime()));
     },
     [onChange],
@@ -36,7 +40,11 @@ export function DayField({ label, problem, day, earliest, onChange }: DayFieldPr
     <FieldFrame label={label} problem={problem}>
       <Tappable
         aria-label={`${label}, ${shown}`}
-        onPress={() => setPicking(!picking)}
+        aria-expanded={picking}
+        onPress={() => {
+          Keyboard.dismiss();
+          setPicking(!picking);
+        }}
         style={[fieldBox, styles.box]}
       >
         <Txt look="name" grow>
@@ -47,11 +55,12 @@ export function DayField({ label, problem, day, earliest, onChange }: DayFieldPr
       {picking && (
         <DateTimePicker
           mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display={INLINE ? 'inline' : 'default'}
           themeVariant="light"
           accentColor={hues.green.edge}
           value={startOf(day)}
-          minimumDate={startOf(earliest)}
+          // Given a day before its minimum, iOS selects the minimum and then ignores a tap on it.
+          minimumDate={startOf(INLINE && day < earliest ? day : earliest)}
           onValueChange={pick}
           onDismiss={dismiss}
         />

@@ -10,10 +10,14 @@ export interface HardwareKeysProps {
 
 // Longer than a keyboard's delay before a held key starts to repeat.
 const HELD_KEY_GAP_MS = 700;
+// An empty field reports no Backspace, so digits tapped on the keypad could not be deleted by key.
+const FILLER = '_'.repeat(500);
+
+const digitsIn = (text: string): string => text.replace(/\D/g, '');
 
 /** A phone reports a hardware keyboard only to a focused text field, so this is an unseen one. */
 export function HardwareKeys({ onKey }: HardwareKeysProps): ReactNode {
-  const typed = useRef('');
+  const typed = useRef(FILLER);
   const lastEnter = useRef(0);
 
   return (
@@ -21,13 +25,16 @@ export function HardwareKeys({ onKey }: HardwareKeysProps): ReactNode {
       aria-hidden
       autoFocus
       caretHidden
+      disableFullscreenUI
+      disableKeyboardShortcuts
       autoCorrect={false}
+      defaultValue={FILLER}
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       style={styles.unseen}
       onChangeText={(text) => {
         if (text.length < typed.current.length) onKey({ type: 'delete' });
-        for (const digit of text.slice(typed.current.length).match(/\d/g) ?? []) {
+        for (const digit of digitsIn(text).slice(digitsIn(typed.current).length)) {
           onKey({ type: 'digit', digit: Number(digit) });
         }
         typed.current = text;
