@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.build', '<rootDir>/dist'],
@@ -19,6 +21,14 @@ const transpiled = [
   '@?firebase',
 ];
 
+const SOURCE = '\\.[jt]sx?$';
+
+function phoneTransform(platform) {
+  const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE];
+  const plugins = [require.resolve('./test/phone/importAsRequire')];
+  return { [SOURCE]: [babel, { ...options, plugins }], '\\.mjs$': babel };
+}
+
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
@@ -26,12 +36,14 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.phone.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: phoneTransform(platform),
   transformIgnorePatterns: [`/node_modules/(?!${transpiled.join('|')})`],
 });
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest leaves one core spare, which on two cores would double the wait.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...node,

@@ -1,6 +1,11 @@
 import { setUpTests } from 'react-native-reanimated';
+import { installNativeModules } from './native';
 
 setUpTests();
+installNativeModules();
+
+// No test reaches the network. One that expects a request says what the reply is.
+globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,0 +1,121 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
+import { preferences } from '@/services/device';
+import { answer, openApp, shownSum, startGame } from '../../../test/phone/app';
+import { native } from '../../../test/phone/native';
+import { ANDROID, pressBack, setAppState, tap, wait } from '../../../test/phone/system';
+
+const play = jest.fn();
+createAudioPlayer.mockReturnValue({ play, pause() {}, seekTo: async () => {} });
+
+const buzzes = () => Object.values(native.ExpoHaptics).flatMap((method) => method.mock.calls);
+
+test('a child makes a profile, sets up a round, plays it and sees their progress', async () => {
+  await openApp();
+  await tap('Practise at home');
+  fireEvent.changeText(screen.getByLabelText('First name or nickname'), ' Łucja ');
+  await tap('Owl', "Let's go");
+  expect(screen.getByText('Łucja')).toBeOnTheScreen();
+
+  await tap('Add', /^Level 2/, 'Show timer');
+  await startGame();
+  for (let number = 1; number <= 10; number++) await answer({ wrongly: number % 5 === 0 });
+  expect(screen.getByTestId('score')).toHaveTextContent('8/10');
+  expect(screen.getByText('High')).toBeOnTheScreen();
+  expect(screen.getByText('New record!')).toBeOnTheScreen();
+
+  await wait(500);
+  await tap('Home', 'Me', 'Statistics');
+  expect(screen.getByTestId('history-row')).toHaveTextContent(/Add, level 2.*8\/10/);
+});
+
+test('a failed save is shown until it works, and the game resumes after a restart', async () => {
+  await openApp('Lia');
+  await startGame();
+  await answer();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await tap('Skip');
+  expect(screen.getByText(/can't save/)).toBeOnTheScreen();
+  await wait(1000);
+  expect(screen.queryByText(/can't save/)).toBeNull();
+
+  await openApp();
+  await startGame('Carry on');
+  expect(screen.getByLabelText('Question 3 of 10')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Streak 0')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Sound', { sound: false, haptics: true }],
+  ['Haptics', { sound: true, haptics: false }],
+])('%s, once switched off, is stored and stays out of the next start’s game', async (name, on) => {
+  await openApp('Lia');
+  await tap('Settings', new RegExp(`^${name}`));
+  expect(JSON.parse(await AsyncStorage.getItem('tallyhop/preferences')).data).toEqual(on);
+
+  await openApp();
+  expect(preferences.getState()).toEqual(on);
+  await startGame();
+  await answer();
+  await answer({ wrongly: true });
+  await tap('Pause', 'Quit', 'Yes, quit');
+  expect(screen.getByTestId('score')).toHaveTextContent('1/2');
+  expect({ sound: play.mock.calls.length > 0, haptics: buzzes().length > 0 }).toEqual(on);
+});
+
+test('the speaker button reads the question, until it is answered', async () => {
+  await openApp('Lia');
+  await startGame();
+  await tap('Read the question aloud');
+  expect(native.ExpoSpeech.speak.mock.calls.map(([, text]) => text)).toEqual([
+    shownSum().join(' plus '),
+  ]);
+  native.ExpoSpeech.stop.mockClear();
+  await answer();
+  expect(native.ExpoSpeech.stop).toHaveBeenCalled();
+});
+
+async function leaveFor(ms) {
+  setAppState('background');
+  jest.setSystemTime(Date.now() + ms);
+  setAppState('active');
+  await wait();
+}
+
+test('the background pauses a game, and five minutes of it return a shared device to the picker', async () => {
+  await openApp('Lia', 'Max');
+  await tap('Max');
+  await startGame();
+  await answer();
+  await leaveFor(299_000);
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+  expect(screen.queryByTestId('question')).toBeNull();
+
+  await leaveFor(300_000);
+  expect(screen.getByText('Who is playing?')).toBeOnTheScreen();
+  await tap('Max');
+  expect(screen.getByText('You were on question 2')).toBeOnTheScreen();
+});
+
+test('a device with one player stays on their paused game', async () => {
+  await openApp('Lia');
+  await startGame();
+  await leaveFor(3_600_000);
+  await tap('Keep playing');
+  expect(screen.getByTestId('question')).toBeOnTheScreen();
+});
+
+if (ANDROID) {
+  test('Back pauses the Game, closes its dialog, and leads from Results to Home', async () => {
+    await openApp('Lia');
+    await startGame();
+    await pressBack();
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+    await pressBack();
+    await answer();
+    await tap('Pause', 'Quit', 'Yes, quit');
+    await pressBack();
+    expect(screen.getByText('Up next')).toBeOnTheScreen();
+  });
+}

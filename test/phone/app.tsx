@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { Tallyhop } from '@/app/Tallyhop';
+import { loadDevice, players, shelf } from '@/services/device';
+import { loadMotion } from '@/ui';
+import { tap, wait } from './system';
+
+export { savePin } from '@/features/account/grownUps/pin';
+
+jest.useFakeTimers();
+const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+beforeAll(loadMotion);
+afterEach(async () => {
+  const heard = complaints.flatMap((spy) => spy.mock.calls);
+  await shelf.settled();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+  expect(heard).toEqual([]);
+});
+
+/** Starts the whole app from what is on the disk, after adding any players named. */
+export async function openApp(...nicknames) {
+  cleanup();
+  await shelf.settled();
+  await loadDevice();
+  for (const nickname of nicknames) players.add({ nickname, avatarId: 'fox' });
+  render(<Tallyhop />);
+  await wait();
+  await wait(200);
+}
+
+export async function startGame(button = 'Start') {
+  await tap(button);
+  // Nothing is laid out in Jest, and the question waits to hear how much room it has.
+  const layout = { width: 340, height: 260 };
+  fireEvent(screen.UNSAFE_getByProps({ 'aria-live': 'polite' }), 'layout', {
+    nativeEvent: { layout },
+  });
+}
+
+export const shownSum = () =>
+  screen.getByTestId('question').props.children.split(' + ').map(Number);
+
+/** Answers an addition on the keypad, and moves on. */
+export async function answer({ wrongly = false } = {}) {
+  const [a, b] = shownSum();
+  await tap(...String(a + b + Number(wrongly)), 'Submit');
+  await wait(wrongly ? 5000 : 399);
+  if (wrongly) await tap('Next');
+}

@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, Modal, Platform } from 'react-native';
+
+export const ANDROID = Platform.OS === 'android';
+
+// React Native's own stand-in forgets its listeners.
+AppState.addEventListener.mockImplementation((_, listener) =>
+  DeviceEventEmitter.addListener('appState', listener),
+);
+
+export const setAppState = (state) => act(() => DeviceEventEmitter.emit('appState', state));
+
+// A browser draws a string wherever it stands, but a phone only inside Text.
+const strayText = ({ type, children }) =>
+  type === 'Text' ? [] : children.flatMap((child) => (child.type ? strayText(child) : child));
+
+export async function wait(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  expect(strayText(screen.UNSAFE_root)).toEqual([]);
+}
+
+export async function tap(...labels) {
+  for (const label of labels) {
+    fireEvent.press(screen.getByLabelText(label));
+    await wait();
+  }
+}
+
+/** Android gives Back to the dialog on top, if there is one, and otherwise to the app. */
+export async function pressBack() {
+  const dialog = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  if (dialog) fireEvent(dialog, 'requestClose');
+  else act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await wait();
+}
