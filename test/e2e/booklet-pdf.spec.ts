@@ -5,7 +5,8 @@ import { LEVELS, OPERATIONS, SIGNS } from '../../src/core/arithmetic';
 import { bookletHtml } from '../../src/core/booklet';
 import { nearTheEdgeOf, overlapsOn, readPdf } from './support/pdf';
 
-const font = (file) => readFileSync(require.resolve(`@expo-google-fonts/${file}`), 'base64');
+const font = (file) =>
+  'data:font/ttf;base64,' + readFileSync(require.resolve(`@expo-google-fonts/${file}`), 'base64');
 const fonts = {
   display: font('fredoka/600SemiBold/Fredoka_600SemiBold.ttf'),
   bold: font('nunito/700Bold/Nunito_700Bold.ttf'),

@@ -50,12 +50,11 @@ export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } 
 <meta charset="utf-8">
 <meta name="viewport" content="width=${PHONE_LAYOUT_WIDTH}">
 <title>${title}</title>
-<style>${STYLES}</style>
+<style>${options.fonts ? fontStyles(options.fonts) : ''}${STYLES}</style>
 </head>
 <body style="--title: ${titleSize(reading.value)}rem; --figures: ${figureSize}rem">
 ${artDefinitions(booklet.operation)}
 <main>${pages.join('\n')}</main>
-${options.fonts ? `<style>${fontStyles(options.fonts)}</style>` : ''}
 </body>
 </html>`;
 }

@@ -1,4 +1,4 @@
-/** TrueType files in base64. The phones' printers load no font that is not in the page itself. */
+/** URLs of TrueType files. The phones' printers load only data URLs. */
 export interface BookletFonts {
   /** Fredoka 600 */
   display: string;
@@ -80,11 +80,11 @@ h2 { font: 600 .48rem/1.4 Fredoka, sans-serif }
 
 export const STYLES = [PAGE, WORKSHEET, KEY, PAPER, PREVIEW].join('\n');
 
-function fontFace(family: string, weight: number, base64: string): string {
-  return `@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}) }`;
+function fontFace(family: string, weight: number, url: string): string {
+  return `@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(${url}) }`;
 }
 
-/** Goes after the pages, so that the preview can be drawn before this bulk has been read. */
+/** Goes before the pages, or they would be laid out a second time. */
 export function fontStyles({ display, bold, heavy }: BookletFonts): string {
   return [
     fontFace('Fredoka', 600, display),

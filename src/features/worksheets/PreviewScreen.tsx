@@ -34,7 +34,7 @@ export function PreviewScreen({
     <Row>
       {printer.share && (
         <Button
-          grow
+          grow={!wide}
           hue="white"
           icon="share-outline"
           label={t('share')}
@@ -43,7 +43,7 @@ export function PreviewScreen({
         />
       )}
       <Button
-        grow
+        grow={!wide}
         icon="print"
         label={t('print')}
         busy={running === 'print'}

@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { create } from 'zustand';
 import type { BookletFonts } from '@/core';
-import { readBase64 } from '@/services/printing';
+import { printableFontUrl } from '@/services/printing';
 import { fontFiles, typeface } from '@/ui';
 
 /** A printed page can't reach the app's fonts, so it carries its own copy of them. */
@@ -9,7 +9,7 @@ export const useBookletFonts = create<{ fonts?: BookletFonts }>(() => ({}));
 
 async function readFont(name: keyof typeof fontFiles): Promise<string> {
   const { localUri, uri } = await Asset.fromModule(fontFiles[name]).downloadAsync();
-  return readBase64(localUri ?? uri);
+  return printableFontUrl(localUri ?? uri);
 }
 
 export function loadBookletFonts(): void {

@@ -33,6 +33,7 @@ export const printer: Printer = {
     }),
 };
 
-export function readBase64(uri: string): Promise<string> {
-  return new File(uri).base64();
+/** A URL by which a printed page can load one of the app's fonts, offline too. */
+export async function printableFontUrl(uri: string): Promise<string> {
+  return `data:font/ttf;base64,${await new File(uri).base64()}`;
 }

@@ -18,12 +18,7 @@ export const printer: Printer = {
   },
 };
 
-export async function readBase64(uri: string): Promise<string> {
-  const file = await (await fetch(uri, { cache: 'force-cache' })).blob();
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1]!);
-    reader.onerror = reject;
-    reader.readAsDataURL(file);
-  });
+export async function printableFontUrl(uri: string): Promise<string> {
+  const font = await fetch(uri, { cache: 'force-cache' });
+  return URL.createObjectURL(await font.blob());
 }

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { bookletHtml, bookletPageCount } from '..';
 import { LEVELS, OPERATIONS } from '../../arithmetic';
@@ -67,7 +66,13 @@ describe('a booklet', () => {
   });
 
   it('carries the fonts it is given, and refers to nothing outside itself', () => {
-    const html = bookletHtml(booklet, { fonts: { display: 'AAAA', bold: 'BBBB', heavy: 'CCCC' } });
+    const html = bookletHtml(booklet, {
+      fonts: {
+        display: 'data:;base64,AAAA',
+        bold: 'data:;base64,BBBB',
+        heavy: 'data:;base64,CCCC',
+      },
+    });
     expect(html).toMatch(/Fredoka; font-weight: 600[^}]+base64,AAAA/);
     expect(html).toMatch(/Nunito; font-weight: 700[^}]+base64,BBBB/);
     expect(html).toMatch(/Nunito; font-weight: 800[^}]+base64,CCCC/);
