@@ -12,16 +12,7 @@ import {
   test,
 } from './support/device';
 import { look } from './support/look';
-import {
-  fillJoin,
-  freshName,
-  joinClass,
-  makeClass,
-  PIN,
-  setPin,
-  signIn,
-  signInAs,
-} from './support/school';
+import { fillJoin, freshName, joinClass, makeClass, PIN, setPin, signInAs } from './support/school';
 import { openWith } from './support/stored';
 import { adminDb } from '../support/admin';
 import { sampleNicknames } from '../support/samples';
@@ -40,6 +31,17 @@ test('a cancelled or refused sign-in stays on Welcome with a message', async ({
   await tap(page, "I'm a teacher/parent");
   await sees(page, "You're offline.");
   await expect(heading(page, 'Tallyhop')).toBeVisible();
+});
+
+test('a sign-in that is left before its PIN is set has to be made again', async ({ page }) => {
+  await openWith(page, { Lia: [] });
+  await tap(page, 'Settings', /^For grown-ups/, ...'1985', /^Sign in with Google/);
+  await signInAs(page, freshName('Parent'));
+  await tap(page, /^I'm a parent/);
+  await sees(page, 'Choose a 4-digit PIN');
+  await page.reload();
+  await expect(heading(page, 'Who is playing?')).toBeVisible();
+  await expect(button(page, 'Grown-ups')).toHaveCount(0);
 });
 
 test('the PIN guards the adult screens, locks, outlasts sign-out, and is reset by signing in', async ({

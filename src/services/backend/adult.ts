@@ -1,7 +1,7 @@
 import type { AdultRole } from '@/core';
 import { account, players } from '../device';
 import { Failure, reasonOf } from '../failure';
-import type { AdultServer } from '../firebase';
+import type { Adult, AdultServer } from '../firebase';
 import { useOnline } from './online';
 import { backendSetup, reachServer } from './setup';
 import { sync } from './sync';
@@ -15,13 +15,13 @@ export async function reachAsAdult(): Promise<AdultServer> {
 export const callAsAdult: AdultServer['call'] = async (name, input) =>
   (await reachAsAdult()).call(name, input);
 
-export async function signInAdult(): Promise<void> {
+export async function signInAdult(): Promise<Adult> {
   const { askGoogle } = backendSetup();
   if (!useOnline.getState()) throw new Failure('offline');
   try {
     const idToken = await askGoogle();
     if (idToken === null) throw new Failure('signInCancelled');
-    account.change({ adult: await (await reachServer()).signInAdult(idToken) });
+    return await (await reachServer()).signInAdult(idToken);
   } catch (cause) {
     const explained = ['signInCancelled', 'offline', 'notSetUp'].includes(reasonOf(cause));
     throw explained ? cause : new Failure('signInRefused', { cause });

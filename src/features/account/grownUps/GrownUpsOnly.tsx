@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { signOutAdult } from '@/services/backend';
 import { pinRecord, useAdult } from '@/services/device';
 import { RoleChoice } from '../RoleChoice';
 import { GrownUpsCheck } from './GrownUpsCheck';
@@ -25,6 +26,12 @@ export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
   useEffect(() => {
     if (inFront && !needsCheck) useLock.setState({ passed: true });
   }, [inFront, needsCheck]);
+
+  // Only a fresh sign-in may set a PIN, so one that was left before that step starts over.
+  const leftUnfinished = adult !== null && !hasPin && !freshSignIn;
+  useEffect(() => {
+    if (leftUnfinished) void signOutAdult();
+  }, [leftUnfinished]);
 
   let step: ReactNode = null;
   if (needsCheck) step = <GrownUpsCheck onBack={onBack} />;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { signInAdult } from '@/services/backend';
-import { usePlayers } from '@/services/device';
+import { account, usePlayers } from '@/services/device';
 
 const LOCKED = { passed: false, freshSignIn: false };
 
@@ -19,6 +19,7 @@ export function useNeedsCheck(): boolean {
 
 /** A Google sign-in proves more than the PIN does, so it passes the check and may set a new PIN. */
 export async function signInWithGoogle(): Promise<void> {
-  await signInAdult();
+  const adult = await signInAdult();
   useLock.setState({ passed: true, freshSignIn: true });
+  account.change({ adult });
 }

@@ -4,12 +4,13 @@ import { deleteApp, getApp, getApps } from 'firebase/app';
 import * as listening from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { Linking, Platform } from 'react-native';
-import { askGoogle } from '..';
+import { askGoogle } from '@/services/googleSignIn';
 import { native } from '../../../../test/phone/native';
 import { setAppState } from '../../../../test/phone/system';
-import { provideBackend, signInAdult, signOutAdult } from '../../backend';
-import { account } from '../../device';
-import { createServer, persistence } from '../../firebase';
+import { provideBackend, signOutAdult } from '@/services/backend';
+import { account } from '@/services/device';
+import { createServer, persistence } from '@/services/firebase';
+import { signInWithGoogle } from '../grownUps/lock';
 
 const firebase = { project: { projectId: 'demo-phone', apiKey: 'demo-key' } };
 const CLIENT_IDS = { ios: 'ios-client', android: 'android-client', web: 'web-client' };
@@ -94,13 +95,13 @@ test.each([
   ],
 ])('%s is reported as %s, and signs nobody in', async (_, reason, arrange) => {
   arrange();
-  await expect(signInAdult()).rejects.toMatchObject({ reason });
+  await expect(signInWithGoogle()).rejects.toMatchObject({ reason });
   expect(account.getState().adult).toBeNull();
   expect(await AsyncStorage.getItem(SESSION_KEY)).toBeNull();
 });
 
 test('the code is exchanged with PKCE, and Google’s token opens a session until sign-out', async () => {
-  await signInAdult();
+  await signInWithGoogle();
   const exchange = Object.fromEntries(new URLSearchParams(sentTo('oauth2').body));
   const client = { client_id: CLIENT_IDS[Platform.OS], redirect_uri: REDIRECT };
   expect(consentPage.origin).toBe('https://accounts.google.com');
@@ -119,7 +120,7 @@ test('the code is exchanged with PKCE, and Google’s token opens a session unti
 });
 
 test('one sign-in serves both builds of Firestore, and outlasts a restart', async () => {
-  await signInAdult();
+  await signInWithGoogle();
   const app = getApp('tallyhop-adult');
   expect(sentTo('batchGet').headers.Authorization).toBe('Bearer session');
   expect([lite, listening].map((build) => build.getFirestore(app).type)).toEqual([
