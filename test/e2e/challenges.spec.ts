@@ -88,10 +88,12 @@ test('acceptance 9: an unanswered invite expires after 30 s, whatever the clocks
   await tap(lia, 'Challenge Omar', 'Send invite');
   await tap(omar, 'Decline');
   await sees(lia, 'Omar can’t play just now.');
-  await tap(lia, 'Challenge Omar', 'Send invite');
-  await expect(part(omar, 'invite')).toBeVisible();
-  await tap(lia, 'Cancel invite');
-  await expect(part(omar, 'invite')).toHaveCount(0);
+  for (const wayOut of ['Cancel invite', 'Settings']) {
+    await tap(lia, 'Challenge Omar', 'Send invite');
+    await expect(part(omar, 'invite')).toBeVisible();
+    await tap(lia, wayOut);
+    await expect(part(omar, 'invite')).toHaveCount(0);
+  }
 });
 
 test('a short cut or a reload resumes a challenge, and a long cut loses it', async ({

@@ -19,6 +19,14 @@ export function useLatestDuel(): Duel | null {
   return useStore(useDesk() ?? NO_DESK, (state) => state.duel);
 }
 
+/** An invite that was accepted after its sender had left Home would cost them the challenge. */
+function withdrawInvite(desk: ChallengeDesk): void {
+  const { duel } = desk.getState();
+  if (duel?.state !== 'invited' || duel.fromPupil !== desk.pupilId) return;
+  // Failing that, it expires.
+  desk.answer('cancelInvite', duel.id).catch(() => {});
+}
+
 function followAppState(onChange: () => void): () => void {
   const watching = AppState.addEventListener('change', onChange);
   return () => watching.remove();
@@ -59,10 +67,14 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
   }, [pupilId]);
 
   const present = inFront && awake && online;
-  useEffect(
-    () => (desk && present ? stayOnline(desk.server, deviceClock) : undefined),
-    [desk, present],
-  );
+  useEffect(() => {
+    if (!desk || !present) return;
+    const goOffline = stayOnline(desk.server, deviceClock);
+    return () => {
+      goOffline();
+      withdrawInvite(desk);
+    };
+  }, [desk, present]);
 
   const calling =
     duel !== null && (duel.state === 'live' || duel.id === player.round?.challengeId)

@@ -59,7 +59,7 @@ export function LiveChallenge({
   useEffect(() => link.current?.report(scoreAnswers(answers)), [answers]);
 
   const ask = (): void => setAsking(true);
-  useSystemBack(ask);
+  useSystemBack(() => now >= (duel.startsAt ?? 0) && ask());
 
   async function leave(): Promise<void> {
     // If the server can't be told, it gives the opponent the win when this device goes silent.

@@ -69,7 +69,7 @@ function Invite({ desk, duel }: { desk: ChallengeDesk; duel: Duel }): ReactNode 
   const answers = received ? (
     <Row>
       <Button
-        grow
+        grow={!wide}
         icon="flash"
         label={t('invite.accept')}
         busy={accepting.busy}
