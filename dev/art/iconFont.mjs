@@ -7,8 +7,8 @@ const ICON_SETS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
 // Ionicons' names. To use another, add it here and run `node dev/art/index.mjs`.
 const GLYPHS = `
-  add remove close checkmark checkmark-circle close-circle remove-circle checkbox square-outline
-  chevron-back chevron-forward chevron-down arrow-forward arrow-up-circle arrow-down-circle
+  add remove close checkmark checkmark-circle close-circle remove-circle
+  chevron-back chevron-forward arrow-forward arrow-up-circle arrow-down-circle
   play pause refresh volume-high backspace-outline
   home settings game-controller clipboard flash happy school stats-chart document-text
   people person person-add person-remove log-out exit logo-google phone-portrait link key

@@ -3,7 +3,7 @@ import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, type Round } from './game';
 import { currentStreak, markAnswer, scoreAnswers } from './marking';
 
 /** Next takes Submit's place on screen, so the second half of a double tap must not reach it. */
-export const CORRECTION_GUARD_MS = 500;
+const CORRECTION_GUARD_MS = 500;
 
 export interface Loop {
   round: Round;

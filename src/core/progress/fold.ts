@@ -14,7 +14,7 @@ export type FoldedGame = Pick<
 export type SummaryEvent =
   { kind: 'game'; game: FoldedGame } | { kind: 'taskCompleted' | 'challengeWon'; at: number };
 
-export const MOST_DAYS_KEPT = 60;
+const MOST_DAYS_KEPT = 60;
 
 /** The one place where totals, rank and badges change. Give it each event once. */
 export function foldSummary(summary: Summary, event: SummaryEvent): Summary {

@@ -23,13 +23,9 @@ function toReview(facts: readonly LevelledFact[]): Review | null {
   };
 }
 
-export function trickyUpTo(tricky: readonly TrickyFact[], level: Level): TrickyFact[] {
-  return tricky.filter((fact) => fact.level <= level);
-}
-
 /** "Tricky facts": the latest misses, none above the given level. Null when there are none. */
 export function trickyReview(tricky: readonly TrickyFact[], level: Level): Review | null {
-  return toReview(trickyUpTo(tricky, level).slice(-MOST_IN_A_TRICKY_ROUND));
+  return toReview(tricky.filter((fact) => fact.level <= level).slice(-MOST_IN_A_TRICKY_ROUND));
 }
 
 /** "Fix my mistakes": each fact that a game missed, once. Null when it missed none. */

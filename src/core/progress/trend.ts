@@ -8,7 +8,7 @@ export interface TrendDay {
   tally: Tally | null;
 }
 
-export const TREND_DAYS = 14;
+const TREND_DAYS = 14;
 
 /** The last 14 days, oldest first. */
 export function accuracyTrend(summary: Summary, today: Day): TrendDay[] {

@@ -8,7 +8,7 @@ export interface TrickyFact extends Fact {
   rightSince: number;
 }
 
-export const MOST_TRICKY_FACTS = 50;
+const MOST_TRICKY_FACTS = 50;
 const RIGHT_ANSWERS_TO_CLEAR = 2;
 
 /** Applies one game's answers to the tricky facts, which stand oldest miss first. */

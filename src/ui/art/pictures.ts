@@ -4,7 +4,6 @@ import chart from '@iconify-icons/fluent-emoji-flat/bar-chart';
 import books from '@iconify-icons/fluent-emoji-flat/books';
 import target from '@iconify-icons/fluent-emoji-flat/bullseye';
 import clipboard from '@iconify-icons/fluent-emoji-flat/clipboard';
-import cloud from '@iconify-icons/fluent-emoji-flat/cloud';
 import comet from '@iconify-icons/fluent-emoji-flat/comet';
 import compass from '@iconify-icons/fluent-emoji-flat/compass';
 import crown from '@iconify-icons/fluent-emoji-flat/crown';
@@ -13,7 +12,6 @@ import fire from '@iconify-icons/fluent-emoji-flat/fire';
 import dice from '@iconify-icons/fluent-emoji-flat/game-die';
 import gem from '@iconify-icons/fluent-emoji-flat/gem-stone';
 import star from '@iconify-icons/fluent-emoji-flat/glowing-star';
-import handshake from '@iconify-icons/fluent-emoji-flat/handshake';
 import hatchling from '@iconify-icons/fluent-emoji-flat/hatching-chick';
 import bolt from '@iconify-icons/fluent-emoji-flat/high-voltage';
 import house from '@iconify-icons/fluent-emoji-flat/house';
@@ -44,14 +42,12 @@ export const PICTURES = {
   calendar,
   chart,
   clipboard,
-  cloud,
   comet,
   compass,
   crown,
   dice,
   fire,
   gem,
-  handshake,
   hatchling,
   house,
   hundred,

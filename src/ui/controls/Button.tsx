@@ -55,7 +55,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   centered: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
-  face: { minHeight: size.button, paddingHorizontal: space.md, paddingVertical: space.xs },
+  face: {
+    flexGrow: 0,
+    minHeight: size.button,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { accuracyBand, type Band, type Rank, type Tally } from '@/core';
 import { Icon, Picture, RankPicture, type IconName, type PictureName } from '../art';
@@ -59,7 +59,12 @@ interface ReadoutProps {
 }
 
 /** A figure in a pill, as tall as the round buttons beside it. */
-export function Readout({ text, spoken, picture, hue = 'white' }: ReadoutProps): ReactNode {
+export const Readout = memo(function Readout({
+  text,
+  spoken,
+  picture,
+  hue = 'white',
+}: ReadoutProps): ReactNode {
   return (
     <Row
       accessible
@@ -75,7 +80,7 @@ export function Readout({ text, spoken, picture, hue = 'white' }: ReadoutProps):
       </Txt>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

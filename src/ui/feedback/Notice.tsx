@@ -38,8 +38,14 @@ export function Notice({ mood, title, detail, children }: Props): ReactNode {
 
 export function Loading(): ReactNode {
   return (
-    <Column center style={styles.notice}>
-      <ActivityIndicator size="large" color={hues.green.edge} aria-label={words('loading')} />
+    <Column
+      center
+      accessible
+      role="progressbar"
+      aria-label={words('loading')}
+      style={styles.notice}
+    >
+      <ActivityIndicator aria-hidden size="large" color={hues.green.edge} />
       <Txt soft aria-hidden>
         {words('loading')}…
       </Txt>

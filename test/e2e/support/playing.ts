@@ -1,4 +1,4 @@
-import { button, expect, field, heading, part, radio, tap } from './device';
+import { button, expect, field, heading, radio, tap } from './device';
 
 export async function makeProfile(page, nickname = 'Lia') {
   await page.goto('/');

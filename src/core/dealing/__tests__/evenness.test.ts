@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { dealQuestions } from '..';
 import { LEVELS, OPS } from '../../arithmetic';
 import { isGiveaway, nameOf, poolOf } from './curriculum';

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { describe, expect, it } from '@jest/globals';
 import { dealQuestions } from '..';
 import { factText, OPERATIONS } from '../../arithmetic';
 

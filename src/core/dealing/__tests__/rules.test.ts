@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { dealQuestions, tablesFor } from '..';
 import { LEVELS, OPERATIONS, OPS } from '../../arithmetic';

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { dealQuestions, tablesFor } from '..';
 import { LEVELS, OPERATIONS } from '../../arithmetic';
 import { nameOf, poolOf } from './curriculum';

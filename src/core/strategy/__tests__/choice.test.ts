@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { strategyFor } from '..';
 import { OPS, SIGNS } from '../../arithmetic';
 

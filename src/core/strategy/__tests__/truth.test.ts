@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { strategyFor } from '..';
 import { factText, LEVELS, OPS } from '../../arithmetic';

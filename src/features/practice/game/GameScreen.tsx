@@ -67,6 +67,7 @@ function SelfPacedGame({ playerId, round, onEnded }: Props & { round: Round }): 
           <LilyTrack
             answers={loop.round.answers}
             total={total}
+            hopping={loop.stage === 'right'}
             frogAt={loop.stage === 'right' ? number : number - 1}
           />
         }

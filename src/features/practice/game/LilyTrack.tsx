@@ -19,12 +19,18 @@ interface Props {
   total: number;
   /** The question whose pad the frog is on. */
   frogAt: number;
+  hopping: boolean;
 }
 
 const PADS = 10;
 
 /** A pad for each question, ten at a time. The top bar says the same in words. */
-export const LilyTrack = memo(function LilyTrack({ answers, total, frogAt }: Props): ReactNode {
+export const LilyTrack = memo(function LilyTrack({
+  answers,
+  total,
+  frogAt,
+  hopping,
+}: Props): ReactNode {
   const { width, height, tablet } = useViewport();
   const frogSize = tablet ? 72 : height < 700 ? 38 : 48;
   const at = Math.min(frogAt, total - 1);
@@ -35,29 +41,14 @@ export const LilyTrack = memo(function LilyTrack({ answers, total, frogAt }: Pro
     <View aria-hidden style={[styles.track, { height: frogSize * 1.12 }]}>
       <View style={[styles.water, { height: frogSize * 0.58 }]} />
       <View style={styles.pads}>
-        {Array.from({ length: pads }, (_, index) => {
-          const answer = answers[first + index];
-          const color = answer
-            ? answer.correct
-              ? hues.green.edge
-              : hues.coral.face
-            : palette.card;
-          return (
-            <View
-              key={index}
-              style={[styles.pad, { gap: frogSize * 0.2, paddingBottom: frogSize * 0.15 }]}
-            >
-              {answer && (
-                <Icon
-                  name={answer.correct ? 'checkmark' : 'close'}
-                  size={frogSize * 0.36}
-                  color={palette.softInk}
-                />
-              )}
-              <LilyPad width={frogSize * (width > 700 ? 0.8 : 0.62)} color={color} />
-            </View>
-          );
-        })}
+        {Array.from({ length: pads }, (_, index) => (
+          <Pad
+            key={index}
+            correct={answers[first + index]?.correct}
+            frogSize={frogSize}
+            broad={width > 700}
+          />
+        ))}
         <Motion
           glide={{ property: 'left', ms: moves.hop.ms }}
           style={[
@@ -65,11 +56,36 @@ export const LilyTrack = memo(function LilyTrack({ answers, total, frogAt }: Pro
             { left: `${((at - first) * 100) / pads}%`, width: `${100 / pads}%` },
           ]}
         >
-          <Motion key={at} move={at > 0 && moves.hop}>
+          <Motion move={hopping && moves.hop}>
             <Frog size={frogSize} mood={answers[at]?.correct === false ? 'thinking' : 'happy'} />
           </Motion>
         </Motion>
       </View>
+    </View>
+  );
+});
+
+interface PadProps {
+  correct: boolean | undefined;
+  frogSize: number;
+  broad: boolean;
+}
+
+const Pad = memo(function Pad({ correct, frogSize, broad }: PadProps): ReactNode {
+  const marked = correct ? hues.green.edge : hues.coral.face;
+  return (
+    <View style={[styles.pad, { gap: frogSize * 0.2, paddingBottom: frogSize * 0.15 }]}>
+      {correct !== undefined && (
+        <Icon
+          name={correct ? 'checkmark' : 'close'}
+          size={frogSize * 0.36}
+          color={palette.softInk}
+        />
+      )}
+      <LilyPad
+        width={frogSize * (broad ? 0.8 : 0.62)}
+        color={correct === undefined ? palette.card : marked}
+      />
     </View>
   );
 });
