@@ -13,8 +13,8 @@ export async function countGame(gameId: string, game: GameDoc, receivedAt: numbe
   const { pupilId } = game;
   const taskId = game.type === 'task' ? game.taskId : null;
   // Answers never change, so they need no place in the transaction.
-  const answers = (await answersOf(gameId).orderBy('index').get()).docs
-    .map((doc) => doc.data())
+  const answers = (await readAll(db, ...answersOf(gameId, game)))
+    .filter((answer) => answer !== undefined)
     .map((answer) => markAnswer(answer, answer.given, answer.ms));
   const score = scoreAnswers(answers);
   const finishedAt = Math.min(game.finishedAt, receivedAt);

@@ -44,8 +44,10 @@ export const tombstones = collection<{ pendingFor: string | null }>('tombstones'
 export const lastChallenges = collection<{ challengeId: string }>('lastChallenges');
 export const failedCodes = collection<{ hour: number; count: number }>('failedCodes');
 
-export function answersOf(gameId: string): CollectionReference<core.AnswerDoc> {
-  return collection(`games/${gameId}/answers`);
+/** Every place that can hold one: the rules accept only an index below the game's `answered`. */
+export function answersOf(gameId: string, game: core.GameDoc): DocumentReference<core.AnswerDoc>[] {
+  const answers = collection<core.AnswerDoc>(`games/${gameId}/answers`);
+  return Array.from({ length: game.answered }, (_, index) => answers.doc(String(index)));
 }
 
 export function playersOf(

@@ -68,10 +68,7 @@ async function sweep(pupilId: string): Promise<void> {
   await deleteWithChildren(challenges.where('players', 'array-contains', pupilId), (key, doc) =>
     doc.players.map((playerId) => playersOf(key).doc(playerId)),
   );
-  // The rules accept an answer only under an index below its game's `answered`.
-  await deleteWithChildren(theirs(games), (key, doc) =>
-    Array.from({ length: doc.answered }, (_, index) => answersOf(key).doc(String(index))),
-  );
+  await deleteWithChildren(theirs(games), answersOf);
   await deleteAll(theirs(pupilBadges));
   await deleteAll(theirs(taskProgress));
   await deleteAll(theirs(linkRequests));
