@@ -26,8 +26,8 @@ export async function until(look, patienceMs = 40_000) {
 }
 
 export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...given } = {}) {
-  const network = await openNetwork();
-  const server = given.server ?? createServer(network.settings, inMemoryPersistence, name);
+  const network = await openNetwork(given.projectId);
+  const server = createServer(network.settings, inMemoryPersistence, name);
   const stops = [];
   // A closed device's timers never fire, as if the app had been killed.
   const clock = {
@@ -88,19 +88,11 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
       await until(() => players.getState().every(counted), 120_000);
       await sync.run();
     },
-
-    /** Keeps a watch's latest value, or its failure, until the device closes. */
-    follow(watch) {
-      const seen = {};
-      const note = (key) => (news) => Object.assign(seen, { [key]: news });
-      stops.push((seen.stop = watch(note('value'), note('failure'))));
-      return seen;
-    },
   };
 }
 
-export async function openAdult(role) {
-  const device = await openDevice();
+export async function openAdult(role, options = {}) {
+  const device = await openDevice(options);
   const { uid } = await device.server.signInAdult(testIdToken(randomUUID()));
   const adult = { ...device.server.asAdult(uid), uid, device };
   await adult.call('setRole', { role });
@@ -126,4 +118,12 @@ export async function openPupil(pass, options = {}) {
   const device = await openDevice(options);
   const { pupilId } = pass;
   return { ...device, id: await device.enrol(pass), pupilId, own: device.server.asPupil(pupilId) };
+}
+
+/** A watch's first value that passes the test. */
+export function seen(watch, isReady = () => true) {
+  let stop;
+  return new Promise((resolve, reject) => {
+    stop = watch((value) => isReady(value) && resolve(value), reject);
+  }).finally(() => stop());
 }

@@ -15,7 +15,7 @@ listening.setLogLevel('silent');
 lite.setLogLevel('silent');
 
 /** One device's way to the emulators, through sockets that a test can break. */
-export async function openNetwork() {
+export async function openNetwork(projectId = PROJECT_ID) {
   const sockets = new Set<Socket>();
   /** The last part of each HTTP request's path, such as `commit` or `askFate`. */
   const requests: string[] = [];
@@ -54,7 +54,7 @@ export async function openNetwork() {
   const [auth, firestore, functions] = relays.map((relay) => (relay.address() as AddressInfo).port);
 
   const settings: FirebaseSettings = {
-    project: { projectId: PROJECT_ID, apiKey: 'test' },
+    project: { projectId, apiKey: 'test' },
     configure(app) {
       connectAuthEmulator(getAuth(app), `http://${HERE}:${auth}`, { disableWarnings: true });
       connectFunctionsEmulator(getFunctions(app, FUNCTIONS_REGION), HERE, functions);

@@ -2,9 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Timestamp } from 'firebase-admin/firestore';
 import { stayOnline } from '@/services/challenge';
 import { adminDb } from '../support/admin';
-import { until } from '../support/devices';
+import { seen, until } from '../support/devices';
 import { duelWhen, joinDuel, startDuel, withDesk } from '../support/duels';
-import { newPupil, school, seen } from './school';
+import { newPupil, school } from './school';
 
 const HOUR_MS = 3_600_000;
 const finish = (correct) => ({ answered: 10, correct });

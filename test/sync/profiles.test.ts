@@ -2,8 +2,8 @@ import { FIRST_SETTINGS, planPractice } from '@/core';
 import { Failure } from '@/services/failure';
 import { createSync, waitingGames } from '@/services/sync';
 import { adminDb } from '../support/admin';
-import { openDevice, openPupil, until } from '../support/devices';
-import { newPass, newPupil, reportOn, school, seen, shownTotals } from './school';
+import { openDevice, openPupil, seen, until } from '../support/devices';
+import { newPass, newPupil, reportOn, school, shownTotals } from './school';
 
 const LIA = { nickname: 'Lia', avatarId: 'owl' };
 const deletePupil = ({ pupilId }) => school.teacher.call('deletePupil', { pupilId });

@@ -1,9 +1,9 @@
 // Every read and write that the app makes, through the rules, and each query against the indexes.
 import { planTask } from '@/core';
-import { openAdult } from '../support/devices';
+import { openAdult, seen } from '../support/devices';
 import { sampleGame } from '../support/samples';
 import { isServed, queries } from './indexes';
-import { newPupil, school, seen } from './school';
+import { newPupil, school } from './school';
 
 jest.mock('firebase/firestore', () =>
   jest.requireActual('./indexes').notingQueries(jest.requireActual('firebase/firestore')),
@@ -112,7 +112,10 @@ test('each failure has its reason', async () => {
 
   expect(await reasons(own.call('setRole', { role: 'teacher' }))).toEqual(['notAllowed']);
   network.cut();
+  const timers = jest.spyOn(globalThis, 'setTimeout').mock;
   expect(await reasons(...tryAll(), own.signIn('token'))).toEqual(Array(4).fill('offline'));
+  // Auth leaves a timer running after a failed request, which would keep Jest from exiting.
+  for (const { value } of timers.results) value.unref();
   await own.signOut();
   expect(await reasons(...tryAll(), seen(own.watchPupil))).toEqual(Array(4).fill('signedOut'));
 });

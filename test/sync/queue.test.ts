@@ -1,7 +1,7 @@
 import { FIRST_SETTINGS, planPractice, planTask } from '@/core';
 import { waitingGames } from '@/services/sync';
-import { openDevice, openPupil, until } from '../support/devices';
-import { newPass, newPupil, reportOn, school, seen, shownTotals } from './school';
+import { openDevice, openPupil, seen, until } from '../support/devices';
+import { newPass, newPupil, reportOn, school, shownTotals } from './school';
 
 describe('no game is lost or counted twice when', () => {
   test('the reply to a write is lost', async () => {

@@ -1,4 +1,4 @@
-import { closeDevices, openAdult, openClass, openPupil } from '../support/devices';
+import { closeDevices, openAdult, openClass, openPupil, seen } from '../support/devices';
 import { sampleNicknames } from '../support/samples';
 
 /** One class for the whole test file. Each test takes pupils from it that no other has used. */
@@ -13,15 +13,7 @@ afterAll(closeDevices);
 export const newPass = () => school.passes.pop();
 export const newPupil = (options) => openPupil(newPass(), options);
 
-/** A watch's first value that passes the test. */
-export function seen(watch, isReady = () => true) {
-  let stop;
-  return new Promise((resolve, reject) => {
-    stop = watch((value) => isReady(value) && resolve(value), reject);
-  }).finally(() => stop());
-}
-
-export const totals = ({ totalCorrect, totalAnswered }) => `${totalCorrect}/${totalAnswered}`;
+const totals = ({ totalCorrect, totalAnswered }) => `${totalCorrect}/${totalAnswered}`;
 export const shownTotals = ({ players }, id) => totals(players.find(id).ledger.summary);
 
 /** What the teacher's report holds. */
