@@ -122,8 +122,17 @@ export async function openPupil(pass, options = {}) {
 
 /** A watch's first value that passes the test. */
 export function seen(watch, isReady = () => true) {
-  let stop;
+  let stop, reopening;
   return new Promise((resolve, reject) => {
-    stop = watch((value) => isReady(value) && resolve(value), reject);
-  }).finally(() => stop());
+    const open = () => {
+      stop?.();
+      stop = watch((value) => isReady(value) && resolve(value), reject);
+    };
+    // The emulator now and then misses a write that lands just as a listener opens.
+    reopening = setInterval(open, 5000).unref();
+    open();
+  }).finally(() => {
+    clearInterval(reopening);
+    stop();
+  });
 }
