@@ -85,8 +85,10 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
     async drain() {
       await sync.run();
       const counted = ({ profile, ledger }) => !profile.link || ledger.stamped === ledger.games;
-      await until(() => players.getState().every(counted), 120_000);
-      await sync.run();
+      do {
+        await until(() => players.getState().every(counted), 120_000);
+        await sync.run();
+      } while (!players.getState().every(counted));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { openDesk, openLiveLink } from '@/services/challenge';
-import { until } from './devices';
+import { seen, until } from './devices';
 
 /** Gives a pupil's device the desk that Home opens. */
 export function withDesk(pupil) {
@@ -14,6 +14,8 @@ export function duelWhen({ desk }, state) {
 }
 
 export async function startDuel(from, to) {
+  // The emulator can miss an invite that lands while the desk's listener is still opening.
+  if (!to.desk.getState().duel) await seen(to.own.watchLatestChallenge);
   await from.desk.invite(to.pupilId, { operation: 'mul', level: 3 });
   await to.desk.answer('acceptInvite', (await duelWhen(to, 'invited')).id);
   return duelWhen(from, 'live');

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Timestamp } from 'firebase-admin/firestore';
 import { stayOnline } from '@/services/challenge';
+import { Failure } from '@/services/failure';
 import { adminDb } from '../support/admin';
 import { seen, until } from '../support/devices';
 import { duelWhen, joinDuel, startDuel, withDesk } from '../support/duels';
@@ -66,6 +67,14 @@ test('a lost reply to the last answer keeps the first finishing time', async () 
   joinDuel(ben, finish(8));
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'quicker']);
   expect(link.refusals).toBe(0);
+});
+
+test('a last answer that is denied once, as after a failed look-up, is sent again', async () => {
+  const { ana, ben } = await liveDuel();
+  jest.spyOn(ana.own, 'sendProgress').mockRejectedValueOnce(new Failure('denied'));
+  joinDuel(ana, finish(9));
+  joinDuel(ben, finish(8));
+  expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
 });
 
 test('a write refused because time has just run out leads to the result', async () => {

@@ -66,6 +66,22 @@ describe('a deleted pupil', () => {
   });
 });
 
+test('a good game that was refused in a bad moment counts once, after a restart', async () => {
+  const lia = await newPupil();
+  const stored = await adminDb.doc(`pupils/${lia.pupilId}`).get();
+  await stored.ref.delete();
+  lia.play(lia.id);
+  await lia.drain();
+  expect(lia.players.find(lia.id).ledger.refused).toEqual([0]);
+
+  await stored.ref.set(stored.data());
+  const restarted = await lia.restart();
+  await Promise.all([restarted.network.lose('reply', 'commit'), restarted.drain()]);
+  expect(restarted.players.find(lia.id).ledger.refused).toEqual([]);
+  expect(await reportOn(lia.pupilId)).toEqual({ games: 1, totals: '8/10' });
+  expect(shownTotals(restarted, lia.id)).toBe('8/10');
+});
+
 test('no error erases a pupil who still exists', async () => {
   const lia = await newPupil();
   for (const reason of ['denied', 'signedOut', 'offline', 'unknown'])

@@ -24,6 +24,7 @@ export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: 
   const { server, pupilId } = desk;
   let tally = starting;
   let stopped = false;
+  let refusals = 0;
   let wake = (): void => {};
 
   // The challenge may just have ended, and then the desk has the result and nothing is wrong.
@@ -52,9 +53,12 @@ export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: 
     const finished = sending.answered === CHALLENGE_QUESTIONS;
     try {
       await server.sendProgress(duel.id, sending);
+      refusals = 0;
     } catch (error) {
       const reason = reasonOf(error);
       if (reason !== 'denied' && reason !== 'signedOut') return RETRY_MS;
+      // The rules also deny a good write when a look-up fails, so one refusal proves nothing.
+      if (++refusals === 1) return RETRY_MS;
       // A finish can be written only once, so that refusal may be of a write whose reply was lost.
       if (!finished || reason === 'signedOut') await explainRefusal();
       return null;

@@ -4,7 +4,7 @@ import type { Clock } from '../clock';
 import { reasonOf } from '../failure';
 import type { Server } from '../firebase';
 import type { Player, Players } from '../players';
-import { readStamps, sendGames, takeSummary } from './sendQueue';
+import { offerAgain, readStamps, sendGames, takeSummary } from './sendQueue';
 
 interface Needs {
   players: Players;
@@ -44,6 +44,10 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
     players.getState().filter(({ profile }) => profile.link?.pupilId === pupilId);
   /** Profiles whose last try stopped short of reading the summary. */
   const unfinished = new Set<string>();
+  /** A refused game gets one more try in each run of the app. */
+  const offered = new Set<string>();
+  const toOffer = ({ id, ledger }: Player) =>
+    ledger.refused.filter((slot) => !offered.has(`${id}/${slot}`));
   let passes = Promise.resolve();
   let nextPass: Promise<void> | null = null;
   let latestRun = 0;
@@ -74,13 +78,18 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
   }
 
   async function syncPlayer(playerId: string): Promise<void> {
-    const profile = players.find(playerId)?.profile;
-    if (!profile?.link) return;
+    const player = players.find(playerId);
+    const profile = player?.profile;
+    if (!player || !profile?.link) return;
     const { pupilId } = profile.link;
     const server = (await reachServer()).asPupil(pupilId);
     const channel = { players, playerId, pupilId, server };
 
     unfinished.add(playerId);
+    for (const slot of toOffer(player)) {
+      await offerAgain(channel, slot);
+      offered.add(`${playerId}/${slot}`);
+    }
     await sendGames(channel);
     if (profile.avatarUnsent) {
       await server.saveAvatar(profile.avatarId);
@@ -108,7 +117,7 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
   }
 
   function isDue(player: Player): boolean {
-    return hasWork(player) || unfinished.has(player.id);
+    return hasWork(player) || unfinished.has(player.id) || toOffer(player).length > 0;
   }
 
   async function syncEveryone(): Promise<void> {

@@ -33,6 +33,21 @@ export async function sendGames(channel: Channel): Promise<void> {
   );
 }
 
+/** Tries a refused game again, because the rules also deny a good one when a look-up fails. */
+export async function offerAgain(channel: Channel, slot: number): Promise<void> {
+  const { players, playerId } = channel;
+  const game = await players.readGame(playerId, slot);
+  const stamped = players.find(playerId)?.ledger.stamped;
+  if (!game || stamped === undefined) return;
+
+  // It is pending meanwhile, or it could be folded on top of a summary that already holds it.
+  players.changeLedger(playerId, () => ({ stamped: Math.min(stamped, slot) }));
+  const taken = await deliver(channel, game);
+  players.changeLedger(playerId, ({ refused }) =>
+    taken ? { refused: refused.filter((other) => other !== slot) } : { stamped },
+  );
+}
+
 async function deliver({ server, pupilId }: Channel, game: Game): Promise<boolean> {
   try {
     await server.sendGame(game);
