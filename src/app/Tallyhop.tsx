@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import { startSync } from '@/services/backend';
 import { shelf } from '@/services/device';
-import { loadMotion, Notice, Screen, ToastHost } from '@/ui';
+import { loadMotion, Notice, Screen, TapShield, ToastHost } from '@/ui';
 import { CrashGuard } from './CrashGuard';
 import { AppNavigator } from './navigation/AppNavigator';
 import { t } from './strings';
@@ -41,6 +41,7 @@ function Screens(): ReactNode {
   return (
     <>
       <AppNavigator onReady={afterFirstScreen} />
+      <TapShield />
       <ToastHost standing={notSaving ? t('notSaving') : null} />
     </>
   );

@@ -40,3 +40,4 @@ export * from './text/strings';
 export * from './text/Txt';
 export * from './text/words';
 export * from './tokens';
+export { TapShield } from './controls/TapShield';

@@ -70,7 +70,7 @@ export const adultRoutes = {
       <TeacherHome
         {...homeProps(navigation, adult)}
         inFront={inFront}
-        onClass={(classId) => navigation.navigate('Class', { classId })}
+        onClass={(classId) => navigation.isFocused() && navigation.navigate('Class', { classId })}
         onFamily={() => navigation.navigate('Family')}
       />
     ) : (

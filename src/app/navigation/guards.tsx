@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { GrownUpsOnly, lockGrownUps } from '@/features/account';
+import { GrownUpsOnly, handToChildren } from '@/features/account';
 import { useAdult, usePlayer } from '@/services/device';
 import type { Adult } from '@/services/firebase';
 import type { Player } from '@/services/players';
-import { playersDoor, startAt, type RouteProps, type Routes } from './routes';
+import { ScreenInUse } from '@/ui';
+import { leave, startAt, type RouteProps, type Routes } from './routes';
 
 type Name = keyof Routes;
 type PlayerRoute = {
@@ -14,11 +15,11 @@ type Guarded<Route extends Name, Given = unknown> = (
   props: RouteProps<Route> & Given & { inFront: boolean },
 ) => ReactNode;
 
-/** Leaves for the players' door when what a screen is about has gone. */
-function useLeaveWithout(subject: unknown, navigation: Parameters<typeof startAt>[0]): void {
+/** Leaves a screen when what it is about has gone. */
+function useLeaveWithout(subject: unknown, navigation: Parameters<typeof leave>[0]): void {
   const stranded = useIsFocused() && !subject;
   useEffect(() => {
-    if (stranded) startAt(navigation, playersDoor());
+    if (stranded) leave(navigation);
   }, [stranded, navigation]);
 }
 
@@ -29,9 +30,9 @@ export function forChildren<Route extends Name>(
   return function ChildrenRoute(props) {
     const inFront = useIsFocused();
     useEffect(() => {
-      if (inFront) lockGrownUps();
+      if (inFront) handToChildren();
     }, [inFront]);
-    return draw({ ...props, inFront });
+    return <ScreenInUse value={inFront}>{draw({ ...props, inFront })}</ScreenInUse>;
   };
 }
 
@@ -58,12 +59,10 @@ export function forGrownUps<Route extends Name>(
   draw: Guarded<Route>,
 ): ComponentType<RouteProps<Route>> {
   return function GrownUpsRoute(props) {
-    const { navigation } = props;
     const inFront = useIsFocused();
-    const back = (): void =>
-      navigation.canGoBack() ? navigation.goBack() : startAt(navigation, playersDoor());
+
     return (
-      <GrownUpsOnly inFront={inFront} onBack={back}>
+      <GrownUpsOnly inFront={inFront} onBack={() => leave(props.navigation)}>
         {draw({ ...props, inFront })}
       </GrownUpsOnly>
     );
@@ -80,6 +79,14 @@ export function forAdult<Route extends Name>(
   return function AdultRoute(props) {
     const adult = useAdult();
     useLeaveWithout(adult, props.navigation);
-    return adult && <Checked key={adult.uid} {...props} adult={adult} />;
+
+    // "Forgot the PIN?" can sign in someone else, who must not get the screens that were left open.
+    const [opener] = useState(adult?.uid);
+    const replaced = useIsFocused() && adult !== null && adult.uid !== opener;
+    useEffect(() => {
+      if (replaced) startAt(props.navigation, { name: 'AdultHome' });
+    }, [replaced, props.navigation]);
+
+    return adult && adult.uid === opener && <Checked {...props} adult={adult} />;
   };
 }

@@ -41,7 +41,10 @@ export type Routes = {
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 export type Place = { [Name in keyof Routes]: { name: Name; params?: Routes[Name] } }[keyof Routes];
-type Navigation = Pick<RouteProps<keyof Routes>['navigation'], 'reset' | 'goBack' | 'isFocused'>;
+type Navigation = Pick<
+  RouteProps<keyof Routes>['navigation'],
+  'reset' | 'goBack' | 'canGoBack' | 'isFocused'
+>;
 
 export function homeOf(playerId: string): Place {
   return { name: 'Home', params: { playerId } };
@@ -65,11 +68,18 @@ export function openingPlace(): Place {
   return only ? homeOf(only.id) : playersDoor();
 }
 
-export function startAt(navigation: Pick<Navigation, 'reset'>, place: Place): void {
-  navigation.reset({ routes: [place] });
+// Work that ends after its screen was left must not disturb whichever screen is now in front, so
+// these two act only for the screen in front.
+
+export function startAt(navigation: Navigation, place: Place): void {
+  if (navigation.isFocused()) navigation.reset({ routes: [place] });
 }
 
-/** Work that ends after its screen was left must not close whichever screen is now in front. */
 export function backFrom(navigation: Navigation): () => void {
   return () => void (navigation.isFocused() && navigation.goBack());
+}
+
+export function leave(navigation: Navigation): void {
+  if (navigation.canGoBack() && players.getState().length > 0) navigation.goBack();
+  else startAt(navigation, playersDoor());
 }

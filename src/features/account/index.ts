@@ -1,5 +1,5 @@
 export { GrownUpsOnly } from './grownUps/GrownUpsOnly';
-export { lockGrownUps, signInWithGoogle } from './grownUps/lock';
+export { handToChildren, lockGrownUps, signInWithGoogle } from './grownUps/lock';
 export { Irreversible } from './Irreversible';
 export { failureText, useAction, type Action } from './useAction';
 export { AdultBar, type AdultHomeProps } from './AdultBar';

@@ -41,6 +41,12 @@ export function useLive<Value>(key: string | null, open: () => Promise<Watch<Val
   }, [run]);
 
   const current = state?.run === run ? state : undefined;
+
+  const cutOff = current?.failure === 'offline';
+  useEffect(() => {
+    if (cutOff) return useOnline.subscribe((back) => back && setTries((count) => count + 1));
+  }, [cutOff]);
+
   return {
     value: current?.value,
     failure: current?.failure ?? (current || online ? null : 'offline'),

@@ -17,8 +17,9 @@ export const account = storedValue(
         role: v.nullable(v.picklist(ADULT_ROLES)),
       }),
     ),
+    handedOver: v.boolean(),
   }),
-  { adult: null },
+  { adult: null, handedOver: false },
 );
 
 export function useAdult(): Adult | null {

@@ -26,7 +26,7 @@ import { memo } from 'react';
 import type { AvatarId } from '@/core';
 import { hues, type Hue } from '../tokens';
 import type { Artwork } from './artwork';
-import { Well } from './Well';
+import { Medallion } from './Medallion';
 
 const AVATARS: Record<AvatarId, [Artwork, Hue]> = {
   fox: [fox, 'orange'],
@@ -57,5 +57,5 @@ const AVATARS: Record<AvatarId, [Artwork, Hue]> = {
 
 export const Avatar = memo(function Avatar({ id, size }: { id: AvatarId; size: number }) {
   const [artwork, hue] = AVATARS[id];
-  return <Well artwork={artwork} tint={hues[hue].tint} size={size} />;
+  return <Medallion artwork={artwork} tint={hues[hue].tint} size={size} />;
 });

@@ -4,7 +4,7 @@ import { hues, type Hue } from '../tokens';
 import { faded } from './artwork';
 import { Picture } from './Picture';
 import { PICTURES, type PictureName } from './pictures';
-import { Well } from './Well';
+import { Medallion } from './Medallion';
 
 const RANK_PICTURES: Record<Rank, PictureName> = {
   Beginner: 'seedling',
@@ -46,8 +46,8 @@ interface BadgeProps {
 export const BadgePicture = memo(function BadgePicture({ id, size, locked }: BadgeProps) {
   const [name, hue] = BADGE_PICTURES[id];
   return locked ? (
-    <Well artwork={faded(PICTURES[name])} tint={LOCKED_TINT} size={size} />
+    <Medallion artwork={faded(PICTURES[name])} tint={LOCKED_TINT} size={size} />
   ) : (
-    <Well artwork={PICTURES[name]} tint={hues[hue].tint} size={size} />
+    <Medallion artwork={PICTURES[name]} tint={hues[hue].tint} size={size} />
   );
 });

@@ -4,6 +4,7 @@ import { Icon, Picture, type IconName, type PictureName } from '../art';
 import { Txt } from '../text/Txt';
 import { measure, palette, size, space, type Hue } from '../tokens';
 import { Chunky } from './Chunky';
+import { shieldTap } from './TapShield';
 
 interface Props {
   label: string;
@@ -40,7 +41,10 @@ export function Button({
       hue={hue}
       aria-label={spoken ?? label}
       aria-busy={busy}
-      onPress={() => !busy && onPress()}
+      onPress={(press) => {
+        shieldTap(press);
+        if (!busy) onPress();
+      }}
       style={[grow && styles.grow, centered && styles.centered, style]}
       faceStyle={styles.face}
     >

@@ -4,9 +4,11 @@ import type { HardwareKeysProps } from './HardwareKeys';
 export function HardwareKeys({ onKey, onEscape }: HardwareKeysProps): ReactNode {
   // Someone who has tabbed to a button means Enter to press that button.
   const tabbing = useRef(false);
+  const escaping = useRef(false);
 
   const keyDown = useEffectEvent((event: KeyboardEvent) => {
     if (event.ctrlKey || event.metaKey || event.altKey) return;
+    escaping.current = event.key === 'Escape';
     if (event.key === 'Tab') tabbing.current = true;
     if (event.key === 'Backspace') onKey({ type: 'delete' });
     if (/^\d$/.test(event.key) && !event.repeat) {
@@ -20,7 +22,7 @@ export function HardwareKeys({ onKey, onEscape }: HardwareKeysProps): ReactNode 
     }
   });
   // Dialogs close when Escape comes up, so opening one as it goes down would close it again.
-  const keyUp = useEffectEvent((event: KeyboardEvent) => event.key === 'Escape' && onEscape?.());
+  const keyUp = useEffectEvent(() => escaping.current && onEscape?.());
 
   useEffect(() => {
     const listening = new AbortController();

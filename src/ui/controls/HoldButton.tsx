@@ -46,6 +46,7 @@ export function HoldButton({ label, busy, onHeld }: Props): ReactNode {
         onAccessibilityAction={confirm}
         onPressIn={() => setHolding(true)}
         onPressOut={() => setHolding(false)}
+        onBlur={() => setHolding(false)}
         faceStyle={styles.face}
       >
         <Motion

@@ -8,6 +8,7 @@ import { addStrings } from '../text/strings';
 import { Txt } from '../text/Txt';
 import { space, type Hue } from '../tokens';
 import { Chunky } from './Chunky';
+import { shieldTap } from './TapShield';
 
 export type KeyPress = { type: 'digit'; digit: number } | { type: 'delete' | 'submit' };
 
@@ -32,9 +33,10 @@ export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactN
       aria-label={label}
       style={styles.key}
       faceStyle={styles.face}
-      onPress={() => {
+      onPress={(touch) => {
         onKey(press);
-        if (press.type !== 'submit') buzz('tap');
+        if (press.type === 'submit') shieldTap(touch);
+        else buzz('tap');
       }}
     >
       {face}

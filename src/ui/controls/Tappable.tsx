@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { spaceBarPresses } from './spaceBar';
+import { shieldTap } from './TapShield';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;
@@ -24,7 +25,10 @@ export function Tappable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(press) => {
+        shieldTap(press);
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...(role !== 'button' && spaceBarPresses(onPress))}
       {...pressable}

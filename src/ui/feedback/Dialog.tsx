@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../controls/RoundButton';
+import { TapShield } from '../controls/TapShield';
 import { Row } from '../layout/stacks';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
@@ -15,12 +16,16 @@ interface Props {
   children: ReactNode;
 }
 
+/** False inside a screen that is covered or locked. A modal would otherwise stay on top of both. */
+export const ScreenInUse = createContext(true);
+
 /**
  * Open while mounted. iOS can't present a modal while another is leaving, so a flow of several
  * steps keeps one Dialog mounted and changes what is in it.
  */
 export function Dialog({ title, named, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  if (!use(ScreenInUse)) return null;
   return (
     <Modal
       transparent
@@ -52,6 +57,7 @@ export function Dialog({ title, named, onClose, children }: Props): ReactNode {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

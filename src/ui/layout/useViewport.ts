@@ -20,7 +20,7 @@ export function useViewport(): Viewport {
     width,
     height,
     sideways: width > height,
-    wide: width >= 700,
+    wide: width >= (width > height ? 560 : 700),
     tablet: Math.min(width, height) >= 600,
     low: height < 500,
     tight: width / fontScale < 360,

@@ -36,8 +36,8 @@ export function Txt({ look = 'body', soft, center, grow, zoom, style, ...text }:
 
 const looks = StyleSheet.create(textLooks);
 const styles = StyleSheet.create({
-  ink: { color: palette.ink, flexShrink: 1 },
-  soft: { color: palette.softInk, flexShrink: 1 },
+  ink: { color: palette.ink, flexShrink: 1, minWidth: 0 },
+  soft: { color: palette.softInk, flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
 });

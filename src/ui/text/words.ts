@@ -4,9 +4,7 @@ import { addStrings } from './strings';
 /** The words that several features share. */
 export const words = addStrings('common', {
   back: 'Back',
-  cancel: 'Cancel',
   close: 'Close',
-  done: 'Done',
   save: 'Save',
   start: 'Start',
   home: 'Home',

@@ -88,7 +88,7 @@ export function DigitsScreen({
           )}
           {children}
         </Column>
-        <Column grow={low} style={{ height: roomy || low ? 296 : 232 }}>
+        <Column grow={low} style={{ height: roomy || low ? Math.min(296, height - 88) : 232 }}>
           <Keypad digitsOnly onKey={press} />
         </Column>
       </Column>

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { signOutAdult } from '@/services/backend';
 import { pinRecord, useAdult } from '@/services/device';
+import { ScreenInUse } from '@/ui';
 import { RoleChoice } from '../RoleChoice';
 import { GrownUpsCheck } from './GrownUpsCheck';
-import { useLock, useNeedsCheck } from './lock';
+import { passCheck, useLock, useNeedsCheck } from './lock';
 import { PinSetup } from './PinSetup';
 
 interface Props {
@@ -24,7 +25,7 @@ export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
 
   // An adult let through on an empty device must not be stopped on adding its first profile.
   useEffect(() => {
-    if (inFront && !needsCheck) useLock.setState({ passed: true });
+    if (inFront && !needsCheck) passCheck();
   }, [inFront, needsCheck]);
 
   // Only a fresh sign-in may set a PIN, so one that was left before that step starts over.
@@ -45,7 +46,11 @@ export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
   return (
     <>
       {inFront && step}
-      {opened && <View style={step ? styles.hidden : styles.shown}>{children}</View>}
+      {opened && (
+        <View style={step ? styles.hidden : styles.shown}>
+          <ScreenInUse value={inFront && !step}>{children}</ScreenInUse>
+        </View>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { create, useStore } from 'zustand';
 import { signInAdult } from '@/services/backend';
 import { account, usePlayers } from '@/services/device';
 
@@ -11,10 +11,23 @@ export function lockGrownUps(): void {
   useLock.setState(LOCKED);
 }
 
-/** The check stands only on a device that holds a pupil's profile. */
+/** Locks because children have the device, which is remembered through a restart. */
+export function handToChildren(): void {
+  lockGrownUps();
+  const { adult, handedOver } = account.getState();
+  if (adult && !handedOver) account.change({ handedOver: true });
+}
+
+export function passCheck(): void {
+  useLock.setState({ passed: true });
+  if (account.getState().handedOver) account.change({ handedOver: false });
+}
+
+/** The check stands on a device that holds a pupil's profile, or was handed over to make one. */
 export function useNeedsCheck(): boolean {
   const passed = useLock((lock) => lock.passed);
-  return usePlayers().length > 0 && !passed;
+  const { handedOver } = useStore(account);
+  return (usePlayers().length > 0 || handedOver) && !passed;
 }
 
 /** A Google sign-in proves more than the PIN does, so it passes the check and may set a new PIN. */

@@ -11,6 +11,7 @@ import {
   Readout,
   Row,
   Screen,
+  space,
   useViewport,
 } from '@/ui';
 import { t } from '../strings';
@@ -78,7 +79,11 @@ export function GameView({
         <Column gap={gap} style={padSize}>
           {explaining ? (
             <>
-              <WorkingOut question={shownQuestion(loop)} level={loop.round.level} />
+              <WorkingOut
+                question={shownQuestion(loop)}
+                level={loop.round.level}
+                width={padSize.width ?? width - space.xl}
+              />
               <Button
                 icon="arrow-forward"
                 label={t('game.next')}

@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 import { strategyFor, type Level, type Question } from '@/core';
-import { Card, Picture, Row, space, Txt, useViewport } from '@/ui';
+import { Card, fitFigures, Picture, Row, space, Txt, useViewport } from '@/ui';
 import { t } from '../strings';
 import { Counters } from './Counters';
+
+interface Props {
+  question: Question;
+  level: Level;
+  width: number;
+}
 
 const LAST_LEVEL_WITH_COUNTERS = 2;
 
@@ -10,12 +16,13 @@ const LAST_LEVEL_WITH_COUNTERS = 2;
 const keepSumsWhole = (equation: string): string => equation.replace(/ (?!=.*=)/g, '\u00A0');
 
 /** One way to work the question out in your head. */
-export function WorkingOut({ question, level }: { question: Question; level: Level }): ReactNode {
+export function WorkingOut({ question, level, width }: Props): ReactNode {
   const { tablet, sideways, height } = useViewport();
   const { kind, steps } = strategyFor(question);
   const drawn = level <= LAST_LEVEL_WITH_COUNTERS;
   const zoom = tablet ? 1.15 : height < (sideways ? 360 : 700) ? 0.85 : 1;
   const line = steps.map(keepSumsWhole).join(t('game.so').replace(' ', '\n'));
+  const fitted = line.split(/[ \n]/).map((piece) => fitFigures(piece, 'figure', width - space.xl));
 
   return (
     <Card grow center gap={zoom < 1 ? 'xs' : 'gap'} style={zoom < 1 && { padding: space.sm }}>
@@ -26,7 +33,12 @@ export function WorkingOut({ question, level }: { question: Question; level: Lev
         </Txt>
       </Row>
       {drawn && <Counters question={question} zoom={tablet ? 1.5 : 1.15} />}
-      <Txt testID="strategy" look="figure" center zoom={zoom * (drawn ? 0.8 : 0.92)}>
+      <Txt
+        testID="strategy"
+        look="figure"
+        center
+        zoom={Math.min(zoom * (drawn ? 0.8 : 0.92), ...fitted)}
+      >
         {line}
       </Txt>
     </Card>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Rewards } from '@/core';
 import { buzz } from '@/services/haptics';
@@ -28,9 +28,6 @@ interface Props {
   children: ReactNode;
 }
 
-// The buttons appear under the finger that gave the last answer, so they wait out a double tap.
-const SETTLE_MS = 400;
-
 /** The end of any game: the frog's verdict, the score, what was won, and where to go next. */
 export function ResultsLayout({
   mood,
@@ -41,7 +38,6 @@ export function ResultsLayout({
   children,
 }: Props): ReactNode {
   const { wide, sideways, tablet, height } = useViewport();
-  const [settled, setSettled] = useState(false);
   const celebrating = Boolean(
     triumph || rewards?.record || rewards?.rank || rewards?.badges.length,
   );
@@ -49,8 +45,6 @@ export function ResultsLayout({
   useEffect(() => {
     playSound(celebrating ? 'reward' : 'finish');
     if (celebrating) buzz('reward');
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
   }, [celebrating]);
 
   // On a small phone the frog steps aside, so that what was won shows without scrolling.
@@ -71,11 +65,7 @@ export function ResultsLayout({
       {rewards && <RewardTiles rewards={rewards} />}
     </>
   );
-  const buttons = (
-    <Column gap="sm" style={!settled && styles.unsettled}>
-      {actions}
-    </Column>
-  );
+  const buttons = <Column gap="sm">{actions}</Column>;
   const backdrop = (
     <>
       {tablet && <Shore />}
@@ -106,5 +96,4 @@ export function ResultsLayout({
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
   inLine: { flexDirection: 'row' },
-  unsettled: { pointerEvents: 'none' },
 });

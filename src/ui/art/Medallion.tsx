@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** A picture in a round tinted well. */
-export function Well({ artwork, tint, size }: Props): ReactElement {
+export function Medallion({ artwork, tint, size }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.well, { width: size, height: size, backgroundColor: tint }]}>
       <Drawing artwork={artwork} width={Math.round(size * 0.7)} />
