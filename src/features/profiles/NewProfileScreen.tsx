@@ -86,7 +86,7 @@ export function NewProfileScreen({
             </Column>
           )}
           {withCode && <CodeField {...form.code} />}
-          <NicknameField {...form.nickname} />
+          <NicknameField {...form.nickname} onSubmitEditing={submit} />
         </Column>
         <Section title={t('form.avatar')}>
           <AvatarGrid columns={tablet ? 6 : 4} chosen={avatarId} onChoose={setAvatarId} />

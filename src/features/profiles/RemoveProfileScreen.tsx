@@ -1,11 +1,23 @@
 import type { ReactNode } from 'react';
-import { Irreversible, useAction } from '@/features/account';
-import { deletePupil, reachAsPupil, sync } from '@/services/backend';
+import { Irreversible, useAction, Waiting } from '@/features/account';
+import { deletePupil, reachAsPupil, sync, useLive } from '@/services/backend';
 import { players, useAdult } from '@/services/device';
 import { Failure } from '@/services/failure';
+import type { Pupil } from '@/services/firebase';
 import type { Player } from '@/services/players';
 import { waitingGames } from '@/services/sync';
-import { Avatar, Button, Card, Column, Problem, Screen, showToast, TitleBar, Txt } from '@/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Note,
+  Problem,
+  Screen,
+  showToast,
+  TitleBar,
+  Txt,
+} from '@/ui';
 import { t } from './strings';
 
 /** Its owner leaves this screen when the profile is gone. */
@@ -25,18 +37,42 @@ export function RemoveProfileScreen({
           {nickname}
         </Txt>
       </Column>
-      {link && <TakeOff player={player} />}
-      <Card>
-        <Delete player={player} />
-      </Card>
+      {link ? (
+        <LinkedChoices player={player} pupilId={link.pupilId} />
+      ) : (
+        <Card>
+          <DeleteProfile name={nickname} erase={() => sync.forget(player.id)} />
+        </Card>
+      )}
     </Screen>
   );
 }
 
-function TakeOff({ player }: { player: Player }): ReactNode {
-  const action = useAction();
-  const { nickname: name, link } = player.profile;
+// What is safe depends on who the pupil's adults are now, which only the server knows.
+function LinkedChoices({ player, pupilId }: { player: Player; pupilId: string }): ReactNode {
+  const live = useLive(pupilId, async () => (await reachAsPupil(pupilId)).watchPupil);
   const unsent = waitingGames(player);
+  const outOfReach = live.value === null || live.failure === 'signedOut';
+  return (
+    <>
+      {unsent > 0 && <Note icon="cloud-upload" text={t('remove.unsent', { count: unsent })} />}
+      {live.value || outOfReach ? (
+        <TakeOff player={player} pupil={live.value} />
+      ) : (
+        <Waiting on={[live]} />
+      )}
+      {live.value && (
+        <Card>
+          <Delete playerId={player.id} pupil={live.value} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+function TakeOff({ player, pupil }: { player: Player; pupil?: Pupil | null }): ReactNode {
+  const action = useAction();
+  const name = player.profile.nickname;
   const refused = player.ledger.refused.length;
 
   async function takeOff(): Promise<void> {
@@ -51,13 +87,13 @@ function TakeOff({ player }: { player: Player }): ReactNode {
 
   // Where something would be lost for good, taking off asks as much as deleting does.
   const losses = [
-    !link?.classId && !link?.guardianId && t('remove.takeOffOrphan', { name }),
+    !pupil && t('remove.takeOffUnknown', { name }),
+    pupil && !pupil.teacherId && !pupil.guardianId && t('remove.takeOffOrphan', { name }),
     refused > 0 && t('remove.refused', { count: refused }),
   ].filter(Boolean);
 
   return (
     <Card>
-      {unsent > 0 && <Txt look="strong">{t('remove.unsent', { count: unsent })}</Txt>}
       {losses.length > 0 ? (
         <Irreversible warning={losses.join(' ')} label={t('remove.takeOff')} work={takeOff} />
       ) : (
@@ -77,20 +113,17 @@ function TakeOff({ player }: { player: Player }): ReactNode {
   );
 }
 
-function Delete({ player }: { player: Player }): ReactNode {
-  const adult = useAdult();
-  const { nickname: name, link } = player.profile;
-
-  if (link?.guardianId && link.guardianId !== adult?.uid)
-    return <Txt soft>{t('remove.needsParent', { name })}</Txt>;
-  if (link?.classId && !link.guardianId && adult?.role !== 'teacher')
-    return <Txt soft>{t('remove.needsTeacher', { name })}</Txt>;
+function Delete({ playerId, pupil }: { playerId: string; pupil: Pupil }): ReactNode {
+  const uid = useAdult()?.uid;
+  const { id: pupilId, nickname: name, guardianId, teacherId } = pupil;
+  const inCharge = guardianId ?? teacherId;
+  if (inCharge && inCharge !== uid)
+    return <Txt soft>{t(guardianId ? 'remove.needsParent' : 'remove.needsTeacher', { name })}</Txt>;
 
   async function erase(): Promise<void> {
-    if (link?.guardianId || link?.classId) return deletePupil(link.pupilId);
-    if (link)
-      await (await reachAsPupil(link.pupilId)).call('deletePupil', { pupilId: link.pupilId });
-    await sync.forget(player.id);
+    if (inCharge) return deletePupil(pupilId);
+    await (await reachAsPupil(pupilId)).call('deletePupil', { pupilId });
+    await sync.forget(playerId);
   }
   return <DeleteProfile name={name} erase={erase} />;
 }

@@ -41,6 +41,8 @@ export const t = addStrings('profiles', {
     takeOff: 'Take off this device',
     takeOffDetail:
       'Games, badges and rank are kept safe online. A teacher or parent can add {{name}} to a device again.',
+    takeOffUnknown:
+      'This device is no longer signed in as {{name}}. Only their teacher or parent can add the profile again.',
     takeOffOrphan:
       '{{name}} has no teacher or parent on Tallyhop, so nobody could add this profile to a device again. Join a class first to keep it within reach.',
     unsent_one:
