@@ -30,6 +30,7 @@ export const t = addStrings('challenge', {
     leave: 'Leave the challenge',
     leaveTitle: 'Leave the challenge?',
     leaveDetail: 'If you leave now, {{name}} wins. The clock is still running.',
+    leaveFinished: 'Your score counts. Wait on your home screen to see who wins.',
     stay: 'Stay',
     confirmLeave: 'Yes, leave',
     finished: 'You have finished!',

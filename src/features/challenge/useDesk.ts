@@ -4,14 +4,15 @@ import { create, createStore, useStore } from 'zustand';
 import { reachAsPupil, useOnline } from '@/services/backend';
 import { openDesk, stayOnline, type ChallengeDesk, type DeskState } from '@/services/challenge';
 import { deviceClock } from '@/services/clock';
+import { players } from '@/services/device';
 import type { Duel } from '@/services/firebase';
 import type { Player } from '@/services/players';
 
 /** The open pupil's desk, shared by Home and the challenge that is played over it. */
 export const useDesk = create<ChallengeDesk | null>(() => null);
 
-/** Challenges that this device has walked away from, so that Home does not open them again. */
-export const leftBehind = new Set<string>();
+/** Challenges that a pupil has finished and left, to be called back to only for the result. */
+export const awaitedAtHome = new Set<string>();
 
 const NO_DESK = createStore<DeskState>(() => ({ duel: null, progress: {} }));
 
@@ -76,12 +77,21 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
     };
   }, [desk, present]);
 
-  const calling =
-    duel !== null && (duel.state === 'live' || duel.id === player.round?.challengeId)
-      ? duel.id
-      : null;
+  // A game whose challenge has been overtaken by another will never hear its verdict.
+  const begun = player.round?.challengeId;
+  const overtaken = inFront && Boolean(begun && duel && duel.id !== begun);
+  useEffect(() => {
+    if (overtaken) players.endRound(player.id, 'abandoned');
+  }, [overtaken, player.id]);
+
+  const calling = duel && isCalling(duel, player) ? duel.id : null;
   const call = useEffectEvent(onChallenge);
   useEffect(() => {
-    if (inFront && calling && !leftBehind.has(calling)) call();
+    if (inFront && calling) call();
   }, [inFront, calling]);
+}
+
+function isCalling({ id, state }: Duel, { round, ledger }: Player): boolean {
+  if (state !== 'live') return round?.challengeId === id;
+  return ledger.lastChallengeId !== id && !awaitedAtHome.has(id);
 }

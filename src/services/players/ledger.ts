@@ -41,6 +41,8 @@ const taskResultSchema = v.object({ finishedAt: field.time, score: count, outOf:
 export const ledgerSchema = v.object({
   games: count,
   lastGameId: field.textOrNull,
+  /** A challenge whose game has ended here is not played again, even if it is still live. */
+  lastChallengeId: field.textOrNull,
   summary: summarySchema,
   /** The earliest finished game of each task. */
   taskResults: v.record(v.string(), taskResultSchema),
@@ -66,6 +68,7 @@ export const NOTHING_SENT = {
 export const EMPTY_LEDGER: Ledger = {
   games: 0,
   lastGameId: null,
+  lastChallengeId: null,
   summary: EMPTY_SUMMARY,
   taskResults: {},
   ...NOTHING_SENT,
@@ -74,7 +77,13 @@ export const EMPTY_LEDGER: Ledger = {
 /** Enters the game in the next slot. */
 export function enterGame(ledger: Ledger, game: Game): Ledger {
   const summary = foldSummary(ledger.summary, { kind: 'game', game });
-  const entered = { ...ledger, summary, games: ledger.games + 1, lastGameId: game.id };
+  const entered = {
+    ...ledger,
+    summary,
+    games: ledger.games + 1,
+    lastGameId: game.id,
+    lastChallengeId: game.challengeId ?? ledger.lastChallengeId,
+  };
   const { taskId, finishedAt } = game;
   if (taskId === null || game.status !== 'finished' || taskId in ledger.taskResults) return entered;
 

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { isComplete } from '@/core';
 import type { ChallengeDesk } from '@/services/challenge';
 import { players } from '@/services/device';
 import type { Duel } from '@/services/firebase';
 import type { Player } from '@/services/players';
 import { showToast } from '@/ui';
 import { t } from '../strings';
-import { leftBehind, useDesk } from '../useDesk';
+import { awaitedAtHome, useDesk } from '../useDesk';
 import { ChallengeResult } from './ChallengeResult';
 import { LiveChallenge } from './LiveChallenge';
 import { useChallengeGame } from './useChallengeGame';
@@ -35,8 +36,8 @@ function OneChallenge({
   const ending = useChallengeGame(desk, duel, playerId);
 
   function walkAway(): void {
-    leftBehind.add(duel.id);
-    players.endRound(playerId, 'abandoned');
+    if (round && isComplete(round)) awaitedAtHome.add(duel.id);
+    else players.endRound(playerId, 'abandoned');
     onLobby();
   }
 

@@ -100,7 +100,11 @@ export function LiveChallenge({
       )}
       {asking && (
         <Dialog title={t('live.leaveTitle')} onClose={() => setAsking(false)}>
-          {loop.stage !== 'over' && <Txt>{t('live.leaveDetail', { name: rival.nickname })}</Txt>}
+          <Txt>
+            {t(loop.stage === 'over' ? 'live.leaveFinished' : 'live.leaveDetail', {
+              name: rival.nickname,
+            })}
+          </Txt>
           <Button label={t('live.stay')} onPress={() => setAsking(false)} />
           <Button
             hue="white"

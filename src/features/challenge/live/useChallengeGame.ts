@@ -37,7 +37,10 @@ export function useChallengeGame(desk: ChallengeDesk, duel: Duel, playerId: stri
     // The desk follows only the latest challenge, which after a long cut may be a newer one.
     const stops = [
       desk.subscribe((state) => end(state.duel)),
-      desk.server.watchChallenge(duel.id)(end, () => {}),
+      desk.server.watchChallenge(duel.id)(end, ({ reason }) => {
+        // A challenge is erased when one of its players is deleted.
+        if (reason === 'denied') end({ ...duel, state: 'cancelled', reason: 'leftClass' });
+      }),
     ];
     return () => stops.forEach((stop) => stop());
   }, [desk, duel, playerId, ending]);
