@@ -106,7 +106,8 @@ interface RowProps {
 
 function ClassRow({ schoolClass, place, counting, onPress }: RowProps): ReactNode {
   const { id, name } = schoolClass;
-  const { tight } = useViewport();
+  const { width, largeText } = useViewport();
+  const tight = width < 900 || largeText;
   const count = useAdultLive(counting ? id : null, (server) => once(server.countPupils(id))).value;
   const code = workingCode(schoolClass, useNow(60_000));
   return (

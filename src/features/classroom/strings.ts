@@ -45,7 +45,7 @@ export const t = addStrings('classroom', {
     offline: "You're offline. This may be out of date.",
     tasks: 'Tasks',
     noTasks: 'No tasks yet. Set one, and you will see here who has done it.',
-    allTasks: 'Show all {{count}} tasks',
+    allTasks: 'Show all tasks',
     fewerTasks: 'Show fewer tasks',
     edit: 'Edit {{title}}',
     finished: 'Finished {{title}}',

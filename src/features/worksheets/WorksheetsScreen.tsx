@@ -35,8 +35,9 @@ const MOST_RECENT = 10;
 
 export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
   const { tablet } = useViewport();
-  const { recent } = useStore(booklets);
+  const stored = useStore(booklets).recent;
   const ownerId = useAdult()?.uid ?? null;
+  const recent = stored.filter((booklet) => [null, ownerId].includes(booklet.ownerId));
   const [operation, setOperation] = useState<Operation>(recent[0]?.operation ?? 'add');
   const [level, setLevel] = useState<Level>(recent[0]?.level ?? 1);
   const [withAnswers, setWithAnswers] = useState(recent[0]?.withAnswers ?? false);
@@ -61,7 +62,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
       seed: randomSeed(),
       createdAt: Date.now(),
     };
-    booklets.change({ recent: [booklet, ...recent].slice(0, MOST_RECENT) });
+    booklets.change({ recent: [booklet, ...stored].slice(0, MOST_RECENT) });
     onPreview(booklet);
   }
 

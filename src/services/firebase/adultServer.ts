@@ -1,4 +1,4 @@
-import { where } from 'firebase/firestore';
+import { limit, orderBy, where } from 'firebase/firestore';
 import {
   collection,
   deleteDoc,
@@ -31,7 +31,8 @@ export interface AdultServer {
   watchRoster(classId: string): Watch<Pupil[]>;
   watchPendingRequests(classId: string): Watch<LinkRequest[]>;
 
-  watchTasks(classId: string): Watch<ClassTask[]>;
+  /** Newest first. */
+  watchTasks(classId: string, most?: number): Watch<ClassTask[]>;
   watchTaskProgress(taskId: string): Watch<TaskProgressDoc[]>;
   countFinished(taskId: string): Promise<number>;
   saveTask(task: Omit<ClassTask, 'ownerId'>): Promise<void>;
@@ -66,7 +67,12 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
     watchPendingRequests: (classId) =>
       watchList('linkRequests', matching({ teacherId: uid, classId, state: 'pending' })),
 
-    watchTasks: (classId) => watchList('tasks', matching({ ownerId: uid, classId })),
+    watchTasks: (classId, most) =>
+      watchList('tasks', [
+        ...matching({ ownerId: uid, classId }),
+        orderBy('createdAt', 'desc'),
+        ...(most ? [limit(most)] : []),
+      ]),
     watchTaskProgress: (taskId) => watchList('taskProgress', matching({ teacherId: uid, taskId })),
     countFinished: (taskId) =>
       countTaught(

@@ -23,16 +23,23 @@ interface Actions {
   onBack: () => void;
 }
 
+// Older tasks are read only when asked for, so a class opens as cheaply in July as in September.
+const LATEST_TASKS = 5;
+
 export function ClassScreen({ classId, ...go }: Actions & { classId: string }): ReactNode {
   const schoolClass = useAdultLive(classId, (server) => server.watchClass(classId));
   const pupils = useAdultLive(classId, (server) => server.watchRoster(classId));
-  const tasks = useAdultLive(classId, (server) => server.watchTasks(classId));
+  const tasks = useAdultLive(classId, (server) => server.watchTasks(classId, LATEST_TASKS));
+  const [allTasks, setAllTasks] = useState(false);
+  const everyTask = useAdultLive(allTasks ? classId : null, (server) => server.watchTasks(classId));
 
   return schoolClass.value && pupils.value && tasks.value ? (
     <ClassDetail
       schoolClass={schoolClass.value}
       pupils={byNickname(pupils.value)}
-      tasks={[...tasks.value].sort((one, other) => other.createdAt - one.createdAt)}
+      tasks={everyTask.value ?? tasks.value}
+      allTasks={allTasks}
+      onAllTasks={setAllTasks}
       go={go}
     />
   ) : (
@@ -47,10 +54,19 @@ interface DetailProps {
   pupils: Pupil[];
   /** Newest first. */
   tasks: ClassTask[];
+  allTasks: boolean;
+  onAllTasks: (all: boolean) => void;
   go: Actions;
 }
 
-function ClassDetail({ schoolClass, pupils, tasks, go }: DetailProps): ReactNode {
+function ClassDetail({
+  schoolClass,
+  pupils,
+  tasks,
+  allTasks,
+  onAllTasks,
+  go,
+}: DetailProps): ReactNode {
   const { width, wide, largeText } = useViewport();
   const online = useOnline();
   const [menuOpen, setMenuOpen] = useState(false);
@@ -106,6 +122,8 @@ function ClassDetail({ schoolClass, pupils, tasks, go }: DetailProps): ReactNode
           <TaskList
             tasks={tasks}
             pupils={pupils}
+            all={allTasks}
+            onAll={onAllTasks}
             chosen={task}
             standings={standings}
             onChoose={(taskId) => setChoice({ taskId, newestId: newest?.id })}

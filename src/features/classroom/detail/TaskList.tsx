@@ -24,6 +24,9 @@ import type { Standings } from './useStandings';
 
 interface Props {
   tasks: ClassTask[];
+  /** Whether the older tasks show too. */
+  all: boolean;
+  onAll: (all: boolean) => void;
   pupils: Pupil[];
   chosen: ClassTask | undefined;
   standings: Standings | undefined;
@@ -31,9 +34,8 @@ interface Props {
   onEdit: (task: ClassTask) => void;
 }
 
-export function TaskList({ tasks, chosen, standings, ...card }: Props): ReactNode {
+export function TaskList({ tasks, all, onAll, chosen, standings, ...card }: Props): ReactNode {
   const few = useViewport().tablet ? 4 : 2;
-  const [all, setAll] = useState(false);
   return (
     <Section title={t('detail.tasks')}>
       {tasks.length === 0 && (
@@ -54,15 +56,15 @@ export function TaskList({ tasks, chosen, standings, ...card }: Props): ReactNod
         ))}
       {tasks.length > few && (
         <PillButton
-          label={t(all ? 'detail.fewerTasks' : 'detail.allTasks', { count: tasks.length })}
-          onPress={() => setAll(!all)}
+          label={t(all ? 'detail.fewerTasks' : 'detail.allTasks')}
+          onPress={() => onAll(!all)}
         />
       )}
     </Section>
   );
 }
 
-interface ChoiceProps extends Omit<Props, 'tasks' | 'chosen'> {
+interface ChoiceProps extends Omit<Props, 'tasks' | 'all' | 'onAll' | 'chosen'> {
   task: ClassTask;
   chosen: boolean;
 }
