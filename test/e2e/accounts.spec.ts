@@ -159,13 +159,13 @@ test('a class profile comes off a device only once its games are sent', async ({
   await tap(page, 'Start', 'Skip', 'Pause', 'Quit', 'Yes, quit', 'Home', 'Switch player');
   await hold(page, 'Lia');
   await tap(page, ...'1985');
-  await sees(page, 'Only the teacher of Lia can delete this profile.');
   await sees(page, '1 game has not been sent yet.');
-  await tap(page, 'Take off this device');
-  await sees(page, "You're offline.");
-  await look(page, 'remove-class-profile');
+  await sees(page, "You're offline");
+  await expect(button(page, 'Take off this device')).toHaveCount(0);
 
   await context.setOffline(false);
+  await sees(page, 'Only the teacher of Lia can delete this profile.');
+  await look(page, 'remove-class-profile');
   await tap(page, 'Take off this device');
   await expect(heading(page, 'Tallyhop')).toBeVisible();
   const pupil = await school.pupil('Lia');

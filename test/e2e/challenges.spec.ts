@@ -12,6 +12,8 @@ async function classmates(lia, omar) {
   const school = await makeClass();
   await joinClass(lia, school.code, 'Lia');
   await joinClass(omar, school.code, 'Omar', 'Panda');
+  const his = await school.pupil('Omar');
+  await expect.poll(async () => (await his.get()).get('online')).toBe(true);
   await openTab(lia, 'Challenge');
   return adminDb.collection('challenges').where('classId', '==', school.classId);
 }
@@ -166,4 +168,27 @@ test('the lobby follows who is at Home, and says when it is offline', async ({
   await tap(omar, 'Omar');
   await lia.context().setOffline(false);
   await expect(button(lia, 'Challenge Omar')).toBeVisible();
+});
+
+test('a pupil who finishes and leaves still gets the result, and one game', async ({
+  page: lia,
+  newDevice,
+}) => {
+  const omar = await newDevice();
+  await classmates(lia, omar);
+  await begin(lia, omar);
+  await race(lia, right(10));
+  await sees(lia, 'You have finished!');
+  await tap(lia, 'Leave the challenge', 'Yes, leave');
+  await sees(lia, 'Nobody else is here yet');
+  await lia.reload();
+  await tap(lia, 'Leave the challenge', 'Yes, leave');
+  await openTab(lia, 'Me');
+
+  await tap(omar, 'Leave the challenge', 'Yes, leave');
+  await expect(heading(lia, 'You win!')).toBeVisible();
+  await tap(lia, 'Home');
+  await openTab(lia, 'Me');
+  await tap(lia, 'Statistics');
+  await expect(part(lia, 'history-row')).toHaveText([/Challenge10\/10$/]);
 });

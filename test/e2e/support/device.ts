@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { trackListeners } from './listeners';
 
 export { expect };
 
@@ -11,20 +12,23 @@ export const test = base.extend<{
     async ({ context }, provide) => {
       const crashes = [];
       context.on('weberror', (thrown) => crashes.push(thrown.error()));
+      const endListeners = trackListeners(context);
       await provide(crashes);
+      await endListeners();
       expect(crashes).toEqual([]);
     },
     { auto: true },
   ],
   newDevice: async ({ browser, crashes }, provide) => {
-    const contexts = [];
+    const closings = [];
     await provide(async (options) => {
       const context = await browser.newContext(options);
       context.on('weberror', (thrown) => crashes.push(thrown.error()));
-      contexts.push(context);
+      const endListeners = trackListeners(context);
+      closings.push(() => endListeners().then(() => context.close()));
       return context.newPage();
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(closings.map((close) => close()));
   },
 });
 
