@@ -32,8 +32,8 @@ interface Props extends AdultHomeProps {
 const CLASS_HUES = ['blue', 'green', 'pink', 'gold', 'purple'] as const;
 
 export function TeacherHome({ inFront, onClass, onFamily, ...home }: Props): ReactNode {
-  const { wide, tablet } = useViewport();
-  const columns = wide ? 2 : 1;
+  const { wide, tight, height } = useViewport();
+  const columns = wide && !tight ? 2 : 1;
   const classes = useAdultLive(home.adult.uid, (server) => server.watchClasses);
   // Made when the dialog opens, so that a retry can't create a second class.
   const [requestId, setRequestId] = useState<string | null>(null);
@@ -46,7 +46,7 @@ export function TeacherHome({ inFront, onClass, onFamily, ...home }: Props): Rea
 
   return (
     <Screen
-      backdrop={tablet && <Shore />}
+      backdrop={height >= 700 && <Shore />}
       header={<AdultBar title={t('home.title')} {...home} />}
       footer={
         <Button

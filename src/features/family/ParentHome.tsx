@@ -24,8 +24,8 @@ interface Props extends AdultHomeProps, ChildActions {
 }
 
 export function ParentHome(props: Props): ReactNode {
-  const { wide, tablet } = useViewport();
-  const columns = wide ? 2 : 1;
+  const { wide, tight, height } = useViewport();
+  const columns = wide && !tight ? 2 : 1;
   const { uid } = props.adult;
   const children = useAdultLive(uid, (server) => server.watchChildren);
   const requests = useAdultLive(uid, (server) => server.watchOwnRequests).value ?? [];
@@ -37,7 +37,7 @@ export function ParentHome(props: Props): ReactNode {
 
   return (
     <Screen
-      backdrop={tablet && <Shore />}
+      backdrop={height >= 700 && <Shore />}
       header={<AdultBar title={t('title')} {...props} />}
       footer={<Button centered icon="person-add" label={t('add')} onPress={props.onAddChild} />}
     >

@@ -40,9 +40,11 @@ export function PlayerBar({
 
   return (
     <Row gap={tablet ? 'sm' : 'xs'}>
-      <View style={styles.ring}>
-        <Avatar id={profile.avatarId} size={46} />
-      </View>
+      {(!children || width >= 640) && (
+        <View style={styles.ring}>
+          <Avatar id={profile.avatarId} size={46} />
+        </View>
+      )}
       <Column grow gap="none">
         <Txt
           role="heading"

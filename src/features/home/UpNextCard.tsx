@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { upNext, type Operation, type Suggestion } from '@/core';
 import { startPractice, startReview, startTask } from '@/features/practice';
 import type { PupilTask } from '@/features/tasks';
@@ -73,8 +74,11 @@ export function UpNextCard({
   task,
   onStarted,
 }: Props): ReactNode {
-  const { tablet, sideways, height } = useViewport();
-  const withScene = tablet || (height >= 840 && !task);
+  const { tablet, sideways, tight, height } = useViewport();
+  const insets = useSafeAreaInsets();
+  // The frog shows where the tiles, and any row of tasks due, still fit below.
+  const withScene = tablet || height - insets.top - insets.bottom >= (task ? 810 : 740);
+  const wellSize = tight ? 56 : 72;
   const { operation, title, why, start } = toOffer(
     id,
     upNext({ round, task, lastSettings: profile.lastSettings, summary: ledger.summary }),
@@ -91,9 +95,9 @@ export function UpNextCard({
       )}
       <Row gap="gap" style={!withScene && styles.tall}>
         {operation ? (
-          <OperationWell operation={operation} size={72} />
+          <OperationWell operation={operation} size={wellSize} />
         ) : (
-          <PictureWell name="puzzle" hue="green" size={72} />
+          <PictureWell name="puzzle" hue="green" size={wellSize} />
         )}
         <Column grow gap="none">
           <Txt look="small" soft>

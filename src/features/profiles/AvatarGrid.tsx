@@ -14,7 +14,7 @@ export const AvatarGrid = memo(function AvatarGrid({
   chosen,
   onChoose,
 }: Props): ReactNode {
-  const { width } = useViewport();
+  const { width, tight } = useViewport();
   return (
     <Tiles columns={columns} gap="sm" role="radiogroup" aria-label={t('form.avatar')}>
       {AVATAR_IDS.map((id) => (
@@ -25,7 +25,7 @@ export const AvatarGrid = memo(function AvatarGrid({
           onChoose={() => onChoose(id)}
           style={{ paddingVertical: space.xs }}
         >
-          <Avatar id={id} size={width < 380 ? 50 : 62} />
+          <Avatar id={id} size={tight || width < 380 ? 50 : 62} />
         </Choice>
       ))}
     </Tiles>

@@ -69,7 +69,7 @@ export const t = addStrings('progress', {
   badges: {
     firstGame: { title: 'First game', how: 'Finish a game' },
     streak10: { title: 'Streak 10', how: 'Get 10 right in a row' },
-    allFour: { title: 'All four', how: 'Play +, −, × and ÷' },
+    allFour: { title: 'All four', how: 'Play all four: +\u00A0−\u00A0×\u00A0÷' },
     fixer: { title: 'Fixer', how: 'Fix 10 tricky facts' },
     right100: { title: 'Hundred', how: 'Get 100 answers right' },
     perfectRound: { title: 'Perfect 20', how: 'Get a round of 20 all right' },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Problem } from '../feedback/Problem';
 import { Column } from '../layout/stacks';
+import { useViewport } from '../layout/useViewport';
 import { Txt } from '../text/Txt';
 import { palette, radius, size, space, typeface } from '../tokens';
 
@@ -38,6 +39,7 @@ interface Props extends FrameProps, Omit<TextInputProps, 'style'> {
 }
 
 export function Field({ label, hint, problem, code, ...input }: Props): ReactNode {
+  const { low } = useViewport();
   return (
     <FieldFrame label={label} hint={hint} problem={problem}>
       <TextInput
@@ -49,7 +51,7 @@ export function Field({ label, hint, problem, code, ...input }: Props): ReactNod
         style={[
           fieldBox,
           code && styles.code,
-          input.multiline && styles.lines,
+          input.multiline && [styles.lines, { height: low ? 140 : 240 }],
           !!problem && styles.refused,
         ]}
         {...input}
@@ -75,6 +77,6 @@ export const fieldBox = {
 const styles = StyleSheet.create({
   frame: { paddingTop: space.xs },
   code: { fontFamily: typeface.heavy, fontSize: 28, letterSpacing: 5, textAlign: 'center' },
-  lines: { height: 240, paddingTop: space.gap, paddingBottom: space.gap, textAlignVertical: 'top' },
+  lines: { paddingTop: space.gap, paddingBottom: space.gap, textAlignVertical: 'top' },
   refused: { borderColor: palette.alarm },
 });

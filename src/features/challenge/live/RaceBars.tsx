@@ -77,6 +77,6 @@ function Lane({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, paddingHorizontal: space.gap, borderRadius: radius.md },
-  name: { width: '24%' },
+  name: { width: '24%', maxWidth: 140 },
   count: { width: 46, textAlign: 'right' },
 });

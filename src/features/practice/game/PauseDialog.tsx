@@ -15,7 +15,9 @@ export function PauseDialog({
   return (
     <Dialog title={t(quitting ? 'pause.quitTitle' : 'pause.title')} onClose={onResume}>
       <Column center>
-        <FrogOnPad mood={quitting ? 'thinking' : 'asleep'} size={low ? 80 : 150} />
+        {!(low && quitting) && (
+          <FrogOnPad mood={quitting ? 'thinking' : 'asleep'} size={low ? 72 : 150} />
+        )}
         {quitting && (
           <Txt soft center>
             {t('pause.quitDetail')}

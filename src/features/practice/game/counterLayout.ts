@@ -36,6 +36,11 @@ function tenFrames(plain: number, kind: CounterKind, marked: number): CounterLay
 // Many small groups stand side by side, since the room for the picture is wide and low.
 function equalGroups(groups: number, each: number): CounterLayout {
   if (groups === 0) return tenFrames(0, 'empty', 0);
+  if (groups === 1 && each > 10) {
+    return grid({ frames: 1, perLine: 1, across: 10, down: 2 }, (place) =>
+      place < each ? 'first' : 'empty',
+    );
+  }
   const shape =
     groups > each
       ? { perLine: groups, across: 1, down: each }

@@ -75,7 +75,7 @@ export function ResultsLayout({
 
   return wide && sideways ? (
     <Screen backdrop={backdrop}>
-      <Row gap="xl" style={styles.middle}>
+      <Row gap="lg" style={[styles.middle, !tablet && styles.fromTop]}>
         <Column grow gap="lg">
           {verdict}
           {buttons}
@@ -95,5 +95,6 @@ export function ResultsLayout({
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
+  fromTop: { alignItems: 'flex-start' },
   inLine: { flexDirection: 'row' },
 });

@@ -58,7 +58,7 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
 
   return (
     <Screen
-      backdrop={tablet && <Shore />}
+      backdrop={tablet && !sideways && <Shore />}
       header={<TitleBar title={words(`operation.${operation}`)} onBack={onBack} />}
       footer={<Button icon="play" label={words('start')} onPress={start} centered />}
     >
@@ -72,7 +72,7 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
           />
         </Column>
         <Column>
-          {tablet && sideways && <PondScene mood="waving" frogSize={190} style={{ height: 220 }} />}
+          {tablet && sideways && <PondScene mood="waving" frogSize={220} style={{ height: 270 }} />}
           {tables.length > 0 && (
             <TablePicker
               tables={tables}
