@@ -5,7 +5,7 @@ export interface RosterProblem {
   /** Counted from 1, blank lines included, as the teacher sees them. */
   line: number;
   text: string;
-  reason: NicknameProblem | 'repeated' | 'taken' | 'overLimit';
+  reason: NicknameProblem | 'heading' | 'repeated' | 'taken' | 'overLimit';
 }
 
 export type RosterReading =
@@ -13,6 +13,8 @@ export type RosterReading =
   | { ok: false; reason: 'empty' | 'tooLong' | 'badLines'; problems: RosterProblem[] };
 
 const LONGEST_PASTE = 10_000;
+const COLUMN_HEADING =
+  /^(((first|fore|nick|full|given|pupil|student|child)('s)? ?)?names?|pupils?|students?)$/;
 const QUOTED_CELL = /(^|\t)[^\S\t\n]*"([^"]*)"[^\S\t\n]*(?=\t|$)/gm;
 
 /** Reads nicknames pasted one per line, for a class that already has `takenNicknames`. */
@@ -28,6 +30,7 @@ export function readRoster(pasted: string, takenNicknames: readonly string[]): R
     const name = readNickname(row.text);
     const key = nicknameKey(row.text);
     if (!name.ok) problems.push({ ...row, reason: name.reason });
+    else if (COLUMN_HEADING.test(key)) problems.push({ ...row, reason: 'heading' });
     else if (taken.has(key)) problems.push({ ...row, reason: 'taken' });
     else if (names.has(key)) problems.push({ ...row, reason: 'repeated' });
     else if (names.size >= room) problems.push({ ...row, reason: 'overLimit' });

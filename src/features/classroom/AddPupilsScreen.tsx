@@ -12,7 +12,8 @@ const MOST_LINES_NAMED = 6;
 const LONGEST_QUOTE = 24;
 
 function lineText({ line, text, reason }: RosterProblem): string {
-  const ofTheList = reason === 'repeated' || reason === 'taken' || reason === 'overLimit';
+  const ofTheList =
+    reason === 'heading' || reason === 'repeated' || reason === 'taken' || reason === 'overLimit';
   const quote = [...text].slice(0, LONGEST_QUOTE).join('');
   return t('add.line', {
     line,

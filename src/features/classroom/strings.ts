@@ -77,6 +77,7 @@ export const t = addStrings('classroom', {
     moreLines_other: 'And {{count}} more lines.',
     empty: 'Type or paste at least one name.',
     tooLong: 'That is far more than a class. Paste 60 names at most.',
+    heading: 'This looks like a column heading. Take it out of the list.',
     repeated: 'This is in the list twice. Add a letter to tell them apart.',
     taken: 'This is in the class already. Add a letter to tell them apart.',
     overLimit: 'A class takes 60 pupils at most.',

@@ -38,3 +38,12 @@ test('no names, or far too much text, is refused as a whole', () => {
   expect(readRoster(' \n\t\n', []).reason).toBe('empty');
   expect(readRoster('Ana\n'.repeat(1e6), []).reason).toBe('tooLong');
 });
+
+test.each(['Name', 'First name', 'FORENAME', 'Pupils', 'Child’s name'])(
+  'the column heading %s does not become a pupil',
+  (text) => {
+    expect(readRoster(`${text}\r\nLia\r\nNamid`, []).problems).toEqual([
+      { line: 1, text, reason: 'heading' },
+    ]);
+  },
+);
