@@ -1,4 +1,16 @@
-import { expect, figure, heading, openTab, part, radio, sees, tap, test } from './support/device';
+import {
+  button,
+  expect,
+  figure,
+  heading,
+  openTab,
+  part,
+  radio,
+  sees,
+  tap,
+  test,
+  toggle,
+} from './support/device';
 import { look } from './support/look';
 import {
   answer,
@@ -65,7 +77,7 @@ test('Up next starts an easier level in one tap, when a level is too hard', asyn
   await look(page, 'results-low');
 });
 
-test('the speaker reads the question in words', async ({ page }) => {
+test('the speaker reads the question in words, unless sound is off', async ({ page }) => {
   await makeProfile(page);
   const spoken = await page.evaluateHandle(() => {
     const said = [];
@@ -76,6 +88,13 @@ test('the speaker reads the question in words', async ({ page }) => {
   const { a, b } = await readQuestion(page);
   await tap(page, 'Read the question aloud');
   await expect.poll(() => spoken.jsonValue()).toEqual([`${a} divided by ${b}`]);
+
+  await quit(page);
+  await tap(page, 'Settings');
+  await toggle(page, 'Sound').click();
+  await tap(page, 'Back', 'Start');
+  await readQuestion(page);
+  await expect(button(page, 'Read the question aloud')).toHaveCount(0);
 });
 
 test('Me and Statistics show two weeks of play', async ({ page }) => {

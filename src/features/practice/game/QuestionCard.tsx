@@ -1,6 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { factText, shownQuestion, type Answer, type Fact } from '@/core';
+import { preferences } from '@/services/device';
 import { speak } from '@/services/speech';
 import {
   Column,
@@ -72,13 +74,18 @@ interface HelpersProps extends Pick<RunningLoop, 'send'> {
 }
 
 const Helpers = memo(function Helpers({ question, right, send }: HelpersProps): ReactNode {
+  const { sound } = useStore(preferences);
   return (
     <Row style={styles.helpers}>
-      <RoundButton
-        icon="volume-high"
-        label={t('game.readAloud')}
-        onPress={() => speak(spoken(question))}
-      />
+      <View style={styles.speaker}>
+        {sound && (
+          <RoundButton
+            icon="volume-high"
+            label={t('game.readAloud')}
+            onPress={() => speak(spoken(question))}
+          />
+        )}
+      </View>
       {right && (
         <Row gap="xs">
           <Icon name="checkmark-circle" size={30} color={hues.green.edge} />
@@ -128,5 +135,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.xl,
     borderWidth: 2,
   },
+  speaker: { minWidth: size.touch },
   helpers: { justifyContent: 'space-between' },
 });
