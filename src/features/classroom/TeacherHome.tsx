@@ -32,7 +32,7 @@ interface Props extends AdultHomeProps {
 const CLASS_HUES = ['blue', 'green', 'pink', 'gold', 'purple'] as const;
 
 export function TeacherHome({ inFront, onClass, onFamily, ...home }: Props): ReactNode {
-  const { wide, tight, height } = useViewport();
+  const { wide, tight, tablet } = useViewport();
   const columns = wide && !tight ? 2 : 1;
   const classes = useAdultLive(home.adult.uid, (server) => server.watchClasses);
   // Made when the dialog opens, so that a retry can't create a second class.
@@ -46,7 +46,7 @@ export function TeacherHome({ inFront, onClass, onFamily, ...home }: Props): Rea
 
   return (
     <Screen
-      backdrop={height >= 700 && <Shore />}
+      backdrop={tablet && <Shore />}
       header={<AdultBar title={t('home.title')} {...home} />}
       footer={
         <Button

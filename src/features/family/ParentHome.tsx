@@ -24,7 +24,7 @@ interface Props extends AdultHomeProps, ChildActions {
 }
 
 export function ParentHome(props: Props): ReactNode {
-  const { wide, tight, height } = useViewport();
+  const { wide, tight, tablet } = useViewport();
   const columns = wide && !tight ? 2 : 1;
   const { uid } = props.adult;
   const children = useAdultLive(uid, (server) => server.watchChildren);
@@ -37,7 +37,7 @@ export function ParentHome(props: Props): ReactNode {
 
   return (
     <Screen
-      backdrop={height >= 700 && <Shore />}
+      backdrop={tablet && <Shore />}
       header={<AdultBar title={t('title')} {...props} />}
       footer={<Button centered icon="person-add" label={t('add')} onPress={props.onAddChild} />}
     >

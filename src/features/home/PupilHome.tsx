@@ -5,7 +5,7 @@ import { InviteBanner, LobbyTab, useChallenges } from '@/features/challenge';
 import { MeTab } from '@/features/progress';
 import { TasksTab, usePupilTasks } from '@/features/tasks';
 import { followPupil, hasBackend, useOnline } from '@/services/backend';
-import { Button, Notice, Screen, useViewport } from '@/ui';
+import { Button, Notice, Screen, Shore, useViewport } from '@/ui';
 import { PlayerBar } from './PlayerBar';
 import { PlayTab, type PlayActions } from './PlayTab';
 import { t } from './strings';
@@ -24,7 +24,7 @@ interface Props extends PlayActions {
 }
 
 export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactNode {
-  const { low, wide } = useViewport();
+  const { low, wide, tablet } = useViewport();
   const scroller = useRef<ScrollView>(null);
   const tasks = usePupilTasks(player);
   const due = tasks.filter((task) => task.state === 'assigned');
@@ -61,6 +61,7 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
   const tabs = <TabRow tab={tab} tasksDue={due.length} onTab={onTab} />;
   return (
     <Screen
+      backdrop={tablet && (tab === 'tasks' || tab === 'challenge') && <Shore height="26%" />}
       scroller={scroller}
       header={
         <>

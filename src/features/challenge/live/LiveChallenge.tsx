@@ -19,6 +19,7 @@ import {
   Txt,
   useNow,
   useSystemBack,
+  useViewport,
 } from '@/ui';
 import { t } from '../strings';
 import { Countdown } from './Countdown';
@@ -44,6 +45,7 @@ export function LiveChallenge({
 }: Props): ReactNode {
   const { loop, send } = useLoop(playerId, round, CHALLENGE_CORRECTION_MS);
   const [asking, setAsking] = useState(false);
+  const { low } = useViewport();
   const leaving = useAction();
   const now = useNow(200, desk.now);
   const rivalId = opponentOf(duel, desk.pupilId);
@@ -85,7 +87,7 @@ export function LiveChallenge({
   return (
     <>
       {loop.stage === 'over' || secondsLeft === 0 ? (
-        <Screen column backdrop={<Shore />} header={<Row>{controls}</Row>}>
+        <Screen column backdrop={!low && <Shore />} header={<Row>{controls}</Row>}>
           {bars}
           <Notice
             mood="happy"
