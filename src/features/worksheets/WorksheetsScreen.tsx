@@ -1,29 +1,25 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { localDay, MOST_BOOKLET_TITLE, readBookletTitle, type Level, type Operation } from '@/core';
+import { MOST_BOOKLET_TITLE, readBookletTitle, type Level, type Operation } from '@/core';
 import { booklets, useAdult, type BookletRecord } from '@/services/device';
 import { randomId, randomSeed } from '@/services/random';
 import {
   Button,
   Column,
-  dayText,
   Field,
   LevelPicker,
-  LinkRow,
   OperationPicker,
-  OperationWell,
   Picture,
   Screen,
-  Section,
   Shore,
   showToast,
   Spread,
   SwitchRow,
   TitleBar,
-  topicText,
   useViewport,
 } from '@/ui';
 import { loadBookletFonts } from './fonts';
+import { RecentBooklets } from './RecentBooklets';
 import { t } from './strings';
 
 interface Props {
@@ -92,19 +88,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
             on={withAnswers}
             onChange={setWithAnswers}
           />
-          {recent.length > 0 && (
-            <Section title={t('recent')}>
-              {recent.map((booklet) => (
-                <LinkRow
-                  key={booklet.id}
-                  lead={<OperationWell operation={booklet.operation} size={44} />}
-                  label={booklet.title}
-                  detail={`${topicText(booklet)} · ${dayText(localDay(booklet.createdAt))}`}
-                  onPress={() => onPreview(booklet)}
-                />
-              ))}
-            </Section>
-          )}
+          <RecentBooklets recent={recent} onPreview={onPreview} />
         </Column>
       </Spread>
     </Screen>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { factText, LEVELS, OPERATIONS, sampleFact, type Level, type Operation } from '@/core';
 import { OPERATION_HUES, OperationSign } from '../art';
 import { Section } from '../layout/Section';
@@ -14,7 +14,10 @@ interface OperationProps {
   onChange: (operation: Operation) => void;
 }
 
-export function OperationPicker({ operation, onChange }: OperationProps): ReactNode {
+export const OperationPicker = memo(function OperationPicker({
+  operation,
+  onChange,
+}: OperationProps): ReactNode {
   const { tablet } = useViewport();
   return (
     <Tiles
@@ -37,7 +40,7 @@ export function OperationPicker({ operation, onChange }: OperationProps): ReactN
       ))}
     </Tiles>
   );
-}
+});
 
 interface LevelProps {
   operation: Operation;
@@ -45,7 +48,11 @@ interface LevelProps {
   onChange: (level: Level) => void;
 }
 
-export function LevelPicker({ operation, level, onChange }: LevelProps): ReactNode {
+export const LevelPicker = memo(function LevelPicker({
+  operation,
+  level,
+  onChange,
+}: LevelProps): ReactNode {
   const { tablet, tight, largeText } = useViewport();
   return (
     <Section title={words('levelHeading')}>
@@ -80,4 +87,4 @@ export function LevelPicker({ operation, level, onChange }: LevelProps): ReactNo
       </Tiles>
     </Section>
   );
-}
+});

@@ -1,0 +1,46 @@
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { localDay } from '@/core';
+import type { BookletRecord } from '@/services/device';
+import { dayText, LinkRow, OperationWell, Section, topicText } from '@/ui';
+import { t } from './strings';
+
+type OnPreview = (booklet: BookletRecord) => void;
+
+export function RecentBooklets({
+  recent,
+  onPreview,
+}: {
+  recent: BookletRecord[];
+  onPreview: OnPreview;
+}): ReactNode {
+  // One steady callback, so that the old rows are not drawn again while a preview is opening.
+  const latest = useRef(onPreview);
+  useEffect(() => void (latest.current = onPreview));
+  const open = useCallback<OnPreview>((booklet) => latest.current(booklet), []);
+
+  if (recent.length === 0) return null;
+  return (
+    <Section title={t('recent')}>
+      {recent.map((booklet) => (
+        <BookletRow key={booklet.id} booklet={booklet} open={open} />
+      ))}
+    </Section>
+  );
+}
+
+const BookletRow = memo(function BookletRow({
+  booklet,
+  open,
+}: {
+  booklet: BookletRecord;
+  open: OnPreview;
+}): ReactNode {
+  return (
+    <LinkRow
+      lead={<OperationWell operation={booklet.operation} size={44} />}
+      label={booklet.title}
+      detail={`${topicText(booklet)} · ${dayText(localDay(booklet.createdAt))}`}
+      onPress={() => open(booklet)}
+    />
+  );
+});
