@@ -5,8 +5,8 @@ const globals = require('globals');
 // Imports point down these lists. Features on one row do not import each other.
 const layers = [['app'], ['features'], ['ui'], ['services'], ['core']];
 const features = [
-  ['home'],
-  ['classroom', 'family', 'settings'],
+  ['home', 'settings'],
+  ['classroom', 'family'],
   ['tasks', 'challenge', 'worksheets'],
   ['practice'],
   ['progress'],
@@ -43,7 +43,7 @@ const featureZones = features.flatMap((names, row) =>
 const zones = [
   ...layerZones,
   ...featureZones,
-  { target: 'src/ui', from: 'src/services', except: ['./sound', './haptics'] },
+  { target: 'src/ui', from: 'src/services', except: ['./errors', './sound', './haptics'] },
   { target: 'functions', from: 'src', except: ['./core'] },
 ];
 const shipsNoTooling = { target: ['src', 'functions'], from: ['dev', 'test', 'bench'] };

@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/chromium.mjs';
 
-const PORTS = { emulated: 4173, release: 4174, connected: 4175 };
+const FIRST_PORT = Number(process.env.TALLYHOP_TEST_PORT ?? 4173);
+const PORTS = { emulated: FIRST_PORT, release: FIRST_PORT + 1, connected: FIRST_PORT + 2 };
 const on = (build) => ({ baseURL: `http://127.0.0.1:${PORTS[build]}` });
 
 export default defineConfig({

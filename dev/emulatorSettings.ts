@@ -3,7 +3,7 @@ import * as listening from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/core';
-import type { FirebaseSettings } from '@/services/firebase';
+import type { FirebaseSettings } from '@/services/server';
 import config from '../firebase.json';
 
 export function emulatorSettings(host: string): FirebaseSettings {

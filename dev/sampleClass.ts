@@ -4,8 +4,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { inMemoryPersistence } from 'firebase/auth';
 import * as core from '@/core';
 import { randomFrom } from '@/core/dealing/random';
-import type { AdultServer, ClassTask } from '@/services/firebase';
-import { createServer } from '@/services/firebase/server';
+import type { AdultServer } from '@/services/server/adultServer';
+import { createServer } from '@/services/server/firebase/server';
+import type { ClassTask } from '@/services/server/types';
 import { emulatorSettings } from './emulatorSettings';
 import { SAMPLE_PARENT, SAMPLE_TEACHER, testIdToken } from './testLogins';
 

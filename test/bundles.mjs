@@ -13,7 +13,7 @@ test(`${folder} holds the app, and no module from dev/ or test/`, () => {
     .map((source) => source.replace(process.cwd(), '').replace(/^\//, ''));
 
   assert(modules.includes('index.ts'));
-  assert(modules.includes('src/services/firebase/server.ts'));
+  assert(modules.includes('src/services/server/firebase/server.ts'));
   assert.deepEqual(
     modules.filter((module) => /^(dev|test|bench)\/|^src\/.*__tests__/.test(module)),
     [],

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { provideBackend, type BackendSetup } from '@/services/backend';
+import { provideBackend, type BackendSetup } from '@/services/server';
 import { Tallyhop } from './Tallyhop';
 
 /** Starts the app on a backend, or on none. `overlay` is drawn above it, for a sign-in that needs to be. */

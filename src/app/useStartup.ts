@@ -1,8 +1,9 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { loadDevice, shelf, whenOpenedElsewhere } from '@/services/device';
+import { shelf, whenOpenedElsewhere } from '@/services/storage';
 import { fontFiles, iconFont } from '@/ui';
+import { loadDevice } from './loadDevice';
 
 type Startup = 'loading' | 'ready' | 'openElsewhere';
 

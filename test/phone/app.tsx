@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { loadDevice } from '@/app/loadDevice';
 import { Tallyhop } from '@/app/Tallyhop';
-import { loadDevice, players, shelf } from '@/services/device';
+import { players } from '@/services/players';
+import { shelf } from '@/services/storage';
 import { loadMotion } from '@/ui';
 import { tap, wait } from './system';
 
-export { savePin } from '@/features/account/grownUps/pin';
+export { savePin } from '@/services/accounts';
 
 jest.useFakeTimers();
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FUNCTIONS_REGION, type CallName, type Calls } from '../../src/core/backend';
+import { FUNCTIONS_REGION, type CallName, type Calls } from '../../src/core/contract';
 import { AUTH_HOST, FUNCTIONS_HOST, PROJECT_ID } from './emulators';
 
 export interface SignedIn {

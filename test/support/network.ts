@@ -5,7 +5,7 @@ import * as listening from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/core';
-import type { FirebaseSettings } from '@/services/firebase';
+import type { FirebaseSettings } from '@/services/server/firebase/settings';
 import { AUTH_HOST, FIRESTORE_HOST, FUNCTIONS_HOST, PROJECT_ID } from './emulators';
 
 const HERE = '127.0.0.1';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { endOfLocalDay, localDay, markAnswer, scoreAnswers, type Game } from '../../src/core';
-import { gameDocuments, type TaskDoc } from '../../src/core/backend';
+import { gameDocuments, type TaskDoc } from '../../src/core/contract';
 
 /** A finished addition game with one answer per mark: `'110'` is right, right, wrong. */
 export function sampleGame(marks = '1111111100', changes: Partial<Game> = {}): Game {

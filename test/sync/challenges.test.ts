@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Timestamp } from 'firebase-admin/firestore';
 import { stayOnline } from '@/services/challenge';
-import { Failure } from '@/services/failure';
+import { Failure } from '@/services/errors';
 import { adminDb } from '../support/admin';
 import { seen, until } from '../support/devices';
 import { duelWhen, joinDuel, startDuel, withDesk } from '../support/duels';

@@ -1,6 +1,6 @@
 import { FIRST_SETTINGS, planPractice } from '@/core';
-import { Failure } from '@/services/failure';
-import { createSync, waitingGames } from '@/services/sync';
+import { Failure } from '@/services/errors';
+import { createSync, waitingGames } from '@/services/sync/createSync';
 import { adminDb } from '../support/admin';
 import { openDevice, openPupil, seen, until } from '../support/devices';
 import { newPass, newPupil, reportOn, school, shownTotals } from './school';

@@ -1,5 +1,5 @@
 import { FIRST_SETTINGS, planPractice, planTask } from '@/core';
-import { waitingGames } from '@/services/sync';
+import { waitingGames } from '@/services/sync/createSync';
 import { openDevice, openPupil, seen, until } from '../support/devices';
 import { newPass, newPupil, reportOn, school, shownTotals } from './school';
 

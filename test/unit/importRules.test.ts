@@ -11,7 +11,7 @@ const CASES = [
   ['src/services', "import '@/ui/tokens'", PATHS],
   ['src/services', "import '../../test/support/memoryDisk'", PATHS],
   ['src/ui', "import '@/features/practice'", PATHS],
-  ['src/ui', "import '@/services/device'", PATHS],
+  ['src/ui', "import '@/services/players'", PATHS],
   ['src/ui', "import '@/services/haptics'", 'nothing'],
   ['src/features/home', "import '@/app/strings'", PATHS],
   ['src/features/home', "import '@/features/practice/start'", PATHS],

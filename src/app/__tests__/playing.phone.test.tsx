@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
-import { preferences } from '@/services/device';
+import { preferences } from '@/services/settings';
 import { answer, openApp, shownSum, startGame } from '../../../test/phone/app';
 import { native } from '../../../test/phone/native';
 import { ANDROID, pressBack, setAppState, tap, wait } from '../../../test/phone/system';

@@ -5,8 +5,8 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { lockGrownUps } from '@/features/account';
-import { players } from '@/services/device';
+import { lockGrownUps } from '@/services/accounts';
+import { players } from '@/services/players';
 import { palette, useCalmMotion } from '@/ui';
 import { adultRoutes } from './adultRoutes';
 import { pupilRoutes } from './pupilRoutes';

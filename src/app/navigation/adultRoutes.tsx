@@ -12,7 +12,7 @@ import { RemoveProfileScreen } from '@/features/profiles';
 import { ReportScreen } from '@/features/progress';
 import { GrownUpSettings } from '@/features/settings';
 import { PreviewScreen, WorksheetsScreen } from '@/features/worksheets';
-import type { Adult } from '@/services/firebase';
+import type { Adult } from '@/services/server';
 import { forAdult, forGrownUps, withPlayer } from './guards';
 import { backFrom, homeOf, playersDoor, startAt, type RouteProps } from './routes';
 

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { GrownUpsOnly, handToChildren } from '@/features/account';
-import { useAdult, usePlayer } from '@/services/device';
-import type { Adult } from '@/services/firebase';
-import type { Player } from '@/services/players';
+import { GrownUpsOnly } from '@/features/account';
+import { handToChildren, useAdult } from '@/services/accounts';
+import { usePlayer, type Player } from '@/services/players';
+import type { Adult } from '@/services/server';
 import { ScreenInUse } from '@/ui';
 import { leave, startAt, type RouteProps, type Routes } from './routes';
 

@@ -2,9 +2,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { CHALLENGE_MS, type Operation } from '@/core';
 import type { Joiner } from '@/features/family';
 import type { HomeTab } from '@/features/home';
-import { account, pinRecord, players, type BookletRecord } from '@/services/device';
-import type { ClassTask } from '@/services/firebase';
-import type { Outcome } from '@/services/players';
+import { account, pinRecord } from '@/services/accounts';
+import { players, type Outcome } from '@/services/players';
+import type { ClassTask } from '@/services/server';
+import type { BookletRecord } from '@/services/settings';
 
 type OfPlayer<More = unknown> = { playerId: string } & More;
 type OfClass<More = unknown> = { classId: string } & More;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Adult } from '@/services/firebase';
+import type { Adult } from '@/services/server';
 import { RoundButton, TitleBar, words } from '@/ui';
 import { t } from './strings';
 import { useOwnAccount } from './useOwnAccount';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { chooseRole, signOutAdult } from '@/services/backend';
+import { chooseRole, signOutAdult } from '@/services/accounts';
 import {
   Column,
   LinkRow,
@@ -9,10 +9,10 @@ import {
   Problem,
   Screen,
   TitleBar,
+  useAction,
   useSystemBack,
 } from '@/ui';
 import { t } from './strings';
-import { useAction } from './useAction';
 
 const ROLES = [
   { role: 'teacher', picture: 'school', hue: 'blue' },

@@ -1,9 +1,6 @@
 import { addStrings } from '@/ui';
 
 export const t = addStrings('account', {
-  offline: "You're offline",
-  offlineDetail: 'This needs the internet. It will load as soon as you are back online.',
-  failed: "That didn't load",
   players: 'Go to the players',
   check: {
     title: 'Grown-ups only',
@@ -32,42 +29,5 @@ export const t = addStrings('account', {
       'Make classes, set tasks and see who needs help. You can add your own children too.',
     parent: "I'm a parent",
     parentDetail: 'Add your children, follow their progress and print booklets.',
-  },
-  deleteClass: {
-    label: 'Delete class',
-    warning:
-      'This deletes the class, its tasks and their results. Its pupils keep their own games and can go on practising, but you lose their reports. It can’t be undone.',
-    done: '{{name}} is deleted.',
-  },
-  failure: {
-    offline: "You're offline. Check the connection and try again.",
-    notSetUp:
-      'Classes and accounts are not set up in this copy of Tallyhop. You can still practise at home.',
-    signInCancelled: 'Sign-in was cancelled. Try again when you are ready.',
-    signInRefused: "Google didn't accept that sign-in. Try again, or use another account.",
-    signedOut: 'This device has been signed out. A grown-up needs to sign in again.',
-    signInNeeded: 'A grown-up needs to sign in first.',
-    roleNeeded: 'Choose teacher or parent first.',
-    teachersOnly: 'Only teachers can do that. You can become one in Settings.',
-    denied: 'That has been removed, or you no longer have access to it.',
-    notAllowed: "That has been removed, or isn't yours to change.",
-    badInput: "Tallyhop couldn't send that. Updating the app may help.",
-    badClassName: 'Give the class a name of 1 to 40 characters.',
-    badNickname: 'A nickname needs 2 to 16 letters.',
-    codeNotFound: 'Code not found, ask your teacher.',
-    tooManyTries: 'Too many wrong codes have been tried from here. Try again in an hour.',
-    nicknameTaken:
-      "Someone in this class has that nickname. Add a letter or, if that's you, ask your teacher.",
-    classFull: 'This class is full: it has 60 pupils.',
-    deviceFull: 'A device holds up to 60 profiles. Take some off this one first.',
-    alreadyInClass: 'You are already in a class. Ask your teacher or parent to move you.',
-    requestUsed: "That didn't go through. Try again.",
-    nicknameNotFound: 'Nobody in that class has this nickname. Check it with the teacher.',
-    hasGuardian: 'This pupil is linked to a parent, and only that parent can do this.',
-    notClassmates: 'You can only challenge someone in your class.',
-    opponentAway: 'They have just gone. Pick someone else.',
-    opponentBusy: 'They are in another challenge. Try again in a moment.',
-    alreadyInChallenge: 'You already have a challenge. Finish that one first.',
-    unknown: 'Something went wrong. Try again in a moment.',
   },
 });

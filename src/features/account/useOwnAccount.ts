@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { noteRole, signOutAdult, useAdultLive } from '@/services/backend';
-import { showToast } from '@/ui';
-import { failureText } from './useAction';
+import { noteRole, signOutAdult, useAdultLive } from '@/services/accounts';
+import { failureText, showToast } from '@/ui';
 
 /** Follows the adult's own account, which another of their devices may change or delete. */
 export function useOwnAccount(uid: string): void {

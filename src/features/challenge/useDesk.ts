@@ -1,12 +1,10 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create, createStore, useStore } from 'zustand';
-import { reachAsPupil, useOnline } from '@/services/backend';
 import { openDesk, stayOnline, type ChallengeDesk, type DeskState } from '@/services/challenge';
 import { deviceClock } from '@/services/clock';
-import { players } from '@/services/device';
-import type { Duel } from '@/services/firebase';
-import type { Player } from '@/services/players';
+import { players, type Player } from '@/services/players';
+import { reachAsPupil, useOnline, type Duel } from '@/services/server';
 
 /** The open pupil's desk, shared by Home and the challenge that is played over it. */
 export const useDesk = create<ChallengeDesk | null>(() => null);

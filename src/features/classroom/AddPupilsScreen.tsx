@@ -1,11 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { readRoster, type RosterProblem, type RosterReading } from '@/core';
-import { useAction } from '@/features/account';
 import { nicknameProblemText } from '@/features/profiles';
-import { callAsAdult, useAdultLive } from '@/services/backend';
+import { callAsAdult, useAdultLive } from '@/services/accounts';
 import { randomId } from '@/services/random';
-import { Button, Field, Problem, Screen, TitleBar, useLeaveQuestion } from '@/ui';
+import { Button, Field, Problem, Screen, TitleBar, useAction, useLeaveQuestion } from '@/ui';
 import { t } from './strings';
 
 const MOST_LINES_NAMED = 6;

@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Waiting } from '@/features/account';
-import { useAdultLive } from '@/services/backend';
-import { Card, Column, FrogOnPad, Screen, Shore, TitleBar, Txt, useNow, useViewport } from '@/ui';
+import { useAdultLive } from '@/services/accounts';
+import {
+  Card,
+  Column,
+  FrogOnPad,
+  Screen,
+  Shore,
+  TitleBar,
+  Txt,
+  useNow,
+  useViewport,
+  Waiting,
+} from '@/ui';
 import { workingCode } from './joinCode';
 import { t } from './strings';
 

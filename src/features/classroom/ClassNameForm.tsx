@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { LONGEST_CLASS_NAME, readClassName } from '@/core';
-import { useAction } from '@/features/account';
-import { Button, Field } from '@/ui';
+import { Button, Field, useAction } from '@/ui';
 import { t } from './strings';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { AdultBar, Waiting, type AdultHomeProps } from '@/features/account';
+import { AdultBar, type AdultHomeProps } from '@/features/account';
 import { WorksheetsRow } from '@/features/worksheets';
-import { callAsAdult, once, useAdultLive } from '@/services/backend';
-import type { SchoolClass } from '@/services/firebase';
+import { callAsAdult, useAdultLive } from '@/services/accounts';
 import { randomId } from '@/services/random';
+import { once, type SchoolClass } from '@/services/server';
 import {
   Button,
   Dialog,
@@ -17,6 +17,7 @@ import {
   Tiles,
   useNow,
   useViewport,
+  Waiting,
 } from '@/ui';
 import { ClassNameForm } from './ClassNameForm';
 import { workingCode } from './joinCode';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/core';
-import type { SchoolClass } from '@/services/firebase';
+import type { SchoolClass } from '@/services/server';
 import { t } from './strings';
 
 export interface ShownCode {

@@ -109,4 +109,10 @@ export const t = addStrings('classroom', {
       assignees: { nobody: 'Select at least one pupil.' },
     },
   },
+  deleteClass: {
+    label: 'Delete class',
+    warning:
+      'This deletes the class, its tasks and their results. Its pupils keep their own games and can go on practising, but you lose their reports. It can’t be undone.',
+    done: '{{name}} is deleted.',
+  },
 });

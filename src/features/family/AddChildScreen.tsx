@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { NewProfileScreen } from '@/features/profiles';
-import { addHomePupil } from '@/services/backend';
+import { addHomePupil } from '@/services/accounts';
 import { t } from './strings';
 
 export function AddChildScreen({ onBack }: { onBack: () => void }): ReactNode {

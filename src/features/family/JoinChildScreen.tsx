@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { CodeField, NicknameField, usePupilForm } from '@/features/profiles';
-import { adoptProfile, callAsAdult, joinChildToClass } from '@/services/backend';
-import { usePlayer } from '@/services/device';
+import { adoptProfile, callAsAdult, joinChildToClass } from '@/services/accounts';
+import { usePlayer } from '@/services/players';
 import { Button, Note, Problem, Screen, showToast, TitleBar } from '@/ui';
 import { t } from './strings';
 

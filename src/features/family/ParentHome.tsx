@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { byNickname } from '@/core';
-import { AdultBar, Waiting, type AdultHomeProps } from '@/features/account';
+import { AdultBar, type AdultHomeProps } from '@/features/account';
 import { WorksheetsRow } from '@/features/worksheets';
-import { useAdultLive } from '@/services/backend';
-import { usePlayers } from '@/services/device';
+import { useAdultLive } from '@/services/accounts';
+import { usePlayers } from '@/services/players';
 import {
   Button,
   LinkRow,
@@ -14,6 +14,7 @@ import {
   Shore,
   Tiles,
   useViewport,
+  Waiting,
 } from '@/ui';
 import { ChildCard, DeviceOnlyCard, type ChildActions } from './childCards';
 import { RequestCard } from './RequestCard';

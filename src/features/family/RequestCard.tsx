@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useAction } from '@/features/account';
-import { callAsAdult, completeLink } from '@/services/backend';
-import { usePlayer } from '@/services/device';
-import type { LinkRequest } from '@/services/firebase';
-import { Note, PillButton, words } from '@/ui';
+import { callAsAdult, completeLink } from '@/services/accounts';
+import { usePlayer } from '@/services/players';
+import type { LinkRequest } from '@/services/server';
+import { Note, PillButton, useAction, words } from '@/ui';
 import { t } from './strings';
 
 const HUES = { pending: 'blue', approved: 'green', declined: 'coral' } as const;

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAction } from '@/features/account';
 import { lastActiveText } from '@/features/progress';
-import { adoptProfile } from '@/services/backend';
-import { usePlayers } from '@/services/device';
-import type { Pupil } from '@/services/firebase';
-import type { Identity, Player } from '@/services/players';
+import { adoptProfile } from '@/services/accounts';
+import { usePlayers, type Identity, type Player } from '@/services/players';
+import type { Pupil } from '@/services/server';
 import {
   Avatar,
   BandTag,
@@ -18,6 +16,7 @@ import {
   Row,
   Tag,
   Txt,
+  useAction,
 } from '@/ui';
 import type { Joiner } from './JoinChildScreen';
 import { t } from './strings';

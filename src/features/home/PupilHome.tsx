@@ -1,11 +1,11 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { failureText } from '@/features/account';
 import { InviteBanner, LobbyTab, useChallenges } from '@/features/challenge';
 import { MeTab } from '@/features/progress';
 import { TasksTab, usePupilTasks } from '@/features/tasks';
-import { followPupil, hasBackend, useOnline } from '@/services/backend';
-import { Button, Notice, Screen, Shore, useViewport } from '@/ui';
+import { hasBackend, useOnline } from '@/services/server';
+import { followPupil } from '@/services/sync';
+import { Button, failureText, Notice, Screen, Shore, useViewport } from '@/ui';
 import { PlayerBar } from './PlayerBar';
 import { PlayTab, type PlayActions } from './PlayTab';
 import { t } from './strings';

@@ -1,5 +1,5 @@
 import { planPractice, planReview, planTask, type PlaySettings, type Review } from '@/core';
-import { players } from '@/services/device';
+import { players } from '@/services/players';
 import { randomSeed } from '@/services/random';
 
 export function startPractice(playerId: string, settings: PlaySettings): void {

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useAction } from '@/features/account';
-import { addToDevice } from '@/services/backend';
-import { Button, Meter, Problem, showToast, Txt } from '@/ui';
+import { addToDevice } from '@/services/accounts';
+import { Button, Meter, Problem, showToast, Txt, useAction } from '@/ui';
 import { t } from './strings';
 
 interface Props {

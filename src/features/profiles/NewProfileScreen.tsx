@@ -1,8 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { leastUsedAvatar } from '@/core';
-import { players } from '@/services/device';
-import type { Identity } from '@/services/players';
+import { players, type Identity } from '@/services/players';
 import { randomId } from '@/services/random';
 import {
   Avatar,

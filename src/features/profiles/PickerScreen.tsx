@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname } from '@/core';
-import { useAdult, usePlayers } from '@/services/device';
+import { useAdult } from '@/services/accounts';
+import { usePlayers } from '@/services/players';
 import {
   Avatar,
   Column,

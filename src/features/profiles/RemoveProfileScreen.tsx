@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
-import { Irreversible, useAction, Waiting } from '@/features/account';
-import { deletePupil, reachAsPupil, sync, useLive } from '@/services/backend';
-import { players, useAdult } from '@/services/device';
-import { Failure } from '@/services/failure';
-import type { Pupil } from '@/services/firebase';
-import type { Player } from '@/services/players';
-import { waitingGames } from '@/services/sync';
+import { deletePupil, useAdult } from '@/services/accounts';
+import { Failure } from '@/services/errors';
+import { players, type Player } from '@/services/players';
+import { reachAsPupil, useLive, type Pupil } from '@/services/server';
+import { sync, waitingGames } from '@/services/sync';
 import {
   Avatar,
   Button,
   Card,
   Column,
+  Irreversible,
   Note,
   Problem,
   Screen,
   showToast,
   TitleBar,
   Txt,
+  useAction,
+  Waiting,
 } from '@/ui';
 import { t } from './strings';
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { signInWithGoogle, useAction } from '@/features/account';
-import { backendSetup, needRoomFor } from '@/services/backend';
-import { useAdult } from '@/services/device';
+import { needRoomFor, signInWithGoogle, useAdult } from '@/services/accounts';
+import { backendSetup } from '@/services/server';
 import {
   Button,
   Column,
@@ -13,6 +12,7 @@ import {
   Screen,
   Shore,
   Txt,
+  useAction,
   useViewport,
   words,
 } from '@/ui';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { joinAsNewPupil, joinWithProfile } from '@/services/backend';
-import { players, usePlayer } from '@/services/device';
+import { joinAsNewPupil, joinWithProfile } from '@/services/accounts';
+import { players, usePlayer } from '@/services/players';
 import { NewProfileScreen } from './NewProfileScreen';
 import { t } from './strings';
 

@@ -1,7 +1,7 @@
 import { useState, type ComponentProps } from 'react';
 import { readJoinCode, readNickname } from '@/core';
-import { useAction, type Action } from '@/features/account';
-import type { FailureReason } from '@/services/failure';
+import type { FailureReason } from '@/services/errors';
+import { useAction, type Action } from '@/ui';
 import type { NicknameField } from './fields';
 
 type FieldName = 'code' | 'nickname';

@@ -1,14 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { Irreversible, signInWithGoogle, useAction } from '@/features/account';
-import { chooseRole, deleteAccount, signOutAdult } from '@/services/backend';
-import { useAdult } from '@/services/device';
+import {
+  chooseRole,
+  deleteAccount,
+  signInWithGoogle,
+  signOutAdult,
+  useAdult,
+} from '@/services/accounts';
 import {
   Dialog,
   Icon,
+  Irreversible,
   LinkRow,
   Loading,
   Problem,
   showToast,
+  useAction,
   Well,
   type Hue,
   type IconName,

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { DeleteClass, Waiting } from '@/features/account';
+import { DeleteClass } from '@/features/classroom';
 import { WorksheetsRow } from '@/features/worksheets';
-import { useAdultLive } from '@/services/backend';
-import { useAdult, usePlayers } from '@/services/device';
-import type { SchoolClass } from '@/services/firebase';
+import { useAdult, useAdultLive } from '@/services/accounts';
+import { usePlayers } from '@/services/players';
+import type { SchoolClass } from '@/services/server';
 import {
   Avatar,
   Column,
@@ -14,6 +14,7 @@ import {
   Section,
   Spread,
   TitleBar,
+  Waiting,
 } from '@/ui';
 import { AccountRows } from './AccountRows';
 import { PreferenceRows } from './PreferenceRows';

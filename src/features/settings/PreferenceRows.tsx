@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { preferences } from '@/services/device';
 import { buzz } from '@/services/haptics';
+import { preferences } from '@/services/settings';
 import { playSound } from '@/services/sound';
 import { PictureWell, SwitchRow } from '@/ui';
 import { t } from './strings';

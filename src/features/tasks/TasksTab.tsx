@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { startTask } from '@/features/practice';
-import { useOnline } from '@/services/backend';
 import type { Player } from '@/services/players';
+import { useOnline } from '@/services/server';
 import {
   Button,
   Card,

@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 import { taskReaches, taskState, type TaskState } from '@/core';
-import { classTasks } from '@/services/device';
-import type { ClassTask } from '@/services/firebase';
-import type { Player } from '@/services/players';
+import { classTasks, type Player } from '@/services/players';
+import type { ClassTask } from '@/services/server';
 import { useNow } from '@/ui';
 import { dueText, type Standing } from './labels';
 

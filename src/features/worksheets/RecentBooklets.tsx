@@ -1,6 +1,6 @@
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { localDay } from '@/core';
-import type { BookletRecord } from '@/services/device';
+import type { BookletRecord } from '@/services/settings';
 import { dayText, LinkRow, OperationWell, Section, topicText } from '@/ui';
 import { t } from './strings';
 

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { MOST_BOOKLET_TITLE, readBookletTitle, type Level, type Operation } from '@/core';
-import { booklets, useAdult, type BookletRecord } from '@/services/device';
+import { useAdult } from '@/services/accounts';
 import { randomId, randomSeed } from '@/services/random';
+import { booklets, type BookletRecord } from '@/services/settings';
 import {
   Button,
   Column,

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { nextSettleAt, type ChallengeProgress, type ChallengeReply, type Topic } from '@/core';
 import type { Clock } from '../clock';
-import { reasonOf } from '../failure';
-import type { Duel, PupilServer } from '../firebase';
+import { reasonOf } from '../errors';
+import type { PupilServer } from '../server/pupilServer';
+import type { Duel } from '../server/types';
 
 export interface DeskState {
   /** The pupil's latest challenge. */

@@ -1,7 +1,7 @@
 import { CHALLENGE_HEARTBEAT_MS, CHALLENGE_QUESTIONS, opponentOf, type Tally } from '@/core';
 import type { Clock } from '../clock';
-import { reasonOf } from '../failure';
-import type { Duel } from '../firebase';
+import { reasonOf } from '../errors';
+import type { Duel } from '../server/types';
 import type { ChallengeDesk } from './desk';
 
 export interface LiveLink {

@@ -1,7 +1,7 @@
 import { LOBBY_HEARTBEAT_MS } from '@/core';
 import type { Clock } from '../clock';
-import { reasonOf, type FailureReason } from '../failure';
-import type { PupilServer } from '../firebase';
+import { reasonOf, type FailureReason } from '../errors';
+import type { PupilServer } from '../server/pupilServer';
 
 const RETRY_MS = 5000;
 

@@ -2,7 +2,7 @@ import { applicationId } from 'expo-application';
 import { exchangeCodeAsync, TokenError } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
 import { Platform } from 'react-native';
-import { Failure } from '../failure';
+import { Failure } from '../errors';
 import { promptGoogle, type GoogleClientIds } from './prompt';
 
 /** Phones get a code from Google and exchange it, with PKCE in place of a client secret. */

@@ -1,6 +1,6 @@
 import { AuthRequest, Prompt, type AuthRequestConfig } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
-import { Failure } from '../failure';
+import { Failure } from '../errors';
 
 export interface GoogleClientIds {
   ios?: string;

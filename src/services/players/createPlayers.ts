@@ -10,7 +10,7 @@ import {
   type RoundPlan,
 } from '@/core';
 import type { Clock } from '../clock';
-import type { Shelf } from '../storage';
+import type { Shelf } from '../storage/shelf';
 import { gameSchema, packGame, packRound } from './gameRecords';
 import { EMPTY_LEDGER, enterGame, type Ledger } from './ledger';
 import { eraseFolders, loadPlayers } from './loadPlayers';

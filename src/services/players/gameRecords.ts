@@ -11,7 +11,8 @@ import {
   type GameBasics,
   type Round,
 } from '@/core';
-import { field, type RecordSchema } from '../storage';
+import * as field from '../storage/fields';
+import type { RecordSchema } from '../storage/shelf';
 
 // Games are the bulk of what a device stores, so they are kept as rows without field names, and
 // without anything that marking them again gives back.

@@ -1,3 +1,6 @@
+export * from './classTasks';
+export * from './devicePlayers';
+export * from './history';
 export { createPlayers, type Outcome, type Players } from './createPlayers';
 export { NOTHING_SENT, type Ledger, type TaskResult } from './ledger';
 export { MOST_PLAYERS, type Player } from './player';

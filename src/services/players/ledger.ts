@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { BADGE_IDS, EMPTY_SUMMARY, foldSummary, RANKS, type Game, type Summary } from '@/core';
-import { field, type RecordSchema } from '../storage';
+import * as field from '../storage/fields';
+import type { RecordSchema } from '../storage/shelf';
 
 const { count } = field;
 const tally = v.object({ answered: count, correct: count });

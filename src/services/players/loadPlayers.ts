@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Shelf } from '../storage';
+import type { Shelf } from '../storage/shelf';
 import { gameSchema, roundSchema } from './gameRecords';
 import { EMPTY_LEDGER, enterGame, ledgerSchema, type Ledger } from './ledger';
 import { keys, type Player } from './player';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { AVATAR_IDS, ROUND_LENGTHS } from '@/core';
-import { field } from '../storage';
+import * as field from '../storage/fields';
 
 const linkSchema = v.object({
   pupilId: v.string(),

@@ -1,3 +1,2 @@
-export * from './shelf';
-export * from './storedValue';
-export * as field from './fields';
+export * from './deviceStorage';
+export * from './otherWindow';

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { adoptSummary } from '@/core';
 import type { Clock } from '../clock';
-import { reasonOf } from '../failure';
-import type { Server } from '../firebase';
-import type { Player, Players } from '../players';
+import { reasonOf } from '../errors';
+import type { Players } from '../players/createPlayers';
+import type { Player } from '../players/player';
+import type { Server } from '../server/server';
 import { offerAgain, readStamps, sendGames, takeSummary } from './sendQueue';
 
 interface Needs {

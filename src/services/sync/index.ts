@@ -1,2 +1,3 @@
 export * from './createSync';
-export { takeSummary } from './sendQueue';
+export * from './deviceSync';
+export * from './followPupil';

@@ -1,7 +1,8 @@
 import { adoptSummary, type Game, type Summary } from '@/core';
-import { Failure, reasonOf } from '../failure';
-import type { PupilServer } from '../firebase';
-import type { Ledger, Players } from '../players';
+import { Failure, reasonOf } from '../errors';
+import type { Players } from '../players/createPlayers';
+import type { Ledger } from '../players/ledger';
+import type { PupilServer } from '../server/pupilServer';
 
 /** One profile and its pupil on the server. */
 export interface Channel {

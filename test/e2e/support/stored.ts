@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { AVATAR_IDS, DAY_MS, FIRST_SETTINGS, markAnswer, planPractice } from '../../../src/core';
 import { deviceClock } from '../../../src/services/clock';
-import { createPlayers } from '../../../src/services/players';
-import { createShelf } from '../../../src/services/storage';
+import { createPlayers } from '../../../src/services/players/createPlayers';
+import { createShelf } from '../../../src/services/storage/shelf';
 import { memoryDisk } from '../../support/memoryDisk';
 
 /**

@@ -1,12 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { pinRecord } from '@/services/device';
-import { PillButton, useNow } from '@/ui';
+import {
+  isAdultBirthYear,
+  pinRecord,
+  secondsLocked,
+  signInWithGoogle,
+  tryPin,
+  useLock,
+} from '@/services/accounts';
+import { PillButton, useAction, useNow } from '@/ui';
 import { t } from '../strings';
-import { useAction } from '../useAction';
 import { DigitsScreen } from './DigitsScreen';
-import { signInWithGoogle, useLock } from './lock';
-import { isAdultBirthYear, secondsLocked, tryPin } from './pin';
 
 /** Asks for the PIN or, on a device that has none yet, for a year of birth. */
 export function GrownUpsCheck({ onBack }: { onBack: () => void }): ReactNode {

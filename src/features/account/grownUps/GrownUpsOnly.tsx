@@ -1,12 +1,17 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { signOutAdult } from '@/services/backend';
-import { pinRecord, useAdult } from '@/services/device';
+import {
+  passCheck,
+  pinRecord,
+  signOutAdult,
+  useAdult,
+  useLock,
+  useNeedsCheck,
+} from '@/services/accounts';
 import { ScreenInUse } from '@/ui';
 import { RoleChoice } from '../RoleChoice';
 import { GrownUpsCheck } from './GrownUpsCheck';
-import { passCheck, useLock, useNeedsCheck } from './lock';
 import { PinSetup } from './PinSetup';
 
 interface Props {

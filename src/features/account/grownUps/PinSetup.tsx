@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { signOutAdult } from '@/services/backend';
-import { PillButton, useSystemBack } from '@/ui';
+import { savePin, signOutAdult, useLock } from '@/services/accounts';
+import { PillButton, useAction, useSystemBack } from '@/ui';
 import { t } from '../strings';
-import { useAction } from '../useAction';
 import { DigitsScreen } from './DigitsScreen';
-import { useLock } from './lock';
-import { savePin } from './pin';
 
 const finish = (): void => useLock.setState({ freshSignIn: false });
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CHALLENGE_QUESTIONS as total, opponentOf, type Rewards } from '@/core';
 import { ResultsLayout } from '@/features/practice';
-import type { Duel } from '@/services/firebase';
+import type { Duel } from '@/services/server';
 import { Avatar, Button, Card, space, Tag, Tiles, Txt, words } from '@/ui';
 import { t } from '../strings';
 

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { isComplete } from '@/core';
 import type { ChallengeDesk } from '@/services/challenge';
-import { players } from '@/services/device';
-import type { Duel } from '@/services/firebase';
-import type { Player } from '@/services/players';
+import { players, type Player } from '@/services/players';
+import type { Duel } from '@/services/server';
 import { showToast } from '@/ui';
 import { t } from '../strings';
 import { awaitedAtHome, useDesk } from '../useDesk';

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { CHALLENGE_CORRECTION_MS, opponentOf, scoreAnswers, type Round } from '@/core';
-import { useAction } from '@/features/account';
 import { GameView, useLoop } from '@/features/practice';
 import { openLiveLink, type ChallengeDesk, type LiveLink } from '@/services/challenge';
 import { deviceClock } from '@/services/clock';
-import type { Duel } from '@/services/firebase';
+import type { Duel } from '@/services/server';
 import {
   Button,
   clockText,
@@ -17,6 +16,7 @@ import {
   Screen,
   Shore,
   Txt,
+  useAction,
   useNow,
   useSystemBack,
   useViewport,

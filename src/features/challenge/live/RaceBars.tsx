@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CHALLENGE_QUESTIONS as total } from '@/core';
-import { useOnline } from '@/services/backend';
 import type { Identity } from '@/services/players';
+import { useOnline } from '@/services/server';
 import {
   Avatar,
   Card,

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { CHALLENGE_QUESTIONS, planChallenge, type Rewards } from '@/core';
 import type { ChallengeDesk } from '@/services/challenge';
-import { players } from '@/services/device';
-import type { Duel } from '@/services/firebase';
+import { players } from '@/services/players';
+import type { Duel } from '@/services/server';
 
 interface Ending {
   duel: Duel;

@@ -1,9 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { INVITE_MS, opponentOf } from '@/core';
-import { useAction } from '@/features/account';
 import type { ChallengeDesk } from '@/services/challenge';
-import type { Duel } from '@/services/firebase';
 import { buzz } from '@/services/haptics';
+import type { Duel } from '@/services/server';
 import { playSound } from '@/services/sound';
 import {
   Avatar,
@@ -19,6 +18,7 @@ import {
   space,
   topicText,
   Txt,
+  useAction,
   useAnnouncement,
   useNow,
   useViewport,

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { Topic } from '@/core';
-import { useAction } from '@/features/account';
 import type { ChallengeDesk } from '@/services/challenge';
-import type { Pupil } from '@/services/firebase';
-import { Button, Dialog, LevelPicker, OperationPicker, Problem } from '@/ui';
+import type { Pupil } from '@/services/server';
+import { Button, Dialog, LevelPicker, OperationPicker, Problem, useAction } from '@/ui';
 import { t } from '../strings';
 
 interface Props {

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname, FIRST_SETTINGS, isInLobby } from '@/core';
-import { Waiting } from '@/features/account';
-import { useLive, useOnline } from '@/services/backend';
 import type { ChallengeDesk } from '@/services/challenge';
-import type { Pupil } from '@/services/firebase';
 import type { Player } from '@/services/players';
+import { useLive, useOnline, type Pupil } from '@/services/server';
 import {
   Avatar,
   Loading,
@@ -19,6 +17,7 @@ import {
   Txt,
   useNow,
   useViewport,
+  Waiting,
 } from '@/ui';
 import { t } from '../strings';
 import { useDesk } from '../useDesk';

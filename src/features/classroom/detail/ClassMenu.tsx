@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { DeleteClass, failureText } from '@/features/account';
 import { AddToDevice } from '@/features/profiles';
-import { callAsAdult, reachAsAdult } from '@/services/backend';
-import { reasonOf } from '@/services/failure';
-import type { SchoolClass } from '@/services/firebase';
-import { MenuDialog, showToast, words } from '@/ui';
+import { callAsAdult, reachAsAdult } from '@/services/accounts';
+import { reasonOf } from '@/services/errors';
+import type { SchoolClass } from '@/services/server';
+import { failureText, MenuDialog, showToast, words } from '@/ui';
 import { ClassNameForm } from '../ClassNameForm';
+import { DeleteClass } from '../DeleteClass';
 import { t } from '../strings';
 
 interface Props {

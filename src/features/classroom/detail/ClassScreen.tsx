@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname } from '@/core';
-import { Waiting } from '@/features/account';
-import { useAdultLive, useOnline } from '@/services/backend';
-import type { ClassTask, Pupil, SchoolClass } from '@/services/firebase';
-import { Button, Column, Note, RoundButton, Screen, TitleBar, useViewport } from '@/ui';
+import { useAdultLive } from '@/services/accounts';
+import { useOnline, type ClassTask, type Pupil, type SchoolClass } from '@/services/server';
+import { Button, Column, Note, RoundButton, Screen, TitleBar, useViewport, Waiting } from '@/ui';
 import { t } from '../strings';
 import { ClassMenu } from './ClassMenu';
 import { CodeCard } from './CodeCard';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useAction } from '@/features/account';
-import { callAsAdult } from '@/services/backend';
-import type { SchoolClass } from '@/services/firebase';
-import { Card, Column, PillButton, Problem, Row, showToast, Txt, useNow } from '@/ui';
+import { callAsAdult } from '@/services/accounts';
+import type { SchoolClass } from '@/services/server';
+import { Card, Column, PillButton, Problem, Row, showToast, Txt, useAction, useNow } from '@/ui';
 import { workingCode } from '../joinCode';
 import { t } from '../strings';
 

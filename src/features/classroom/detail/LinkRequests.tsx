@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useAction } from '@/features/account';
-import { callAsAdult, useAdultLive } from '@/services/backend';
-import type { LinkRequest } from '@/services/firebase';
-import { Note, PillButton } from '@/ui';
+import { callAsAdult, useAdultLive } from '@/services/accounts';
+import type { LinkRequest } from '@/services/server';
+import { Note, PillButton, useAction } from '@/ui';
 import { t } from '../strings';
 
 /** Parents who are waiting for the teacher's approval to follow a pupil. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { accuracyBand } from '@/core';
 import { lastActiveText } from '@/features/progress';
 import { StandingTag, standingText, type Standing } from '@/features/tasks';
-import type { ClassTask, Pupil } from '@/services/firebase';
+import type { ClassTask, Pupil } from '@/services/server';
 import {
   Avatar,
   BandTag,

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { taskReaches } from '@/core';
 import { dueText } from '@/features/tasks';
-import { once, useAdultLive } from '@/services/backend';
-import type { ClassTask, Pupil } from '@/services/firebase';
+import { useAdultLive } from '@/services/accounts';
+import { once, type ClassTask, type Pupil } from '@/services/server';
 import {
   Choice,
   Meter,

@@ -1,7 +1,7 @@
 import { taskReaches, taskState } from '@/core';
 import type { Standing } from '@/features/tasks';
-import { useAdultLive } from '@/services/backend';
-import type { ClassTask, Pupil } from '@/services/firebase';
+import { useAdultLive } from '@/services/accounts';
+import type { ClassTask, Pupil } from '@/services/server';
 import { useNow } from '@/ui';
 
 /** By pupil. Those whom the task was not set for are absent. */

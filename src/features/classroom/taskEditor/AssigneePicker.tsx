@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname, type TaskDraft } from '@/core';
-import { Waiting } from '@/features/account';
-import { useAdultLive } from '@/services/backend';
-import { Avatar, Choice, Problem, Section, space, Tiles, Txt, useViewport } from '@/ui';
+import { useAdultLive } from '@/services/accounts';
+import { Avatar, Choice, Problem, Section, space, Tiles, Txt, useViewport, Waiting } from '@/ui';
 import { t } from '../strings';
 
 interface Props {

@@ -9,16 +9,16 @@ import {
   type TaskDraft,
   type TaskProblems,
 } from '@/core';
-import { Irreversible, useAction } from '@/features/account';
-import { reachAsAdult } from '@/services/backend';
-import type { ClassTask } from '@/services/firebase';
+import { reachAsAdult } from '@/services/accounts';
 import { randomId } from '@/services/random';
+import type { ClassTask } from '@/services/server';
 import {
   Button,
   Column,
   DayField,
   Dialog,
   Field,
+  Irreversible,
   LevelPicker,
   OperationPicker,
   Problem,
@@ -28,6 +28,7 @@ import {
   Spread,
   TitleBar,
   topicText,
+  useAction,
   useLeaveQuestion,
   useNow,
 } from '@/ui';

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { elapsedMs, shownIndex, type GameEnding, type Loop, type Round } from '@/core';
-import { players } from '@/services/device';
-import type { Outcome } from '@/services/players';
+import { players, type Outcome } from '@/services/players';
 import {
   clockText,
   PillButton,

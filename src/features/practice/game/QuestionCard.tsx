@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { factText, shownQuestion, type Answer, type Fact } from '@/core';
-import { preferences } from '@/services/device';
+import { preferences } from '@/services/settings';
 import { speak } from '@/services/speech';
 import {
   Column,

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { justBeatRecord, openLoop, stepLoop, type Loop, type LoopInput, type Round } from '@/core';
-import { players } from '@/services/device';
 import { buzz } from '@/services/haptics';
+import { players } from '@/services/players';
 import { playSound, prepareSounds } from '@/services/sound';
 import { stopSpeaking } from '@/services/speech';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { hasBackend, sync } from '@/services/backend';
 import type { Player } from '@/services/players';
-import { waitingGames } from '@/services/sync';
+import { hasBackend } from '@/services/server';
+import { sync, waitingGames } from '@/services/sync';
 import { Column, LinkRow, Note, Picture, Problem, Spread } from '@/ui';
 import { t } from '../strings';
 import { BadgeShelf } from './BadgeShelf';

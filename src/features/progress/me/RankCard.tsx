@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nextRankGoal } from '@/core';
 import { AvatarGrid } from '@/features/profiles';
-import { players } from '@/services/device';
-import type { Player } from '@/services/players';
+import { players, type Player } from '@/services/players';
 import {
   Avatar,
   Card,

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { Irreversible } from '@/features/account';
 import { AddToDevice, DeleteProfile, NicknameField, usePupilForm } from '@/features/profiles';
-import { callAsAdult, deletePupil, renamePupil } from '@/services/backend';
-import { useAdult } from '@/services/device';
-import type { Pupil } from '@/services/firebase';
-import { Button, MenuDialog, Problem, showToast, words } from '@/ui';
+import { callAsAdult, deletePupil, renamePupil, useAdult } from '@/services/accounts';
+import type { Pupil } from '@/services/server';
+import { Button, Irreversible, MenuDialog, Problem, showToast, words } from '@/ui';
 import { t } from '../strings';
 
 interface Props {

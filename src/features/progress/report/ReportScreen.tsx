@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { factKey, factText, type Summary } from '@/core';
-import { Waiting } from '@/features/account';
-import { reachAsAdult, useAdultLive } from '@/services/backend';
-import type { Pupil } from '@/services/firebase';
-import { serverGames } from '@/services/history';
+import { reachAsAdult, useAdultLive } from '@/services/accounts';
+import { serverGames } from '@/services/players';
+import type { Pupil } from '@/services/server';
 import {
   Avatar,
   Card,
@@ -17,6 +16,7 @@ import {
   TitleBar,
   Txt,
   useViewport,
+  Waiting,
   words,
 } from '@/ui';
 import { StatisticsView } from '../statistics/StatisticsView';

@@ -1,5 +1,5 @@
 import { localDay } from '@/core';
-import type { Pupil } from '@/services/firebase';
+import type { Pupil } from '@/services/server';
 import { dayText } from '@/ui';
 import { t } from '../strings';
 

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { factText, type Answer } from '@/core';
-import { Waiting } from '@/features/account';
-import { once, useLive } from '@/services/backend';
-import type { HistoryLine, PupilRecords } from '@/services/firebase';
-import { Card, Dialog, Row, Tag, topicText, Txt } from '@/ui';
+import { once, useLive, type HistoryLine, type PupilRecords } from '@/services/server';
+import { Card, Dialog, Row, Tag, topicText, Txt, Waiting } from '@/ui';
 import { t } from '../strings';
 
 interface Props {

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '@/services/backend';
-import type { HistoryLine, PupilRecords } from '@/services/firebase';
-import { mergeHistory, type GameSource, type History } from '@/services/history';
+import { mergeHistory, type GameSource, type History } from '@/services/players';
+import { useOnline, type HistoryLine, type PupilRecords } from '@/services/server';
 import {
   Card,
   Column,

@@ -1,8 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { reachAsPupil } from '@/services/backend';
-import { players } from '@/services/device';
-import { deviceGames, serverGames } from '@/services/history';
-import type { Player } from '@/services/players';
+import { deviceGames, players, serverGames, type Player } from '@/services/players';
+import { reachAsPupil } from '@/services/server';
 import { Notice, Screen, TitleBar } from '@/ui';
 import { t } from '../strings';
 import { StatisticsView } from './StatisticsView';

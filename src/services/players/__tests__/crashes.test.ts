@@ -1,6 +1,6 @@
 import { planTask } from '@/core';
 import { memoryDisk } from '../../../../test/support/memoryDisk';
-import { deviceGames } from '../../history';
+import { deviceGames } from '../history';
 import { everythingOn, finish, LIA, MAX, play, switchOn, watched } from './device';
 
 const TASK = planTask(

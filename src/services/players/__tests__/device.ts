@@ -1,6 +1,6 @@
 import { FIRST_SETTINGS, markAnswer, planPractice } from '@/core';
-import { createPlayers } from '..';
-import { createShelf } from '../../storage';
+import { createShelf } from '../../storage/shelf';
+import { createPlayers } from '../createPlayers';
 
 export const LIA = { nickname: 'Lia', avatarId: 'fox' };
 export const MAX = { nickname: 'Max', avatarId: 'owl' };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { createShelf, storedValue } from '..';
 import { memoryDisk } from '../../../../test/support/memoryDisk';
+import { createShelf } from '../shelf';
+import { storedValue } from '../storedValue';
 
 let disk, clock, shelf;
 const stored = async (key) => (await createShelf(disk, clock).read(key, v.unknown())).value;

@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+import { useStore } from 'zustand';
+import { ADULT_ROLES } from '@/core';
+import type { Adult } from '../server/server';
+import { shelf } from '../storage/deviceStorage';
+import { storedValue } from '../storage/storedValue';
+
+/** Who is signed in, kept here so that knowing it needs neither Firebase nor a network. */
+export const account = storedValue(
+  shelf,
+  'account',
+  v.object({
+    adult: v.nullable(
+      v.object({
+        uid: v.string(),
+        displayName: v.string(),
+        role: v.nullable(v.picklist(ADULT_ROLES)),
+      }),
+    ),
+    handedOver: v.boolean(),
+  }),
+  { adult: null, handedOver: false },
+);
+
+export function useAdult(): Adult | null {
+  return useStore(account).adult;
+}

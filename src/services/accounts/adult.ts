@@ -1,0 +1,67 @@
+import type { AdultRole } from '@/core';
+import { Failure, reasonOf } from '../errors';
+import { players } from '../players/devicePlayers';
+import type { AdultServer } from '../server/adultServer';
+import { useOnline } from '../server/online';
+import type { Adult } from '../server/server';
+import { backendSetup, reachServer } from '../server/setup';
+import { sync } from '../sync/deviceSync';
+import { account } from './account';
+
+export async function reachAsAdult(): Promise<AdultServer> {
+  const { adult } = account.getState();
+  if (!adult) throw new Failure('signedOut');
+  return (await reachServer()).asAdult(adult.uid);
+}
+
+export const callAsAdult: AdultServer['call'] = async (name, input) =>
+  (await reachAsAdult()).call(name, input);
+
+export async function signInAdult(): Promise<Adult> {
+  const { askGoogle } = backendSetup();
+  if (!useOnline.getState()) throw new Failure('offline');
+  try {
+    const idToken = await askGoogle();
+    if (idToken === null) throw new Failure('signInCancelled');
+    return await (await reachServer()).signInAdult(idToken);
+  } catch (cause) {
+    const explained = ['signInCancelled', 'offline', 'notSetUp'].includes(reasonOf(cause));
+    throw explained ? cause : new Failure('signInRefused', { cause });
+  }
+}
+
+export async function signOutAdult(): Promise<void> {
+  await (await reachServer()).signOutAdult();
+  account.change({ adult: null });
+}
+
+export function noteRole(role: AdultRole): void {
+  const { adult } = account.getState();
+  if (adult && adult.role !== role) account.change({ adult: { ...adult, role } });
+}
+
+export async function chooseRole(role: AdultRole): Promise<void> {
+  noteRole((await callAsAdult('setRole', { role })).role);
+}
+
+export async function deletePupil(pupilId: string): Promise<void> {
+  await callAsAdult('deletePupil', { pupilId });
+  for (const { id, profile } of players.getState()) {
+    if (profile.link?.pupilId === pupilId) await sync.forget(id);
+  }
+}
+
+export async function deleteAccount(): Promise<void> {
+  const uid = account.getState().adult?.uid;
+  await callAsAdult('deleteAccount', null);
+  for (const { id, profile } of players.getState()) {
+    if (profile.link && profile.link.guardianId === uid) await sync.forget(id);
+  }
+  await signOutAdult();
+}
+
+export async function renamePupil(pupilId: string, nickname: string): Promise<void> {
+  const renamed = await callAsAdult('renamePupil', { pupilId, nickname });
+  const player = players.findPupil(pupilId);
+  if (player) players.changeProfile(player.id, renamed);
+}

@@ -1,0 +1,6 @@
+export * from './account';
+export * from './adult';
+export * from './enrol';
+export * from './lock';
+export * from './pin';
+export * from './useAdultLive';

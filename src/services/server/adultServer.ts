@@ -1,0 +1,27 @@
+import type { AdultDoc, TaskProgressDoc } from '@/core';
+import type { PupilRecords } from './pupilServer';
+import type { Call, ClassTask, LinkRequest, Pupil, SchoolClass, Watch } from './types';
+
+/** The server, as the signed-in teacher or parent sees it. */
+export interface AdultServer {
+  call: Call;
+  watchSelf: Watch<AdultDoc | null>;
+  recordsOf(pupilId: string): PupilRecords;
+
+  watchChildren: Watch<Pupil[]>;
+  watchOwnRequests: Watch<LinkRequest[]>;
+
+  watchClasses: Watch<SchoolClass[]>;
+  watchClass(classId: string): Watch<SchoolClass | null>;
+  renameClass(classId: string, name: string): Promise<void>;
+  countPupils(classId: string): Promise<number>;
+  watchRoster(classId: string): Watch<Pupil[]>;
+  watchPendingRequests(classId: string): Watch<LinkRequest[]>;
+
+  /** Newest first. */
+  watchTasks(classId: string, most?: number): Watch<ClassTask[]>;
+  watchTaskProgress(taskId: string): Watch<TaskProgressDoc[]>;
+  countFinished(taskId: string): Promise<number>;
+  saveTask(task: Omit<ClassTask, 'ownerId'>): Promise<void>;
+  deleteTask(taskId: string): Promise<void>;
+}

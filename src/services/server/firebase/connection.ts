@@ -1,0 +1,84 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFunctions, httpsCallable } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '@/core';
+import { Failure } from '../../errors';
+import type { Call } from '../types';
+import { createListeners, type Listeners } from './listeners';
+import type { FirebaseSettings } from './settings';
+import { toFailure } from './toFailure';
+
+/** One sign-in: a named Firebase app of its own. Everything on it fails with a `Failure`. */
+export interface Connection extends Listeners {
+  /**
+   * One read or write, through Firestore Lite. Unlike the full SDK it fails when offline, so a
+   * write that the user was told had failed is not sent later behind their back.
+   */
+  request<Result>(send: (db: Firestore) => Promise<Result>, patienceMs?: number): Promise<Result>;
+  call: Call;
+  callSignedOut: Call;
+  withAuth<Result>(act: (auth: Auth) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const REQUEST_PATIENCE_MS = 20_000;
+const CALL_PATIENCE_MS = 60_000;
+
+export function connect(
+  settings: FirebaseSettings,
+  persistence: Persistence,
+  name: string,
+): Connection {
+  const app = initializeApp(settings.project, name);
+  const auth = initializeAuth(app, { persistence });
+  settings.configure?.(app);
+  const listeners = createListeners(app, signedIn);
+  let wasCutOff = false;
+
+  async function signedIn(): Promise<void> {
+    await auth.authStateReady();
+    if (!auth.currentUser) throw new Failure('signedOut');
+  }
+
+  async function attempt<Result>(work: () => Promise<Result>, patienceMs: number): Promise<Result> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const silence = new Promise<never>((_, reject) => {
+      timer = setTimeout(() => reject(new Failure('offline')), patienceMs);
+    });
+    try {
+      const result = await Promise.race([work(), silence]);
+      // The phone does not report every cut, but a request that works again shows its end.
+      if (wasCutOff) listeners.reconnect();
+      wasCutOff = false;
+      return result;
+    } catch (error) {
+      const failure = toFailure(error);
+      wasCutOff ||= failure.reason === 'offline';
+      throw failure;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  const invoke: Call = async (callName, input) => {
+    const reply = await httpsCallable(getFunctions(app, FUNCTIONS_REGION), callName)(input);
+    return reply.data as never;
+  };
+
+  return {
+    ...listeners,
+    request: (send, patienceMs = REQUEST_PATIENCE_MS) =>
+      attempt(() => signedIn().then(() => send(getFirestore(app))), patienceMs),
+    call: (callName, input) =>
+      attempt(async () => {
+        await signedIn();
+        // If the token can't be renewed, the SDK would make the call as nobody instead of failing.
+        await auth.currentUser?.getIdToken();
+        return invoke(callName, input);
+      }, CALL_PATIENCE_MS),
+    callSignedOut: (callName, input) => attempt(() => invoke(callName, input), CALL_PATIENCE_MS),
+    withAuth: (act) => attempt(() => act(auth), REQUEST_PATIENCE_MS),
+    close: () => deleteApp(app),
+  };
+}

@@ -1,0 +1,53 @@
+import {
+  collection,
+  documentId,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type DocumentData,
+} from 'firebase/firestore/lite';
+import { markAnswer, type AnswerDoc, type GameDoc, type Summary } from '@/core';
+import type { PupilRecords } from '../pupilServer';
+import type { Pupil } from '../types';
+import type { Connection } from './connection';
+
+export function toPupil(fields: DocumentData): Pupil {
+  return { ...(fields as Pupil), lastActiveAt: fields.lastActiveAt?.toMillis() ?? null };
+}
+
+export function pupilRecords(
+  { request, watchDocument }: Connection,
+  pupilId: string,
+): PupilRecords {
+  return {
+    watchPupil: watchDocument(`pupils/${pupilId}`, toPupil),
+    watchSummary: watchDocument(`summaries/${pupilId}`, ({ id, ...summary }) => summary as Summary),
+
+    readGames: (count, after) =>
+      request(async (db) => {
+        const theirs = where('pupilId', '==', pupilId);
+        const newestFirst = [orderBy('finishedAt', 'desc'), orderBy(documentId(), 'desc')];
+        const from = after ? [startAfter(after.finishedAt, after.id)] : [];
+        const page = await getDocs(
+          query(collection(db, 'games'), theirs, ...newestFirst, ...from, limit(count)),
+        );
+        return page.docs.map((found) => {
+          const { stamp, ...game } = found.data() as GameDoc;
+          // The server's marking stands over the score that the device sent.
+          return { ...game, ...stamp, id: found.id };
+        });
+      }),
+
+    readAnswers: (gameId) =>
+      request(async (db) => {
+        // An answer's `index` is its only indexed field, so no other can be filtered on.
+        const inOrder = query(collection(db, 'games', gameId, 'answers'), orderBy('index'));
+        return (await getDocs(inOrder)).docs
+          .map((found) => found.data() as AnswerDoc)
+          .map((answer) => markAnswer(answer, answer.given, answer.ms));
+      }),
+  };
+}

@@ -1,0 +1,48 @@
+import { GoogleAuthProvider, signInWithCredential, signOut, type Persistence } from 'firebase/auth';
+import { doc, getDoc } from 'firebase/firestore/lite';
+import type { AdultDoc } from '@/core';
+import type { PupilServer } from '../pupilServer';
+import type { Server } from '../server';
+import { adultServer } from './adultServer';
+import { connect, type Connection } from './connection';
+import { pupilServer } from './pupilServer';
+import type { FirebaseSettings } from './settings';
+
+/** Sign-ins are stored under `device`, and each is started when it is first needed. */
+export function createServer(
+  settings: FirebaseSettings,
+  persistence: Persistence,
+  device: string,
+): Server {
+  const connections = new Map<string, Connection>();
+  const pupils = new Map<string, PupilServer>();
+
+  function connection(user: string): Connection {
+    const open = connections.get(user) ?? connect(settings, persistence, `${device}-${user}`);
+    connections.set(user, open);
+    return open;
+  }
+
+  return {
+    callSignedOut: (name, input) => connection('nobody').callSignedOut(name, input),
+    signOutAdult: () => connection('adult').withAuth(signOut),
+    asAdult: (uid) => adultServer(connection('adult'), uid),
+    reconnect: () => connections.forEach((open) => open.reconnect()),
+    close: () => Promise.all([...connections.values()].map((open) => open.close())),
+
+    asPupil(pupilId) {
+      const pupil = pupils.get(pupilId) ?? pupilServer(connection(`pupil-${pupilId}`), pupilId);
+      pupils.set(pupilId, pupil);
+      return pupil;
+    },
+
+    async signInAdult(googleIdToken) {
+      const { withAuth, request } = connection('adult');
+      const credential = GoogleAuthProvider.credential(googleIdToken);
+      const { user } = await withAuth((auth) => signInWithCredential(auth, credential));
+      const found = await request((db) => getDoc(doc(db, 'adults', user.uid)));
+      const role = (found.data() as AdultDoc | undefined)?.role ?? null;
+      return { uid: user.uid, displayName: user.displayName ?? '', role };
+    },
+  };
+}

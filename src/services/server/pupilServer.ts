@@ -1,0 +1,43 @@
+import type {
+  Answer,
+  AvatarId,
+  ChallengeProgress,
+  Game,
+  Summary,
+  Tally,
+  TaskProgressDoc,
+} from '@/core';
+import type { Call, ClassTask, Duel, HistoryLine, Pupil, Watch } from './types';
+
+/** What a pupil and their adults can all read about that pupil. */
+export interface PupilRecords {
+  watchPupil: Watch<Pupil | null>;
+  watchSummary: Watch<Summary | null>;
+  /** Newest first. */
+  readGames(count: number, after?: HistoryLine): Promise<HistoryLine[]>;
+  readAnswers(gameId: string): Promise<Answer[]>;
+}
+
+/** The server, as one signed-in pupil sees it. */
+export interface PupilServer extends PupilRecords {
+  call: Call;
+  signIn(token: string): Promise<unknown>;
+  signOut(): Promise<void>;
+
+  sendGame(game: Game): Promise<void>;
+  /** The summary revision that counted a sent game, or null while it waits to be counted. */
+  readStamp(gameId: string): Promise<number | null>;
+  readSummary(): Promise<Summary | undefined>;
+  saveAvatar(avatarId: AvatarId): Promise<void>;
+
+  watchTasks(classId: string): Watch<ClassTask[]>;
+  watchTaskProgress: Watch<TaskProgressDoc[]>;
+
+  setOnline(online: boolean): Promise<void>;
+  watchClassmates(classId: string): Watch<Pupil[]>;
+  /** At most one: the pupil's latest challenge, in whatever state. */
+  watchLatestChallenge: Watch<Duel[]>;
+  watchChallenge(challengeId: string): Watch<Duel | null>;
+  watchProgress(challengeId: string, pupilId: string): Watch<ChallengeProgress | null>;
+  sendProgress(challengeId: string, tally: Tally): Promise<void>;
+}

@@ -1,0 +1,22 @@
+import type { AdultRole } from '@/core';
+import type { AdultServer } from './adultServer';
+import type { PupilServer } from './pupilServer';
+import type { Call } from './types';
+
+export interface Adult {
+  uid: string;
+  displayName: string;
+  /** Null until they have said whether they are a teacher or a parent. */
+  role: AdultRole | null;
+}
+
+export interface Server {
+  callSignedOut: Call;
+  signInAdult(googleIdToken: string): Promise<Adult>;
+  signOutAdult(): Promise<void>;
+  asAdult(uid: string): AdultServer;
+  /** The same object every time for one pupil. */
+  asPupil(pupilId: string): PupilServer;
+  reconnect(): void;
+  close(): Promise<unknown>;
+}

@@ -1,0 +1,37 @@
+import type {
+  Answer,
+  CallName,
+  Calls,
+  ChallengeDoc,
+  ClassDoc,
+  GameLine,
+  LinkRequestDoc,
+  PupilDoc,
+  TaskDoc,
+} from '@/core';
+import type { Failure } from '../errors';
+
+export type Call = <Name extends CallName>(
+  name: Name,
+  input: Calls[Name]['input'],
+) => Promise<Calls[Name]['output']>;
+
+/** Follows data on the server until the returned function is called. */
+export type Watch<Value> = (
+  onValue: (value: Value) => void,
+  onFailure: (failure: Failure) => void,
+) => () => void;
+
+export type WithId<Fields> = Fields & { id: string };
+
+export type Pupil = WithId<PupilDoc<number>>;
+export type SchoolClass = WithId<ClassDoc>;
+export type ClassTask = WithId<TaskDoc>;
+export type LinkRequest = WithId<LinkRequestDoc>;
+export type Duel = WithId<ChallengeDoc>;
+
+export interface HistoryLine extends GameLine {
+  taskDeleted?: true;
+  /** Present when the game is on this device. */
+  answers?: Answer[];
+}

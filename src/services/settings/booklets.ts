@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { shelf } from '../storage/deviceStorage';
+import * as field from '../storage/fields';
+import { storedValue } from '../storage/storedValue';
+
+const bookletSchema = v.object({
+  id: v.string(),
+  /** The adult who was signed in, if one was. */
+  ownerId: field.textOrNull,
+  title: v.string(),
+  operation: field.operation,
+  level: field.level,
+  withAnswers: v.boolean(),
+  seed: field.count,
+  createdAt: field.time,
+});
+
+export type BookletRecord = v.InferOutput<typeof bookletSchema>;
+
+/** Recent booklets, newest first. Their pages are rebuilt from the seed. */
+export const booklets = storedValue(
+  shelf,
+  'booklets',
+  v.object({ recent: v.array(bookletSchema) }),
+  { recent: [] },
+);

@@ -1,0 +1,2 @@
+export * from './booklets';
+export * from './preferences';

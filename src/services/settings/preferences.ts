@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+import { setHapticsOn } from '../haptics';
+import { setSoundOn } from '../sound';
+import { shelf } from '../storage/deviceStorage';
+import { storedValue } from '../storage/storedValue';
+
+export const preferences = storedValue(
+  shelf,
+  'preferences',
+  v.object({ sound: v.boolean(), haptics: v.boolean() }),
+  { sound: true, haptics: true },
+);
+
+preferences.subscribe(({ sound, haptics }) => {
+  setSoundOn(sound);
+  setHapticsOn(haptics);
+});

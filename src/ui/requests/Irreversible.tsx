@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { HoldButton } from '../controls/HoldButton';
+import { Problem } from '../feedback/Problem';
+import { Txt } from '../text/Txt';
+import { useAction } from './useAction';
+
+interface Props {
+  /** Says what will be lost. */
+  warning: string;
+  label: string;
+  work: () => Promise<unknown>;
+}
+
+/** The last step of anything that can't be undone. */
+export function Irreversible({ warning, label, work }: Props): ReactNode {
+  const action = useAction();
+  return (
+    <>
+      <Txt>{warning}</Txt>
+      <Problem text={action.problem} />
+      <HoldButton label={label} busy={action.busy} onHeld={() => action.run(work)} />
+    </>
+  );
+}
