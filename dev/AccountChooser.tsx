@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { create } from 'zustand';
-import { Button, Dialog, Field, LinkRow, Picture, PillButton } from '@/ui';
+import { Button, Dialog, Field, MenuRow, Picture, PillButton } from '@/ui';
 import { SAMPLE_PARENT, SAMPLE_TEACHER, testIdToken } from './testLogins';
 
 const usePrompt = create<{ resolve?: (idToken: string | null) => void }>(() => ({}));
@@ -21,12 +21,12 @@ export function AccountChooser(): ReactNode {
   };
   return (
     <Dialog title="Test sign-in" onClose={() => answer(null)}>
-      <LinkRow
+      <MenuRow
         lead={<Picture name="school" size={32} />}
         label={SAMPLE_TEACHER}
         onPress={() => answer(testIdToken(SAMPLE_TEACHER))}
       />
-      <LinkRow
+      <MenuRow
         lead={<Picture name="house" size={32} />}
         label={SAMPLE_PARENT}
         onPress={() => answer(testIdToken(SAMPLE_PARENT))}

@@ -1,6 +1,6 @@
 import { hideAsync } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
-import { Button, Notice, Screen, words } from '@/ui';
+import { Button, EmptyState, Screen, words } from '@/ui';
 import { t } from './strings';
 
 /** Turns a crash into a way to start again. Games are saved answer by answer, so none is lost. */
@@ -19,14 +19,14 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
     if (!this.state.crashed) return this.props.children;
     return (
       <Screen>
-        <Notice mood="thinking" title={t('crashed')} detail={t('crashedDetail')}>
+        <EmptyState mood="thinking" title={t('crashed')} detail={t('crashedDetail')}>
           <Button
             centered
             icon="refresh"
             label={words('retry')}
             onPress={() => this.setState({ crashed: false })}
           />
-        </Notice>
+        </EmptyState>
       </Screen>
     );
   }

@@ -3,9 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { shelf } from '@/services/storage';
+import { storage } from '@/services/storage';
 import { startSync } from '@/services/sync';
-import { loadMotion, Notice, Screen, TapShield, ToastHost } from '@/ui';
+import { loadMotion, EmptyState, Screen, TapShield, ToastHost } from '@/ui';
 import { CrashGuard } from './CrashGuard';
 import { AppNavigator } from './navigation/AppNavigator';
 import { t } from './strings';
@@ -28,13 +28,13 @@ function afterFirstScreen(): void {
 
 function Screens(): ReactNode {
   const startup = useStartup();
-  const notSaving = useStore(shelf.failing);
+  const notSaving = useStore(storage.failing);
 
   if (startup === 'loading') return null;
   if (startup === 'openElsewhere') {
     return (
       <Screen>
-        <Notice mood="asleep" title={t('elsewhere')} detail={t('elsewhereDetail')} />
+        <EmptyState mood="asleep" title={t('elsewhere')} detail={t('elsewhereDetail')} />
       </Screen>
     );
   }

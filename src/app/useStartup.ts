@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { shelf, whenOpenedElsewhere } from '@/services/storage';
+import { storage, whenOpenedElsewhere } from '@/services/storage';
 import { fontFiles, iconFont } from '@/ui';
 import { loadDevice } from './loadDevice';
 
@@ -15,7 +15,7 @@ async function openStorage(): Promise<void> {
   await loadDevice();
   useStorage.setState('ready');
   whenOpenedElsewhere(() => {
-    shelf.halt();
+    storage.halt();
     useStorage.setState('openElsewhere');
   });
 }

@@ -47,17 +47,17 @@ test('a class, a task and a game, from sign-in to deletion', async () => {
     details: { reason: 'notAllowed' },
   });
 
-  const [desk, tablet] = [teacher, lia].map(({ uid }) =>
+  const [client, tablet] = [teacher, lia].map(({ uid }) =>
     devices.authenticatedContext(uid).firestore(),
   );
-  const task = await desk.collection('tasks').add(sampleTask(teacher.uid, classId));
+  const task = await client.collection('tasks').add(sampleTask(teacher.uid, classId));
   const progressPath = `taskProgress/${task.id}_${lia.uid}`;
   await eventually(progressPath, ({ state }) => state === 'assigned');
 
   const game = sampleGame('1111111100', { type: 'task', taskId: task.id, taskTitle: 'Bonds' });
   await writeTogether(tablet, gameWrites(game, lia.uid));
   expect((await eventually(progressPath, ({ state }) => state === 'done')).score).toBe(8);
-  expect((await desk.doc(`summaries/${lia.uid}`).get()).data().totalCorrect).toBe(8);
+  expect((await client.doc(`summaries/${lia.uid}`).get()).data().totalCorrect).toBe(8);
 
   await task.delete();
   await eventually(`games/${game.id}`, ({ taskDeleted }) => taskDeleted);

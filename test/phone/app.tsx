@@ -3,7 +3,7 @@ import { cleanup, fireEvent, render, screen } from '@testing-library/react-nativ
 import { loadDevice } from '@/app/loadDevice';
 import { Tallyhop } from '@/app/Tallyhop';
 import { players } from '@/services/players';
-import { shelf } from '@/services/storage';
+import { storage } from '@/services/storage';
 import { loadMotion } from '@/ui';
 import { tap, wait } from './system';
 
@@ -15,7 +15,7 @@ const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 beforeAll(loadMotion);
 afterEach(async () => {
   const heard = complaints.flatMap((spy) => spy.mock.calls);
-  await shelf.settled();
+  await storage.settled();
   await AsyncStorage.clear();
   jest.clearAllMocks();
   expect(heard).toEqual([]);
@@ -24,7 +24,7 @@ afterEach(async () => {
 /** Starts the whole app from what is on the disk, after adding any players named. */
 export async function openApp(...nicknames) {
   cleanup();
-  await shelf.settled();
+  await storage.settled();
   await loadDevice();
   for (const nickname of nicknames) players.add({ nickname, avatarId: 'fox' });
   render(<Tallyhop />);

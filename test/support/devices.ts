@@ -5,7 +5,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { FIRST_SETTINGS, markAnswer, planPractice } from '@/core';
 import { createPlayers } from '@/services/players/createPlayers';
 import { createServer } from '@/services/server/firebase/server';
-import { createShelf } from '@/services/storage/shelf';
+import { createRecordStore } from '@/services/storage/recordStore';
 import { createSync } from '@/services/sync/createSync';
 import { testIdToken } from '../../dev/testLogins';
 import { memoryDisk } from './memoryDisk';
@@ -36,14 +36,14 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
       new Promise((resolve) => setTimeout(() => running.has(close) && resolve(), ms).unref()),
     ...given.clock,
   };
-  const shelf = createShelf(disk, clock);
-  const players = createPlayers(shelf, clock, randomUUID);
+  const storage = createRecordStore(disk, clock);
+  const players = createPlayers(storage, clock, randomUUID);
   const sync = createSync({ players, clock, reachServer: async () => server });
   await players.load();
 
   async function close() {
     running.delete(close);
-    shelf.halt();
+    storage.halt();
     stops.forEach((stop) => stop());
     network.close();
     await server.close();
@@ -63,10 +63,10 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
     restart: () => close().then(() => openDevice({ name, disk, ...given })),
 
     /** Signs a pupil in, as a new profile or the given one, and gives the profile's id. */
-    async enrol({ token, summary, nickname, avatarId, ...link }, id = null) {
-      await server.asPupil(link.pupilId).signIn(token);
+    async enrol({ token, summary, nickname, avatarId, ...enrolment }, id = null) {
+      await server.asPupil(enrolment.pupilId).signIn(token);
       id ??= players.add({ nickname, avatarId });
-      players.changeProfile(id, { link });
+      players.changeProfile(id, { enrolment });
       return id;
     },
 
@@ -84,7 +84,8 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
     /** Syncs until the server has counted every game, and the device has taken the summary. */
     async drain() {
       await sync.run();
-      const counted = ({ profile, ledger }) => !profile.link || ledger.stamped === ledger.games;
+      const counted = ({ profile, ledger }) =>
+        !profile.enrolment || ledger.stamped === ledger.games;
       do {
         await until(() => players.getState().every(counted), 120_000);
         await sync.run();

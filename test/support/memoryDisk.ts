@@ -1,4 +1,4 @@
-import type { Disk } from '@/services/storage/shelf';
+import type { Disk } from '@/services/storage/recordStore';
 
 /** A device's storage, kept in memory. Tests look at it, or damage it, through `entries`. */
 export function memoryDisk(): Disk & { entries: Map<string, string> } {

@@ -4,145 +4,147 @@ import { stayOnline } from '@/services/challenge';
 import { Failure } from '@/services/errors';
 import { adminDb } from '../support/admin';
 import { seen, until } from '../support/devices';
-import { duelWhen, joinDuel, startDuel, withDesk } from '../support/duels';
+import { challengeWhen, joinChallenge, startChallenge, withClient } from '../support/challenges';
 import { newPupil, school } from './school';
 
 const HOUR_MS = 3_600_000;
 const finish = (correct) => ({ answered: 10, correct });
-const sees = ({ desk }, { pupilId }, answered) =>
-  until(() => desk.getState().progress[pupilId]?.answered === answered);
+const sees = ({ client }, { pupilId }, answered) =>
+  until(() => client.getState().progress[pupilId]?.answered === answered);
 
 afterAll(() => adminDb.terminate());
 
-async function liveDuel(anaClock = {}, benClock = {}) {
-  const ana = withDesk(await newPupil({ clock: anaClock }));
-  const ben = withDesk(await newPupil({ clock: benClock }));
+async function liveChallenge(anaClock = {}, benClock = {}) {
+  const ana = withClient(await newPupil({ clock: anaClock }));
+  const ben = withClient(await newPupil({ clock: benClock }));
   await ben.own.setOnline(true);
-  const { id } = await startDuel(ana, ben);
+  const { id } = await startChallenge(ana, ben);
   return { ana, ben, id, stored: adminDb.doc(`challenges/${id}`) };
 }
 
 async function agreedResult(...players) {
-  const [one, other] = await Promise.all(players.map((player) => duelWhen(player, 'finished')));
+  const [one, other] = await Promise.all(
+    players.map((player) => challengeWhen(player, 'finished')),
+  );
   expect(one).toEqual(other);
   return [one.winnerId, one.reason];
 }
 
-test('two desks agree on the winner, and move on to a rematch', async () => {
-  const { ana, ben, id } = await liveDuel();
-  const links = [joinDuel(ana), joinDuel(ben)];
-  links[0].report(finish(7));
+test('two clients agree on the winner, and move on to a rematch', async () => {
+  const { ana, ben, id } = await liveChallenge();
+  const feeds = [joinChallenge(ana), joinChallenge(ben)];
+  feeds[0].report(finish(7));
   await sees(ben, ana, 10);
-  links[1].report(finish(9));
+  feeds[1].report(finish(9));
   expect(await agreedResult(ana, ben)).toEqual([ben.pupilId, 'higherScore']);
 
-  const rematch = await startDuel(ana, ben);
+  const rematch = await startChallenge(ana, ben);
   expect(rematch.id).not.toBe(id);
-  expect(ana.desk.getState().progress).toEqual({});
-  await ben.desk.answer('leaveChallenge', rematch.id);
+  expect(ana.client.getState().progress).toEqual({});
+  await ben.client.answer('leaveChallenge', rematch.id);
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'forfeit']);
 });
 
-test("desks keep the server's time on wrong clocks, and when a clock is put right", async () => {
+test("clients keep the server's time on wrong clocks, and when a clock is put right", async () => {
   let slowBy = HOUR_MS;
-  const { ana, ben, id } = await liveDuel(
+  const { ana, ben, id } = await liveChallenge(
     { now: () => Date.now() - slowBy },
     { now: () => Date.now() + 30 * HOUR_MS },
   );
-  const minutesOut = ({ desk }) => Math.round(Math.abs(desk.now() - Date.now()) / 60_000);
+  const minutesOut = ({ client }) => Math.round(Math.abs(client.now() - Date.now()) / 60_000);
   expect([ana, ben].map(minutesOut)).toEqual([0, 0]);
   expect(ben.network.requests).not.toContain('settleChallenge');
 
   slowBy = 0;
-  await ana.desk.answer('leaveChallenge', id);
+  await ana.client.answer('leaveChallenge', id);
   expect(minutesOut(ana)).toBe(0);
 });
 
 test('a lost reply to the last answer keeps the first finishing time', async () => {
-  const { ana, ben } = await liveDuel();
+  const { ana, ben } = await liveChallenge();
   const lost = ana.network.lose('reply', 'commit');
-  const link = joinDuel(ana, finish(8));
+  const feed = joinChallenge(ana, finish(8));
   await lost;
-  await until(() => ana.desk.getState().progress[ana.pupilId]?.doneAt);
-  joinDuel(ben, finish(8));
+  await until(() => ana.client.getState().progress[ana.pupilId]?.doneAt);
+  joinChallenge(ben, finish(8));
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'quicker']);
-  expect(link.refusals).toBe(0);
+  expect(feed.refusals).toBe(0);
 });
 
 test('a last answer that is denied once, as after a failed look-up, is sent again', async () => {
-  const { ana, ben } = await liveDuel();
+  const { ana, ben } = await liveChallenge();
   jest.spyOn(ana.own, 'sendProgress').mockRejectedValueOnce(new Failure('denied'));
-  joinDuel(ana, finish(9));
-  joinDuel(ben, finish(8));
+  joinChallenge(ana, finish(9));
+  joinChallenge(ben, finish(8));
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
 });
 
 test('a write refused because time has just run out leads to the result', async () => {
-  const { ana, ben, stored } = await liveDuel();
-  const link = joinDuel(ana, { answered: 1, correct: 1 });
-  joinDuel(ben);
+  const { ana, ben, stored } = await liveChallenge();
+  const feed = joinChallenge(ana, { answered: 1, correct: 1 });
+  joinChallenge(ben);
   await sees(ben, ana, 1);
   await stored.update({ endsAt: Date.now() - 1 });
-  link.report({ answered: 2, correct: 2 });
+  feed.report({ answered: 2, correct: 2 });
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
-  expect(link.refusals).toBe(0);
+  expect(feed.refusals).toBe(0);
 });
 
 test.each([
   ['a count that falls', () => {}, 1],
   ['a lost sign-in', ({ own }) => own.signOut(), 4],
 ])('%s is reported as a refusal while the challenge goes on', async (_, spoil, answered) => {
-  const { ana, id } = await liveDuel();
+  const { ana, id } = await liveChallenge();
   await ana.own.sendProgress(id, { answered: 3, correct: 0 });
   await spoil(ana);
-  const link = joinDuel(ana, { answered, correct: 0 });
-  await until(() => link.refusals);
-  expect(ana.desk.getState().duel.state).toBe('live');
-  ana.desk.close();
+  const feed = joinChallenge(ana, { answered, correct: 0 });
+  await until(() => feed.refusals);
+  expect(ana.client.getState().challenge.state).toBe('live');
+  ana.client.close();
 });
 
 test('a short cut resumes, in both directions', async () => {
-  const { ana, ben } = await liveDuel();
-  const links = [joinDuel(ana), joinDuel(ben)];
+  const { ana, ben } = await liveChallenge();
+  const feeds = [joinChallenge(ana), joinChallenge(ben)];
   await sees(ana, ben, 0);
   ana.network.cut();
-  for (const link of links) link.report({ answered: 4, correct: 4 });
+  for (const feed of feeds) feed.report({ answered: 4, correct: 4 });
   await sleep(1500);
   ana.network.mend();
   await Promise.all([sees(ana, ben, 4), sees(ben, ana, 4)]);
 
-  links.forEach((link, place) => link.report(finish(10 - place)));
+  feeds.forEach((feed, place) => feed.report(finish(10 - place)));
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
-  expect(links[0].refusals).toBe(0);
+  expect(feeds[0].refusals).toBe(0);
 });
 
-test('a long cut gives the other pupil the win, on both desks', async () => {
-  const { ana, ben, stored } = await liveDuel();
+test('a long cut gives the other pupil the win, on both clients', async () => {
+  const { ana, ben, stored } = await liveChallenge();
   ana.network.cut();
-  const [link] = [joinDuel(ana), joinDuel(ben)];
+  const [feed] = [joinChallenge(ana), joinChallenge(ben)];
   const heartbeatAt = Timestamp.fromMillis(Date.now() - 14_500);
   await stored.collection('progress').doc(ana.pupilId).update({ heartbeatAt });
-  await duelWhen(ben, 'finished');
+  await challengeWhen(ben, 'finished');
 
   ana.network.mend();
   expect(await agreedResult(ana, ben)).toEqual([ben.pupilId, 'disconnect']);
-  expect(link.refusals).toBe(0);
+  expect(feed.refusals).toBe(0);
 });
 
 describe('a challenge that is erased with the opponent ends as cancelled', () => {
   test.each([
-    ['in mid-game', (ana) => joinDuel(ana)],
-    ['after finishing', (ana) => joinDuel(ana, finish(5))],
+    ['in mid-game', (ana) => joinChallenge(ana)],
+    ['after finishing', (ana) => joinChallenge(ana, finish(5))],
     ['with only Home open', () => null],
   ])('for a device that was cut off %s', async (_, open) => {
-    const { ana, ben, id } = await liveDuel();
+    const { ana, ben, id } = await liveChallenge();
     ana.network.cut();
-    const link = open(ana);
+    const feed = open(ana);
     await school.teacher.call('deletePupil', { pupilId: ben.pupilId });
     ana.network.mend();
     ana.server.reconnect();
-    expect(await duelWhen(ana, 'cancelled')).toMatchObject({ id, reason: 'leftClass' });
-    expect(link?.refusals).toBeFalsy();
+    expect(await challengeWhen(ana, 'cancelled')).toMatchObject({ id, reason: 'leftClass' });
+    expect(feed?.refusals).toBeFalsy();
   });
 });
 

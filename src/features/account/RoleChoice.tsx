@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { chooseRole, signOutAdult } from '@/services/accounts';
 import {
   Column,
-  LinkRow,
+  MenuRow,
   Loading,
-  Notice,
+  EmptyState,
   PictureWell,
   Problem,
   Screen,
@@ -30,10 +30,10 @@ export function RoleChoice(): ReactNode {
         <Loading />
       ) : (
         <Column>
-          <Notice mood="waving" title={t('role.title')} />
+          <EmptyState mood="waving" title={t('role.title')} />
           <Problem text={action.problem} />
           {ROLES.map(({ role, picture, hue }) => (
-            <LinkRow
+            <MenuRow
               key={role}
               lead={<PictureWell name={picture} hue={hue} size={72} />}
               label={t(`role.${role}`)}

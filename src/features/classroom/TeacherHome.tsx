@@ -7,8 +7,8 @@ import { once, type SchoolClass } from '@/services/server';
 import {
   Button,
   Dialog,
-  LinkRow,
-  Notice,
+  MenuRow,
+  EmptyState,
   PictureWell,
   Screen,
   Section,
@@ -60,7 +60,7 @@ export function TeacherHome({ inFront, onClass, onFamily, ...home }: Props): Rea
     >
       {!classes.value && <Waiting on={[classes]} />}
       {classes.value?.length === 0 && (
-        <Notice mood="waving" title={t('home.none')} detail={t('home.noneDetail')} />
+        <EmptyState mood="waving" title={t('home.none')} detail={t('home.noneDetail')} />
       )}
       <Tiles columns={columns}>
         {[...(classes.value ?? [])]
@@ -78,7 +78,7 @@ export function TeacherHome({ inFront, onClass, onFamily, ...home }: Props): Rea
       <Section title={t('detail.more')}>
         <Tiles columns={columns}>
           <WorksheetsRow onPress={home.onWorksheets} />
-          <LinkRow
+          <MenuRow
             lead={<PictureWell name="house" hue="orange" size={44} />}
             label={t('home.family')}
             detail={t('home.familyDetail')}
@@ -112,7 +112,7 @@ function ClassRow({ schoolClass, place, counting, onPress }: RowProps): ReactNod
   const count = useAdultLive(counting ? id : null, (server) => once(server.countPupils(id))).value;
   const code = workingCode(schoolClass, useNow(60_000));
   return (
-    <LinkRow
+    <MenuRow
       lead={
         <PictureWell
           name="school"
@@ -125,6 +125,6 @@ function ClassRow({ schoolClass, place, counting, onPress }: RowProps): ReactNod
       onPress={onPress}
     >
       <Tag large={!tight} hue="sand" label={code?.text ?? t('code.none')} />
-    </LinkRow>
+    </MenuRow>
   );
 }

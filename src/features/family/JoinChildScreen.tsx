@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { CodeField, NicknameField, usePupilForm } from '@/features/profiles';
 import { adoptProfile, callAsAdult, joinChildToClass } from '@/services/accounts';
 import { usePlayer } from '@/services/players';
-import { Button, Note, Problem, Screen, showToast, TitleBar } from '@/ui';
+import { Button, InfoCard, Problem, Screen, showToast, TitleBar } from '@/ui';
 import { t } from './strings';
 
 /** A child of this parent's, or a device-only profile that becomes one by joining. */
@@ -56,8 +56,8 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
     >
       <CodeField {...form.code} />
       <NicknameField {...form.nickname} {...(taken && { refusal: t('join.taken') })} />
-      <Note icon="school" text={t(child ? 'join.about' : 'link.about')} />
-      {child?.inClass && <Note hue="gold" icon="alert-circle" text={t('join.moving')} />}
+      <InfoCard icon="school" text={t(child ? 'join.about' : 'link.about')} />
+      {child?.inClass && <InfoCard hue="gold" icon="alert-circle" text={t('join.moving')} />}
     </Screen>
   );
 }

@@ -6,8 +6,8 @@ import { useAdultLive } from '@/services/accounts';
 import { usePlayers } from '@/services/players';
 import {
   Button,
-  LinkRow,
-  Notice,
+  MenuRow,
+  EmptyState,
   PictureWell,
   Screen,
   Section,
@@ -32,7 +32,7 @@ export function ParentHome(props: Props): ReactNode {
   const requests = useAdultLive(uid, (server) => server.watchOwnRequests).value ?? [];
   const deviceOnly = usePlayers().filter(
     ({ id, profile }) =>
-      !profile.link &&
+      !profile.enrolment &&
       !requests.some(({ profileId, state }) => profileId === id && state !== 'declined'),
   );
 
@@ -47,7 +47,7 @@ export function ParentHome(props: Props): ReactNode {
       ))}
       {!children.value && <Waiting on={[children]} />}
       {children.value?.length === 0 && deviceOnly.length === 0 && (
-        <Notice mood="waving" title={t('none')} detail={t('noneDetail')} />
+        <EmptyState mood="waving" title={t('none')} detail={t('noneDetail')} />
       )}
       {children.value && children.value.length > 0 && (
         <Tiles columns={columns}>
@@ -66,7 +66,7 @@ export function ParentHome(props: Props): ReactNode {
         </Section>
       )}
       <Tiles columns={columns}>
-        <LinkRow
+        <MenuRow
           lead={<PictureWell name="school" hue="blue" size={44} />}
           label={t('link.title')}
           detail={t('link.detail')}

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { callAsAdult, completeLink } from '@/services/accounts';
 import { usePlayer } from '@/services/players';
 import type { LinkRequest } from '@/services/server';
-import { Note, PillButton, useAction, words } from '@/ui';
+import { InfoCard, PillButton, useAction, words } from '@/ui';
 import { t } from './strings';
 
 const HUES = { pending: 'blue', approved: 'green', declined: 'coral' } as const;
@@ -11,7 +11,7 @@ export function RequestCard({ request }: { request: LinkRequest }): ReactNode {
   const action = useAction();
   const { id: linkId, state, nickname: name, profileId } = request;
   const asker = usePlayer(profileId ?? undefined);
-  const toMerge = state === 'approved' && !asker?.profile.link ? asker : undefined;
+  const toMerge = state === 'approved' && !asker?.profile.enrolment ? asker : undefined;
 
   const finish = (): void =>
     action.run(() =>
@@ -27,13 +27,13 @@ export function RequestCard({ request }: { request: LinkRequest }): ReactNode {
     ? words('retry')
     : t(state === 'pending' ? 'link.withdraw' : 'link.dismiss');
   return (
-    <Note
+    <InfoCard
       hue={HUES[state]}
       icon="link"
       text={t(`link.${state}`, { name })}
       problem={action.problem}
     >
       <PillButton hue="white" label={label} busy={action.busy} onPress={finish} />
-    </Note>
+    </InfoCard>
   );
 }

@@ -34,7 +34,7 @@ export function ChildCard({
   onJoinClass,
 }: ChildActions & { child: Pupil }): ReactNode {
   const { id: pupilId, nickname: name } = child;
-  const here = usePlayers().find(({ profile }) => profile.link?.pupilId === pupilId);
+  const here = usePlayers().find(({ profile }) => profile.enrolment?.pupilId === pupilId);
   const day = lastActiveText(child);
   return (
     <Card testID="child" style={styles.card}>

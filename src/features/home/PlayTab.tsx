@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Operation } from '@/core';
 import type { PupilTask } from '@/features/tasks';
 import type { Player } from '@/services/players';
-import { Column, LinkRow, Picture, space, Txt, useViewport } from '@/ui';
+import { Column, MenuRow, Picture, space, Txt, useViewport } from '@/ui';
 import { PracticeTiles } from './PracticeTiles';
 import { t } from './strings';
 import { UpNextCard } from './UpNextCard';
@@ -25,7 +25,7 @@ export function PlayTab({
     <UpNextCard player={actions.player} task={due[0] ?? null} onStarted={actions.onStarted} />
   );
   const tasks = due.length > 0 && (
-    <LinkRow
+    <MenuRow
       hue="gold"
       lead={<Picture name="clipboard" size={28} />}
       label={t('tasksDue', { count: due.length })}

@@ -5,7 +5,7 @@ import { MeTab } from '@/features/progress';
 import { TasksTab, usePupilTasks } from '@/features/tasks';
 import { hasBackend, useOnline } from '@/services/server';
 import { followPupil } from '@/services/sync';
-import { Button, failureText, Notice, Screen, Shore, useViewport } from '@/ui';
+import { Button, failureText, EmptyState, Screen, Shore, useViewport } from '@/ui';
 import { PlayerBar } from './PlayerBar';
 import { PlayTab, type PlayActions } from './PlayTab';
 import { t } from './strings';
@@ -28,7 +28,7 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
   const scroller = useRef<ScrollView>(null);
   const tasks = usePupilTasks(player);
   const due = tasks.filter((task) => task.state === 'assigned');
-  const { pupilId, classId = null } = player.profile.link ?? {};
+  const { pupilId, classId = null } = player.profile.enrolment ?? {};
   const online = useOnline();
 
   useEffect(
@@ -80,7 +80,7 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
 
 function NoClass({ title, onJoinClass }: { title: string; onJoinClass: () => void }): ReactNode {
   return (
-    <Notice
+    <EmptyState
       mood="waving"
       title={title}
       detail={hasBackend() ? t('noClass.detail') : failureText('notSetUp')}
@@ -88,6 +88,6 @@ function NoClass({ title, onJoinClass }: { title: string; onJoinClass: () => voi
       {hasBackend() && (
         <Button centered icon="school" label={t('noClass.join')} onPress={onJoinClass} />
       )}
-    </Notice>
+    </EmptyState>
   );
 }

@@ -10,7 +10,7 @@ import {
   Card,
   Column,
   Irreversible,
-  Note,
+  InfoCard,
   Problem,
   Screen,
   showToast,
@@ -29,7 +29,7 @@ export function RemoveProfileScreen({
   player: Player;
   onBack: () => void;
 }): ReactNode {
-  const { nickname, avatarId, link } = player.profile;
+  const { nickname, avatarId, enrolment } = player.profile;
   return (
     <Screen column header={<TitleBar title={t('remove.title')} onBack={onBack} />}>
       <Column center gap="xs">
@@ -38,8 +38,8 @@ export function RemoveProfileScreen({
           {nickname}
         </Txt>
       </Column>
-      {link ? (
-        <LinkedChoices player={player} pupilId={link.pupilId} />
+      {enrolment ? (
+        <EnrolledChoices player={player} pupilId={enrolment.pupilId} />
       ) : (
         <Card>
           <DeleteProfile name={nickname} erase={() => sync.forget(player.id)} />
@@ -50,13 +50,13 @@ export function RemoveProfileScreen({
 }
 
 // What is safe depends on who the pupil's adults are now, which only the server knows.
-function LinkedChoices({ player, pupilId }: { player: Player; pupilId: string }): ReactNode {
+function EnrolledChoices({ player, pupilId }: { player: Player; pupilId: string }): ReactNode {
   const live = useLive(pupilId, async () => (await reachAsPupil(pupilId)).watchPupil);
   const unsent = waitingGames(player);
   const outOfReach = live.value === null || live.failure === 'signedOut';
   return (
     <>
-      {unsent > 0 && <Note icon="cloud-upload" text={t('remove.unsent', { count: unsent })} />}
+      {unsent > 0 && <InfoCard icon="cloud-upload" text={t('remove.unsent', { count: unsent })} />}
       {live.value || outOfReach ? (
         <TakeOff player={player} pupil={live.value} />
       ) : (

@@ -10,7 +10,7 @@ import {
   Dialog,
   Icon,
   Irreversible,
-  LinkRow,
+  MenuRow,
   Loading,
   Problem,
   showToast,
@@ -48,7 +48,7 @@ export function AccountRows({
   if (!adult?.role) {
     return (
       <>
-        <LinkRow
+        <MenuRow
           lead={lead('logo-google', 'green')}
           label={t('account.signIn')}
           detail={t('account.signInDetail')}
@@ -61,14 +61,14 @@ export function AccountRows({
   return (
     <>
       <Problem text={problem} />
-      <LinkRow
+      <MenuRow
         lead={lead('person', 'green')}
         label={t(`account.${adult.role}`)}
         detail={adult.displayName}
         onPress={onAdultHome}
       />
       {adult.role === 'parent' && (
-        <LinkRow
+        <MenuRow
           lead={lead('school', 'blue')}
           label={t('account.becomeTeacher')}
           detail={t('account.becomeTeacherDetail')}
@@ -77,13 +77,13 @@ export function AccountRows({
           }
         />
       )}
-      <LinkRow
+      <MenuRow
         lead={lead('log-out', 'sand')}
         label={t('account.signOut')}
         detail={t('account.signOutDetail')}
         onPress={() => run(() => signOutAdult().then(onSignedOut))}
       />
-      <LinkRow
+      <MenuRow
         lead={lead('trash', 'coral')}
         label={t('account.delete')}
         onPress={() => setDeleting(true)}

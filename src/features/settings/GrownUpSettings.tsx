@@ -8,7 +8,7 @@ import {
   Avatar,
   Column,
   Dialog,
-  LinkRow,
+  MenuRow,
   PictureWell,
   Screen,
   Section,
@@ -54,7 +54,7 @@ export function GrownUpSettings({
           {everyone.length > 0 && (
             <Section title={t('profiles')}>
               {everyone.map(({ id, profile }) => (
-                <LinkRow
+                <MenuRow
                   key={id}
                   lead={<Avatar id={profile.avatarId} size={44} />}
                   label={t('remove', { name: profile.nickname })}
@@ -78,7 +78,7 @@ function ClassRows({ uid }: { uid: string }): ReactNode {
   return (
     <Section title={t('classes')}>
       {classes.value?.map((each) => (
-        <LinkRow
+        <MenuRow
           key={each.id}
           lead={<PictureWell name="school" hue="blue" size={44} />}
           label={t('deleteClass', { name: each.name })}

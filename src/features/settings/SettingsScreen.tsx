@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { LinkRow, PictureWell, Screen, Shore, TitleBar, Txt, useViewport, words } from '@/ui';
+import { MenuRow, PictureWell, Screen, Shore, TitleBar, Txt, useViewport, words } from '@/ui';
 import { PreferenceRows } from './PreferenceRows';
 import { t } from './strings';
 
@@ -19,7 +19,7 @@ export function SettingsScreen({
       header={<TitleBar title={words('settings')} onBack={onBack} />}
     >
       <PreferenceRows />
-      <LinkRow
+      <MenuRow
         lead={<PictureWell name="lock" hue="gold" size={44} />}
         label={t('grownUps')}
         detail={t('grownUpsDetail')}

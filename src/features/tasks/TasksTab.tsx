@@ -7,8 +7,8 @@ import {
   Button,
   Card,
   Column,
-  Note,
-  Notice,
+  InfoCard,
+  EmptyState,
   OperationWell,
   Row,
   Section,
@@ -39,9 +39,9 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
 
   return (
     <>
-      {!online && <Note icon="cloud-offline" text={t('offline')} />}
+      {!online && <InfoCard icon="cloud-offline" text={t('offline')} />}
       {tasks.length === 0 ? (
-        <Notice mood="asleep" title={t('none')} detail={t('noneDetail')} />
+        <EmptyState mood="asleep" title={t('none')} detail={t('noneDetail')} />
       ) : (
         <Section large title={t('title')}>
           <Tiles columns={wide ? 2 : 1}>

@@ -12,13 +12,13 @@ export interface PupilTask extends ClassTask, Standing {
 const PLACE: Record<TaskState, number> = { assigned: 0, missed: 1, done: 2, late: 2 };
 
 /** A pupil's tasks from the device's copy: open ones soonest first, then the rest latest first. */
-export function usePupilTasks({ profile: { link }, ledger }: Player): PupilTask[] {
+export function usePupilTasks({ profile: { enrolment }, ledger }: Player): PupilTask[] {
   const { byClass } = useStore(classTasks);
   const now = useNow(60_000);
-  if (!link?.classId) return [];
+  if (!enrolment?.classId) return [];
 
-  return (byClass[link.classId] ?? [])
-    .filter((task) => taskReaches(task, { ...link, id: link.pupilId }))
+  return (byClass[enrolment.classId] ?? [])
+    .filter((task) => taskReaches(task, { ...enrolment, id: enrolment.pupilId }))
     .map((task) => {
       const result = ledger.taskResults[task.id];
       const state = taskState(task, result?.finishedAt ?? null, now);

@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { localDay } from '@/core';
 import type { BookletRecord } from '@/services/settings';
-import { dayText, LinkRow, OperationWell, Section, topicText } from '@/ui';
+import { dayText, MenuRow, OperationWell, Section, topicText } from '@/ui';
 import { t } from './strings';
 
 type OnPreview = (booklet: BookletRecord) => void;
@@ -36,7 +36,7 @@ const BookletRow = memo(function BookletRow({
   open: OnPreview;
 }): ReactNode {
   return (
-    <LinkRow
+    <MenuRow
       lead={<OperationWell operation={booklet.operation} size={44} />}
       label={booklet.title}
       detail={`${topicText(booklet)} · ${dayText(localDay(booklet.createdAt))}`}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { LinkRow, PictureWell } from '@/ui';
+import { MenuRow, PictureWell } from '@/ui';
 import { t } from './strings';
 
 /** The way in, from any grown-ups' screen. */
 export function WorksheetsRow({ onPress }: { onPress: () => void }): ReactNode {
   return (
-    <LinkRow
+    <MenuRow
       lead={<PictureWell name="printer" hue="purple" size={44} />}
       label={t('title')}
       detail={t('invitation')}

@@ -2,12 +2,12 @@ import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { ADULT_ROLES } from '@/core';
 import type { Adult } from '../server/server';
-import { shelf } from '../storage/deviceStorage';
+import { storage } from '../storage/deviceStorage';
 import { storedValue } from '../storage/storedValue';
 
 /** Who is signed in, kept here so that knowing it needs neither Firebase nor a network. */
 export const account = storedValue(
-  shelf,
+  storage,
   'account',
   v.object({
     adult: v.nullable(

@@ -47,7 +47,7 @@ export async function chooseRole(role: AdultRole): Promise<void> {
 export async function deletePupil(pupilId: string): Promise<void> {
   await callAsAdult('deletePupil', { pupilId });
   for (const { id, profile } of players.getState()) {
-    if (profile.link?.pupilId === pupilId) await sync.forget(id);
+    if (profile.enrolment?.pupilId === pupilId) await sync.forget(id);
   }
 }
 
@@ -55,7 +55,7 @@ export async function deleteAccount(): Promise<void> {
   const uid = account.getState().adult?.uid;
   await callAsAdult('deleteAccount', null);
   for (const { id, profile } of players.getState()) {
-    if (profile.link && profile.link.guardianId === uid) await sync.forget(id);
+    if (profile.enrolment && profile.enrolment.guardianId === uid) await sync.forget(id);
   }
   await signOutAdult();
 }

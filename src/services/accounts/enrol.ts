@@ -20,15 +20,15 @@ export function needRoomFor(newcomers: number): void {
 
 /** Signs the pupil in here, as the given profile, the one that they have already, or a new one. */
 async function redeem(
-  { token, summary, nickname, avatarId, ...link }: PupilPass,
+  { token, summary, nickname, avatarId, ...enrolment }: PupilPass,
   into?: Player,
 ): Promise<string> {
-  await (await reachServer()).asPupil(link.pupilId).signIn(token);
+  await (await reachServer()).asPupil(enrolment.pupilId).signIn(token);
 
-  const player = into ?? players.findPupil(link.pupilId);
-  const id = player?.id ?? players.add({ nickname, avatarId, link });
-  if (!player?.profile.link) players.changeLedger(id, () => NOTHING_SENT);
-  players.changeProfile(id, { nickname, link, requestId: randomId() });
+  const player = into ?? players.findPupil(enrolment.pupilId);
+  const id = player?.id ?? players.add({ nickname, avatarId, enrolment });
+  if (!player?.profile.enrolment) players.changeLedger(id, () => NOTHING_SENT);
+  players.changeProfile(id, { nickname, enrolment, requestId: randomId() });
   sync.signedOut.setState({ [id]: false });
   await takeSummary(players, id, summary);
   void sync.run();
@@ -60,9 +60,9 @@ export async function joinWithProfile(
   identity: Identity,
   code: string,
 ): Promise<string> {
-  const { link, requestId } = player.profile;
+  const { enrolment, requestId } = player.profile;
   const server = await reachServer();
-  const call = link ? server.asPupil(link.pupilId).call : server.callSignedOut;
+  const call = enrolment ? server.asPupil(enrolment.pupilId).call : server.callSignedOut;
   const pass = await join(call, { ...identity, code, requestId });
   players.changeAvatar(player.id, identity.avatarId);
   return redeem(pass, player);

@@ -1,13 +1,13 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import * as v from 'valibot';
 import { randomId } from '../random';
-import { shelf } from '../storage/deviceStorage';
+import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
 import { storedValue } from '../storage/storedValue';
 
 /** The grown-ups' PIN. It belongs to the device, and outlasts signing out. */
 export const pinRecord = storedValue(
-  shelf,
+  storage,
   'pin',
   v.object({
     salt: v.string(),

@@ -1,3 +1,3 @@
-export * from './desk';
-export * from './liveLink';
+export * from './client';
+export * from './progressFeed';
 export * from './presence';

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { ClassTask } from '../server/types';
-import { shelf } from '../storage/deviceStorage';
+import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
-import type { RecordSchema } from '../storage/shelf';
+import type { RecordSchema } from '../storage/recordStore';
 import { storedValue } from '../storage/storedValue';
 import { players } from './devicePlayers';
 
@@ -19,7 +19,7 @@ const taskSchema: RecordSchema<ClassTask> = v.object({
 
 /** Each class's tasks as last fetched, shared by its pupils on this device and playable offline. */
 export const classTasks = storedValue(
-  shelf,
+  storage,
   'tasks',
   v.object({ byClass: v.record(v.string(), v.array(taskSchema)) }),
   { byClass: {} },
@@ -29,7 +29,7 @@ export const classTasks = storedValue(
 players.subscribe((all) => {
   const stored = Object.entries(classTasks.getState().byClass);
   const needed = stored.filter(([classId]) =>
-    all.some(({ profile }) => profile.link?.classId === classId),
+    all.some(({ profile }) => profile.enrolment?.classId === classId),
   );
   if (needed.length < stored.length) classTasks.change({ byClass: Object.fromEntries(needed) });
 });

@@ -10,12 +10,12 @@ import {
   type RoundPlan,
 } from '@/core';
 import type { Clock } from '../clock';
-import type { Shelf } from '../storage/shelf';
+import type { RecordStore } from '../storage/recordStore';
 import { gameSchema, packGame, packRound } from './gameRecords';
 import { EMPTY_LEDGER, enterGame, type Ledger } from './ledger';
 import { eraseFolders, loadPlayers } from './loadPlayers';
 import { keys, type Player } from './player';
-import { newProfile, type Identity, type Profile } from './profile';
+import { newProfile, packProfile, type Identity, type Profile } from './profile';
 
 export interface Outcome {
   game: Game;
@@ -40,7 +40,7 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   readGame(id: string, slot: number): Promise<Game | null>;
 }
 
-export function createPlayers(shelf: Shelf, clock: Clock, newId: () => string): Players {
+export function createPlayers(storage: RecordStore, clock: Clock, newId: () => string): Players {
   const { setState, ...state } = createStore<Player[]>(() => []);
   const find = (id: string): Player | undefined =>
     state.getState().find((player) => player.id === id);
@@ -51,10 +51,10 @@ export function createPlayers(shelf: Shelf, clock: Clock, newId: () => string): 
     const player = find(id);
     if (!player) return;
     const next = { ...player, ...change(player) };
-    if (next.profile !== player.profile) shelf.write(keys.profile(id), next.profile);
-    if (next.ledger !== player.ledger) shelf.write(keys.ledger(id), next.ledger);
+    if (next.profile !== player.profile) storage.write(keys.profile(id), packProfile(next.profile));
+    if (next.ledger !== player.ledger) storage.write(keys.ledger(id), next.ledger);
     if (next.round !== player.round)
-      shelf.write(keys.round(id), next.round && packRound(next.round));
+      storage.write(keys.round(id), next.round && packRound(next.round));
     setState((players) => players.map((other) => (other.id === id ? next : other)), true);
   }
 
@@ -68,7 +68,7 @@ export function createPlayers(shelf: Shelf, clock: Clock, newId: () => string): 
     if (wonChallenge)
       ledger.summary = foldSummary(ledger.summary, { kind: 'challengeWon', at: clock.now() });
 
-    shelf.write(keys.game(id, player.ledger.games), packGame(game));
+    storage.write(keys.game(id, player.ledger.games), packGame(game));
     update(id, () => ({ ledger, round: null }));
     return { game, rewards: rewardsBetween(player.ledger.summary, ledger.summary) };
   }
@@ -78,14 +78,14 @@ export function createPlayers(shelf: Shelf, clock: Clock, newId: () => string): 
     find,
     endRound,
     findPupil: (pupilId) =>
-      state.getState().find(({ profile }) => profile.link?.pupilId === pupilId),
-    load: async () => setState(await loadPlayers(shelf, newId), true),
-    readGame: async (id, slot) => (await shelf.read(keys.game(id, slot), gameSchema)).value,
+      state.getState().find(({ profile }) => profile.enrolment?.pupilId === pupilId),
+    load: async () => setState(await loadPlayers(storage, newId), true),
+    readGame: async (id, slot) => (await storage.read(keys.game(id, slot), gameSchema)).value,
     changeProfile: (id, changes) =>
       update(id, ({ profile }) => ({ profile: { ...profile, ...changes } })),
     changeAvatar: (id, avatarId) =>
       update(id, ({ profile }) => ({
-        profile: { ...profile, avatarId, avatarUnsent: profile.link !== null },
+        profile: { ...profile, avatarId, avatarUnsent: profile.enrolment !== null },
       })),
     changeLedger: (id, change) =>
       update(id, ({ ledger }) => ({ ledger: { ...ledger, ...change(ledger) } })),
@@ -96,16 +96,16 @@ export function createPlayers(shelf: Shelf, clock: Clock, newId: () => string): 
       const id = newId();
       const profile = { ...newProfile(given, newId()), ...given };
       // Cut short, this would otherwise leave a nickname on the disk that nobody could remove.
-      shelf.write(keys.list, { ids: ids(), erasing: [id] });
-      shelf.write(keys.profile(id), profile);
-      shelf.write(keys.list, { ids: [...ids(), id], erasing: [] });
+      storage.write(keys.list, { ids: ids(), erasing: [id] });
+      storage.write(keys.profile(id), packProfile(profile));
+      storage.write(keys.list, { ids: [...ids(), id], erasing: [] });
       setState((players) => [...players, { id, profile, ledger: EMPTY_LEDGER, round: null }], true);
       return id;
     },
 
     remove(id) {
       setState((players) => players.filter((player) => player.id !== id), true);
-      eraseFolders(shelf, { ids: ids(), erasing: [id] });
+      eraseFolders(storage, { ids: ids(), erasing: [id] });
     },
 
     startRound(id, plan) {

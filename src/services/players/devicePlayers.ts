@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 import { deviceClock } from '../clock';
 import { randomId } from '../random';
-import { shelf } from '../storage/deviceStorage';
+import { storage } from '../storage/deviceStorage';
 import { createPlayers } from './createPlayers';
 import type { Player } from './player';
 
-export const players = createPlayers(shelf, deviceClock, randomId);
+export const players = createPlayers(storage, deviceClock, randomId);
 
 export function usePlayers(): Player[] {
   return useStore(players);

@@ -12,7 +12,7 @@ import {
   type Round,
 } from '@/core';
 import * as field from '../storage/fields';
-import type { RecordSchema } from '../storage/shelf';
+import type { RecordSchema } from '../storage/recordStore';
 
 // Games are the bulk of what a device stores, so they are kept as rows without field names, and
 // without anything that marking them again gives back.

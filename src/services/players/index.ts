@@ -4,4 +4,4 @@ export * from './history';
 export { createPlayers, type Outcome, type Players } from './createPlayers';
 export { NOTHING_SENT, type Ledger, type TaskResult } from './ledger';
 export { MOST_PLAYERS, type Player } from './player';
-export type { Identity, PupilLink } from './profile';
+export type { Identity, Enrolment } from './profile';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { BADGE_IDS, EMPTY_SUMMARY, foldSummary, RANKS, type Game, type Summary } from '@/core';
 import * as field from '../storage/fields';
-import type { RecordSchema } from '../storage/shelf';
+import type { RecordSchema } from '../storage/recordStore';
 
 const { count } = field;
 const tally = v.object({ answered: count, correct: count });

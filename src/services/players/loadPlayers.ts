@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Shelf } from '../storage/shelf';
+import type { RecordStore } from '../storage/recordStore';
 import { gameSchema, roundSchema } from './gameRecords';
 import { EMPTY_LEDGER, enterGame, ledgerSchema, type Ledger } from './ledger';
 import { keys, type Player } from './player';
@@ -12,32 +12,32 @@ type PlayerList = v.InferOutput<typeof listSchema>;
 const NAMELESS: Identity = { nickname: 'Player', avatarId: 'robot' };
 
 /** Reads every player, and completes whatever a crash cut short. */
-export async function loadPlayers(shelf: Shelf, newId: () => string): Promise<Player[]> {
-  const stored = await shelf.read(keys.list, listSchema);
+export async function loadPlayers(storage: RecordStore, newId: () => string): Promise<Player[]> {
+  const stored = await storage.read(keys.list, listSchema);
   if (!stored.exists) return [];
 
-  const { ids, erasing } = stored.value ?? (await listFromKeys(shelf));
-  if (erasing.length > 0) eraseFolders(shelf, { ids, erasing });
-  return Promise.all(ids.map((id) => loadPlayer(shelf, id, newId)));
+  const { ids, erasing } = stored.value ?? (await listFromKeys(storage));
+  if (erasing.length > 0) eraseFolders(storage, { ids, erasing });
+  return Promise.all(ids.map((id) => loadPlayer(storage, id, newId)));
 }
 
 /** The list names a folder as being erased until it is gone, so a crash leaves nothing behind. */
-export function eraseFolders(shelf: Shelf, list: PlayerList): void {
-  shelf.write(keys.list, list);
-  for (const id of list.erasing) shelf.removeUnder(keys.folder(id));
-  shelf.write(keys.list, { ...list, erasing: [] });
+export function eraseFolders(storage: RecordStore, list: PlayerList): void {
+  storage.write(keys.list, list);
+  for (const id of list.erasing) storage.removeUnder(keys.folder(id));
+  storage.write(keys.list, { ...list, erasing: [] });
 }
 
-async function listFromKeys(shelf: Shelf): Promise<PlayerList> {
-  const ids = (await shelf.keysUnder(keys.everyone)).map((key) => key.split('/')[1]!);
+async function listFromKeys(storage: RecordStore): Promise<PlayerList> {
+  const ids = (await storage.keysUnder(keys.everyone)).map((key) => key.split('/')[1]!);
   return { ids: [...new Set(ids)], erasing: [] };
 }
 
-async function loadPlayer(shelf: Shelf, id: string, newId: () => string): Promise<Player> {
+async function loadPlayer(storage: RecordStore, id: string, newId: () => string): Promise<Player> {
   const [profile, ledger, round] = await Promise.all([
-    shelf.read(keys.profile(id), profileSchema),
-    loadLedger(shelf, id),
-    shelf.read(keys.round(id), roundSchema),
+    storage.read(keys.profile(id), profileSchema),
+    loadLedger(storage, id),
+    storage.read(keys.round(id), roundSchema),
   ]);
   return {
     id,
@@ -49,10 +49,10 @@ async function loadPlayer(shelf: Shelf, id: string, newId: () => string): Promis
 }
 
 /** Enters any games beyond the ledger's count: one after a crash, all of them if it was damaged. */
-async function loadLedger(shelf: Shelf, id: string): Promise<Ledger> {
-  let ledger = (await shelf.read(keys.ledger(id), ledgerSchema)).value ?? EMPTY_LEDGER;
+async function loadLedger(storage: RecordStore, id: string): Promise<Ledger> {
+  let ledger = (await storage.read(keys.ledger(id), ledgerSchema)).value ?? EMPTY_LEDGER;
   for (;;) {
-    const game = await shelf.read(keys.game(id, ledger.games), gameSchema);
+    const game = await storage.read(keys.game(id, ledger.games), gameSchema);
     if (!game.exists) return ledger;
     ledger = game.value ? enterGame(ledger, game.value) : { ...ledger, games: ledger.games + 1 };
   }

@@ -7,7 +7,7 @@ import type {
   Tally,
   TaskProgressDoc,
 } from '@/core';
-import type { Call, ClassTask, Duel, HistoryLine, Pupil, Watch } from './types';
+import type { Call, ClassTask, ClassChallenge, HistoryLine, Pupil, Watch } from './types';
 
 /** What a pupil and their adults can all read about that pupil. */
 export interface PupilRecords {
@@ -36,8 +36,8 @@ export interface PupilServer extends PupilRecords {
   setOnline(online: boolean): Promise<void>;
   watchClassmates(classId: string): Watch<Pupil[]>;
   /** At most one: the pupil's latest challenge, in whatever state. */
-  watchLatestChallenge: Watch<Duel[]>;
-  watchChallenge(challengeId: string): Watch<Duel | null>;
+  watchLatestChallenge: Watch<ClassChallenge[]>;
+  watchChallenge(challengeId: string): Watch<ClassChallenge | null>;
   watchProgress(challengeId: string, pupilId: string): Watch<ChallengeProgress | null>;
   sendProgress(challengeId: string, tally: Tally): Promise<void>;
 }

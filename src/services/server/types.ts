@@ -28,7 +28,7 @@ export type Pupil = WithId<PupilDoc<number>>;
 export type SchoolClass = WithId<ClassDoc>;
 export type ClassTask = WithId<TaskDoc>;
 export type LinkRequest = WithId<LinkRequestDoc>;
-export type Duel = WithId<ChallengeDoc>;
+export type ClassChallenge = WithId<ChallengeDoc>;
 
 export interface HistoryLine extends GameLine {
   taskDeleted?: true;

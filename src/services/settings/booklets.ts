@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { shelf } from '../storage/deviceStorage';
+import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
 import { storedValue } from '../storage/storedValue';
 
@@ -19,7 +19,7 @@ export type BookletRecord = v.InferOutput<typeof bookletSchema>;
 
 /** Recent booklets, newest first. Their pages are rebuilt from the seed. */
 export const booklets = storedValue(
-  shelf,
+  storage,
   'booklets',
   v.object({ recent: v.array(bookletSchema) }),
   { recent: [] },

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { setHapticsOn } from '../haptics';
 import { setSoundOn } from '../sound';
-import { shelf } from '../storage/deviceStorage';
+import { storage } from '../storage/deviceStorage';
 import { storedValue } from '../storage/storedValue';
 
 export const preferences = storedValue(
-  shelf,
+  storage,
   'preferences',
   v.object({ sound: v.boolean(), haptics: v.boolean() }),
   { sound: true, haptics: true },

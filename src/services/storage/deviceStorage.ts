@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceClock } from '../clock';
-import { createShelf } from './shelf';
+import { createRecordStore } from './recordStore';
 
-export const shelf = createShelf(AsyncStorage, deviceClock);
+export const storage = createRecordStore(AsyncStorage, deviceClock);

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { RecordSchema, Shelf } from './shelf';
+import type { RecordSchema, RecordStore } from './recordStore';
 
 /** One record, held in memory and written through on each change. */
 export interface StoredValue<Value> extends Omit<StoreApi<Value>, 'setState'> {
@@ -8,7 +8,7 @@ export interface StoredValue<Value> extends Omit<StoreApi<Value>, 'setState'> {
 }
 
 export function storedValue<Value extends object>(
-  shelf: Shelf,
+  storage: RecordStore,
   key: string,
   schema: RecordSchema<Value>,
   initial: NoInfer<Value>,
@@ -16,10 +16,10 @@ export function storedValue<Value extends object>(
   const { setState, ...state } = createStore<Value>(() => initial);
   return {
     ...state,
-    load: async () => setState((await shelf.read(key, schema)).value ?? initial),
+    load: async () => setState((await storage.read(key, schema)).value ?? initial),
     change(changes) {
       setState(changes);
-      shelf.write(key, state.getState());
+      storage.write(key, state.getState());
     },
   };
 }

@@ -31,18 +31,18 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** How many of a profile's games have yet to reach the server. */
 export function waitingGames({ profile, ledger }: Player): number {
-  return profile.link ? ledger.games - ledger.sent : 0;
+  return profile.enrolment ? ledger.games - ledger.sent : 0;
 }
 
 function hasWork({ profile, ledger }: Player): boolean {
-  return profile.link !== null && (ledger.stamped < ledger.games || profile.avatarUnsent);
+  return profile.enrolment !== null && (ledger.stamped < ledger.games || profile.avatarUnsent);
 }
 
 export function createSync({ players, clock, reachServer }: Needs): Sync {
   const signedOut = createStore<Record<string, boolean>>(() => ({}));
-  const pupilOf = (playerId: string) => players.find(playerId)?.profile.link?.pupilId;
+  const pupilOf = (playerId: string) => players.find(playerId)?.profile.enrolment?.pupilId;
   const profilesOf = (pupilId: string) =>
-    players.getState().filter(({ profile }) => profile.link?.pupilId === pupilId);
+    players.getState().filter(({ profile }) => profile.enrolment?.pupilId === pupilId);
   /** Profiles whose last try stopped short of reading the summary. */
   const unfinished = new Set<string>();
   /** A refused game gets one more try in each run of the app. */
@@ -81,8 +81,8 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
   async function syncPlayer(playerId: string): Promise<void> {
     const player = players.find(playerId);
     const profile = player?.profile;
-    if (!player || !profile?.link) return;
-    const { pupilId } = profile.link;
+    if (!player || !profile?.enrolment) return;
+    const { pupilId } = profile.enrolment;
     const server = (await reachServer()).asPupil(pupilId);
     const channel = { players, playerId, pupilId, server };
 
@@ -107,7 +107,7 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
   // server has the games of both, one that keeps nothing else goes.
   function dropDuplicates(): void {
     for (const { id, profile, ledger, round } of [...players.getState()].reverse()) {
-      const same = profile.link ? profilesOf(profile.link.pupilId) : [];
+      const same = profile.enrolment ? profilesOf(profile.enrolment.pupilId) : [];
       const kept = same.find((other) => other.id !== id);
       if (!kept || round || ledger.refused.length > 0 || same.some(isDue)) continue;
       players.changeLedger(kept.id, ({ summary }) => ({

@@ -3,7 +3,7 @@ import { Failure } from '../errors';
 import { classTasks } from '../players/classTasks';
 import { players } from '../players/devicePlayers';
 import type { TaskResult } from '../players/ledger';
-import type { PupilLink } from '../players/profile';
+import type { Enrolment } from '../players/profile';
 import type { PupilServer } from '../server/pupilServer';
 import { reachAsPupil, watchWhenReady } from '../server/setup';
 import type { Pupil, Watch } from '../server/types';
@@ -13,7 +13,7 @@ import { takeSummary } from './sendQueue';
 /** Keeps the open profile in step with the server: its name and class, its summary and its tasks. */
 export function followPupil(
   playerId: string,
-  { pupilId, classId }: Pick<PupilLink, 'pupilId' | 'classId'>,
+  { pupilId, classId }: Pick<Enrolment, 'pupilId' | 'classId'>,
 ): () => void {
   const server = reachAsPupil(pupilId);
   const turnedAway = (failure: Failure): void => void sync.turnedAway(playerId, failure);
@@ -58,7 +58,7 @@ function notePupil(
     ...profile,
     nickname,
     avatarId: profile.avatarUnsent ? profile.avatarId : avatarId,
-    link: { pupilId: id, classId, guardianId, joinedAt },
+    enrolment: { pupilId: id, classId, guardianId, joinedAt },
   };
   // Most changes to the document are heartbeats, which are not worth a write.
   if (JSON.stringify(next) !== JSON.stringify(profile)) players.changeProfile(playerId, next);

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon, Picture, type IconName, type PictureName } from '../art';
 import { Txt } from '../text/Txt';
 import { measure, palette, size, space, type Hue } from '../tokens';
-import { Chunky } from './Chunky';
+import { ButtonBody } from './ButtonBody';
 import { shieldTap } from './TapShield';
 
 interface Props {
@@ -37,7 +37,7 @@ export function Button({
   style,
 }: Props): ReactNode {
   return (
-    <Chunky
+    <ButtonBody
       hue={hue}
       aria-label={spoken ?? label}
       aria-busy={busy}
@@ -54,7 +54,7 @@ export function Button({
       <Txt look="button" center>
         {label}
       </Txt>
-    </Chunky>
+    </ButtonBody>
   );
 }
 

@@ -7,7 +7,7 @@ import { Motion } from '../motion/Motion';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { hues, palette, size, space } from '../tokens';
-import { Chunky } from './Chunky';
+import { ButtonBody } from './ButtonBody';
 
 const HOLD_MS = 1200;
 
@@ -36,7 +36,7 @@ export function HoldButton({ label, busy, onHeld }: Props): ReactNode {
 
   return (
     <Column gap="xs">
-      <Chunky
+      <ButtonBody
         hue="coral"
         aria-label={label}
         aria-busy={busy}
@@ -61,7 +61,7 @@ export function HoldButton({ label, busy, onHeld }: Props): ReactNode {
         <Txt look="button" center>
           {label}
         </Txt>
-      </Chunky>
+      </ButtonBody>
       <Txt look="small" soft center aria-hidden>
         {words(holding ? 'keepHolding' : 'holdHint')}
       </Txt>

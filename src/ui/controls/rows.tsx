@@ -44,7 +44,7 @@ function PressedRow({
 }
 
 /** A row that leads somewhere. */
-export function LinkRow({
+export function MenuRow({
   children,
   ...row
 }: RowProps & { onPress: () => void; children?: ReactNode }): ReactNode {

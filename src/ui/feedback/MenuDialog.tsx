@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Icon, type IconName } from '../art';
-import { LinkRow } from '../controls/rows';
+import { MenuRow } from '../controls/rows';
 import { Dialog } from './Dialog';
 
 export interface MenuItem {
@@ -34,7 +34,7 @@ export function MenuDialog({ title, items, onClose }: Props): ReactNode {
     <Dialog named title={title} onClose={onClose}>
       {open?.step ??
         offered.map((item) => (
-          <LinkRow
+          <MenuRow
             key={item.label}
             hue={item.grave ? 'coral' : 'white'}
             lead={<Icon name={item.icon} size={22} />}

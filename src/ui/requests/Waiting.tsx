@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FailureReason } from '@/services/errors';
 import { PillButton } from '../controls/RoundButton';
-import { Loading, Notice } from '../feedback/Notice';
+import { Loading, EmptyState } from '../feedback/EmptyState';
 import { words } from '../text/words';
 import { t } from './strings';
 import { failureText } from './useAction';
@@ -19,7 +19,7 @@ export function Waiting({ on }: { on: Pending[] }): ReactNode {
 
   const offline = failure === 'offline';
   return (
-    <Notice
+    <EmptyState
       mood={offline ? 'asleep' : 'thinking'}
       title={t(offline ? 'offline' : 'failed')}
       detail={offline ? t('offlineDetail') : failureText(failure)}
@@ -29,6 +29,6 @@ export function Waiting({ on }: { on: Pending[] }): ReactNode {
         label={words('retry')}
         onPress={() => failed.forEach((live) => live.retry())}
       />
-    </Notice>
+    </EmptyState>
   );
 }

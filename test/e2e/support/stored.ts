@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { AVATAR_IDS, DAY_MS, FIRST_SETTINGS, markAnswer, planPractice } from '../../../src/core';
 import { deviceClock } from '../../../src/services/clock';
 import { createPlayers } from '../../../src/services/players/createPlayers';
-import { createShelf } from '../../../src/services/storage/shelf';
+import { createRecordStore } from '../../../src/services/storage/recordStore';
 import { memoryDisk } from '../../support/memoryDisk';
 
 /**
@@ -11,8 +11,8 @@ import { memoryDisk } from '../../support/memoryDisk';
  */
 export async function openWith(page, gamesByNickname) {
   const disk = memoryDisk();
-  const shelf = createShelf(disk, deviceClock);
-  const players = createPlayers(shelf, deviceClock, randomUUID);
+  const storage = createRecordStore(disk, deviceClock);
+  const players = createPlayers(storage, deviceClock, randomUUID);
 
   for (const [place, [nickname, games]] of Object.entries(gamesByNickname).entries()) {
     const id = players.add({ nickname, avatarId: AVATAR_IDS[place % AVATAR_IDS.length] });
@@ -28,7 +28,7 @@ export async function openWith(page, gamesByNickname) {
       players.endRound(id, 'finished');
     }
   }
-  await shelf.settled();
+  await storage.settled();
 
   await page.goto('/metadata.json');
   await page.evaluate(

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CHALLENGE_QUESTIONS as total, opponentOf, type Rewards } from '@/core';
 import { ResultsLayout } from '@/features/practice';
-import type { Duel } from '@/services/server';
+import type { ClassChallenge } from '@/services/server';
 import { Avatar, Button, Card, space, Tag, Tiles, Txt, words } from '@/ui';
 import { t } from '../strings';
 
 interface Props {
-  duel: Duel;
+  challenge: ClassChallenge;
   pupilId: string;
   rewards: Rewards | undefined;
   onLobby: () => void;
@@ -16,7 +16,7 @@ interface Props {
 
 const MOODS = { won: 'cheering', lost: 'waving', draw: 'happy', cancelled: 'thinking' } as const;
 
-function reasonText({ reason }: Duel, won: boolean, name: string): string {
+function reasonText({ reason }: ClassChallenge, won: boolean, name: string): string {
   switch (reason) {
     case 'higherScore':
     case 'quicker':
@@ -32,14 +32,20 @@ function reasonText({ reason }: Duel, won: boolean, name: string): string {
   }
 }
 
-export function ChallengeResult({ duel, pupilId, rewards, onLobby, onHome }: Props): ReactNode {
-  const rivalId = opponentOf(duel, pupilId);
-  const won = duel.winnerId === pupilId;
-  const verdict = duel.winnerId
+export function ChallengeResult({
+  challenge,
+  pupilId,
+  rewards,
+  onLobby,
+  onHome,
+}: Props): ReactNode {
+  const rivalId = opponentOf(challenge, pupilId);
+  const won = challenge.winnerId === pupilId;
+  const verdict = challenge.winnerId
     ? won
       ? 'won'
       : 'lost'
-    : duel.state === 'finished'
+    : challenge.state === 'finished'
       ? 'draw'
       : 'cancelled';
 
@@ -58,20 +64,20 @@ export function ChallengeResult({ duel, pupilId, rewards, onLobby, onHome }: Pro
     >
       <Tiles columns={2}>
         {[pupilId, rivalId].map((id) => (
-          <ScoreCard key={id} duel={duel} pupilId={id} />
+          <ScoreCard key={id} challenge={challenge} pupilId={id} />
         ))}
       </Tiles>
       <Txt soft center>
-        {reasonText(duel, won, duel.faces[rivalId]!.nickname)}
+        {reasonText(challenge, won, challenge.faces[rivalId]!.nickname)}
       </Txt>
     </ResultsLayout>
   );
 }
 
-function ScoreCard({ duel, pupilId }: Pick<Props, 'duel' | 'pupilId'>): ReactNode {
-  const { nickname: name, avatarId } = duel.faces[pupilId]!;
-  const correct = duel.progress[pupilId]?.correct ?? 0;
-  const winner = duel.winnerId === pupilId;
+function ScoreCard({ challenge, pupilId }: Pick<Props, 'challenge' | 'pupilId'>): ReactNode {
+  const { nickname: name, avatarId } = challenge.faces[pupilId]!;
+  const correct = challenge.progress[pupilId]?.correct ?? 0;
+  const winner = challenge.winnerId === pupilId;
   const spoken = [winner && t('result.winner'), t('result.score', { name, correct, total })]
     .filter(Boolean)
     .join(', ');

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { isComplete } from '@/core';
-import type { ChallengeDesk } from '@/services/challenge';
+import type { ChallengeClient } from '@/services/challenge';
 import { players, type Player } from '@/services/players';
-import type { Duel } from '@/services/server';
+import type { ClassChallenge } from '@/services/server';
 import { showToast } from '@/ui';
 import { t } from '../strings';
-import { awaitedAtHome, useDesk } from '../useDesk';
+import { awaitedAtHome, useChallengeClient } from '../useChallenges';
 import { ChallengeResult } from './ChallengeResult';
 import { LiveChallenge } from './LiveChallenge';
 import { useChallengeGame } from './useChallengeGame';
@@ -18,24 +18,24 @@ interface Props {
 
 /** The pupil's current challenge, from the countdown to the result. */
 export function ChallengeScreen(props: Props): ReactNode {
-  const [desk] = useState(useDesk.getState);
-  // Held from the start, since a new invite replaces the desk's challenge while the result shows.
-  const [duel] = useState(() => desk?.getState().duel);
-  return desk && duel && <OneChallenge {...props} desk={desk} duel={duel} />;
+  const [client] = useState(useChallengeClient.getState);
+  // Held from the start, since a new invite replaces the client's challenge while the result shows.
+  const [challenge] = useState(() => client?.getState().challenge);
+  return client && challenge && <OneChallenge {...props} client={client} challenge={challenge} />;
 }
 
 function OneChallenge({
   player,
-  desk,
-  duel,
+  client,
+  challenge,
   onLobby,
   onHome,
-}: Props & { desk: ChallengeDesk; duel: Duel }): ReactNode {
+}: Props & { client: ChallengeClient; challenge: ClassChallenge }): ReactNode {
   const { id: playerId, round } = player;
-  const ending = useChallengeGame(desk, duel, playerId);
+  const ending = useChallengeGame(client, challenge, playerId);
 
   function walkAway(): void {
-    if (round && isComplete(round)) awaitedAtHome.add(duel.id);
+    if (round && isComplete(round)) awaitedAtHome.add(challenge.id);
     else players.endRound(playerId, 'abandoned');
     onLobby();
   }
@@ -43,8 +43,8 @@ function OneChallenge({
   if (ending) {
     return (
       <ChallengeResult
-        duel={ending.duel}
-        pupilId={desk.pupilId}
+        challenge={ending.challenge}
+        pupilId={client.pupilId}
         rewards={ending.rewards}
         onLobby={onLobby}
         onHome={onHome}
@@ -52,11 +52,11 @@ function OneChallenge({
     );
   }
   return (
-    round?.challengeId === duel.id &&
-    duel.state === 'live' && (
+    round?.challengeId === challenge.id &&
+    challenge.state === 'live' && (
       <LiveChallenge
-        desk={desk}
-        duel={duel}
+        client={client}
+        challenge={challenge}
         playerId={playerId}
         round={round}
         onWalkAway={walkAway}

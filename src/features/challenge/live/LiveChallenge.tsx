@@ -2,14 +2,14 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useStore } from 'zustand';
 import { CHALLENGE_CORRECTION_MS, opponentOf, scoreAnswers, type Round } from '@/core';
 import { GameView, useLoop } from '@/features/practice';
-import { openLiveLink, type ChallengeDesk, type LiveLink } from '@/services/challenge';
+import { openProgressFeed, type ChallengeClient, type ProgressFeed } from '@/services/challenge';
 import { deviceClock } from '@/services/clock';
-import type { Duel } from '@/services/server';
+import type { ClassChallenge } from '@/services/server';
 import {
   Button,
   clockText,
   Dialog,
-  Notice,
+  EmptyState,
   Readout,
   RoundButton,
   Row,
@@ -26,8 +26,8 @@ import { Countdown } from './Countdown';
 import { RaceBars } from './RaceBars';
 
 interface Props {
-  desk: ChallengeDesk;
-  duel: Duel;
+  client: ChallengeClient;
+  challenge: ClassChallenge;
   playerId: string;
   round: Round;
   /** The pupil is leaving, and there is no verdict to show them. */
@@ -36,8 +36,8 @@ interface Props {
 }
 
 export function LiveChallenge({
-  desk,
-  duel,
+  client,
+  challenge,
   playerId,
   round,
   onWalkAway,
@@ -47,32 +47,33 @@ export function LiveChallenge({
   const [asking, setAsking] = useState(false);
   const { low } = useViewport();
   const leaving = useAction();
-  const now = useNow(200, desk.now);
-  const rivalId = opponentOf(duel, desk.pupilId);
-  const rivalAnswered = useStore(desk, (state) => state.progress[rivalId]?.answered ?? 0);
-  const [me, rival] = [duel.faces[desk.pupilId]!, duel.faces[rivalId]!];
+  const now = useNow(200, client.now);
+  const rivalId = opponentOf(challenge, client.pupilId);
+  const rivalAnswered = useStore(client, (state) => state.progress[rivalId]?.answered ?? 0);
+  const [me, rival] = [challenge.faces[client.pupilId]!, challenge.faces[rivalId]!];
   const { answers } = loop.round;
 
-  const link = useRef<LiveLink>(null);
+  const feed = useRef<ProgressFeed>(null);
   const connect = useEffectEvent(() =>
-    openLiveLink({ desk, duel, clock: deviceClock, onRefused }, scoreAnswers(answers)),
+    openProgressFeed({ client, challenge, clock: deviceClock, onRefused }, scoreAnswers(answers)),
   );
-  useEffect(() => (link.current = connect()).stop, []);
-  useEffect(() => link.current?.report(scoreAnswers(answers)), [answers]);
+  useEffect(() => (feed.current = connect()).stop, []);
+  useEffect(() => feed.current?.report(scoreAnswers(answers)), [answers]);
 
   const ask = (): void => setAsking(true);
-  useSystemBack(() => now >= (duel.startsAt ?? 0) && ask());
+  useSystemBack(() => now >= (challenge.startsAt ?? 0) && ask());
 
   async function leave(): Promise<void> {
     // If the server can't be told, it gives the opponent the win when this device goes silent.
-    await desk.answer('leaveChallenge', duel.id).catch(() => {});
-    if (desk.getState().duel?.state === 'live') onWalkAway();
+    await client.answer('leaveChallenge', challenge.id).catch(() => {});
+    if (client.getState().challenge?.state === 'live') onWalkAway();
   }
 
-  const untilStart = Math.ceil(((duel.startsAt ?? 0) - now) / 1000);
-  if (untilStart > 0) return <Countdown seconds={untilStart} topic={duel} faces={[me, rival]} />;
+  const untilStart = Math.ceil(((challenge.startsAt ?? 0) - now) / 1000);
+  if (untilStart > 0)
+    return <Countdown seconds={untilStart} topic={challenge} faces={[me, rival]} />;
 
-  const secondsLeft = Math.max(0, Math.ceil(((duel.endsAt ?? 0) - now) / 1000));
+  const secondsLeft = Math.max(0, Math.ceil(((challenge.endsAt ?? 0) - now) / 1000));
   const time = clockText(secondsLeft);
   const bars = (
     <RaceBars me={me} rival={rival} answered={answers.length} rivalAnswered={rivalAnswered} />
@@ -89,7 +90,7 @@ export function LiveChallenge({
       {loop.stage === 'over' || secondsLeft === 0 ? (
         <Screen column backdrop={!low && <Shore />} header={<Row>{controls}</Row>}>
           {bars}
-          <Notice
+          <EmptyState
             mood="happy"
             title={t(loop.stage === 'over' ? 'live.finished' : 'live.timeUp')}
             detail={t('live.waiting')}

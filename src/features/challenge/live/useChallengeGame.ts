@@ -1,49 +1,53 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { CHALLENGE_QUESTIONS, planChallenge, type Rewards } from '@/core';
-import type { ChallengeDesk } from '@/services/challenge';
+import type { ChallengeClient } from '@/services/challenge';
 import { players } from '@/services/players';
-import type { Duel } from '@/services/server';
+import type { ClassChallenge } from '@/services/server';
 
 interface Ending {
-  duel: Duel;
+  challenge: ClassChallenge;
   rewards: Rewards | undefined;
 }
 
-const PLAYED_OUT: Duel['reason'][] = ['higherScore', 'quicker', 'draw'];
+const PLAYED_OUT: ClassChallenge['reason'][] = ['higherScore', 'quicker', 'draw'];
 
 /**
  * Starts the player's game for a challenge, and ends it at the verdict, which it then returns.
  * The game stays open until that moment, so that a reload comes back to it.
  */
-export function useChallengeGame(desk: ChallengeDesk, duel: Duel, playerId: string): Ending | null {
+export function useChallengeGame(
+  client: ChallengeClient,
+  challenge: ClassChallenge,
+  playerId: string,
+): Ending | null {
   const [ending] = useState(() => createStore<Ending | null>(() => null));
 
   useEffect(() => {
-    const playing = (): boolean => players.find(playerId)?.round?.challengeId === duel.id;
-    if (duel.state === 'live' && duel.seed !== null && !playing()) {
-      players.startRound(playerId, planChallenge(duel, CHALLENGE_QUESTIONS, duel.seed));
+    const playing = (): boolean => players.find(playerId)?.round?.challengeId === challenge.id;
+    if (challenge.state === 'live' && challenge.seed !== null && !playing()) {
+      players.startRound(playerId, planChallenge(challenge, CHALLENGE_QUESTIONS, challenge.seed));
     }
 
-    function end(latest: Duel | null): void {
-      if (latest?.id !== duel.id || latest.state === 'live' || ending.getState()) return;
-      const won = latest.winnerId === desk.pupilId;
+    function end(latest: ClassChallenge | null): void {
+      if (latest?.id !== challenge.id || latest.state === 'live' || ending.getState()) return;
+      const won = latest.winnerId === client.pupilId;
       const status = won || PLAYED_OUT.includes(latest.reason) ? 'finished' : 'abandoned';
       const outcome = playing() ? players.endRound(playerId, status, won) : null;
-      ending.setState({ duel: latest, rewards: outcome?.rewards }, true);
+      ending.setState({ challenge: latest, rewards: outcome?.rewards }, true);
     }
 
-    end(desk.getState().duel);
-    // The desk follows only the latest challenge, which after a long cut may be a newer one.
+    end(client.getState().challenge);
+    // The client follows only the latest challenge, which after a long cut may be a newer one.
     const stops = [
-      desk.subscribe((state) => end(state.duel)),
-      desk.server.watchChallenge(duel.id)(end, ({ reason }) => {
+      client.subscribe((state) => end(state.challenge)),
+      client.server.watchChallenge(challenge.id)(end, ({ reason }) => {
         // A challenge is erased when one of its players is deleted.
-        if (reason === 'denied') end({ ...duel, state: 'cancelled', reason: 'leftClass' });
+        if (reason === 'denied') end({ ...challenge, state: 'cancelled', reason: 'leftClass' });
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [desk, duel, playerId, ending]);
+  }, [client, challenge, playerId, ending]);
 
   return useStore(ending);
 }

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { INVITE_MS, opponentOf } from '@/core';
-import type { ChallengeDesk } from '@/services/challenge';
+import type { ChallengeClient } from '@/services/challenge';
 import { buzz } from '@/services/haptics';
-import type { Duel } from '@/services/server';
+import type { ClassChallenge } from '@/services/server';
 import { playSound } from '@/services/sound';
 import {
   Avatar,
@@ -24,35 +24,46 @@ import {
   useViewport,
 } from '@/ui';
 import { t } from '../strings';
-import { useDesk, useLatestDuel } from '../useDesk';
+import { useChallengeClient, useLatestChallenge } from '../useChallenges';
 
 /** The invite that is waiting, sent or received, on whichever tab is open. */
 export function InviteBanner(): ReactNode {
-  const desk = useDesk();
-  const duel = useLatestDuel();
+  const client = useChallengeClient();
+  const challenge = useLatestChallenge();
 
   useEffect(
     () =>
-      desk?.subscribe(({ duel: now }, { duel: before }) => {
+      client?.subscribe(({ challenge: now }, { challenge: before }) => {
         if (!now || before?.id !== now.id || before.state !== 'invited') return;
         const name = now.faces[now.toPupil]!.nickname;
         if (now.state === 'expired') showToast(t('invite.expired'), 'news');
-        if (now.state === 'declined' && now.fromPupil === desk.pupilId)
+        if (now.state === 'declined' && now.fromPupil === client.pupilId)
           showToast(t('invite.declined', { name }), 'news');
       }),
-    [desk],
+    [client],
   );
 
-  return desk && duel?.state === 'invited' && <Invite key={duel.id} desk={desk} duel={duel} />;
+  return (
+    client &&
+    challenge?.state === 'invited' && (
+      <Invite key={challenge.id} client={client} challenge={challenge} />
+    )
+  );
 }
 
-function Invite({ desk, duel }: { desk: ChallengeDesk; duel: Duel }): ReactNode {
+function Invite({
+  client,
+  challenge,
+}: {
+  client: ChallengeClient;
+  challenge: ClassChallenge;
+}): ReactNode {
   const { wide } = useViewport();
   const [accepting, refusing] = [useAction(), useAction()];
-  const leftMs = Math.min(INVITE_MS, duel.expiresAt - useNow(250, desk.now));
+  const leftMs = Math.min(INVITE_MS, challenge.expiresAt - useNow(250, client.now));
   const seconds = Math.ceil(leftMs / 1000);
-  const received = duel.toPupil === desk.pupilId;
-  const { nickname: name, avatarId } = duel.faces[opponentOf(duel, desk.pupilId)]!;
+  const received = challenge.toPupil === client.pupilId;
+  const { nickname: name, avatarId } = challenge.faces[opponentOf(challenge, client.pupilId)]!;
   const headline = t(received ? 'invite.from' : 'invite.to', { name });
   const ringing = received && leftMs > 0;
 
@@ -65,7 +76,7 @@ function Invite({ desk, duel }: { desk: ChallengeDesk; duel: Duel }): ReactNode 
 
   if (leftMs <= 0) return null;
   const refuse = (): void =>
-    refusing.run(() => desk.answer(received ? 'declineInvite' : 'cancelInvite', duel.id));
+    refusing.run(() => client.answer(received ? 'declineInvite' : 'cancelInvite', challenge.id));
   const answers = received ? (
     <Row>
       <Button
@@ -73,7 +84,7 @@ function Invite({ desk, duel }: { desk: ChallengeDesk; duel: Duel }): ReactNode 
         icon="flash"
         label={t('invite.accept')}
         busy={accepting.busy}
-        onPress={() => accepting.run(() => desk.answer('acceptInvite', duel.id))}
+        onPress={() => accepting.run(() => client.answer('acceptInvite', challenge.id))}
       />
       <Button grow hue="white" label={t('invite.decline')} busy={refusing.busy} onPress={refuse} />
     </Row>
@@ -88,7 +99,7 @@ function Invite({ desk, duel }: { desk: ChallengeDesk; duel: Duel }): ReactNode 
         <Column grow gap="none" role="alert">
           <Txt look="strong">{headline}</Txt>
           <Txt look="small" soft>
-            {topicText(duel)}
+            {topicText(challenge)}
           </Txt>
         </Column>
         <Readout

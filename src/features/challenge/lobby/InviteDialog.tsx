@@ -1,23 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import type { Topic } from '@/core';
-import type { ChallengeDesk } from '@/services/challenge';
+import type { ChallengeClient } from '@/services/challenge';
 import type { Pupil } from '@/services/server';
 import { Button, Dialog, LevelPicker, OperationPicker, Problem, useAction } from '@/ui';
 import { t } from '../strings';
 
 interface Props {
-  desk: ChallengeDesk;
+  client: ChallengeClient;
   mate: Pupil;
   starting: Topic;
   onClose: () => void;
 }
 
-export function InviteDialog({ desk, mate, starting, onClose }: Props): ReactNode {
+export function InviteDialog({ client, mate, starting, onClose }: Props): ReactNode {
   const [operation, setOperation] = useState(starting.operation);
   const [level, setLevel] = useState(starting.level);
   const action = useAction();
   const send = (): void =>
-    action.run(() => desk.invite(mate.id, { operation, level }).then(onClose));
+    action.run(() => client.invite(mate.id, { operation, level }).then(onClose));
 
   return (
     <Dialog named title={t('lobby.challengeName', { name: mate.nickname })} onClose={onClose}>

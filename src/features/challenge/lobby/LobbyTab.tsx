@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname, FIRST_SETTINGS, isInLobby } from '@/core';
-import type { ChallengeDesk } from '@/services/challenge';
+import type { ChallengeClient } from '@/services/challenge';
 import type { Player } from '@/services/players';
 import { useLive, useOnline, type Pupil } from '@/services/server';
 import {
   Avatar,
   Loading,
-  Notice,
+  EmptyState,
   Section,
   space,
   surfaces,
@@ -20,7 +20,7 @@ import {
   Waiting,
 } from '@/ui';
 import { t } from '../strings';
-import { useDesk } from '../useDesk';
+import { useChallengeClient } from '../useChallenges';
 import { InviteDialog } from './InviteDialog';
 
 interface Props {
@@ -30,29 +30,31 @@ interface Props {
 
 /** Listens to the class only while it is mounted. */
 export function LobbyTab(props: Props): ReactNode {
-  const desk = useDesk();
+  const client = useChallengeClient();
   if (!useOnline())
-    return <Notice mood="asleep" title={t('lobby.offline')} detail={t('lobby.offlineDetail')} />;
-  return desk ? <Classmates {...props} desk={desk} /> : <Loading />;
+    return (
+      <EmptyState mood="asleep" title={t('lobby.offline')} detail={t('lobby.offlineDetail')} />
+    );
+  return client ? <Classmates {...props} client={client} /> : <Loading />;
 }
 
-function Classmates({ player, classId, desk }: Props & { desk: ChallengeDesk }): ReactNode {
+function Classmates({ player, classId, client }: Props & { client: ChallengeClient }): ReactNode {
   const { width } = useViewport();
   const [chosen, setChosen] = useState<Pupil | null>(null);
   const live = useLive(classId, () =>
-    desk.setClock().then(() => desk.server.watchClassmates(classId)),
+    client.setClock().then(() => client.server.watchClassmates(classId)),
   );
-  const now = useNow(10_000, desk.now);
+  const now = useNow(10_000, client.now);
   if (!live.value) return <Waiting on={[live]} />;
 
   const here = byNickname(live.value).filter(
-    (pupil) => pupil.id !== desk.pupilId && isInLobby(pupil, now),
+    (pupil) => pupil.id !== client.pupilId && isInLobby(pupil, now),
   );
 
   return (
     <>
       {here.length === 0 ? (
-        <Notice mood="waving" title={t('lobby.nobody')} detail={t('lobby.nobodyDetail')} />
+        <EmptyState mood="waving" title={t('lobby.nobody')} detail={t('lobby.nobodyDetail')} />
       ) : (
         <Section large title={t('lobby.title')}>
           <Tiles columns={Math.min(6, Math.max(2, Math.floor(width / 180)))}>
@@ -79,7 +81,7 @@ function Classmates({ player, classId, desk }: Props & { desk: ChallengeDesk }):
       )}
       {chosen && (
         <InviteDialog
-          desk={desk}
+          client={client}
           mate={chosen}
           starting={player.profile.lastSettings ?? FIRST_SETTINGS}
           onClose={() => setChosen(null)}

@@ -3,7 +3,16 @@ import { StyleSheet } from 'react-native';
 import { byNickname } from '@/core';
 import { useAdultLive } from '@/services/accounts';
 import { useOnline, type ClassTask, type Pupil, type SchoolClass } from '@/services/server';
-import { Button, Column, Note, RoundButton, Screen, TitleBar, useViewport, Waiting } from '@/ui';
+import {
+  Button,
+  Column,
+  InfoCard,
+  RoundButton,
+  Screen,
+  TitleBar,
+  useViewport,
+  Waiting,
+} from '@/ui';
 import { t } from '../strings';
 import { ClassMenu } from './ClassMenu';
 import { CodeCard } from './CodeCard';
@@ -113,7 +122,7 @@ function ClassDetail({
       }
       footer={!wide && newTask}
     >
-      {!online && <Note icon="cloud-offline" text={t('detail.offline')} />}
+      {!online && <InfoCard icon="cloud-offline" text={t('detail.offline')} />}
       <LinkRequests classId={schoolClass.id} />
       <Column gap="md" style={wide && styles.beside}>
         <Column style={wide && styles.side}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { callAsAdult, useAdultLive } from '@/services/accounts';
 import type { LinkRequest } from '@/services/server';
-import { Note, PillButton, useAction } from '@/ui';
+import { InfoCard, PillButton, useAction } from '@/ui';
 import { t } from '../strings';
 
 /** Parents who are waiting for the teacher's approval to follow a pupil. */
@@ -15,7 +15,7 @@ function PendingRequest({ request }: { request: LinkRequest }): ReactNode {
   const answer = (approve: boolean) => (): Promise<null> =>
     callAsAdult('answerLink', { linkId: request.id, approve });
   return (
-    <Note
+    <InfoCard
       hue="gold"
       icon="link"
       text={t('request.text', {
@@ -37,6 +37,6 @@ function PendingRequest({ request }: { request: LinkRequest }): ReactNode {
         busy={declining.busy}
         onPress={() => declining.run(answer(false))}
       />
-    </Note>
+    </InfoCard>
   );
 }

@@ -9,7 +9,7 @@ import {
   BandTag,
   Card,
   Column,
-  Notice,
+  EmptyState,
   palette,
   PillButton,
   RankTag,
@@ -45,11 +45,11 @@ export function Roster({
   if (pupils.length === 0) {
     return (
       <Card style={styles.card}>
-        <Notice mood="asleep" title={t('roster.none')} detail={t('roster.noneDetail')}>
+        <EmptyState mood="asleep" title={t('roster.none')} detail={t('roster.noneDetail')}>
           {!table && (
             <PillButton icon="person-add" label={t('detail.addPupils')} onPress={onAddPupils} />
           )}
-        </Notice>
+        </EmptyState>
       </Card>
     );
   }

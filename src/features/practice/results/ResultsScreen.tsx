@@ -15,7 +15,7 @@ import {
   Card,
   clockText,
   Column,
-  LinkRow,
+  MenuRow,
   Picture,
   Readout,
   Row,
@@ -128,7 +128,7 @@ export function ResultsScreen({
         {rewards.record && <Readout hue="gold" picture="star" text={t('game.record')} />}
       </Card>
       {longer && (
-        <LinkRow
+        <MenuRow
           hue="gold"
           lead={<Picture name="fire" size={30} />}
           label={

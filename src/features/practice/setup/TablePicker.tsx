@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Choice, Column, Dialog, LinkRow, Picture, Tiles, Txt, type Hue } from '@/ui';
+import { Choice, Column, Dialog, MenuRow, Picture, Tiles, Txt, type Hue } from '@/ui';
 import { t } from '../strings';
 
 interface Props {
@@ -32,7 +32,7 @@ export function TablePicker({ tables, table, hue, onChange }: Props): ReactNode 
 
   return (
     <>
-      <LinkRow
+      <MenuRow
         label={t('setup.table')}
         detail={tableName(table)}
         lead={<Picture name="abacus" size={28} />}

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import type { Player } from '@/services/players';
 import { hasBackend } from '@/services/server';
 import { sync, waitingGames } from '@/services/sync';
-import { Column, LinkRow, Note, Picture, Problem, Spread } from '@/ui';
+import { Column, MenuRow, InfoCard, Picture, Problem, Spread } from '@/ui';
 import { t } from '../strings';
-import { BadgeShelf } from './BadgeShelf';
+import { BadgeGrid } from './BadgeGrid';
 import { RankCard } from './RankCard';
 
 interface Props {
@@ -21,23 +21,23 @@ export function MeTab({ player, onStatistics, onJoinClass }: Props): ReactNode {
     <Spread>
       <Column>
         <RankCard player={player} />
-        <LinkRow
+        <MenuRow
           lead={<Picture name="chart" size={30} />}
           label={t('statistics.title')}
           onPress={onStatistics}
         />
-        {hasBackend() && !player.profile.link?.classId && (
-          <LinkRow
+        {hasBackend() && !player.profile.enrolment?.classId && (
+          <MenuRow
             lead={<Picture name="school" size={30} />}
             label={t('me.join')}
             detail={t('me.joinDetail')}
             onPress={onJoinClass}
           />
         )}
-        {waiting > 0 && <Note icon="cloud-upload" text={t('me.waiting', { count: waiting })} />}
+        {waiting > 0 && <InfoCard icon="cloud-upload" text={t('me.waiting', { count: waiting })} />}
         <Problem text={signedOut ? t('me.signedOut') : null} />
       </Column>
-      <BadgeShelf summary={player.ledger.summary} />
+      <BadgeGrid summary={player.ledger.summary} />
     </Spread>
   );
 }

@@ -6,7 +6,7 @@ import type { Pupil } from '@/services/server';
 import {
   Avatar,
   Card,
-  Notice,
+  EmptyState,
   OPERATION_HUES,
   RoundButton,
   Row,
@@ -62,7 +62,7 @@ export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode
       }
     >
       {summary.totalAnswered === 0 ? (
-        <Notice
+        <EmptyState
           mood="asleep"
           title={t('report.empty')}
           detail={t('report.emptyDetail', { name: pupil.nickname })}

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { deviceGames, players, serverGames, type Player } from '@/services/players';
 import { reachAsPupil } from '@/services/server';
-import { Notice, Screen, TitleBar } from '@/ui';
+import { EmptyState, Screen, TitleBar } from '@/ui';
 import { t } from '../strings';
 import { StatisticsView } from './StatisticsView';
 
@@ -13,7 +13,7 @@ export function StatisticsScreen({
   onBack: () => void;
 }): ReactNode {
   const { summary } = player.ledger;
-  const pupilId = player.profile.link?.pupilId;
+  const pupilId = player.profile.enrolment?.pupilId;
   const history = useMemo(() => {
     const onDevice = deviceGames(players, player.id);
     if (!pupilId) return { sources: [onDevice] };
@@ -24,7 +24,7 @@ export function StatisticsScreen({
   return (
     <Screen header={<TitleBar title={t('statistics.title')} onBack={onBack} />}>
       {summary.totalAnswered === 0 ? (
-        <Notice mood="asleep" title={t('statistics.empty')} />
+        <EmptyState mood="asleep" title={t('statistics.empty')} />
       ) : (
         <StatisticsView summary={summary} {...history} />
       )}

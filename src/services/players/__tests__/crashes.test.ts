@@ -18,9 +18,9 @@ function copyOf(disk) {
 async function crashesDuring(start, work) {
   const disk = copyOf(start);
   const remains = [];
-  const { shelf, players } = await switchOn(watched(disk, () => remains.push(copyOf(disk))));
+  const { storage, players } = await switchOn(watched(disk, () => remains.push(copyOf(disk))));
   work(players, players.getState()[0]?.id);
-  await shelf.settled();
+  await storage.settled();
   return [...remains, disk];
 }
 
@@ -73,15 +73,15 @@ test('a passing error at any write is shown, retried, and loses nothing', async 
   for (let failing = 0; failing < writes; failing++) {
     const disk = await withLia();
     let write = 0;
-    const { shelf, players } = await switchOn(
+    const { storage, players } = await switchOn(
       watched(disk, () => {
         if (write++ === failing) throw new Error('Disk full');
       }),
     );
     const shown = [];
-    shelf.failing.subscribe((state) => shown.push(state));
+    storage.failing.subscribe((state) => shown.push(state));
     lesson(players, players.getState()[0].id);
-    await shelf.settled();
+    await storage.settled();
     expect(shown).toEqual([true, false]);
     expect(await answersOn(disk)).toBe(10);
   }
@@ -89,9 +89,9 @@ test('a passing error at any write is shown, retried, and loses nothing', async 
 
 /** The nicknames that a fresh start finds, having checked that it leaves no trace of anyone else. */
 async function survivorsOn(disk) {
-  const { shelf, players } = await switchOn(disk);
-  await shelf.settled();
-  const folders = (await shelf.keysUnder('player/')).map((key) => key.split('/')[1]);
+  const { storage, players } = await switchOn(disk);
+  await storage.settled();
+  const folders = (await storage.keysUnder('player/')).map((key) => key.split('/')[1]);
   expect(new Set(folders)).toEqual(new Set(players.getState().map(({ id }) => id)));
   return players
     .getState()
@@ -121,7 +121,7 @@ test('a crash while adding a profile leaves all of it or none', async () => {
 
 test('removal leaves nothing, even with writes waiting before it and changes arriving after', async () => {
   const disk = memoryDisk();
-  const { shelf, players } = await switchOn(disk);
+  const { storage, players } = await switchOn(disk);
   const id = players.add(LIA);
   lesson(players, id);
   const { round } = players.find(id);
@@ -130,7 +130,7 @@ test('removal leaves nothing, even with writes waiting before it and changes arr
   players.changeAvatar(id, 'cat');
   players.changeLedger(id, () => ({ sent: 1 }));
   expect(players.endRound(id, 'finished')).toBeNull();
-  await shelf.settled();
+  await storage.settled();
   expect([...disk.entries.keys()]).toEqual(['tallyhop/players']);
   expect(everythingOn(disk)).not.toContain(id);
 });

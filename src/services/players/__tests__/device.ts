@@ -1,5 +1,5 @@
 import { FIRST_SETTINGS, markAnswer, planPractice } from '@/core';
-import { createShelf } from '../../storage/shelf';
+import { createRecordStore } from '../../storage/recordStore';
 import { createPlayers } from '../createPlayers';
 
 export const LIA = { nickname: 'Lia', avatarId: 'fox' };
@@ -10,10 +10,10 @@ const clock = { now: () => Date.UTC(2027, 0, 15) + ++ticks, sleep: async () => {
 
 /** The app's storage, started afresh on a disk. */
 export async function switchOn(disk) {
-  const shelf = createShelf(disk, clock);
-  const players = createPlayers(shelf, clock, () => `id${++ticks}x`);
+  const storage = createRecordStore(disk, clock);
+  const players = createPlayers(storage, clock, () => `id${++ticks}x`);
   await players.load();
-  return { shelf, players };
+  return { storage, players };
 }
 
 /** Starts a round, and answers it by marks: `'110'` is right, right, wrong. */

@@ -13,10 +13,10 @@ async function reportsOf(sources, count) {
 
 test('the device reads one page, newest first, and makes up for a damaged game', async () => {
   const disk = memoryDisk();
-  const { shelf, players } = await switchOn(disk);
+  const { storage, players } = await switchOn(disk);
   const id = players.add(LIA);
   const games = Array.from({ length: 30 }, () => finish(players, id, '1').game).reverse();
-  await shelf.settled();
+  await storage.settled();
   disk.entries.set(`tallyhop/player/${id}/game/28`, '');
   const getItem = jest.spyOn(disk, 'getItem');
 

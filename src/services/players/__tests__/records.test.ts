@@ -5,14 +5,14 @@ import { everythingOn, finish, LIA, MAX, play, switchOn } from './device';
 /** Lia has two ended games and an open one. Max has one ended game. */
 async function usedDevice() {
   const disk = memoryDisk();
-  const { shelf, players } = await switchOn(disk);
+  const { storage, players } = await switchOn(disk);
   const [lia, max] = [players.add(LIA), players.add(MAX)];
   const { game } = finish(players, lia, '110');
   finish(players, lia, '11');
   play(players, lia, '0');
   finish(players, max, '1');
-  await shelf.settled();
-  return { disk, shelf, players, lia, max, game };
+  await storage.settled();
+  return { disk, storage, players, lia, max, game };
 }
 
 test('a fresh start finds everything as it was, the open game’s mistake included', async () => {
@@ -48,14 +48,14 @@ test('a task is completed once, by its earliest finished game', async () => {
 });
 
 test('the longest game takes under 12 kB', async () => {
-  const { disk, shelf, players, max } = await usedDevice();
+  const { disk, storage, players, max } = await usedDevice();
   finish(
     players,
     max,
     '1'.repeat(400),
     planPractice({ ...FIRST_SETTINGS, level: 6, length: 'free' }, 1),
   );
-  await shelf.settled();
+  await storage.settled();
   expect(disk.entries.get(`tallyhop/player/${max}/game/1`).length).toBeLessThan(12_000);
 });
 
@@ -77,7 +77,7 @@ describe.each([
     const damaged = damage(disk.entries.get(key));
     disk.entries.set(key, damaged);
 
-    const { shelf, players } = await switchOn(disk);
+    const { storage, players } = await switchOn(disk);
     const { profile, ledger, round } = players.find(lia);
     expect(players.find(max)).toEqual(before.find(max));
     expect(ledger).toEqual(before.find(lia).ledger);
@@ -90,7 +90,7 @@ describe.each([
     players.changeAvatar(lia, 'cat');
     finish(players, lia, '1111');
     players.add(MAX);
-    await shelf.settled();
+    await storage.settled();
     expect([...disk.entries.values()]).toContain(damaged);
     expect((await switchOn(disk)).players.getState()).toEqual(players.getState());
   });
@@ -99,11 +99,11 @@ describe.each([
 test('a damaged ledger is rebuilt past a damaged game, and removal takes what was set aside', async () => {
   const { disk, lia } = await usedDevice();
   for (const name of ['ledger', 'game/0']) disk.entries.set(`tallyhop/player/${lia}/${name}`, '');
-  const { shelf, players } = await switchOn(disk);
+  const { storage, players } = await switchOn(disk);
   expect(players.find(lia).ledger).toMatchObject({ games: 2, summary: { totalAnswered: 2 } });
 
   finish(players, lia, '1');
   players.remove(lia);
-  await shelf.settled();
+  await storage.settled();
   expect(everythingOn(disk)).not.toMatch(new RegExp(`Lia|${lia}`));
 });

@@ -1,17 +1,17 @@
 import { CHALLENGE_HEARTBEAT_MS, CHALLENGE_QUESTIONS, opponentOf, type Tally } from '@/core';
 import type { Clock } from '../clock';
 import { reasonOf } from '../errors';
-import type { Duel } from '../server/types';
-import type { ChallengeDesk } from './desk';
+import type { ClassChallenge } from '../server/types';
+import type { ChallengeClient } from './client';
 
-export interface LiveLink {
+export interface ProgressFeed {
   report(tally: Tally): void;
   stop(): void;
 }
 
 interface Needs {
-  desk: ChallengeDesk;
-  duel: Duel;
+  client: ChallengeClient;
+  challenge: ClassChallenge;
   clock: Clock;
   /** The server refused a write although the challenge goes on. */
   onRefused: () => void;
@@ -20,20 +20,24 @@ interface Needs {
 const RETRY_MS = 700;
 
 /** Sends this pupil's progress and heartbeat through a live challenge, and follows the opponent's. */
-export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: Tally): LiveLink {
-  const { server, pupilId } = desk;
+export function openProgressFeed(
+  { client, challenge, clock, onRefused }: Needs,
+  starting: Tally,
+): ProgressFeed {
+  const { server, pupilId } = client;
   let tally = starting;
   let stopped = false;
   let refusals = 0;
   let wake = (): void => {};
 
-  // The challenge may just have ended, and then the desk has the result and nothing is wrong.
+  // The challenge may just have ended, and then the client has the result and nothing is wrong.
   async function explainRefusal(): Promise<void> {
     while (!stopped) {
-      const failure = await desk.answer('settleChallenge', duel.id).catch(reasonOf);
+      const failure = await client.answer('settleChallenge', challenge.id).catch(reasonOf);
       if (failure !== 'offline') {
-        const latest = desk.getState().duel;
-        const unexplained = latest?.id === duel.id ? latest.state === 'live' : Boolean(failure);
+        const latest = client.getState().challenge;
+        const unexplained =
+          latest?.id === challenge.id ? latest.state === 'live' : Boolean(failure);
         if (unexplained && !stopped) onRefused();
         return;
       }
@@ -42,17 +46,17 @@ export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: 
   }
 
   const follow = (playerId: string): (() => void) =>
-    server.watchProgress(duel.id, playerId)(
-      (progress) => progress && desk.noteProgress(duel.id, playerId, progress),
+    server.watchProgress(challenge.id, playerId)(
+      (progress) => progress && client.noteProgress(challenge.id, playerId, progress),
       () => void explainRefusal(),
     );
-  const stops = [follow(opponentOf(duel, pupilId))];
+  const stops = [follow(opponentOf(challenge, pupilId))];
 
   /** Resolves to how long to wait before sending again, or null when there is no more to send. */
   async function send(sending: Tally): Promise<number | null> {
     const finished = sending.answered === CHALLENGE_QUESTIONS;
     try {
-      await server.sendProgress(duel.id, sending);
+      await server.sendProgress(challenge.id, sending);
       refusals = 0;
     } catch (error) {
       const reason = reasonOf(error);
@@ -75,7 +79,7 @@ export function openLiveLink({ desk, duel, clock, onRefused }: Needs, starting: 
       if (sending === tally)
         await Promise.race([clock.sleep(waitMs), new Promise<void>((resolve) => (wake = resolve))]);
     }
-    // The desk settles as soon as the server holds both finishes.
+    // The client settles as soon as the server holds both finishes.
     if (!stopped) stops.push(follow(pupilId));
   }
 

@@ -15,7 +15,7 @@ import {
 } from '@/ui';
 import { badgeTitle, t } from '../strings';
 
-export const BadgeShelf = memo(function BadgeShelf({ summary }: { summary: Summary }): ReactNode {
+export const BadgeGrid = memo(function BadgeGrid({ summary }: { summary: Summary }): ReactNode {
   const { tight } = useViewport();
   const earned = BADGE_IDS.filter((id) => id in summary.badges);
   const locked = BADGE_IDS.filter((id) => !earned.includes(id));

@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Something worth knowing, which stays on the screen for as long as it is true. */
-export function Note({ icon, text, hue = 'blue', children, problem }: Props): ReactNode {
+export function InfoCard({ icon, text, hue = 'blue', children, problem }: Props): ReactNode {
   return (
     <Card hue={hue} style={styles.note}>
       <Row wrap>

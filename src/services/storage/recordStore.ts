@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Clock } from '../clock';
 import { createWriteQueue, type WriteQueue } from './writeQueue';
 
-/** The part of AsyncStorage that the shelf needs. */
+/** The part of AsyncStorage that the store needs. */
 export interface Disk {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, text: string): Promise<void>;
@@ -19,7 +19,7 @@ export interface Found<Value> {
 }
 
 /** Versioned, checked records. Writes happen in order, and reads see them at once. */
-export interface Shelf extends Omit<WriteQueue, 'add'> {
+export interface RecordStore extends Omit<WriteQueue, 'add'> {
   read<Value>(key: string, schema: RecordSchema<Value>): Promise<Found<Value>>;
   /** Null removes the record. */
   write(key: string, data: unknown): void;
@@ -30,7 +30,7 @@ export interface Shelf extends Omit<WriteQueue, 'add'> {
 const ROOT = 'tallyhop/';
 const FORMAT_VERSION = 1;
 
-export function createShelf(disk: Disk, clock: Clock): Shelf {
+export function createRecordStore(disk: Disk, clock: Clock): RecordStore {
   const { add, ...queue } = createWriteQueue(clock.sleep);
   const unwritten = new Map<string, { text: string | null }>();
   const damaged = new Map<string, string>();

@@ -17,7 +17,7 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** The body of every button and key: a face that sinks onto its edge when pressed. */
-export function Chunky({ hue, style, faceStyle, children, ...pressable }: Props): ReactNode {
+export function ButtonBody({ hue, style, faceStyle, children, ...pressable }: Props): ReactNode {
   return (
     <Pressable role="button" style={[styles.whole, style]} {...pressable}>
       {({ pressed }) => (

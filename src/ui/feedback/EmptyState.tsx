@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** An empty, offline or error state. */
-export function Notice({ mood, title, detail, children }: Props): ReactNode {
+export function EmptyState({ mood, title, detail, children }: Props): ReactNode {
   const { height } = useViewport();
   return (
     <Column center style={styles.notice}>

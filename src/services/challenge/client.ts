@@ -3,11 +3,11 @@ import { nextSettleAt, type ChallengeProgress, type ChallengeReply, type Topic }
 import type { Clock } from '../clock';
 import { reasonOf } from '../errors';
 import type { PupilServer } from '../server/pupilServer';
-import type { Duel } from '../server/types';
+import type { ClassChallenge } from '../server/types';
 
-export interface DeskState {
+export interface ClientState {
   /** The pupil's latest challenge. */
-  duel: Duel | null;
+  challenge: ClassChallenge | null;
   /** What the server is known to hold of each player's progress in it. */
   progress: Record<string, ChallengeProgress>;
 }
@@ -16,7 +16,7 @@ type Answer =
   'acceptInvite' | 'declineInvite' | 'cancelInvite' | 'leaveChallenge' | 'settleChallenge';
 
 /** One pupil's view of their challenges. It asks the server to settle each deadline as it passes. */
-export interface ChallengeDesk extends Omit<StoreApi<DeskState>, 'setState'> {
+export interface ChallengeClient extends Omit<StoreApi<ClientState>, 'setState'> {
   pupilId: string;
   server: PupilServer;
   /** The server's clock, which a device with a wrong clock of its own can still count down by. */
@@ -30,10 +30,18 @@ export interface ChallengeDesk extends Omit<StoreApi<DeskState>, 'setState'> {
 }
 
 const RETRY_MS = 1500;
-const stage = ({ state }: Duel): number => (state === 'invited' ? 0 : state === 'live' ? 1 : 2);
+const stage = ({ state }: ClassChallenge): number =>
+  state === 'invited' ? 0 : state === 'live' ? 1 : 2;
 
-export function openDesk(server: PupilServer, pupilId: string, clock: Clock): ChallengeDesk {
-  const { setState, ...store } = createStore<DeskState>(() => ({ duel: null, progress: {} }));
+export function openChallengeClient(
+  server: PupilServer,
+  pupilId: string,
+  clock: Clock,
+): ChallengeClient {
+  const { setState, ...store } = createStore<ClientState>(() => ({
+    challenge: null,
+    progress: {},
+  }));
   let ahead: number | null = null;
   let closed = false;
   let alarm = 0;
@@ -56,12 +64,12 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
   }
 
   // Replies and the listener race each other, and only news that moves forward is taken.
-  function note(duel: Duel): void {
-    const known = store.getState().duel;
-    if (known?.id === duel.id) {
-      if (stage(duel) > stage(known)) setState({ duel });
-    } else if (!known || duel.createdAt >= known.createdAt) {
-      setState({ duel, progress: {} });
+  function note(challenge: ClassChallenge): void {
+    const known = store.getState().challenge;
+    if (known?.id === challenge.id) {
+      if (stage(challenge) > stage(known)) setState({ challenge });
+    } else if (!known || challenge.createdAt >= known.createdAt) {
+      setState({ challenge, progress: {} });
     }
   }
 
@@ -74,16 +82,16 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
     try {
       await noteReply(server.call(call, { challengeId }));
     } catch (error) {
-      const { duel } = store.getState();
+      const { challenge } = store.getState();
       const gone = call === 'settleChallenge' && reasonOf(error) === 'notAllowed';
-      if (!gone || duel?.id !== challengeId) throw error;
+      if (!gone || challenge?.id !== challengeId) throw error;
       // Deleting a pupil cancels their challenge and then erases it, and this device saw neither.
-      note({ ...duel, state: 'cancelled', reason: 'leftClass' });
+      note({ ...challenge, state: 'cancelled', reason: 'leftClass' });
     }
   }
 
-  function noteLatest([latest]: Duel[]): void {
-    const known = store.getState().duel;
+  function noteLatest([latest]: ClassChallenge[]): void {
+    const known = store.getState().challenge;
     if (known && stage(known) < 2 && (latest?.createdAt ?? 0) < known.createdAt) {
       // Either the listener is behind a reply or the challenge has gone. The server knows which.
       answer('settleChallenge', known.id).catch(() => {});
@@ -92,14 +100,14 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
     else if (latest) note(latest);
   }
 
-  async function settleWhenDue({ duel, progress }: DeskState): Promise<void> {
+  async function settleWhenDue({ challenge, progress }: ClientState): Promise<void> {
     const mine = ++alarm;
-    const dueAt = duel && nextSettleAt(duel, progress);
-    if (!duel || dueAt === null) return;
+    const dueAt = challenge && nextSettleAt(challenge, progress);
+    if (!challenge || dueAt === null) return;
     // The invited device waits a little longer, so that the two seldom ask at once.
-    await clock.sleep(Math.max(0, dueAt - now()) + (duel.fromPupil === pupilId ? 0 : 800));
+    await clock.sleep(Math.max(0, dueAt - now()) + (challenge.fromPupil === pupilId ? 0 : 800));
     while (mine === alarm && !closed) {
-      await answer('settleChallenge', duel.id).catch(() => {});
+      await answer('settleChallenge', challenge.id).catch(() => {});
       await clock.sleep(RETRY_MS);
     }
   }
@@ -118,8 +126,9 @@ export function openDesk(server: PupilServer, pupilId: string, clock: Clock): Ch
     invite: (toPupil, { operation, level }) =>
       noteReply(server.call('sendInvite', { toPupil, operation, level })),
     noteProgress(challengeId, playerId, latest) {
-      const { duel, progress } = store.getState();
-      if (duel?.id === challengeId) setState({ progress: { ...progress, [playerId]: latest } });
+      const { challenge, progress } = store.getState();
+      if (challenge?.id === challengeId)
+        setState({ progress: { ...progress, [playerId]: latest } });
     },
     close() {
       closed = true;

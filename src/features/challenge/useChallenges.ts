@@ -1,29 +1,34 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create, createStore, useStore } from 'zustand';
-import { openDesk, stayOnline, type ChallengeDesk, type DeskState } from '@/services/challenge';
+import {
+  openChallengeClient,
+  stayOnline,
+  type ChallengeClient,
+  type ClientState,
+} from '@/services/challenge';
 import { deviceClock } from '@/services/clock';
 import { players, type Player } from '@/services/players';
-import { reachAsPupil, useOnline, type Duel } from '@/services/server';
+import { reachAsPupil, useOnline, type ClassChallenge } from '@/services/server';
 
-/** The open pupil's desk, shared by Home and the challenge that is played over it. */
-export const useDesk = create<ChallengeDesk | null>(() => null);
+/** The open pupil's client, shared by Home and the challenge that is played over it. */
+export const useChallengeClient = create<ChallengeClient | null>(() => null);
 
 /** Challenges that a pupil has finished and left, to be called back to only for the result. */
 export const awaitedAtHome = new Set<string>();
 
-const NO_DESK = createStore<DeskState>(() => ({ duel: null, progress: {} }));
+const NO_CLIENT = createStore<ClientState>(() => ({ challenge: null, progress: {} }));
 
-export function useLatestDuel(): Duel | null {
-  return useStore(useDesk() ?? NO_DESK, (state) => state.duel);
+export function useLatestChallenge(): ClassChallenge | null {
+  return useStore(useChallengeClient() ?? NO_CLIENT, (state) => state.challenge);
 }
 
 /** An invite that was accepted after its sender had left Home would cost them the challenge. */
-function withdrawInvite(desk: ChallengeDesk): void {
-  const { duel } = desk.getState();
-  if (duel?.state !== 'invited' || duel.fromPupil !== desk.pupilId) return;
+function withdrawInvite(client: ChallengeClient): void {
+  const { challenge } = client.getState();
+  if (challenge?.state !== 'invited' || challenge.fromPupil !== client.pupilId) return;
   // Failing that, it expires.
-  desk.answer('cancelInvite', duel.id).catch(() => {});
+  client.answer('cancelInvite', challenge.id).catch(() => {});
 }
 
 function followAppState(onChange: () => void): () => void {
@@ -36,10 +41,10 @@ function followAppState(onChange: () => void): () => void {
  * when there is one to play, to resume, or to hear the end of.
  */
 export function useChallenges(player: Player, inFront: boolean, onChallenge: () => void): void {
-  const { link } = player.profile;
-  const pupilId = link?.classId ? link.pupilId : null;
-  const desk = useDesk();
-  const duel = useLatestDuel();
+  const { enrolment } = player.profile;
+  const pupilId = enrolment?.classId ? enrolment.pupilId : null;
+  const client = useChallengeClient();
+  const challenge = useLatestChallenge();
   const online = useOnline();
   const awake = useSyncExternalStore(followAppState, () => AppState.currentState !== 'background');
 
@@ -50,8 +55,8 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
       void reachAsPupil(pupilId).then(
         (server) =>
           wanted &&
-          !useDesk.getState() &&
-          useDesk.setState(openDesk(server, pupilId, deviceClock), true),
+          !useChallengeClient.getState() &&
+          useChallengeClient.setState(openChallengeClient(server, pupilId, deviceClock), true),
         // A browser that is offline can't fetch Firebase; reconnecting tries again.
         () => {},
       );
@@ -60,36 +65,36 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
     return () => {
       wanted = false;
       stopRetrying();
-      useDesk.getState()?.close();
-      useDesk.setState(null, true);
+      useChallengeClient.getState()?.close();
+      useChallengeClient.setState(null, true);
     };
   }, [pupilId]);
 
   const present = inFront && awake && online;
   useEffect(() => {
-    if (!desk || !present) return;
-    const goOffline = stayOnline(desk.server, deviceClock);
+    if (!client || !present) return;
+    const goOffline = stayOnline(client.server, deviceClock);
     return () => {
       goOffline();
-      withdrawInvite(desk);
+      withdrawInvite(client);
     };
-  }, [desk, present]);
+  }, [client, present]);
 
   // A game whose challenge has been overtaken by another will never hear its verdict.
   const begun = player.round?.challengeId;
-  const overtaken = inFront && Boolean(begun && duel && duel.id !== begun);
+  const overtaken = inFront && Boolean(begun && challenge && challenge.id !== begun);
   useEffect(() => {
     if (overtaken) players.endRound(player.id, 'abandoned');
   }, [overtaken, player.id]);
 
-  const calling = duel && isCalling(duel, player) ? duel.id : null;
+  const calling = challenge && isCalling(challenge, player) ? challenge.id : null;
   const call = useEffectEvent(onChallenge);
   useEffect(() => {
     if (inFront && calling) call();
   }, [inFront, calling]);
 }
 
-function isCalling({ id, state }: Duel, { round, ledger }: Player): boolean {
+function isCalling({ id, state }: ClassChallenge, { round, ledger }: Player): boolean {
   if (state !== 'live') return round?.challengeId === id;
   return ledger.lastChallengeId !== id && !awaitedAtHome.has(id);
 }
