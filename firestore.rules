@@ -67,9 +67,6 @@ service cloud.firestore {
 
     match /adults/{adultId} {
       allow get: if isMe(adultId);
-      allow update: if isMe(adultId)
-        && changed().hasOnly(['displayName'])
-        && isLine(request.resource.data.displayName, 60);
     }
 
     match /classes/{classId} {

@@ -34,7 +34,7 @@ export const space = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32, xxl: 48 } 
 
 export const radius = { sm: 14, md: 20, lg: 26, xl: 30, round: 999 } as const;
 
-export const size = { touch: 48, button: 56, edge: 5, key: 64 } as const;
+export const size = { touch: 48, button: 56, edge: 5 } as const;
 
 /** How wide a screen's content may grow. */
 export const measure = { dialog: 440, column: 560, spread: 1120 } as const;

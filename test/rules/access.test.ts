@@ -17,7 +17,8 @@ const theirs = { get: CARERS, list: CARERS, filter: [['pupilId', '==', 'pupil']]
 
 // Who may do what to each document. An action that a row leaves out is open to no one.
 const TABLE = {
-  'adults/guardian': { get: ['guardian'], update: ['guardian'], edit: { displayName: 'Mum' } },
+  'adults/guardian': { get: ['guardian'], edit: { role: 'teacher' } },
+  'adults/teacher': { get: ['teacher'], edit: { displayName: 'Mr O' } },
   'classes/oak': {
     get: ['teacher'],
     list: ['teacher'],

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { nicknameKey, type LinkRequestDoc } from '@/core';
 import { classIdForCode } from '../classes/codes';
-import { cleanNicknames, rosterOf } from '../classes/places';
+import { cleanNickname, rosterOf } from '../classes/places';
 import { ADULTS, refuse, type Handler } from '../platform/call';
 import { digest } from '../platform/digest';
 import { id, typed } from '../platform/fields';
@@ -11,7 +11,7 @@ export const requestLink: Handler<'requestLink'> = {
   callers: ADULTS,
   input: v.strictObject({ code: typed, nickname: typed, profileId: v.nullish(id) }),
   async run({ code, nickname, profileId = null }, context) {
-    const key = nicknameKey(cleanNicknames([nickname])[0]!);
+    const key = nicknameKey(cleanNickname(nickname));
     const classId = await classIdForCode(code, context);
     const match = (await rosterOf(classId)).find((pupil) => nicknameKey(pupil.nickname) === key);
     if (!match) refuse('nicknameNotFound');

@@ -22,18 +22,17 @@ export async function rosterOf(classId: string, withoutId?: string): Promise<Ros
   return docs.filter(({ id }) => id !== withoutId).map((doc) => ({ id: doc.id, ...doc.data() }));
 }
 
-export function cleanNicknames(typed: string[]): string[] {
-  const readings = typed.map(readNickname);
-  const nicknames = typed.filter((_, place) => !readings[place]?.ok);
-  return readings.map((name) => (name.ok ? name.value : refuse('badNickname', { nicknames })));
+export function cleanNickname(typed: string): string {
+  const name = readNickname(typed);
+  return name.ok ? name.value : refuse('badNickname');
 }
 
 export function requireFreeNicknames(roster: Roster, wanted: string[]): void {
   const keys = [...roster.map((pupil) => pupil.nickname), ...wanted].map(nicknameKey);
-  const nicknames = wanted.filter(
+  const taken = wanted.some(
     (name, place) => keys.indexOf(nicknameKey(name)) < roster.length + place,
   );
-  if (nicknames.length > 0) refuse('nicknameTaken', { nicknames });
+  if (taken) refuse('nicknameTaken');
 }
 
 /** Picks at random, so that pupils who join together seldom want the same seat. */

@@ -40,8 +40,9 @@ const ERROR_CODES: Partial<Record<Refusal, FunctionsErrorCode>> = {
   tooManyTries: 'resource-exhausted',
 };
 
-export function refuse(reason: Refusal, more?: Omit<RefusalDetails, 'reason'>): never {
-  throw new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', reason, { reason, ...more });
+export function refuse(reason: Refusal): never {
+  const details: RefusalDetails = { reason };
+  throw new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', reason, details);
 }
 
 /** Checks the kind of caller and the shape of the input. Handlers check who owns what. */

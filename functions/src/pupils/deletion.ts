@@ -1,5 +1,6 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import * as v from 'valibot';
+import { whoMayDelete } from '@/core';
 import { cutClassTies } from '../classes/leaving';
 import { writePupil } from '../classes/places';
 import { ADULTS, refuse, type Handler } from '../platform/call';
@@ -43,7 +44,7 @@ export async function erasePupil(pupilId: string, uid: string): Promise<void> {
     const [pupil, tombstone] = await readAll(tx, pupils.doc(pupilId), tombstones.doc(pupilId));
     if (tombstone) return tombstone.pendingFor !== null;
     if (!pupil) refuse('notAllowed');
-    if (uid !== (pupil.guardianId ?? pupil.teacherId ?? pupilId)) {
+    if (uid !== whoMayDelete({ ...pupil, id: pupilId })) {
       refuse(uid === pupil.teacherId ? 'hasGuardian' : 'notAllowed');
     }
 

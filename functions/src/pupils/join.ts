@@ -4,7 +4,7 @@ import { AVATAR_IDS, nicknameKey, readJoinCode, type JoinInput } from '@/core';
 import { classIdForCode } from '../classes/codes';
 import { cutClassTies } from '../classes/leaving';
 import {
-  cleanNicknames,
+  cleanNickname,
   NO_CLASS,
   pickSeats,
   requireFreeNicknames,
@@ -64,7 +64,7 @@ function readJoin(input: JoinInput, { uid, isPupil }: Context): Join {
   if (knownId && code === null) refuse('badInput');
 
   const face: Join['face'] = {};
-  if (nickname !== null) [face.nickname] = cleanNicknames([nickname]);
+  if (nickname !== null) face.nickname = cleanNickname(nickname);
   if (avatarId) face.avatarId = avatarId;
   const reading = code === null ? null : readJoinCode(code);
   if (reading?.ok === false) refuse('codeNotFound');

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { leastUsedAvatar, MOST_CLASS_PUPILS, nicknameKey } from '@/core';
 import {
-  cleanNicknames,
+  cleanNickname,
   ownClass,
   pickSeats,
   requireFreeNicknames,
@@ -25,7 +25,7 @@ export const addPupils: Handler<'addPupils'> = {
   }),
   async run({ classId, ...input }, context) {
     // Each id follows from its name, so a retry with an edited list adds only the new names.
-    const listed = cleanNicknames(input.nicknames).map((nickname) => ({
+    const listed = input.nicknames.map(cleanNickname).map((nickname) => ({
       pupilId: digest('listed', classId, input.requestId, nicknameKey(nickname)),
       nickname,
     }));
@@ -69,7 +69,7 @@ export const renamePupil: Handler<'renamePupil'> = {
   callers: ADULTS,
   input: v.strictObject({ pupilId: id, nickname: typed }),
   async run({ pupilId, ...input }, { uid }) {
-    const nickname = cleanNicknames([input.nickname])[0]!;
+    const nickname = cleanNickname(input.nickname);
     return retryOnClash(() =>
       db.runTransaction(async (tx) => {
         const [pupil] = await readAll(tx, pupils.doc(pupilId));

@@ -1,3 +1,4 @@
+export * from './authority';
 export * from './calls';
 export * from './documents';
 export * from './gameDocuments';

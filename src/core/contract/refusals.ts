@@ -34,6 +34,4 @@ export type Refusal = (typeof REFUSALS)[number];
 /** The `details` of the error that a refused call throws. */
 export interface RefusalDetails {
   reason: Refusal;
-  /** The nicknames at fault, with `badNickname` and `nicknameTaken`. */
-  nicknames?: string[];
 }

@@ -10,7 +10,6 @@ import {
   type Operation,
   type Question,
 } from '../arithmetic';
-import { MOST_ANSWERS } from '../practice';
 import { listedDeck, listGiveaways, poolDeck, type Deck } from './decks';
 import { gridFor, tablesFor, type Grid } from './levels';
 import { randomFrom, type Random } from './random';
@@ -33,6 +32,8 @@ interface Suit {
   drawGiveaway: Deck;
 }
 
+/** Free play ends here, which keeps a game and its answers within one write to the server. */
+export const MOST_ANSWERS = 400;
 /** A fact stays away for at least this many questions, also when its deck starts again. */
 const FACT_REST = 3;
 /** This many questions in a row hold at most one giveaway. */

@@ -1,2 +1,2 @@
-export { dealQuestions } from './deal';
+export { dealQuestions, MOST_ANSWERS } from './deal';
 export { tablesFor } from './levels';

@@ -8,8 +8,6 @@ export const GAME_FORMATS = ['set', 'free', 'review'] as const;
 export const GAME_ENDINGS = ['finished', 'abandoned'] as const;
 export const ROUND_LENGTHS = [10, 20, 30, 'free'] as const;
 
-/** Free play ends here, which keeps a game and its answers within one write to the server. */
-export const MOST_ANSWERS = 400;
 export const MOST_DIGITS = 4;
 /** Thinking time is capped per answer, so a device left on overnight records nothing absurd. */
 export const MOST_ANSWER_MS = 3_600_000;

@@ -1,6 +1,6 @@
 import type { Level, Operation, Question } from '../arithmetic';
-import { dealQuestions } from '../dealing';
-import { MOST_ANSWERS, type PlaySettings, type Round } from './game';
+import { dealQuestions, MOST_ANSWERS } from '../dealing';
+import type { PlaySettings, Round } from './game';
 
 /** A game that is ready to start. */
 export type RoundPlan = Omit<Round, 'id' | 'startedAt' | 'playedAt' | 'recordToBeat' | 'answers'>;

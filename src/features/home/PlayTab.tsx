@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Operation } from '@/core';
 import type { PupilTask } from '@/features/tasks';
-import type { Player } from '@/services/players';
 import { Column, MenuRow, Picture, space, Txt, useViewport } from '@/ui';
+import type { PlayActions } from './playActions';
 import { PracticeTiles } from './PracticeTiles';
 import { t } from './strings';
 import { UpNextCard } from './UpNextCard';
-
-export interface PlayActions {
-  player: Player;
-  onSetup: (operation: Operation) => void;
-  /** The player has a game in progress to go to. */
-  onStarted: () => void;
-}
 
 export function PlayTab({
   due,

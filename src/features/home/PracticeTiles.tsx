@@ -20,7 +20,7 @@ import {
   type Hue,
 } from '@/ui';
 import { CountDot } from './CountDot';
-import type { PlayActions } from './PlayTab';
+import type { PlayActions } from './playActions';
 import { t } from './strings';
 
 /** The tiles grow into whatever height is left. */

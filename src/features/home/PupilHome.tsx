@@ -7,7 +7,8 @@ import { hasBackend, useOnline } from '@/services/server';
 import { followPupil } from '@/services/sync';
 import { Button, failureText, EmptyState, Screen, Shore, useViewport } from '@/ui';
 import { PlayerBar } from './PlayerBar';
-import { PlayTab, type PlayActions } from './PlayTab';
+import type { PlayActions } from './playActions';
+import { PlayTab } from './PlayTab';
 import { t } from './strings';
 import { TabRow, type HomeTab } from './TabRow';
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { whoMayDelete } from '@/core';
 import { deletePupil, useAdult } from '@/services/accounts';
 import { Failure } from '@/services/errors';
 import { players, type Player } from '@/services/players';
@@ -116,13 +117,13 @@ function TakeOff({ player, pupil }: { player: Player; pupil?: Pupil | null }): R
 
 function Delete({ playerId, pupil }: { playerId: string; pupil: Pupil }): ReactNode {
   const uid = useAdult()?.uid;
-  const { id: pupilId, nickname: name, guardianId, teacherId } = pupil;
-  const inCharge = guardianId ?? teacherId;
-  if (inCharge && inCharge !== uid)
+  const { id: pupilId, nickname: name, guardianId } = pupil;
+  const needsAdult = whoMayDelete(pupil) !== pupilId;
+  if (needsAdult && whoMayDelete(pupil) !== uid)
     return <Txt soft>{t(guardianId ? 'remove.needsParent' : 'remove.needsTeacher', { name })}</Txt>;
 
   async function erase(): Promise<void> {
-    if (inCharge) return deletePupil(pupilId);
+    if (needsAdult) return deletePupil(pupilId);
     await (await reachAsPupil(pupilId)).call('deletePupil', { pupilId });
     await sync.forget(playerId);
   }

@@ -19,6 +19,5 @@ export const keys = {
   profile: (id: string): string => `player/${id}/profile`,
   ledger: (id: string): string => `player/${id}/ledger`,
   round: (id: string): string => `player/${id}/round`,
-  games: (id: string): string => `player/${id}/game/`,
   game: (id: string, slot: number): string => `player/${id}/game/${slot}`,
 };

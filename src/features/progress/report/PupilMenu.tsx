@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { whoMayDelete } from '@/core';
 import { AddToDevice, DeleteProfile, NicknameField, usePupilForm } from '@/features/profiles';
 import { callAsAdult, deletePupil, renamePupil, useAdult } from '@/services/accounts';
 import type { Pupil } from '@/services/server';
@@ -59,7 +60,7 @@ export function PupilMenu({ pupil, onJoinClass, onGone, onClose }: Props): React
               />
             ),
           },
-        (guardianId ?? teacherId) === uid && {
+        whoMayDelete(pupil) === uid && {
           icon: 'trash',
           label: t('report.delete'),
           grave: true,
