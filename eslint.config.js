@@ -43,11 +43,22 @@ const featureZones = features.flatMap((names, row) =>
 const zones = [
   ...layerZones,
   ...featureZones,
-  { target: 'src/ui', from: 'src/services', except: ['./errors', './sound', './haptics'] },
+  {
+    target: 'src/ui',
+    from: 'src/services',
+    except: ['./clock', './errors', './sound', './haptics'],
+  },
   { target: 'functions', from: 'src', except: ['./core'] },
 ];
 const shipsNoTooling = { target: ['src', 'functions'], from: ['dev', 'test', 'bench'] };
 const tests = ['**/__tests__/**', 'test/**', 'bench/**'];
+const readsNoDate = {
+  selector: [
+    'MemberExpression[object.name="Date"][property.name="now"]',
+    'NewExpression[callee.name="Date"][arguments.length=0]',
+  ].join(),
+  message: "A device's date can be wrong. Ask services/clock, and hand the time to core.",
+};
 
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', 'functions/lib', 'test-results'] },
@@ -73,11 +84,31 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...tests, 'src/services/server/firebase/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^@?firebase', message: 'Only services/server/firebase imports the SDK.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...tests, 'src/services/clock/index.ts'],
+    rules: { 'no-restricted-syntax': ['error', readsNoDate] },
+  },
+  {
     files: ['src/{app,features}/**'],
     ignores: tests,
     rules: {
       'no-restricted-syntax': [
         'error',
+        readsNoDate,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours live in ui/.',
@@ -97,14 +128,6 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Math', property: 'random', message: 'Core takes a seed.' },
-        { object: 'Date', property: 'now', message: 'Core is handed the time.' },
-      ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
-          message: 'Core is handed the time.',
-        },
       ],
     },
   },

@@ -8,9 +8,10 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { lockGrownUps } from '@/services/accounts';
 import { players } from '@/services/players';
 import { palette, useCalmMotion } from '@/ui';
+import { useFollowedPupil } from '../useFollowedPupil';
 import { adultRoutes } from './adultRoutes';
 import { pupilRoutes } from './pupilRoutes';
-import { openingPlace, type Routes } from './routes';
+import { openingPlace, playerIn, type Routes } from './routes';
 import { useLongAbsence } from './useLongAbsence';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -24,12 +25,13 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const navigation = useNavigationContainerRef<Routes>();
   const [opening] = useState(() => ({ routes: [openingPlace()] }));
   const calm = useCalmMotion();
+  const [playing, setPlaying] = useState(playerIn(opening));
+  useFollowedPupil(playing);
 
   // Whoever picks the device up may not be the one who put it down.
   useLongAbsence(() => {
     lockGrownUps();
-    const withPupil = navigation.getRootState()?.routes[0]?.name === 'Home';
-    if (withPupil && players.getState().length > 1)
+    if (playing && players.getState().length > 1)
       navigation.reset({ routes: [{ name: 'Picker' }] });
   });
 
@@ -40,6 +42,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
       initialState={opening}
       documentTitle={{ enabled: false }}
       onReady={onReady}
+      onStateChange={(stack) => setPlaying(playerIn(stack))}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: calm ? 'fade' : 'default' }}>
         {Object.entries(SCREENS).map(([name, screen]) => (

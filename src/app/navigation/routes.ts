@@ -3,6 +3,7 @@ import { CHALLENGE_MS, type Operation } from '@/core';
 import type { Joiner } from '@/features/family';
 import type { HomeTab } from '@/features/home';
 import { account, pinRecord } from '@/services/accounts';
+import { deviceClock } from '@/services/clock';
 import { players, type Outcome } from '@/services/players';
 import type { ClassTask } from '@/services/server';
 import type { BookletRecord } from '@/services/settings';
@@ -51,6 +52,14 @@ export function homeOf(playerId: string): Place {
   return { name: 'Home', params: { playerId } };
 }
 
+/** Who is playing: the pupil whose Home lies at the bottom of the stack. */
+export function playerIn(stack?: {
+  routes: { name: string; params?: object }[];
+}): string | undefined {
+  const bottom = stack?.routes[0] as Place | undefined;
+  return bottom?.name === 'Home' ? bottom.params?.playerId : undefined;
+}
+
 /** Where children choose who is playing. */
 export function playersDoor(): Place {
   return { name: players.getState().length > 0 ? 'Picker' : 'Welcome' };
@@ -63,7 +72,7 @@ export function openingPlace(): Place {
   }
   // A pupil cut off in a challenge has seconds to get back to it.
   const racing = everyone.find(
-    ({ round }) => round?.challengeId && Date.now() - round.startedAt < CHALLENGE_MS,
+    ({ round }) => round?.challengeId && deviceClock.now() - round.startedAt < CHALLENGE_MS,
   );
   const only = everyone.length === 1 ? everyone[0] : racing;
   return only ? homeOf(only.id) : playersDoor();

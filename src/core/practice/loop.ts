@@ -11,7 +11,7 @@ export interface Loop {
   /** The digits typed for the next unanswered question. */
   entry: string;
   paused: boolean;
-  /** When this stage began, or play last resumed. */
+  /** The tick at which this stage began, or play last resumed. */
   since: number;
   /** Thinking time on this question before the last pause. */
   bankedMs: number;
@@ -22,15 +22,18 @@ export type LoopInput =
   | { type: 'delete' | 'submit' | 'skip' | 'next' | 'pause' | 'resume' };
 
 /** Starts a game, or picks a stored one up at its first unanswered question. */
-export function openLoop(round: Round, now: number): Loop {
+export function openLoop(round: Round, tick: number): Loop {
   const stage = isComplete(round) ? 'over' : 'asking';
-  return { round, stage, entry: '', paused: false, since: now, bankedMs: 0 };
+  return { round, stage, entry: '', paused: false, since: tick, bankedMs: 0 };
 }
 
-/** The whole Game loop. An input that does not apply returns the same object. */
-export function stepLoop(loop: Loop, input: LoopInput, now: number): Loop {
+/**
+ * The whole Game loop. An input that does not apply returns the same object. `tick` is a monotonic
+ * clock's reading in milliseconds, which times the pupil; `now` only dates their answers.
+ */
+export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number): Loop {
   if (loop.stage === 'over') return loop;
-  if (loop.paused) return input.type === 'resume' ? { ...loop, paused: false, since: now } : loop;
+  if (loop.paused) return input.type === 'resume' ? { ...loop, paused: false, since: tick } : loop;
 
   const asking = loop.stage === 'asking';
   const correcting = loop.stage === 'correction';
@@ -41,33 +44,35 @@ export function stepLoop(loop: Loop, input: LoopInput, now: number): Loop {
     case 'delete':
       return loop.entry === '' ? loop : { ...loop, entry: loop.entry.slice(0, -1) };
     case 'submit':
-      return asking && loop.entry !== '' ? answer(loop, Number(loop.entry), now) : loop;
+      return asking && loop.entry !== '' ? answer(loop, Number(loop.entry), tick, now) : loop;
     case 'skip':
-      return asking ? answer(loop, null, now) : loop;
+      return asking ? answer(loop, null, tick, now) : loop;
     case 'next':
-      if (asking || (correcting && Math.abs(now - loop.since) < CORRECTION_GUARD_MS)) return loop;
-      return { ...openLoop(loop.round, now), entry: loop.entry };
+      if (asking || (correcting && tick - loop.since < CORRECTION_GUARD_MS)) return loop;
+      return { ...openLoop(loop.round, tick), entry: loop.entry };
     case 'pause':
-      return { ...loop, paused: true, bankedMs: thinkingMs(loop, now) };
+      return { ...loop, paused: true, bankedMs: thinkingMs(loop, tick) };
     case 'resume':
       return loop;
   }
 }
 
-function answer(loop: Loop, given: number | null, now: number): Loop {
-  const marked = markAnswer(shownQuestion(loop), given, thinkingMs(loop, now));
-  const round = { ...loop.round, answers: [...loop.round.answers, marked], playedAt: now };
-  return { ...openLoop(round, now), stage: marked.correct ? 'right' : 'correction' };
+function answer(loop: Loop, given: number | null, tick: number, now: number): Loop {
+  const marked = markAnswer(shownQuestion(loop), given, thinkingMs(loop, tick));
+  // A game never ends before it began, even if the date is put back meanwhile.
+  const dates = { startedAt: Math.min(now, loop.round.startedAt), playedAt: now };
+  const round = { ...loop.round, answers: [...loop.round.answers, marked], ...dates };
+  return { ...openLoop(round, tick), stage: marked.correct ? 'right' : 'correction' };
 }
 
-function thinkingMs(loop: Loop, now: number): number {
+function thinkingMs(loop: Loop, tick: number): number {
   const running = loop.stage === 'asking' && !loop.paused;
-  return Math.min(loop.bankedMs + (running ? Math.max(0, now - loop.since) : 0), MOST_ANSWER_MS);
+  return Math.min(loop.bankedMs + (running ? tick - loop.since : 0), MOST_ANSWER_MS);
 }
 
 /** What the timer shows: thinking time alone, without pauses or corrections. */
-export function elapsedMs(loop: Loop, now: number): number {
-  return scoreAnswers(loop.round.answers).durationMs + thinkingMs(loop, now);
+export function elapsedMs(loop: Loop, tick: number): number {
+  return scoreAnswers(loop.round.answers).durationMs + thinkingMs(loop, tick);
 }
 
 /** The place of the question on screen, which stays there while its answer is shown. */

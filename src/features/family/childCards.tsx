@@ -17,6 +17,7 @@ import {
   Tag,
   Txt,
   useAction,
+  useToday,
 } from '@/ui';
 import type { Joiner } from './JoinChildScreen';
 import { t } from './strings';
@@ -35,7 +36,7 @@ export function ChildCard({
 }: ChildActions & { child: Pupil }): ReactNode {
   const { id: pupilId, nickname: name } = child;
   const here = usePlayers().find(({ profile }) => profile.enrolment?.pupilId === pupilId);
-  const day = lastActiveText(child);
+  const day = lastActiveText(child, useToday());
   return (
     <Card testID="child" style={styles.card}>
       <Heading

@@ -3,8 +3,7 @@ import type { ScrollView } from 'react-native';
 import { InviteBanner, LobbyTab, useChallenges } from '@/features/challenge';
 import { MeTab } from '@/features/progress';
 import { TasksTab, usePupilTasks } from '@/features/tasks';
-import { hasBackend, useOnline } from '@/services/server';
-import { followPupil } from '@/services/sync';
+import { hasBackend } from '@/services/server';
 import { Button, failureText, EmptyState, Screen, Shore, useViewport } from '@/ui';
 import { PlayerBar } from './PlayerBar';
 import type { PlayActions } from './playActions';
@@ -29,13 +28,8 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
   const scroller = useRef<ScrollView>(null);
   const tasks = usePupilTasks(player);
   const due = tasks.filter((task) => task.state === 'assigned');
-  const { pupilId, classId = null } = player.profile.enrolment ?? {};
-  const online = useOnline();
+  const classId = player.profile.enrolment?.classId;
 
-  useEffect(
-    () => (pupilId && online ? followPupil(player.id, { pupilId, classId }) : undefined),
-    [player.id, pupilId, classId, online],
-  );
   useChallenges(player, inFront, go.onChallenge);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [tab]);
 

@@ -25,10 +25,12 @@ export function StandingTag(standing: Standing): ReactNode {
 }
 
 export function dueText(dueDate: Day, now: number): string {
-  const daysLeft = daysBetween(localDay(now), dueDate);
+  const today = localDay(now);
+  const daysLeft = daysBetween(today, dueDate);
   if (daysLeft === 0) return t('due.today');
   if (daysLeft === 1) return t('due.tomorrow');
   if (daysLeft === -1) return t('due.yesterday');
-  const day = Math.abs(daysLeft) < 7 ? formatDay(dueDate, { weekday: 'long' }) : dayText(dueDate);
+  const day =
+    Math.abs(daysLeft) < 7 ? formatDay(dueDate, { weekday: 'long' }) : dayText(dueDate, today);
   return t(daysLeft > 0 ? 'due.later' : 'due.earlier', { day });
 }

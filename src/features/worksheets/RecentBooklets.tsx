@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { localDay } from '@/core';
 import type { BookletRecord } from '@/services/settings';
-import { dayText, MenuRow, OperationWell, Section, topicText } from '@/ui';
+import { dayText, MenuRow, OperationWell, Section, topicText, useToday } from '@/ui';
 import { t } from './strings';
 
 type OnPreview = (booklet: BookletRecord) => void;
@@ -35,11 +35,12 @@ const BookletRow = memo(function BookletRow({
   booklet: BookletRecord;
   open: OnPreview;
 }): ReactNode {
+  const today = useToday();
   return (
     <MenuRow
       lead={<OperationWell operation={booklet.operation} size={44} />}
       label={booklet.title}
-      detail={`${topicText(booklet)} · ${dayText(localDay(booklet.createdAt))}`}
+      detail={`${topicText(booklet)} · ${dayText(localDay(booklet.createdAt), today)}`}
       onPress={() => open(booklet)}
     />
   );

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { MOST_BOOKLET_TITLE, readBookletTitle, type Level, type Operation } from '@/core';
 import { useAdult } from '@/services/accounts';
+import { deviceClock } from '@/services/clock';
 import { randomId, randomSeed } from '@/services/random';
 import { booklets, type BookletRecord } from '@/services/settings';
 import {
@@ -57,7 +58,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
       level,
       withAnswers,
       seed: randomSeed(),
-      createdAt: Date.now(),
+      createdAt: deviceClock.now(),
     };
     booklets.change({ recent: [booklet, ...stored].slice(0, MOST_RECENT) });
     onPreview(booklet);

@@ -1,1 +1,2 @@
+export * from './errorLog';
 export * from './failure';

@@ -14,8 +14,8 @@ async function catchUp(): Promise<void> {
   reconnectServer();
   await sync.run();
   // A profile with nothing to send would otherwise never learn that its pupil was deleted.
-  if (!useOnline.getState() || Date.now() - lastRollCall < ROLL_CALL_EVERY_MS) return;
-  lastRollCall = Date.now();
+  if (!useOnline.getState() || deviceClock.now() - lastRollCall < ROLL_CALL_EVERY_MS) return;
+  lastRollCall = deviceClock.now();
   for (const { id } of players.getState()) await sync.eraseIfDeleted(id);
 }
 

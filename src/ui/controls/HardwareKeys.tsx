@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { deviceClock } from '@/services/clock';
 import type { KeyPress } from './Keypad';
 
 export interface HardwareKeysProps {
@@ -18,7 +19,7 @@ const digitsIn = (text: string): string => text.replace(/\D/g, '');
 /** A phone reports a hardware keyboard only to a focused text field, so this is an unseen one. */
 export function HardwareKeys({ onKey }: HardwareKeysProps): ReactNode {
   const typed = useRef(FILLER);
-  const lastEnter = useRef(0);
+  const lastEnter = useRef(-Infinity);
 
   return (
     <TextInput
@@ -38,11 +39,12 @@ export function HardwareKeys({ onKey }: HardwareKeysProps): ReactNode {
           onKey({ type: 'digit', digit: Number(digit) });
         }
         typed.current = text;
-        lastEnter.current = 0;
+        lastEnter.current = -Infinity;
       }}
       onSubmitEditing={() => {
-        if (Date.now() - lastEnter.current > HELD_KEY_GAP_MS) onKey({ type: 'submit' });
-        lastEnter.current = Date.now();
+        if (deviceClock.monotonic() - lastEnter.current > HELD_KEY_GAP_MS)
+          onKey({ type: 'submit' });
+        lastEnter.current = deviceClock.monotonic();
       }}
     />
   );

@@ -1,4 +1,4 @@
-import { daysBetween, localDay, type Day, type Level, type Operation } from '@/core';
+import { daysBetween, type Day, type Level, type Operation } from '@/core';
 import { addStrings } from './strings';
 
 /** The words that several features share. */
@@ -78,8 +78,7 @@ export function formatDay(day: Day, parts: Intl.DateTimeFormatOptions): string {
 }
 
 /** "Today", "Yesterday" or a short date, with the year when it is not this one. */
-export function dayText(day: Day): string {
-  const today = localDay(Date.now());
+export function dayText(day: Day, today: Day): string {
   const ago = daysBetween(day, today);
   if (ago === 0) return words('today');
   if (ago === 1) return words('yesterday');

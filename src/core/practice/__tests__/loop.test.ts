@@ -26,7 +26,7 @@ function play(script, round = roundOf()) {
   for (const key of script.replaceAll(' ', '')) {
     const input = key in KEYS ? { type: KEYS[key] } : { type: 'digit', digit: Number(key) };
     if (key === '.') now += 1000;
-    else loop = stepLoop(loop, input, now);
+    else loop = stepLoop(loop, input, now, now);
   }
   return loop;
 }
@@ -106,16 +106,14 @@ test('time spent paused, or looking at an answer, is not counted', () => {
   expect(elapsedMs(loop, 999_000)).toBe(6000);
 });
 
-test.each([
-  ['set back', -50_000, 0],
-  ['left running overnight', 40_000_000, 3_600_000],
-])('a clock %s records a sensible time, and ends nothing', (_, now, ms) => {
-  const loop = stepLoop(play('7'), { type: 'submit' }, now);
-  expect(loop).toMatchObject({ stage: 'right', round: { answers: [{ ms }] } });
+test('a question left open overnight records a sensible time, and ends nothing', () => {
+  const loop = stepLoop(play('7'), { type: 'submit' }, 40_000_000, 40_000_000);
+  expect(loop).toMatchObject({ stage: 'right', round: { answers: [{ ms: 3_600_000 }] } });
 });
 
-test('a clock set back does not trap a correction', () => {
-  expect(stepLoop(play('8='), { type: 'next' }, -50_000).stage).toBe('asking');
+test('thinking time runs on when the date is put back', () => {
+  const { round } = stepLoop(play('7'), { type: 'submit' }, 4000, -50_000);
+  expect(round).toMatchObject({ answers: [{ ms: 4000 }], startedAt: -50_000, playedAt: -50_000 });
 });
 
 test('a stored round resumes at the same question, with its mistakes, streak and time', () => {

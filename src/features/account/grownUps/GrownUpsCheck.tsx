@@ -8,6 +8,7 @@ import {
   tryPin,
   useLock,
 } from '@/services/accounts';
+import { deviceClock } from '@/services/clock';
 import { PillButton, useAction, useNow } from '@/ui';
 import { t } from '../strings';
 import { DigitsScreen } from './DigitsScreen';
@@ -23,8 +24,8 @@ export function GrownUpsCheck({ onBack }: { onBack: () => void }): ReactNode {
   async function check(digits: string): Promise<void> {
     signIn.clear();
     const passed = hasPin
-      ? await tryPin(digits, Date.now())
-      : isAdultBirthYear(Number(digits), Date.now());
+      ? await tryPin(digits, deviceClock.now())
+      : isAdultBirthYear(Number(digits), deviceClock.now());
     setMissed(!passed);
     useLock.setState({ passed });
   }

@@ -18,6 +18,7 @@ import {
   space,
   Tappable,
   Txt,
+  useToday,
   useViewport,
   words,
 } from '@/ui';
@@ -99,7 +100,7 @@ interface RowProps {
 function RosterRow({ table, pupil, withTask, standing, onPress }: RowProps): ReactNode {
   const { tight } = useViewport();
   const { nickname, avatarId, rank, totalCorrect: correct, totalAnswered: answered } = pupil;
-  const active = lastActiveText(pupil);
+  const active = lastActiveText(pupil, useToday());
   const spoken = [
     nickname,
     words(`rank.${rank}`),

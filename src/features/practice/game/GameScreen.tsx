@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { elapsedMs, shownIndex, type GameEnding, type Loop, type Round } from '@/core';
+import { deviceClock } from '@/services/clock';
 import { players, type Outcome } from '@/services/players';
 import {
   clockText,
@@ -92,7 +93,7 @@ function SelfPacedGame({ playerId, round, onEnded }: Props & { round: Round }): 
 
 function Stopwatch({ loop }: { loop: Loop }): ReactNode {
   const { tight } = useViewport();
-  const time = clockText(Math.floor(elapsedMs(loop, useNow(250)) / 1000));
+  const time = clockText(Math.floor(elapsedMs(loop, useNow(250, deviceClock.monotonic)) / 1000));
   return (
     <Readout
       picture={tight ? undefined : 'stopwatch'}

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { justBeatRecord, openLoop, stepLoop, type Loop, type LoopInput, type Round } from '@/core';
+import { deviceClock } from '@/services/clock';
 import { buzz } from '@/services/haptics';
 import { players } from '@/services/players';
 import { playSound, prepareSounds } from '@/services/sound';
@@ -18,13 +19,13 @@ const RIGHT_SHOWN_MS = 280;
  * answer. A correction waits for the pupil, unless `correctionMs` says how long it shows.
  */
 export function useLoop(playerId: string, round: Round, correctionMs?: number): RunningLoop {
-  const [store] = useState(() => createStore<Loop>(() => openLoop(round, Date.now())));
+  const [store] = useState(() => createStore<Loop>(() => openLoop(round, deviceClock.monotonic())));
   const loop = useStore(store);
 
   const send = useCallback(
     (input: LoopInput): void => {
       const before = store.getState();
-      const after = stepLoop(before, input, Date.now());
+      const after = stepLoop(before, input, deviceClock.monotonic(), deviceClock.now());
       store.setState(after, true);
       if (after.round === before.round) return;
 

@@ -15,6 +15,7 @@ import {
   Tag,
   TitleBar,
   Txt,
+  useToday,
   useViewport,
   Waiting,
   words,
@@ -32,6 +33,7 @@ interface Props {
 
 export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode {
   const { tight } = useViewport();
+  const today = useToday();
   const [managing, setManaging] = useState(false);
   const livePupil = useAdultLive(pupilId, (server) => server.recordsOf(pupilId).watchPupil);
   const liveSummary = useAdultLive(pupilId, (server) => server.recordsOf(pupilId).watchSummary);
@@ -49,7 +51,7 @@ export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode
       header={
         <TitleBar
           title={pupil.nickname}
-          subtitle={`${words(`rank.${pupil.rank}`)} · ${lastActiveText(pupil)}`}
+          subtitle={`${words(`rank.${pupil.rank}`)} · ${lastActiveText(pupil, today)}`}
           onBack={onBack}
         >
           {!tight && <Avatar id={pupil.avatarId} size={48} />}

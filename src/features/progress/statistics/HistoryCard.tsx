@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Day } from '@/core';
 import { mergeHistory, type GameSource, type History } from '@/services/players';
 import { useOnline, type HistoryLine, type PupilRecords } from '@/services/server';
 import {
@@ -15,6 +16,7 @@ import {
   Tappable,
   topicText,
   Txt,
+  useToday,
   words,
 } from '@/ui';
 import { t } from '../strings';
@@ -36,6 +38,7 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
     failure: null,
     loading: true,
   });
+  const today = useToday();
   const [opened, setOpened] = useState<HistoryLine | null>(null);
   const online = useOnline();
 
@@ -75,7 +78,7 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
       {opened && (
         <AnswersDialog
           line={opened}
-          about={aboutGame(opened)}
+          about={aboutGame(opened, today)}
           records={records}
           onClose={() => setOpened(null)}
         />
@@ -84,18 +87,18 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
   );
 }
 
-function aboutGame({ day, type, taskTitle, taskDeleted, status }: HistoryLine): string {
+function aboutGame({ day, type, taskTitle, taskDeleted, status }: HistoryLine, today: Day): string {
   const kind =
     taskTitle === null
       ? t(`history.${type}`)
       : t(taskDeleted ? 'history.deletedTask' : 'history.namedTask', { title: taskTitle });
-  return [dayText(day), kind, status === 'abandoned' && t('history.abandoned')]
+  return [dayText(day, today), kind, status === 'abandoned' && t('history.abandoned')]
     .filter(Boolean)
     .join(' · ');
 }
 
 function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void }): ReactNode {
-  const [topic, about] = [topicText(line), aboutGame(line)];
+  const [topic, about] = [topicText(line), aboutGame(line, useToday())];
   const score = words('outOf', { part: line.correct, whole: line.answered });
   return (
     <Tappable

@@ -5,11 +5,21 @@ import {
   accuracyPercent,
   accuracyTrend,
   BAND_FLOORS,
-  localDay,
   type Summary,
   type Tally,
 } from '@/core';
-import { BAND_LOOKS, Card, dayText, hues, palette, radius, Row, Section, Txt, useNow } from '@/ui';
+import {
+  BAND_LOOKS,
+  Card,
+  dayText,
+  hues,
+  palette,
+  radius,
+  Row,
+  Section,
+  Txt,
+  useToday,
+} from '@/ui';
 import { t } from '../strings';
 
 const PLOT_HEIGHT = 104;
@@ -18,10 +28,12 @@ const AXIS_WIDTH = 36;
 const percentOf = ({ correct, answered }: Tally): number => accuracyPercent(correct, answered);
 
 export function TrendCard({ summary }: { summary: Summary }): ReactNode {
-  const today = localDay(useNow(60_000));
+  const today = useToday();
   const days = accuracyTrend(summary, today);
   const played = days.flatMap(({ day, tally }) =>
-    tally ? [t('statistics.trendDay', { day: dayText(day), percent: percentOf(tally) })] : [],
+    tally
+      ? [t('statistics.trendDay', { day: dayText(day, today), percent: percentOf(tally) })]
+      : [],
   );
 
   return (
@@ -59,10 +71,10 @@ export function TrendCard({ summary }: { summary: Summary }): ReactNode {
         </Row>
         <Row aria-hidden style={styles.ends}>
           <Txt look="tag" soft>
-            {dayText(days[0]!.day)}
+            {dayText(days[0]!.day, today)}
           </Txt>
           <Txt look="tag" soft>
-            {dayText(today)}
+            {dayText(today, today)}
           </Txt>
         </Row>
       </Section>
