@@ -57,8 +57,12 @@ service cloud.firestore {
       return isWhole(value, -2208988800000, 253402300799999);
     }
 
+    function dayPattern() {
+      return '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
+    }
+
     function isDay(value) {
-      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value is string && value.matches(dayPattern());
     }
 
     function hasTopic(data) {
@@ -100,14 +104,27 @@ service cloud.firestore {
     }
 
     match /games/{gameId} {
+      function linePattern() {
+        return '[0-9]{1,4} ((add|sub|mul) [0-9]{1,4}|div [1-9][0-9]{0,3}) (-|[0-9]{1,4}) '
+          + '([0-2]?[0-9]{1,6}|3[0-5][0-9]{5}|3600000) ' + dayPattern() + '( gap)?( helped)?';
+      }
+
+      // Rules have no loops, so one pattern checks every answer's line.
+      function hasLines(game) {
+        return game.lines is list && game.lines.size() == game.answered && (game.answered == 0
+          || (game.lines.join(';').matches(linePattern() + '(;' + linePattern() + ')*')
+            && game.lines.join(';').split(';') == game.lines));
+      }
+
       function isGame(game) {
         return game.keys().hasOnly([
             'pupilId', 'type', 'format', 'operation', 'level', 'taskId', 'taskTitle',
             'challengeId', 'status', 'questionCount', 'answered', 'correct', 'longestStreak',
-            'durationMs', 'startedAt', 'finishedAt', 'day'
+            'durationMs', 'startedAt', 'finishedAt', 'day', 'v', 'lines'
           ])
+          && (!game.keys().hasAny(['v', 'lines']) || (game.v == 2 && hasLines(game)))
           && game.type in ['practice', 'task', 'challenge']
-          && game.format in ['set', 'free', 'review']
+          && game.format in ['set', 'free', 'review', 'hop']
           && hasTopic(game)
           && (game.type == 'task'
             ? isId(game.taskId) && isLine(game.taskTitle, 60)
@@ -134,6 +151,7 @@ service cloud.firestore {
           return answer.keys().hasOnly([
               'pupilId', 'gameId', 'index', 'a', 'op', 'b', 'expected', 'given', 'correct', 'ms'
             ])
+            && !('v' in game)
             && answer.pupilId == game.pupilId
             && answer.gameId == gameId
             && isWhole(answer.index, 0, game.answered - 1)
@@ -148,7 +166,8 @@ service cloud.firestore {
         }
 
         allow read: if isPupilOrTheirAdult(get(at('games', gameId)).data.pupilId);
-        // Only in the batch that creates the game, whose own rule checks that the pupil exists.
+        // Only in the batch that creates a format 1 game, whose own rule checks that the pupil
+        // exists. The server writes the answers of later formats.
         allow create: if isMe(request.resource.data.pupilId)
           && !exists(at('games', gameId))
           && isAnswerOf(request.resource.data, getAfter(at('games', gameId)).data);

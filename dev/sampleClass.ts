@@ -75,7 +75,8 @@ function gamesOf(child: Child, pupilId: string, tasks: SetTask[], madeAt: number
     const ease = { add: 7, sub: 2, mul: 3, div: -2 }[question.op];
     const right = random(1, 100) <= child.percentRight + ease - daysAgo / 2;
     const given = question.expected + (right ? 0 : [1, 2, 10][random(0, 2)]!);
-    return core.markAnswer(question, given, random(1500, 7000));
+    const day = core.addDays(core.localDay(madeAt), -daysAgo);
+    return core.markAnswer(question, given, random(1500, 7000), day);
   }
 
   return [...child.days].flatMap((mark, place) => {

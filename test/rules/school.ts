@@ -5,7 +5,7 @@ import { Firestore } from 'firebase-admin/firestore';
 import { setLogLevel } from 'firebase/firestore';
 import { EMPTY_SUMMARY } from '@/core';
 import '../support/emulators';
-import { gameWrites, sampleGame, sampleTask, writeTogether } from '../support/samples';
+import { format1Writes, sampleGame, sampleTask, writeTogether } from '../support/samples';
 
 /** Each name is also that user's id. `pupil` is challenging `rival`, with `classmate` looking on. */
 export const CALLERS = [
@@ -55,7 +55,7 @@ export const SCHOOL = {
   'pupils/classmate': pupil(),
   'pupils/outsider': pupil({ classId: 'elm', teacherId: 'otherAdult' }),
   'summaries/pupil': EMPTY_SUMMARY,
-  ...gameWrites(sampleGame('10', { id: 'played' }), 'pupil'),
+  ...format1Writes(sampleGame('10', { id: 'played' }), 'pupil'),
   'pupilBadges/pupil_firstGame': { pupilId: 'pupil', badgeId: 'firstGame', earnedAt: 1 },
   'tasks/bonds': sampleTask('teacher', 'oak'),
   'taskProgress/bonds_pupil': {

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inMemoryPersistence } from 'firebase/auth';
-import { FIRST_SETTINGS, markAnswer, planPractice } from '@/core';
+import { FIRST_SETTINGS, localDay, markAnswer, planPractice } from '@/core';
 import { createPlayers } from '@/services/players/createPlayers';
 import { createServer } from '@/services/server/firebase/server';
 import { createRecordStore } from '@/services/storage/recordStore';
@@ -73,9 +73,10 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
     /** Plays a game with one answer per mark: `'110'` is right, right, wrong. */
     play(id, marks = '1111111100', plan = planPractice({ ...FIRST_SETTINGS, length: 'free' }, 1)) {
       players.startRound(id, plan);
+      const day = localDay(players.find(id).round.playedAt);
       const answers = [...marks].map((mark, place) => {
         const question = plan.questions[place];
-        return markAnswer(question, question.expected + (mark === '1' ? 0 : 1), 1000);
+        return markAnswer(question, question.expected + (mark === '1' ? 0 : 1), 1000, day);
       });
       players.saveRound(id, { ...players.find(id).round, answers });
       return players.endRound(id, 'finished').game;

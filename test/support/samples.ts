@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { endOfLocalDay, localDay, markAnswer, scoreAnswers, type Game } from '../../src/core';
-import { gameDocuments, type TaskDoc } from '../../src/core/contract';
+import { gameDocument, type TaskDoc } from '../../src/core/contract';
 
 /** A finished addition game with one answer per mark: `'110'` is right, right, wrong. */
 export function sampleGame(marks = '1111111100', changes: Partial<Game> = {}): Game {
   const finishedAt = changes.finishedAt ?? Date.now();
+  const day = changes.day ?? localDay(finishedAt);
   const answers = [...marks].map((mark, place) => {
     const a = place % 10;
-    return markAnswer({ a, op: 'add', b: 2 }, mark === '1' ? a + 2 : a + 3, 1000);
+    return markAnswer({ a, op: 'add', b: 2 }, mark === '1' ? a + 2 : a + 3, 1000, day);
   });
   return {
     id: randomUUID(),
@@ -23,7 +24,7 @@ export function sampleGame(marks = '1111111100', changes: Partial<Game> = {}): G
     questionCount: answers.length,
     startedAt: finishedAt - answers.length * 1000,
     finishedAt,
-    day: localDay(finishedAt),
+    day,
     answers,
     ...scoreAnswers(answers),
     ...changes,
@@ -58,12 +59,26 @@ export function sampleNicknames(count: number): string[] {
   return Array.from({ length: count }, (_, place) => `Kid${letters(place)}`);
 }
 
-/** The documents of one game, by path. */
+/** What a device writes for a game, by path. */
 export function gameWrites(game: Game, pupilId: string): Record<string, object> {
-  const documents = gameDocuments(game, pupilId);
+  return { [`games/${game.id}`]: gameDocument(game, pupilId) };
+}
+
+const FORMAT_1_FIELDS =
+  `type format operation level taskId taskTitle challengeId status questionCount
+  answered correct longestStreak durationMs startedAt finishedAt day`.split(
+    /\s+/,
+  ) as (keyof Game)[];
+
+/** The same as 1.0 writes it, with a document for each answer. */
+export function format1Writes(game: Game, pupilId: string): Record<string, object> {
+  const fields = Object.fromEntries(FORMAT_1_FIELDS.map((name) => [name, game[name]]));
   return Object.fromEntries([
-    [`games/${game.id}`, documents.game],
-    ...documents.answers.map((answer) => [`games/${game.id}/answers/${answer.index}`, answer]),
+    [`games/${game.id}`, { ...fields, pupilId }],
+    ...game.answers.map(({ a, op, b, expected, given, correct, ms }, index) => [
+      `games/${game.id}/answers/${index}`,
+      { pupilId, gameId: game.id, index, a, op, b, expected, given, correct, ms },
+    ]),
   ]);
 }
 

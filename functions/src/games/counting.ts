@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { foldSummary, markAnswer, scoreAnswers, taskReaches, type GameDoc } from '@/core';
+import { foldSummary, gameAnswers, scoreAnswers, taskReaches, type GameDoc } from '@/core';
 import { answersOf, db, games, pupils, readAll, summaries, tasks } from '../platform/store';
 import { progressOn, progressRef } from '../tasks/progress';
 import { newBadges, totalsOf } from './rewards';
@@ -13,9 +13,7 @@ export async function countGame(gameId: string, game: GameDoc, receivedAt: numbe
   const { pupilId } = game;
   const taskId = game.type === 'task' ? game.taskId : null;
   // Answers never change, so they need no place in the transaction.
-  const answers = (await readAll(db, ...answersOf(gameId, game)))
-    .filter((answer) => answer !== undefined)
-    .map((answer) => markAnswer(answer, answer.given, answer.ms));
+  const answers = await gameAnswers(game, () => readAll(db, ...answersOf(gameId, game)));
   const score = scoreAnswers(answers);
   const finishedAt = Math.min(game.finishedAt, receivedAt);
 
@@ -52,6 +50,11 @@ export async function countGame(gameId: string, game: GameDoc, receivedAt: numbe
     });
     tx.set(summaries.doc(pupilId), summary);
     for (const { ref, badge } of newBadges(pupilId, before, summary)) tx.set(ref, badge);
+    if (game.lines) {
+      answersOf(gameId, game).forEach((ref, index) =>
+        tx.set(ref, { ...answers[index]!, pupilId, gameId, index }),
+      );
+    }
     tx.update(games.doc(gameId), {
       stamp: { ...score, revision: summary.revision },
       ...(taskId && !task ? { taskDeleted: true } : {}),

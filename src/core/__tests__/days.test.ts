@@ -9,7 +9,7 @@ function trendAfter(zone, moments) {
     `core.accuracyTrend(
       ${JSON.stringify(times)}.reduce((summary, playedAt) => {
         const plan = core.planPractice(core.FIRST_SETTINGS, 1);
-        const answers = [core.markAnswer(plan.questions[0], null, 1)];
+        const answers = [core.markAnswer(plan.questions[0], null, 1, core.localDay(playedAt))];
         const game = core.closeRound({ ...plan, playedAt, answers }, 'abandoned');
         return core.foldSummary(summary, { kind: 'game', game });
       }, core.EMPTY_SUMMARY),

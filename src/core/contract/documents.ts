@@ -6,6 +6,9 @@ import type { Task, TaskState } from '../classroom';
 import type { Answer, GameLine, Score } from '../practice';
 import type { BadgeId, Summary } from '../progress';
 
+/** The `v` of a document whose shape has changed since 1.0. One without `v` is in format 1. */
+export const SERVER_FORMAT = 2;
+
 export const ADULT_ROLES = ['teacher', 'parent'] as const;
 export type AdultRole = (typeof ADULT_ROLES)[number];
 
@@ -59,13 +62,16 @@ export interface GameStamp extends Score {
 /** `games/{id}` */
 export interface GameDoc extends Omit<GameLine, 'id'> {
   pupilId: string;
+  /** Format 1 lacks these two. Read the answers with `gameAnswers`. */
+  v?: number;
+  lines?: string[];
   /** The server adds these two. */
   stamp?: GameStamp;
   taskDeleted?: true;
 }
 
-/** `games/{gameId}/answers/{index}` */
-export interface AnswerDoc extends Answer {
+/** `games/{gameId}/answers/{index}`: the server's marking, or in format 1 the device's. */
+export interface AnswerDoc extends Omit<Answer, 'day'>, Partial<Pick<Answer, 'day'>> {
   pupilId: string;
   gameId: string;
   index: number;

@@ -3,8 +3,8 @@ import { localDay, type Day } from '../days';
 import { scoreAnswers, type Answer, type Score } from './marking';
 
 export const GAME_TYPES = ['practice', 'task', 'challenge'] as const;
-/** A set number of questions, free play, or a replay of missed facts. */
-export const GAME_FORMATS = ['set', 'free', 'review'] as const;
+/** A set number of questions, free play, a replay of missed facts, or the Daily hop. */
+export const GAME_FORMATS = ['set', 'free', 'review', 'hop'] as const;
 export const GAME_ENDINGS = ['finished', 'abandoned'] as const;
 export const ROUND_LENGTHS = [10, 20, 30, 'free'] as const;
 

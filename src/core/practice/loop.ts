@@ -1,4 +1,5 @@
 import type { Question } from '../arithmetic';
+import { localDay } from '../days';
 import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, type Round } from './game';
 import { currentStreak, markAnswer, scoreAnswers } from './marking';
 
@@ -58,7 +59,7 @@ export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number
 }
 
 function answer(loop: Loop, given: number | null, tick: number, now: number): Loop {
-  const marked = markAnswer(shownQuestion(loop), given, thinkingMs(loop, tick));
+  const marked = markAnswer(shownQuestion(loop), given, thinkingMs(loop, tick), localDay(now));
   // A game never ends before it began, even if the date is put back meanwhile.
   const dates = { startedAt: Math.min(now, loop.round.startedAt), playedAt: now };
   const round = { ...loop.round, answers: [...loop.round.answers, marked], ...dates };

@@ -1,10 +1,16 @@
 import { toQuestion, type Fact, type Question } from '../arithmetic';
+import type { Day } from '../days';
 
 export interface Answer extends Question {
   /** Null for a skipped question, which counts as answered and wrong. */
   given: number | null;
   correct: boolean;
   ms: number;
+  /** The day on which it was given. A game that is carried on later holds several. */
+  day: Day;
+  /** The pupil used "Show me" first. */
+  helped?: true;
+  gap?: true;
 }
 
 export interface Tally {
@@ -17,9 +23,16 @@ export interface Score extends Tally {
   durationMs: number;
 }
 
-export function markAnswer(fact: Fact, given: number | null, ms: number): Answer {
+export function markAnswer(
+  fact: Fact,
+  given: number | null,
+  ms: number,
+  day: Day,
+  helped = false,
+): Answer {
   const question = toQuestion(fact);
-  return { ...question, given, correct: given === question.expected, ms };
+  const correct = given === question.expected;
+  return { ...question, given, correct, ms: Math.round(ms), day, ...(helped && { helped }) };
 }
 
 /** The right answers since the last wrong one. */

@@ -3,10 +3,12 @@ import {
   GAME_ENDINGS,
   GAME_FORMATS,
   GAME_TYPES,
+  localDay,
   markAnswer,
   scoreAnswers,
   toQuestion,
   type Answer,
+  type Day,
   type Game,
   type GameBasics,
   type Round,
@@ -41,23 +43,48 @@ function packBasics(game: GameBasics): v.InferInput<typeof basics> {
   return [id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt];
 }
 
+const flag = v.optional(v.picklist([0, 1]), 0);
+
 const question = v.pipe(
-  v.tuple([count, field.op, count]),
-  v.transform(([a, op, b]) => toQuestion({ a, op, b })),
+  v.tuple([count, field.op, count, flag]),
+  v.transform(([a, op, b, gap]) => toQuestion({ a, op, b, ...(gap === 1 && { gap: true }) })),
 );
 
-const answer = v.pipe(
-  v.tuple([count, field.op, count, v.nullable(count), count]),
-  v.transform(([a, op, b, given, ms]) => markAnswer({ a, op, b }, given, ms)),
-);
+// Format 1 rows end at the time taken.
+const answer = v.tuple([
+  count,
+  field.op,
+  count,
+  v.nullable(count),
+  count,
+  v.optional(field.day),
+  flag,
+  flag,
+]);
 
-function packAnswer({ a, op, b, given, ms }: Answer): v.InferInput<typeof answer> {
-  return [a, op, b, given, ms];
+function readAnswers(rows: v.InferOutput<typeof answer>[], gameDay: Day): Answer[] {
+  return rows.map(([a, op, b, given, ms, day = gameDay, gap, helped]) =>
+    markAnswer({ a, op, b, ...(gap === 1 && { gap: true }) }, given, ms, day, helped === 1),
+  );
+}
+
+function packAnswer({
+  a,
+  op,
+  b,
+  given,
+  ms,
+  day,
+  gap,
+  helped,
+}: Answer): v.InferInput<typeof answer> {
+  return [a, op, b, given, ms, day, gap ? 1 : 0, helped ? 1 : 0];
 }
 
 export const gameSchema: RecordSchema<Game> = v.pipe(
   v.tuple([basics, v.picklist(GAME_ENDINGS), count, time, field.day, v.array(answer)]),
-  v.transform(([game, status, questionCount, finishedAt, day, answers]) => {
+  v.transform(([game, status, questionCount, finishedAt, day, rows]) => {
+    const answers = readAnswers(rows, day);
     return { ...game, ...scoreAnswers(answers), status, questionCount, finishedAt, day, answers };
   }),
 );
@@ -77,14 +104,20 @@ export const roundSchema: RecordSchema<Round> = v.pipe(
     v.pipe(v.array(question), v.nonEmpty()),
     v.array(answer),
   ]),
-  v.transform(([game, table, timer, recordToBeat, playedAt, questions, answers]) => {
+  v.transform(([game, table, timer, recordToBeat, playedAt, questions, rows]) => {
+    const answers = readAnswers(rows, localDay(playedAt));
     return { ...game, table, timer, recordToBeat, playedAt, questions, answers };
   }),
 );
 
 export function packRound(round: Round): unknown {
   const { table, timer, recordToBeat, playedAt } = round;
-  const questions = round.questions.map(({ a, op, b }) => [a, op, b]);
+  const questions = round.questions.map((asked) => [
+    asked.a,
+    asked.op,
+    asked.b,
+    Number('gap' in asked),
+  ]);
   return [
     packBasics(round),
     table,

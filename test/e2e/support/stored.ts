@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { AVATAR_IDS, DAY_MS, FIRST_SETTINGS, markAnswer, planPractice } from '../../../src/core';
+import {
+  AVATAR_IDS,
+  DAY_MS,
+  FIRST_SETTINGS,
+  localDay,
+  markAnswer,
+  planPractice,
+} from '../../../src/core';
 import { deviceClock } from '../../../src/services/clock';
 import { createPlayers } from '../../../src/services/players/createPlayers';
 import { createRecordStore } from '../../../src/services/storage/recordStore';
@@ -21,10 +28,11 @@ export async function openWith(page, gamesByNickname) {
       players.changeProfile(id, { lastSettings });
       players.startRound(id, planPractice({ ...lastSettings, length: marks.length }, seed));
       const { round } = players.find(id);
+      const playedAt = Date.now() - daysAgo * DAY_MS;
       const answers = round.questions.map((asked, at) =>
-        markAnswer(asked, asked.expected + 1 - Number(marks[at]), 2500),
+        markAnswer(asked, asked.expected + 1 - Number(marks[at]), 2500, localDay(playedAt)),
       );
-      players.saveRound(id, { ...round, answers, playedAt: Date.now() - daysAgo * DAY_MS });
+      players.saveRound(id, { ...round, answers, playedAt });
       players.endRound(id, 'finished');
     }
   }

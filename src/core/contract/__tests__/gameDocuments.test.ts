@@ -1,9 +1,9 @@
 import { markAnswer, scoreAnswers } from '../../practice';
-import { gameDocuments, progressInMillis } from '..';
+import { gameAnswers, gameDocument, progressInMillis } from '..';
 
 const answers = [
-  markAnswer({ a: 3, op: 'add', b: 4 }, 7, 900),
-  markAnswer({ a: 5, op: 'sub', b: 5 }, null, 400),
+  markAnswer({ a: 3, op: 'add', b: 4 }, 7, 900, '1969-12-31'),
+  markAnswer({ a: 5, op: 'sub', b: 5 }, null, 400, '1970-01-01', true),
 ];
 const line = {
   type: 'task',
@@ -21,14 +21,22 @@ const line = {
   ...scoreAnswers(answers),
 };
 
-test('a game becomes its line and numbered answers, without what only the device keeps', () => {
-  expect(gameDocuments({ ...line, id: 'game', answers, sent: false }, 'lia')).toEqual({
-    game: { ...line, pupilId: 'lia' },
-    answers: [
-      { ...answers[0], pupilId: 'lia', gameId: 'game', index: 0 },
-      { ...answers[1], pupilId: 'lia', gameId: 'game', index: 1 },
-    ],
+test('a game becomes one document, without what only the device keeps, and reads back', async () => {
+  const stored = gameDocument({ ...line, id: 'game', answers, sent: false }, 'lia');
+  expect(stored).toEqual({
+    ...line,
+    v: 2,
+    pupilId: 'lia',
+    lines: ['3 add 4 7 900 1969-12-31', '5 sub 5 - 400 1970-01-01 helped'],
   });
+  expect(await gameAnswers(stored)).toStrictEqual(answers);
+});
+
+test('a format 1 game’s answers are marked again, and take its day', async () => {
+  const claimed = { a: 3, op: 'add', b: 4, expected: 8, given: 8, correct: true, ms: 900 };
+  expect(await gameAnswers(line, async () => [{ ...claimed, index: 0 }, undefined])).toEqual([
+    { ...claimed, expected: 7, correct: false, day: line.day },
+  ]);
 });
 
 test('progress timestamps become milliseconds', () => {

@@ -1,4 +1,4 @@
-import { FIRST_SETTINGS, markAnswer, planPractice } from '@/core';
+import { FIRST_SETTINGS, localDay, markAnswer, planPractice } from '@/core';
 import { createRecordStore } from '../../storage/recordStore';
 import { createPlayers } from '../createPlayers';
 
@@ -22,7 +22,12 @@ export function play(players, id, marks, plan = planPractice(FIRST_SETTINGS, 1))
   for (const mark of marks) {
     const { round } = players.find(id);
     const question = round.questions[round.answers.length];
-    const answer = markAnswer(question, mark === '1' ? question.expected : null, 900);
+    const answer = markAnswer(
+      question,
+      mark === '1' ? question.expected : null,
+      900,
+      localDay(round.playedAt),
+    );
     players.saveRound(id, { ...round, answers: [...round.answers, answer] });
   }
 }

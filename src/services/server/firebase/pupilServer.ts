@@ -1,9 +1,9 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { limit, orderBy, where } from 'firebase/firestore';
-import { doc, getDoc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore/lite';
+import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
 import {
   CHALLENGE_QUESTIONS,
-  gameDocuments,
+  gameDocument,
   progressInMillis,
   type GameDoc,
   type Summary,
@@ -27,15 +27,8 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
     signIn: (token) => withAuth((auth) => signInWithCustomToken(auth, token)),
     signOut: () => withAuth(signOut),
 
-    sendGame: (played) =>
-      request((db) => {
-        const { game, answers } = gameDocuments(played, pupilId);
-        const batch = writeBatch(db).set(doc(db, 'games', played.id), game);
-        for (const answer of answers) {
-          batch.set(doc(db, 'games', played.id, 'answers', String(answer.index)), answer);
-        }
-        return batch.commit();
-      }),
+    sendGame: (game) =>
+      request((db) => setDoc(doc(db, 'games', game.id), gameDocument(game, pupilId))),
     readStamp: async (gameId) =>
       ((await read(`games/${gameId}`)) as GameDoc | undefined)?.stamp?.revision ?? null,
     readSummary: async () => (await read(`summaries/${pupilId}`)) as Summary | undefined,

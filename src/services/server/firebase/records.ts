@@ -1,6 +1,8 @@
 import {
   collection,
+  doc,
   documentId,
+  getDoc,
   getDocs,
   limit,
   orderBy,
@@ -9,7 +11,7 @@ import {
   where,
   type DocumentData,
 } from 'firebase/firestore/lite';
-import { markAnswer, type AnswerDoc, type GameDoc, type Summary } from '@/core';
+import { gameAnswers, type AnswerDoc, type GameDoc, type Summary } from '@/core';
 import type { PupilRecords } from '../pupilServer';
 import type { Pupil } from '../types';
 import type { Connection } from './connection';
@@ -35,7 +37,7 @@ export function pupilRecords(
           query(collection(db, 'games'), theirs, ...newestFirst, ...from, limit(count)),
         );
         return page.docs.map((found) => {
-          const { stamp, ...game } = found.data() as GameDoc;
+          const { stamp, v, lines, ...game } = found.data() as GameDoc;
           // The server's marking stands over the score that the device sent.
           return { ...game, ...stamp, id: found.id };
         });
@@ -43,11 +45,13 @@ export function pupilRecords(
 
     readAnswers: (gameId) =>
       request(async (db) => {
+        const game = (await getDoc(doc(db, 'games', gameId))).data() as GameDoc | undefined;
+        if (!game) return [];
         // An answer's `index` is its only indexed field, so no other can be filtered on.
         const inOrder = query(collection(db, 'games', gameId, 'answers'), orderBy('index'));
-        return (await getDocs(inOrder)).docs
-          .map((found) => found.data() as AnswerDoc)
-          .map((answer) => markAnswer(answer, answer.given, answer.ms));
+        return gameAnswers(game, async () =>
+          (await getDocs(inOrder)).docs.map((found) => found.data() as AnswerDoc),
+        );
       }),
   };
 }
