@@ -12,6 +12,8 @@ export interface Fact {
   a: number;
   op: Op;
   b: number;
+  /** Asks a subtraction as an addition with a gap: 10 − 6 is shown as `6 + ? = 10`. */
+  gap?: true;
 }
 
 export interface Question extends Fact {
@@ -33,12 +35,35 @@ export function solve({ a, op, b }: Fact): number {
   }
 }
 
-export function toQuestion({ a, op, b }: Fact): Question {
-  return { a, op, b, expected: solve({ a, op, b }) };
+export function toQuestion({ a, op, b, gap }: Fact): Question {
+  const question = { a, op, b, expected: solve({ a, op, b }) };
+  return gap ? { ...question, gap } : question;
 }
 
-export function factText({ a, op, b }: Fact): string {
-  return `${a} ${SIGNS[op]} ${b}`;
+/** `blank` is where the answer goes. */
+export type QuestionPart = number | Op | 'equals' | 'blank';
+
+/** A question from left to right, as it is shown, spoken and printed. */
+export function questionParts({ a, op, b, gap }: Fact): QuestionPart[] {
+  return gap ? [b, 'add', 'blank', 'equals', a] : [a, op, b, 'equals', 'blank'];
+}
+
+export function partText(part: QuestionPart, blank: number | string = '?'): string {
+  if (part === 'blank') return String(blank);
+  if (part === 'equals') return '=';
+  return typeof part === 'number' ? String(part) : SIGNS[part];
+}
+
+/** The whole question with `blank` in the answer's place: `3 + 4 = 7`, `6 + 4 = 10`. */
+export function equationText(fact: Fact, blank: number | string): string {
+  return questionParts(fact)
+    .map((part) => partText(part, blank))
+    .join(' ');
+}
+
+/** The question at its shortest: `3 + 4`, or `6 + ? = 10`. */
+export function factText(fact: Fact): string {
+  return fact.gap ? equationText(fact, '?') : `${fact.a} ${SIGNS[fact.op]} ${fact.b}`;
 }
 
 /** Names a fact, so that 3 × 4 and 4 × 3 (and likewise for +) share one name. */

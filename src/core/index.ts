@@ -9,4 +9,6 @@ export * from './dealing';
 export * from './input';
 export * from './practice';
 export * from './progress';
+export * from './skills';
 export * from './strategy';
+export * from './topic';

@@ -1,79 +1,57 @@
 import { factKey, type Fact, type Op } from '../arithmetic';
-import { factAt, type Grid, type Span } from './levels';
+import { factAt, type Grid } from '../skills/grid';
 import type { Random } from './random';
 
-/** Draws a fact that has not come up in this pass through the deck, and whose key is not barred. */
-export type Deck = (barred: readonly string[]) => Fact;
-
-/** Every grid with more cells than this holds more facts than the longest deal can use up. */
-const MOST_LISTED_CELLS = 500;
-
-/** The facts of a grid that are worth practising: all but the giveaways. */
-export function poolDeck(op: Op, grid: Grid, random: Random): Deck {
-  const pool = { ...grid, x: splitSpan(op, grid.x).hard, y: splitSpan(op, grid.y).hard };
-  return widthOf(pool.x) * widthOf(pool.y) <= MOST_LISTED_CELLS
-    ? listedDeck(listFacts(op, pool), random)
-    : sampledDeck(op, pool, random);
+/** The facts dealt so far. Decks that hold the same fact, as two tables do, share one pile. */
+export interface Pile {
+  size: number;
+  /** Where each fact was last dealt, by its key. */
+  places: Map<string, number>;
 }
 
-/** Facts such as n + 0, n − n and n × 1. They lie along the grid's two edges. */
-export function listGiveaways(op: Op, grid: Grid): Fact[] {
-  const x = splitSpan(op, grid.x);
-  const y = splitSpan(op, grid.y);
-  return [
-    ...listFacts(op, { ...grid, x: x.easy }),
-    ...listFacts(op, { ...grid, x: x.hard, y: y.easy }),
-  ];
+/** Draws a fact that has not come up in this pass through the deck. */
+export type Deck = (pile: Pile) => Fact;
+
+/** A fact stays away for at least this many questions, also when its deck starts again. */
+const FACT_REST = 3;
+
+export function emptyPile(): Pile {
+  return { size: 0, places: new Map() };
 }
 
-export function listedDeck(facts: readonly Fact[], random: Random): Deck {
+export function addToPile(pile: Pile, fact: Fact): void {
+  pile.places.set(factKey(fact), pile.size++);
+}
+
+export function listedDeck(facts: readonly Fact[], random: Random, rest = FACT_REST): Deck {
+  // One fact must always be free to come, however few there are.
+  const resting = Math.min(rest, facts.length - 1);
   let left: Fact[] = [];
-  return (barred) => {
-    if (left.length === 0) left = [...facts];
+  let passStart = 0;
+  return (pile) => {
+    if (facts.length === 0) throw new RangeError('An empty deck has nothing to deal.');
     for (;;) {
+      if (left.length === 0) [left, passStart] = [[...facts], pile.size];
       const place = random(0, left.length - 1);
-      const fact = left[place];
-      if (fact && !barred.includes(factKey(fact))) {
-        left.splice(place, 1);
-        return fact;
-      }
+      const fact = left[place]!;
+      const lastDealt = pile.places.get(factKey(fact)) ?? -Infinity;
+      const hadItsTurn = lastDealt >= passStart;
+      if (!hadItsTurn && pile.size - lastDealt <= resting) continue;
+      left.splice(place, 1);
+      if (!hadItsTurn) return fact;
     }
   };
 }
 
-/** Never runs out and so never repeats, which leaves nothing to bar. */
-function sampledDeck(op: Op, grid: Grid, random: Random): Deck {
-  const dealt = new Set<string>();
-  return () => {
+/** For a grid with more facts than the longest deal can use up, so it never repeats. */
+export function sampledDeck(op: Op, grid: Grid, random: Random): Deck {
+  return (pile) => {
     for (;;) {
       const x = random(grid.x[0], grid.x[1]);
       const y = random(grid.y[0], grid.y[1]);
       if (grid.holds && !grid.holds(x, y)) continue;
       const fact = factAt(op, x, y);
-      const key = factKey(fact);
-      if (dealt.has(key)) continue;
-      dealt.add(key);
-      return fact;
+      if (!pile.places.has(factKey(fact))) return fact;
     }
   };
-}
-
-/** A cell is a giveaway when either of its numbers is 0, or for × and ÷ is 1. */
-function splitSpan(op: Op, [least, most]: Span): { easy: Span; hard: Span } {
-  const lastEasy = op === 'add' || op === 'sub' ? 0 : 1;
-  return { easy: [least, lastEasy], hard: [Math.max(least, lastEasy + 1), most] };
-}
-
-function widthOf([least, most]: Span): number {
-  return most - least + 1;
-}
-
-function listFacts(op: Op, grid: Grid): Fact[] {
-  const facts: Fact[] = [];
-  for (let x = grid.x[0]; x <= grid.x[1]; x++) {
-    for (let y = grid.y[0]; y <= grid.y[1]; y++) {
-      if (!grid.holds || grid.holds(x, y)) facts.push(factAt(op, x, y));
-    }
-  }
-  return facts;
 }

@@ -1,2 +1,2 @@
 export { dealQuestions, MOST_ANSWERS } from './deal';
-export { tablesFor } from './levels';
+export { tablesFor } from '../skills/levels';

@@ -1,14 +1,10 @@
-import type { Level, Operation, Question } from '../arithmetic';
+import type { Question } from '../arithmetic';
 import { dealQuestions, MOST_ANSWERS } from '../dealing';
+import type { Topic } from '../topic';
 import type { PlaySettings, Round } from './game';
 
 /** A game that is ready to start. */
 export type RoundPlan = Omit<Round, 'id' | 'startedAt' | 'playedAt' | 'recordToBeat' | 'answers'>;
-
-export interface Topic {
-  operation: Operation;
-  level: Level;
-}
 
 function basicPlan({ operation, level }: Topic, questions: Question[]): RoundPlan {
   const unattached = { taskId: null, taskTitle: null, challengeId: null };
@@ -30,8 +26,9 @@ function dealtPlan(
   seed: number,
   table: number | null = null,
 ): RoundPlan {
+  const skills = table ? [`${operation === 'mul' ? 'times' : 'divide'}-${table}`] : [];
   return {
-    ...basicPlan({ operation, level }, dealQuestions({ operation, level, count, seed, table })),
+    ...basicPlan({ operation, level }, dealQuestions({ operation, level, count, seed, skills })),
     table,
   };
 }

@@ -46,10 +46,8 @@ const RULES = {
 
 export const answerTo = ({ a, op, b }) => ({ add: a + b, sub: a - b, mul: a * b, div: a / b })[op];
 
-export function belongs(level, { a, op, b }, table = null) {
-  if (!RULES[level][op](a, b)) return false;
-  const inTable = table === null || b === table || (op === 'mul' && a === table);
-  return inTable && upTo(9999, a, b, answerTo({ a, op, b }));
+export function belongs(level, { a, op, b }) {
+  return RULES[level][op](a, b) && upTo(9999, a, b, answerTo({ a, op, b }));
 }
 
 export function isGiveaway({ a, op, b }) {
@@ -81,9 +79,7 @@ export function everyQuestion(level, op) {
 }
 
 /** The names of a level's facts, without the giveaways. */
-export function poolOf(level, op, table = null) {
-  const kept = everyQuestion(level, op).filter(
-    (question) => !isGiveaway(question) && (table === null || belongs(level, question, table)),
-  );
+export function poolOf(level, op) {
+  const kept = everyQuestion(level, op).filter((question) => !isGiveaway(question));
   return new Set(kept.map(nameOf));
 }

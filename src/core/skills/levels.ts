@@ -1,23 +1,8 @@
-import type { Fact, Level, Op, Operation } from '../arithmetic';
-
-export type Span = readonly [least: number, most: number];
-
-/**
- * An operation's facts at one level, as a grid in which each fact has exactly one cell. For + and ×
- * a cell is the two operands. For − and ÷, `x` is the second operand and `y` the answer, so no
- * answer can be negative or a fraction.
- */
-export interface Grid {
-  x: Span;
-  y: Span;
-  /** Which cells belong to the level, where not all do. */
-  holds?: (x: number, y: number) => boolean;
-  /** Whether the operands come either way round. */
-  turns?: boolean;
-}
+import type { Level, Op, Operation } from '../arithmetic';
+import type { Grid } from './grid';
 
 // Booklets and challenges are rebuilt from their seeds, and any change here changes their questions.
-const GRIDS: Record<Op, Record<Level, Grid>> = {
+export const LEVEL_GRIDS: Record<Op, Record<Level, Grid>> = {
   add: {
     1: { x: [0, 10], y: [0, 10], turns: true, holds: (x, y) => x <= y },
     2: { x: [0, 20], y: [0, 20], turns: true, holds: (x, y) => x <= y },
@@ -75,15 +60,4 @@ const TABLES: Partial<Record<Level, readonly number[]>> = {
 /** The times tables that a round can be narrowed to. Empty where there is no such choice. */
 export function tablesFor(operation: Operation, level: Level): readonly number[] {
   return operation === 'mul' || operation === 'div' ? (TABLES[level] ?? []) : [];
-}
-
-export function gridFor(op: Op, level: Level, table: number | null): Grid {
-  const grid = GRIDS[op][level];
-  return table === null ? grid : { x: [table, table], y: grid.y, turns: grid.turns };
-}
-
-export function factAt(op: Op, x: number, y: number): Fact {
-  if (op === 'sub') return { a: x + y, op, b: x };
-  if (op === 'div') return { a: x * y, op, b: x };
-  return { a: x, op, b: y };
 }

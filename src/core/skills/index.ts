@@ -1,0 +1,12 @@
+export {
+  factsOf,
+  isSkillId,
+  skillById,
+  skillName,
+  skillPadText,
+  SKILLS,
+  skillsOf,
+  type Skill,
+  type SkillId,
+} from './skills';
+export * from './stretches';
