@@ -1,5 +1,4 @@
 import { dealQuestions } from '..';
-import { LEVELS, OPERATIONS } from '../../arithmetic';
 import { nameOf, poolOf } from './curriculum';
 
 const good = { operation: 'mul', level: 4, count: 20, seed: 1 };

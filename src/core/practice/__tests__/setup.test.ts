@@ -17,7 +17,7 @@ test('a round follows its settings, down to the one table', () => {
     5,
   );
   expect(plan).toMatchObject({ type: 'practice', format: 'set', table: 7, timer: true });
-  expect(plan.questions.filter((question) => belongs(4, question, 7))).toHaveLength(20);
+  expect(plan.questions.filter(({ a, b }) => a === 7 || b === 7)).toHaveLength(20);
 });
 
 test.each([
