@@ -65,8 +65,30 @@ service cloud.firestore {
       return value is string && value.matches(dayPattern());
     }
 
+    // The ids of src/core/skills/catalogue.ts. A test keeps the two alike.
+    function skillIds() {
+      return [
+        'add-to-5', 'sub-from-5', 'add-to-10', 'make-10', 'sub-from-10', 'doubles', 'add-past-10',
+        'add-teens', 'sub-teens', 'make-20', 'sub-past-10', 'add-teens-regroup', 'times-2',
+        'divide-2', 'add-ones', 'sub-ones', 'times-5', 'divide-5', 'add-ones-regroup',
+        'sub-ones-regroup', 'times-3', 'divide-3', 'add-tens', 'sub-tens', 'times-4', 'divide-4',
+        'add-tens-regroup', 'sub-tens-regroup', 'make-100', 'times-10', 'divide-10', 'add-hundreds',
+        'sub-hundreds', 'times-8', 'divide-8', 'times-6', 'divide-6', 'add-hundreds-regroup',
+        'sub-hundreds-regroup', 'times-9', 'divide-9', 'times-7', 'divide-7', 'times-11',
+        'divide-11', 'times-12', 'divide-12', 'add-round', 'sub-round', 'add-round-regroup',
+        'sub-round-regroup', 'times-teens', 'divide-teens', 'times-big', 'divide-big', 'add-big',
+        'sub-big', 'add-big-regroup', 'sub-big-regroup', 'times-toughest', 'divide-toughest'
+      ];
+    }
+
+    function isFocus(ids) {
+      return ids is list && isWhole(ids.size(), 1, 30)
+        && ids.hasOnly(skillIds()) && ids.toSet().size() == ids.size();
+    }
+
     function hasTopic(data) {
-      return data.operation in ['add', 'sub', 'mul', 'div', 'mixed'] && isWhole(data.level, 1, 6);
+      return data.operation in ['add', 'sub', 'mul', 'div', 'mixed'] && isWhole(data.level, 1, 6)
+        && (!('skills' in data) || isFocus(data.skills));
     }
 
     match /adults/{adultId} {
@@ -118,7 +140,7 @@ service cloud.firestore {
 
       function isGame(game) {
         return game.keys().hasOnly([
-            'pupilId', 'type', 'format', 'operation', 'level', 'taskId', 'taskTitle',
+            'pupilId', 'type', 'format', 'operation', 'level', 'skills', 'taskId', 'taskTitle',
             'challengeId', 'status', 'questionCount', 'answered', 'correct', 'longestStreak',
             'durationMs', 'startedAt', 'finishedAt', 'day', 'v', 'lines'
           ])
@@ -187,8 +209,8 @@ service cloud.firestore {
 
       function isTask(task) {
         return task.keys().hasOnly([
-            'ownerId', 'classId', 'createdAt', 'title', 'operation', 'level', 'questionCount',
-            'dueDate', 'dueAt', 'assignees'
+            'ownerId', 'classId', 'createdAt', 'title', 'operation', 'level', 'skills',
+            'questionCount', 'dueDate', 'dueAt', 'assignees'
           ])
           && isLine(task.title, 60)
           && hasTopic(task)

@@ -1,30 +1,25 @@
-import { SIGNS, type Operation, type Question } from '../arithmetic';
+import { partText, questionParts, type Question } from '../arithmetic';
+import { shownOperation, topicLabel, topicOf } from '../topic';
 import { artDefinitions, EMBLEM_PICTURE, FROG_PICTURE, trailPicture } from './art';
 import { dealSheets, KEY_PAGE_COUNT, SHEET_COUNT, type Booklet, type Sheet } from './sheets';
 import { fontStyles, STYLES, type BookletFonts } from './styles';
 import { MOST_BOOKLET_TITLE, readBookletTitle } from './title';
 
-const TOPICS: Record<Operation, string> = {
-  add: 'Addition',
-  sub: 'Subtraction',
-  mul: 'Multiplication',
-  div: 'Division',
-  mixed: 'Mixed operations',
-};
-
 /** A phone lays the preview out this wide and zooms out, as Android sets no text below 8 px. */
 const PHONE_LAYOUT_WIDTH = 720;
+const ANSWER_BOX = '<i></i>';
 const DIGIT_WIDE_SPACE = '\u2007';
 
 /** What all the pages of one booklet share. */
 interface Layout {
   heading: string;
-  write: (question: Question) => string;
+  /** `blank` is the markup in the answer's place. */
+  write: (question: Question, blank: string) => string;
 }
 
 /**
  * The whole booklet as one document with no script or link, for the printer and for the preview.
- * Throws a RangeError for a bad title, operation, level or seed.
+ * Throws a RangeError for a bad title, topic or seed.
  */
 export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } = {}): string {
   const reading = readBookletTitle(booklet.title);
@@ -32,13 +27,13 @@ export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } 
   const title = escapeText(reading.value);
   const sheets = dealSheets(booklet);
 
-  const topic = `${TOPICS[booklet.operation]}, level ${booklet.level}`;
+  const topic = topicOf(booklet);
   const layout = {
-    heading: `${EMBLEM_PICTURE}<div><h1 dir="auto">${title}</h1> <p>${topic}</p></div>`,
+    heading: `${EMBLEM_PICTURE}<div><h1 dir="auto">${title}</h1> <p>${topicLabel(topic)}</p></div>`,
     write: questionWriter(sheets),
   };
   // The youngest pupils have the shortest questions, and get the largest figures.
-  const figureSize = booklet.level <= 2 ? 0.78 : 0.66;
+  const figureSize = topic.level <= 2 ? 0.78 : 0.66;
   const pages = [
     ...sheets.map((sheet) => worksheetPage(layout, sheet)),
     ...(booklet.withAnswers ? keyPages(layout, sheets) : []),
@@ -53,7 +48,7 @@ export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } 
 <style>${options.fonts ? fontStyles(options.fonts) : ''}${STYLES}</style>
 </head>
 <body style="--title: ${titleSize(reading.value)}rem; --figures: ${figureSize}rem">
-${artDefinitions(booklet.operation)}
+${artDefinitions(shownOperation(topic))}
 <main>${pages.join('\n')}</main>
 </body>
 </html>`;
@@ -61,7 +56,7 @@ ${artDefinitions(booklet.operation)}
 
 function worksheetPage({ heading, write }: Layout, { number, questions }: Sheet): string {
   const items = questions.map(
-    (question, index) => `<li><small>${index + 1}</small> ${write(question)}</li>`,
+    (question, index) => `<li><small>${index + 1}</small> ${write(question, ANSWER_BOX)}</li>`,
   );
   return page(
     `Sheet ${number} of ${SHEET_COUNT}`,
@@ -89,7 +84,7 @@ function keyPages(layout: Layout, sheets: Sheet[]): string[] {
 function sheetKey({ write }: Layout, { number, questions }: Sheet): string {
   const items = questions.map(
     (question, index) =>
-      `<li><small>${index + 1})</small> ${write(question)} <b>${question.expected}</b></li>`,
+      `<li><small>${index + 1})</small> ${write(question, `<b>${question.expected}</b>`)}</li>`,
   );
   return `<div><h2>Sheet ${number}</h2> <ol>${items.join('\n')}</ol></div>`;
 }
@@ -104,14 +99,16 @@ function page(name: string, content: string, trail = ''): string {
  * a box per figure keeps the preview quick to lay out.
  */
 function questionWriter(sheets: Sheet[]): Layout['write'] {
-  const questions = sheets.flatMap((sheet) => sheet.questions);
-  const padder = (side: 'a' | 'b') => {
-    const digits = `${Math.max(...questions.map((question) => question[side]))}`.length;
-    return (n: number) => `${n}`.padStart(digits, DIGIT_WIDE_SPACE);
-  };
-  const first = padder('a');
-  const second = padder('b');
-  return ({ a, op, b }) => `${first(a)} ${SIGNS[op]} ${second(b)} =`;
+  const written = sheets.flatMap((sheet) => sheet.questions.map(questionParts));
+  const widths = written[0]!.map((_, place) =>
+    Math.max(...written.map((parts) => partText(parts[place]!).length)),
+  );
+  return (question, blank) =>
+    questionParts(question)
+      .map((part, place) =>
+        part === 'blank' ? blank : partText(part).padStart(widths[place]!, DIGIT_WIDE_SPACE),
+      )
+      .join(' ');
 }
 
 /** Smaller for a longer title, so that even the widest letters take three lines at most. */

@@ -1,16 +1,15 @@
-import type { Level, Operation, Question } from '../arithmetic';
+import type { Question } from '../arithmetic';
 import { dealQuestions } from '../dealing';
 import { LAST_SEED, randomFrom } from '../dealing/random';
+import type { Topic } from '../topic';
 
 export const SHEET_COUNT = 10;
 export const KEY_PAGE_COUNT = 2;
 const QUESTIONS_PER_SHEET = 20;
 
 /** All that is needed to build a booklet, or to build the same one again. */
-export interface Booklet {
+export interface Booklet extends Topic {
   title: string;
-  operation: Operation;
-  level: Level;
   withAnswers: boolean;
   /** An unsigned 32-bit integer. */
   seed: number;
@@ -25,11 +24,11 @@ export function bookletPageCount(withAnswers: boolean): number {
   return SHEET_COUNT + (withAnswers ? KEY_PAGE_COUNT : 0);
 }
 
-export function dealSheets({ operation, level, seed }: Booklet): Sheet[] {
+export function dealSheets(booklet: Booklet): Sheet[] {
   // Counting on from the booklet's own seed would give neighbouring booklets nine sheets in common.
-  const first = randomFrom(seed)(0, LAST_SEED - SHEET_COUNT);
+  const first = randomFrom(booklet.seed)(0, LAST_SEED - SHEET_COUNT);
   return Array.from({ length: SHEET_COUNT }, (_, index) => ({
     number: index + 1,
-    questions: dealQuestions({ operation, level, count: QUESTIONS_PER_SHEET, seed: first + index }),
+    questions: dealQuestions({ ...booklet, count: QUESTIONS_PER_SHEET, seed: first + index }),
   }));
 }

@@ -64,10 +64,10 @@ const WORKSHEET = `
 .blanks span { display: flex; flex: 1; gap: .25rem }
 .blanks span:first-child { flex: 2 }
 .blanks span::after { content: ''; flex: 1; margin-bottom: .08rem; border-bottom: .03rem solid #000 }
-.questions { flex: 1; grid-template-rows: repeat(10, 1fr); column-gap: 1rem; margin: .55rem 0 .4rem; font-size: var(--figures); word-spacing: .04em }
+.questions { flex: 1; grid-template-rows: repeat(10, 1fr); column-gap: .5rem; margin: .55rem 0 .4rem; font-size: var(--figures); word-spacing: .04em }
 .questions small { width: .72rem; height: .72rem; margin-right: .3rem; border-radius: 50%; background: #e6e6e6 }
 .questions small { font-size: .34rem; line-height: .74rem; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-.questions li::after { content: ''; flex: 1; height: 1.3rem; margin-left: .25rem; border: .035rem solid #555; border-radius: .32rem }`;
+.questions i { flex: 1; max-width: 3.2rem; height: 1.3rem; margin: 0 .25rem; border: .035rem solid #555; border-radius: .32rem }`;
 
 const KEY = `
 .keys { display: flex; flex: 1; flex-direction: column; gap: .3rem; margin: .5rem 0 }
@@ -76,7 +76,7 @@ const KEY = `
 h2 { font: 600 .48rem/1.4 Fredoka, sans-serif }
 .keys ol { flex: 1; grid-template-rows: repeat(5, 1fr); color: #555; font-size: .37rem }
 .keys small { width: .5rem; margin-right: .2rem; font-size: .28rem; text-align: right }
-.keys b { margin-left: .1rem; color: #000; font-weight: 800 }`;
+.keys b { margin: 0 .1rem; color: #000; font-weight: 800 }`;
 
 export const STYLES = [PAGE, WORKSHEET, KEY, PAPER, PREVIEW].join('\n');
 

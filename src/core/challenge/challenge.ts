@@ -1,6 +1,6 @@
-import type { Level, Operation } from '../arithmetic';
 import type { AvatarId } from '../avatars';
 import type { Tally } from '../practice';
+import type { Topic } from '../topic';
 
 export const CHALLENGE_QUESTIONS = 10;
 export const ACTIVE_CHALLENGE_STATES = ['invited', 'live'] as const;
@@ -29,15 +29,13 @@ export interface ChallengeProgress<Time = number> extends ChallengeScore<Time> {
 }
 
 /** Every time is on the server's clock. */
-export interface Challenge {
+export interface Challenge extends Topic {
   classId: string;
   fromPupil: string;
   toPupil: string;
   /** Both ids again, so that one query finds a pupil's challenges. */
   players: [string, string];
   faces: Record<string, { nickname: string; avatarId: AvatarId }>;
-  operation: Operation;
-  level: Level;
   state: ChallengeState;
   createdAt: number;
   /** When the invite lapses. */

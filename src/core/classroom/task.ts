@@ -1,11 +1,9 @@
-import type { Level, Operation } from '../arithmetic';
 import type { Day } from '../days';
+import type { Topic } from '../topic';
 
 /** What a teacher sets in the Task editor. */
-export interface TaskFields {
+export interface TaskFields extends Topic {
   title: string;
-  operation: Operation;
-  level: Level;
   questionCount: number;
   /** For display. */
   dueDate: Day;

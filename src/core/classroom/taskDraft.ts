@@ -1,5 +1,6 @@
 import { addDays, endOfLocalDay, localDay, type Day } from '../days';
 import { tidyText, type Reading } from '../input';
+import { topicOf } from '../topic';
 import { FEWEST_TASK_QUESTIONS, MOST_TASK_QUESTIONS, readTaskTitle } from './limits';
 import type { TaskFields } from './task';
 
@@ -32,9 +33,8 @@ export function readTaskDraft(
   const nobody = assignees !== 'all' && assignees.length === 0;
 
   if (title.ok && count.ok && due.ok && !nobody) {
-    const { operation, level, dueDate } = draft;
     const typed = { title: title.value, questionCount: count.value, dueAt: due.value };
-    return { ok: true, value: { ...typed, operation, level, dueDate, assignees } };
+    return { ok: true, value: { ...typed, ...topicOf(draft), dueDate: draft.dueDate, assignees } };
   }
   const problems: TaskProblems = {};
   if (!title.ok) problems.title = title.reason;

@@ -1,5 +1,6 @@
 import type { Op } from '../arithmetic';
 import { markAnswer, type Answer, type Game } from '../practice';
+import { topicOf } from '../topic';
 import { SERVER_FORMAT, type AnswerDoc, type GameDoc } from './documents';
 
 /**
@@ -13,8 +14,7 @@ export function gameDocument(game: Game, pupilId: string): GameDoc {
     pupilId,
     type: game.type,
     format: game.format,
-    operation: game.operation,
-    level: game.level,
+    ...topicOf(game),
     taskId: game.taskId,
     taskTitle: game.taskTitle,
     challengeId: game.challengeId,

@@ -27,6 +27,9 @@ export const REFUSALS = [
   'opponentAway',
   'opponentBusy',
   'alreadyInChallenge',
+  /** The topic names a skill that the server, or the device that is to deal it, does not have. */
+  'unknownSkill',
+  'tooManySkills',
 ] as const;
 
 export type Refusal = (typeof REFUSALS)[number];

@@ -1,2 +1,4 @@
+export * from './choosing';
 export * from './label';
+export * from './schema';
 export * from './topic';

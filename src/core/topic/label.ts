@@ -28,6 +28,13 @@ export function topicLabel(topic: Topic): string {
   }
 }
 
+/** The sign that stands for a topic. Gap questions are subtractions, but a child sees a plus. */
+export function shownOperation(topic: Topic): Operation {
+  const skills = isKnownTopic(topic) ? focusSkills(topic.skills ?? []) : [];
+  const adds = skills.every(({ operation, sample }) => operation === 'add' || sample.gap);
+  return skills.length > 0 && adds ? 'add' : topic.operation;
+}
+
 function phrasesFor(skills: Skill[]): string[] {
   const others = skills.filter(({ table }) => !table).map(({ name }) => name);
   return [...tablePhrases(skills), ...others].map((phrase, place) =>

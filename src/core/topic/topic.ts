@@ -31,9 +31,14 @@ export function focusOn(ids: readonly string[]): Topic {
   };
 }
 
-/** The topic alone, out of anything that has one. Firestore refuses a field that is undefined. */
-export function topicOf({ operation, level, skills }: Topic): Topic {
-  return skills?.length ? { operation, level, skills } : { operation, level };
+/**
+ * The topic of anything that has one, as it is stored and sent: with no empty focus, and with the
+ * operation and level that follow from its skills, wherever in the picker they were found.
+ */
+export function topicOf(topic: Topic): Topic {
+  const { operation, level, skills } = topic;
+  if (!skills?.length) return { operation, level };
+  return isKnownTopic(topic) ? focusOn(skills) : { operation, level, skills };
 }
 
 /** False when a later release set a skill that this one cannot deal. */

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create, createStore, useStore } from 'zustand';
+import { isKnownTopic } from '@/core';
 import {
   openChallengeClient,
   stayOnline,
@@ -94,7 +95,10 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
   }, [inFront, calling]);
 }
 
-function isCalling({ id, state }: ClassChallenge, { round, ledger }: Player): boolean {
+function isCalling(challenge: ClassChallenge, { round, ledger }: Player): boolean {
+  const { id, state } = challenge;
+  // The pupil's other, newer device may have begun one that this device cannot deal.
+  if (!isKnownTopic(challenge)) return false;
   if (state !== 'live') return round?.challengeId === id;
   return ledger.lastChallengeId !== id && !awaitedAtHome.has(id);
 }

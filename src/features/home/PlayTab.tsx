@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isKnownTopic } from '@/core';
 import type { PupilTask } from '@/features/tasks';
 import { Column, MenuRow, Picture, space, Txt, useViewport } from '@/ui';
 import type { PlayActions } from './playActions';
@@ -14,7 +15,11 @@ export function PlayTab({
 }: PlayActions & { due: PupilTask[]; onTasks: () => void }): ReactNode {
   const { wide, sideways } = useViewport();
   const upNext = (
-    <UpNextCard player={actions.player} task={due[0] ?? null} onStarted={actions.onStarted} />
+    <UpNextCard
+      player={actions.player}
+      task={due.find(isKnownTopic) ?? null}
+      onStarted={actions.onStarted}
+    />
   );
   const tasks = due.length > 0 && (
     <MenuRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { upNext, type Operation, type Suggestion } from '@/core';
+import { topicLabel, upNext, type Operation, type Suggestion } from '@/core';
 import { startPractice, startReview, startTask } from '@/features/practice';
 import type { PupilTask } from '@/features/tasks';
 import type { Player } from '@/services/players';
@@ -13,7 +13,6 @@ import {
   PictureWell,
   PondScene,
   Row,
-  topicText,
   Txt,
   useViewport,
   words,
@@ -40,7 +39,7 @@ function toOffer(playerId: string, next: Suggestion<PupilTask>): Offer {
       const number = Math.min(answers.length + 1, questions.length);
       return {
         operation,
-        title: taskTitle ?? topicText(next.round),
+        title: taskTitle ?? topicLabel(next.round),
         why: t('upNext.resume', { number }),
       };
     }
@@ -62,7 +61,7 @@ function toOffer(playerId: string, next: Suggestion<PupilTask>): Offer {
     default:
       return {
         operation: next.settings.operation,
-        title: topicText(next.settings),
+        title: topicLabel(next.settings),
         why: t(`upNext.${next.kind}`),
         start: () => startPractice(playerId, next.settings),
       };

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
-import { daysBetween, localDay, type Day, type TaskState } from '@/core';
-import { dayText, formatDay, Tag, type TagLook } from '@/ui';
+import {
+  daysBetween,
+  localDay,
+  topicLabel,
+  type Day,
+  type TaskFields,
+  type TaskState,
+} from '@/core';
+import { dayText, formatDay, Tag, words, type TagLook } from '@/ui';
 import { t } from './strings';
 
 export interface Standing {
@@ -15,6 +22,12 @@ const LOOKS: Record<TaskState, TagLook> = {
   late: { hue: 'gold', icon: 'flag' },
   missed: { hue: 'coral', icon: 'alert-circle' },
 };
+
+/** "7 and 8 times tables · 10 questions", without the topic where the title has said it. */
+export function aboutTask(task: TaskFields): string {
+  const [topic, count] = [topicLabel(task), words('questions', { count: task.questionCount })];
+  return topic === task.title ? count : `${topic} · ${count}`;
+}
 
 export function standingText({ state, score, outOf }: Standing): string {
   return outOf ? `${t(`state.${state}`)} · ${score}/${outOf}` : t(`state.${state}`);

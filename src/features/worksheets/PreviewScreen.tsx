@@ -1,7 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { bookletFileName, bookletHtml, bookletPageCount, type Booklet } from '@/core';
+import {
+  bookletFileName,
+  bookletHtml,
+  bookletPageCount,
+  isKnownTopic,
+  topicLabel,
+  type Booklet,
+} from '@/core';
 import { printer } from '@/services/printing';
-import { Button, Column, Row, Screen, showToast, TitleBar, topicText, useViewport } from '@/ui';
+import { Button, Column, Row, Screen, showToast, TitleBar, UpdateNeeded, useViewport } from '@/ui';
 import { useBookletFonts } from './fonts';
 import { Pages } from './Pages';
 import { t } from './strings';
@@ -10,13 +17,21 @@ type Job = 'print' | 'share';
 
 const WIDEST_PAGE = 760;
 
-export function PreviewScreen({
-  booklet,
-  onBack,
-}: {
+interface Props {
   booklet: Booklet;
   onBack: () => void;
-}): ReactNode {
+}
+
+export function PreviewScreen({ booklet, onBack }: Props): ReactNode {
+  if (isKnownTopic(booklet)) return <Preview booklet={booklet} onBack={onBack} />;
+  return (
+    <Screen header={<TitleBar title={booklet.title} onBack={onBack} />}>
+      <UpdateNeeded />
+    </Screen>
+  );
+}
+
+function Preview({ booklet, onBack }: Props): ReactNode {
   const { wide } = useViewport();
   const { fonts } = useBookletFonts();
   const html = useMemo(() => bookletHtml(booklet, { fonts }), [booklet, fonts]);
@@ -51,7 +66,7 @@ export function PreviewScreen({
       />
     </Row>
   );
-  const subtitle = `${topicText(booklet)} · ${t('pages', { count: bookletPageCount(booklet.withAnswers) })}`;
+  const subtitle = `${topicLabel(booklet)} · ${t('pages', { count: bookletPageCount(booklet.withAnswers) })}`;
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { localDay } from '@/core';
+import { localDay, shownOperation, topicLabel } from '@/core';
 import type { BookletRecord } from '@/services/settings';
-import { dayText, MenuRow, OperationWell, Section, topicText, useToday } from '@/ui';
+import { dayText, MenuRow, OperationWell, Section, useToday } from '@/ui';
 import { t } from './strings';
 
 type OnPreview = (booklet: BookletRecord) => void;
@@ -38,9 +38,9 @@ const BookletRow = memo(function BookletRow({
   const today = useToday();
   return (
     <MenuRow
-      lead={<OperationWell operation={booklet.operation} size={44} />}
+      lead={<OperationWell operation={shownOperation(booklet)} size={44} />}
       label={booklet.title}
-      detail={`${topicText(booklet)} · ${dayText(localDay(booklet.createdAt), today)}`}
+      detail={`${topicLabel(booklet)} · ${dayText(localDay(booklet.createdAt), today)}`}
       onPress={() => open(booklet)}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { MOST_BOOKLET_TITLE, readBookletTitle, type Level, type Operation } from '@/core';
+import { FIRST_SETTINGS, MOST_BOOKLET_TITLE, moveTopic, readBookletTitle, topicOf } from '@/core';
 import { useAdult } from '@/services/accounts';
 import { deviceClock } from '@/services/clock';
 import { randomId, randomSeed } from '@/services/random';
@@ -9,8 +9,6 @@ import {
   Button,
   Column,
   Field,
-  LevelPicker,
-  OperationPicker,
   Picture,
   Screen,
   Shore,
@@ -18,6 +16,7 @@ import {
   Spread,
   SwitchRow,
   TitleBar,
+  TopicPicker,
   useViewport,
 } from '@/ui';
 import { loadBookletFonts } from './fonts';
@@ -36,13 +35,12 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
   const stored = useStore(booklets).recent;
   const ownerId = useAdult()?.uid ?? null;
   const recent = stored.filter((booklet) => [null, ownerId].includes(booklet.ownerId));
-  const [operation, setOperation] = useState<Operation>(recent[0]?.operation ?? 'add');
-  const [level, setLevel] = useState<Level>(recent[0]?.level ?? 1);
+  const [topic, setTopic] = useState(() => moveTopic(recent[0] ?? FIRST_SETTINGS, {}));
   const [withAnswers, setWithAnswers] = useState(recent[0]?.withAnswers ?? false);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   useEffect(() => loadBookletFonts(), []);
 
-  const shownTitle = typedTitle ?? t(`usualTitle.${operation}`);
+  const shownTitle = typedTitle ?? t(`usualTitle.${topic.operation}`);
   const title = readBookletTitle(shownTitle);
   const titleProblem = title.ok
     ? ''
@@ -54,8 +52,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
       id: randomId(),
       ownerId,
       title: title.value,
-      operation,
-      level,
+      ...topicOf(topic),
       withAnswers,
       seed: randomSeed(),
       createdAt: deviceClock.now(),
@@ -72,8 +69,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
     >
       <Spread short>
         <Column>
-          <OperationPicker operation={operation} onChange={setOperation} />
-          <LevelPicker operation={operation} level={level} onChange={setLevel} />
+          <TopicPicker topic={topic} onChange={setTopic} />
         </Column>
         <Column>
           <Field

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { topicFields } from '@/core';
 import type { ClassTask } from '../server/types';
 import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
@@ -8,8 +9,7 @@ import { players } from './devicePlayers';
 
 const taskSchema: RecordSchema<ClassTask> = v.object({
   ...v.entriesFromList(['id', 'ownerId', 'classId', 'title'], v.string()),
-  operation: field.operation,
-  level: field.level,
+  ...topicFields,
   questionCount: field.count,
   dueDate: field.day,
   dueAt: field.time,

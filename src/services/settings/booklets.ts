@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { topicFields } from '@/core';
 import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
 import { storedValue } from '../storage/storedValue';
@@ -8,8 +9,7 @@ const bookletSchema = v.object({
   /** The adult who was signed in, if one was. */
   ownerId: field.textOrNull,
   title: v.string(),
-  operation: field.operation,
-  level: field.level,
+  ...topicFields,
   withAnswers: v.boolean(),
   seed: field.count,
   createdAt: field.time,

@@ -147,7 +147,7 @@ test('large text grows and gets fewer columns, while the keys’ figures keep to
   expect(screen.UNSAFE_getByType(Tiles).props.columns).toBe(3);
   scaleText(2);
   expect(screen.UNSAFE_getByType(Tiles).props.columns).toBe(2);
-  expect(screen.getByText('Up to 20').props).toMatchObject({
+  expect(screen.getByText('12 + 7').props).toMatchObject({
     allowFontScaling: true,
     maxFontSizeMultiplier: 2,
   });

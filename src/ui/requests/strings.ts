@@ -33,6 +33,8 @@ export const t = addStrings('requests', {
     opponentAway: 'They have just gone. Pick someone else.',
     opponentBusy: 'They are in another challenge. Try again in a moment.',
     alreadyInChallenge: 'You already have a challenge. Finish that one first.',
+    unknownSkill: 'That skill is not known here. Update Tallyhop, or pick another.',
+    tooManySkills: 'Pick 30 skills at most.',
     unknown: 'Something went wrong. Try again in a moment.',
   },
 });

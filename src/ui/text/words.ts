@@ -1,4 +1,4 @@
-import { daysBetween, type Day, type Level, type Operation } from '@/core';
+import { daysBetween, type Day, OPERATION_NAMES } from '@/core';
 import { addStrings } from './strings';
 
 /** The words that several features share. */
@@ -16,43 +16,46 @@ export const words = addStrings('common', {
   operationHeading: 'Operation',
   levelHeading: 'Level',
   level: 'Level {{level}}',
-  topic: '{{operation}}, level {{level}}',
+  focusHeading: 'Focus',
+  focusHint: 'Pick one or more',
+  everything: 'Everything',
+  updateNeeded: 'This uses a skill from a newer Tallyhop. Update the app to see its questions.',
   questions_one: '{{count}} question',
   questions_other: '{{count}} questions',
   outOf: '{{part}} of {{whole}}',
   today: 'Today',
   yesterday: 'Yesterday',
-  operation: { add: 'Add', sub: 'Subtract', mul: 'Multiply', div: 'Divide', mixed: 'Mixed' },
+  operation: OPERATION_NAMES,
   band: { high: 'High', medium: 'Medium', low: 'Low', none: 'Not enough data' },
   rank: { Beginner: 'Beginner', Explorer: 'Explorer', Pro: 'Pro', Genius: 'Genius' },
   levelName: {
     add: {
-      1: 'Up to 10',
-      2: 'Up to 20',
-      3: 'Up to 100',
-      4: 'Up to 1000',
+      1: 'Up to 10 + 10',
+      2: 'Up to 20 + 20',
+      3: 'Sums to 100',
+      4: 'Sums to 1000',
       5: 'Hundreds',
       6: 'Toughest',
     },
     sub: {
-      1: 'Up to 10',
-      2: 'Up to 20',
-      3: 'Up to 100',
-      4: 'Up to 1000',
+      1: 'Within 10',
+      2: 'Within 20',
+      3: 'Within 100',
+      4: 'Within 1000',
       5: 'Hundreds',
       6: 'Toughest',
     },
     mul: {
-      1: 'Up to 20',
-      2: 'Up to 30',
+      1: 'Answers to 20',
+      2: 'Answers to 30',
       3: 'Tables 2–5',
       4: 'Tables 2–10',
       5: 'Two digits',
       6: 'Toughest',
     },
     div: {
-      1: 'Up to 10',
-      2: 'Up to 20',
+      1: 'Share up to 10',
+      2: 'Share up to 20',
       3: 'Tables 2–5',
       4: 'Tables 2–10',
       5: 'Big shares',
@@ -68,10 +71,6 @@ export const words = addStrings('common', {
     },
   },
 });
-
-export function topicText({ operation, level }: { operation: Operation; level: Level }): string {
-  return words('topic', { operation: words(`operation.${operation}`), level });
-}
 
 export function formatDay(day: Day, parts: Intl.DateTimeFormatOptions): string {
   return new Date(day).toLocaleDateString('en-GB', { ...parts, timeZone: 'UTC' });

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CHALLENGE_COUNTDOWN_MS, type Topic } from '@/core';
+import { CHALLENGE_COUNTDOWN_MS, topicLabel, type Topic } from '@/core';
 import type { Identity } from '@/services/players';
 import { playSound } from '@/services/sound';
 import {
@@ -12,7 +12,6 @@ import {
   Row,
   Screen,
   Shore,
-  topicText,
   Txt,
   useAnnouncement,
   useViewport,
@@ -48,7 +47,7 @@ export function Countdown({ seconds, topic, faces: [me, rival] }: Props): ReactN
             {t('live.ready')}
           </Txt>
           <Txt soft center>
-            {topicText(topic)}
+            {topicLabel(topic)}
           </Txt>
         </Column>
         <Row style={styles.stretch}>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { INVITE_MS, opponentOf } from '@/core';
+import { INVITE_MS, isKnownTopic, opponentOf, topicLabel } from '@/core';
 import type { ChallengeClient } from '@/services/challenge';
 import { buzz } from '@/services/haptics';
 import type { ClassChallenge } from '@/services/server';
@@ -16,8 +16,8 @@ import {
   Row,
   showToast,
   space,
-  topicText,
   Txt,
+  UpdateNeeded,
   useAction,
   useAnnouncement,
   useNow,
@@ -65,6 +65,7 @@ function Invite({
   const received = challenge.toPupil === client.pupilId;
   const { nickname: name, avatarId } = challenge.faces[opponentOf(challenge, client.pupilId)]!;
   const headline = t(received ? 'invite.from' : 'invite.to', { name });
+  const playable = isKnownTopic(challenge);
   const ringing = received && leftMs > 0;
 
   useAnnouncement(leftMs > 0 ? headline : null);
@@ -79,13 +80,15 @@ function Invite({
     refusing.run(() => client.answer(received ? 'declineInvite' : 'cancelInvite', challenge.id));
   const answers = received ? (
     <Row>
-      <Button
-        grow={!wide}
-        icon="flash"
-        label={t('invite.accept')}
-        busy={accepting.busy}
-        onPress={() => accepting.run(() => client.answer('acceptInvite', challenge.id))}
-      />
+      {playable && (
+        <Button
+          grow={!wide}
+          icon="flash"
+          label={t('invite.accept')}
+          busy={accepting.busy}
+          onPress={() => accepting.run(() => client.answer('acceptInvite', challenge.id))}
+        />
+      )}
       <Button grow hue="white" label={t('invite.decline')} busy={refusing.busy} onPress={refuse} />
     </Row>
   ) : (
@@ -99,7 +102,7 @@ function Invite({
         <Column grow gap="none" role="alert">
           <Txt look="strong">{headline}</Txt>
           <Txt look="small" soft>
-            {topicText(challenge)}
+            {topicLabel(challenge)}
           </Txt>
         </Column>
         <Readout
@@ -114,6 +117,7 @@ function Invite({
         value={leftMs}
         most={INVITE_MS}
       />
+      {!playable && <UpdateNeeded />}
       <Problem text={accepting.problem ?? refusing.problem} />
       {!wide && answers}
     </Card>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { taskReaches } from '@/core';
-import { dueText } from '@/features/tasks';
+import { aboutTask, dueText } from '@/features/tasks';
 import { useAdultLive } from '@/services/accounts';
 import { once, type ClassTask, type Pupil } from '@/services/server';
 import {
@@ -98,6 +98,9 @@ function TaskChoice({ task, chosen, pupils, standings, onChoose, onEdit }: Choic
         style={styles.card}
       >
         <Txt look="strong">{title}</Txt>
+        <Txt look="small" soft>
+          {aboutTask(task)}
+        </Txt>
         <Row>
           <Txt look="small" soft grow>
             {due}

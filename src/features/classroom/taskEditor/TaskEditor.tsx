@@ -5,6 +5,7 @@ import {
   LONGEST_TASK_TITLE,
   MOST_TASK_QUESTIONS,
   readTaskDraft,
+  topicLabel,
   type Day,
   type TaskDraft,
   type TaskProblems,
@@ -19,15 +20,13 @@ import {
   Dialog,
   Field,
   Irreversible,
-  LevelPicker,
-  OperationPicker,
   Problem,
   RoundButton,
   Screen,
   showToast,
   Spread,
   TitleBar,
-  topicText,
+  TopicPicker,
   useAction,
   useLeaveQuestion,
   useNow,
@@ -42,7 +41,7 @@ interface Props {
   onBack: () => void;
 }
 
-/** Until the teacher types a title, it follows the operation and level. */
+/** Until the teacher types a title, it follows the topic. */
 type Form = Omit<TaskDraft, 'title'> & { title: string | null };
 
 const LIMITS = {
@@ -52,7 +51,10 @@ const LIMITS = {
 };
 
 function openingForm(task: ClassTask | null, today: Day): Form {
-  if (task) return { ...task, questionCount: String(task.questionCount) };
+  if (task) {
+    const title = task.title === topicLabel(task) ? null : task.title;
+    return { ...task, title, questionCount: String(task.questionCount) };
+  }
   return {
     title: null,
     operation: 'add',
@@ -95,7 +97,7 @@ export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
     [],
   );
 
-  const title = form.title ?? topicText(form);
+  const title = form.title ?? topicLabel(form);
   const reading = readTaskDraft({ ...form, title }, now, task ?? undefined);
   const flagged = checked && !reading.ok;
   const problems = sentences(flagged ? reading.problems : {});
@@ -146,15 +148,7 @@ export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
             onChangeText={(text) => change({ title: text })}
             selectTextOnFocus={form.title === null}
           />
-          <OperationPicker
-            operation={form.operation}
-            onChange={(operation) => change({ operation })}
-          />
-          <LevelPicker
-            operation={form.operation}
-            level={form.level}
-            onChange={(level) => change({ level })}
-          />
+          <TopicPicker topic={form} onChange={change} />
         </Column>
         <Column>
           <Field

@@ -6,6 +6,7 @@ import {
   FIRST_SETTINGS,
   lengthToBeatRecord,
   mistakesReview,
+  topicLabel,
   type Game,
 } from '@/core';
 import type { Outcome, Player } from '@/services/players';
@@ -19,7 +20,6 @@ import {
   Picture,
   Readout,
   Row,
-  topicText,
   Txt,
   useViewport,
   words,
@@ -104,7 +104,7 @@ export function ResultsScreen({
     >
       <Card center gap="xs">
         <Txt look="small" soft center>
-          {taskTitle ?? topicText(game)}
+          {taskTitle ?? topicLabel(game)}
         </Txt>
         <Txt testID="score" look="giant" zoom={tablet ? 1.4 : height < 700 ? 0.7 : 1}>
           {correct}/{answered}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { factText, type Answer } from '@/core';
+import { equationText, topicLabel, type Answer } from '@/core';
 import { once, useLive, type HistoryLine, type PupilRecords } from '@/services/server';
-import { Card, Dialog, Row, Tag, topicText, Txt, Waiting } from '@/ui';
+import { Card, Dialog, Row, Tag, Txt, Waiting } from '@/ui';
 import { t } from '../strings';
 
 interface Props {
@@ -18,7 +18,7 @@ export function AnswersDialog({ line, about, records, onClose }: Props): ReactNo
   const answers = line.answers ?? fetched.value;
 
   return (
-    <Dialog title={topicText(line)} onClose={onClose}>
+    <Dialog title={topicLabel(line)} onClose={onClose}>
       <Row>
         <Txt look="small" soft grow>
           {about}
@@ -33,7 +33,7 @@ export function AnswersDialog({ line, about, records, onClose }: Props): ReactNo
           {answers.map(({ given, correct, expected, ...fact }, index) => (
             <Row key={index} role="listitem">
               <Txt look="strong" grow>
-                {factText(fact)} = {expected}
+                {equationText(fact, expected)}
               </Txt>
               {correct ? (
                 <Tag hue="green" icon="checkmark-circle" label={t('history.right')} />

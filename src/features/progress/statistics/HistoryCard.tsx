@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Day } from '@/core';
+import { shownOperation, topicLabel, type Day } from '@/core';
 import { mergeHistory, type GameSource, type History } from '@/services/players';
 import { useOnline, type HistoryLine, type PupilRecords } from '@/services/server';
 import {
@@ -14,7 +14,6 @@ import {
   size,
   space,
   Tappable,
-  topicText,
   Txt,
   useToday,
   words,
@@ -98,7 +97,7 @@ function aboutGame({ day, type, taskTitle, taskDeleted, status }: HistoryLine, t
 }
 
 function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void }): ReactNode {
-  const [topic, about] = [topicText(line), aboutGame(line, useToday())];
+  const [topic, about] = [topicLabel(line), aboutGame(line, useToday())];
   const score = words('outOf', { part: line.correct, whole: line.answered });
   return (
     <Tappable
@@ -107,7 +106,7 @@ function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void 
       onPress={onPress}
       style={styles.row}
     >
-      <OperationWell operation={line.operation} size={44} />
+      <OperationWell operation={shownOperation(line)} size={44} />
       <Column gap="none" grow>
         <Txt look="strong">{topic}</Txt>
         <Txt look="small" soft>

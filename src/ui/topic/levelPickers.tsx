@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { factText, LEVELS, OPERATIONS, sampleFact, type Level, type Operation } from '@/core';
 import { OPERATION_HUES, OperationSign } from '../art';
+import { Choice } from '../controls/Choice';
 import { Section } from '../layout/Section';
 import { Tiles } from '../layout/stacks';
 import { useViewport } from '../layout/useViewport';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { space } from '../tokens';
-import { Choice } from './Choice';
 
 interface OperationProps {
   operation: Operation;
@@ -53,7 +53,7 @@ export const LevelPicker = memo(function LevelPicker({
   level,
   onChange,
 }: LevelProps): ReactNode {
-  const { tablet, tight, largeText } = useViewport();
+  const { tablet, largeText } = useViewport();
   return (
     <Section title={words('levelHeading')}>
       <Tiles
@@ -72,12 +72,13 @@ export const LevelPicker = memo(function LevelPicker({
               hue={OPERATION_HUES[operation]}
               chosen={each === level}
               onChoose={() => onChange(each)}
-              style={tablet && { paddingVertical: space.lg }}
             >
-              <Txt look="figure">{each}</Txt>
-              <Txt look={tight ? 'tag' : 'strong'} center>
-                {name}
-              </Txt>
+              <Txt look={tablet ? 'figure' : 'name'}>{each}</Txt>
+              {tablet && (
+                <Txt look="strong" center>
+                  {name}
+                </Txt>
+              )}
               <Txt look="small" soft>
                 {sample}
               </Txt>
