@@ -1,0 +1,68 @@
+import { factKey, solve, type Fact, type Level, type Op, type Question } from '../arithmetic';
+import { factsOf, SKILLS, skillsOf, type SkillId } from '../skills';
+import { lastMissed, NO_HISTORY, stateOf, type FactState, type History } from './history';
+import { unpack, type Recall } from './record';
+
+let listed: { keys: Map<SkillId, string[]>; ops: Map<string, Op> } | undefined;
+
+function byHeart(): NonNullable<typeof listed> {
+  if (listed) return listed;
+  const ids = SKILLS.filter(({ kind }) => kind === 'fact').map(({ id }) => id);
+  listed = {
+    keys: new Map(ids.map((id) => [id, factsOf(id).map(factKey)])),
+    ops: new Map(ids.flatMap((id) => factsOf(id)).map((fact) => [factKey(fact), fact.op])),
+  };
+  return listed;
+}
+
+/** The `factKey`s of a fact skill. A method skill has none. */
+export function keysOf(id: SkillId): string[] {
+  return byHeart().keys.get(id) ?? [];
+}
+
+/** Whether a `factKey` names one of the facts that are learnt by heart. */
+export function isByHeart(key: string): boolean {
+  return byHeart().ops.has(key);
+}
+
+/** How many facts there are to learn by heart. */
+export function factCount(op?: Op): number {
+  return [...byHeart().ops.values()].filter((each) => each === (op ?? each)).length;
+}
+
+/** The first stretch that teaches a question. One that no skill deals, such as 7 + 0, goes by its size. */
+export function stretchOf(fact: Fact): Level {
+  const largest = Math.max(fact.a, fact.b, solve(fact));
+  return skillsOf(fact)[0]?.level ?? (largest <= 20 ? 1 : largest <= 100 ? 3 : 5);
+}
+
+export function historyOf(recall: Recall, fact: Fact): History {
+  return unpack(recall).facts.get(factKey(fact)) ?? NO_HISTORY;
+}
+
+export function factState(recall: Recall, fact: Fact): FactState {
+  return stateOf(historyOf(recall, fact));
+}
+
+/** Every tricky question, or those among some facts, with the latest misses first. */
+export function trickyFacts(recall: Recall, among?: readonly Fact[]): Question[] {
+  const wanted = among && new Set(among.map(factKey));
+  return [...unpack(recall).facts]
+    .filter(([key, entry]) => stateOf(entry) === 'tricky' && (wanted?.has(key) ?? true))
+    .sort(
+      ([oneKey, one], [otherKey, other]) =>
+        lastMissed(other) - lastMissed(one) || (oneKey < otherKey ? -1 : 1),
+    )
+    .map(([, { question }]) => question);
+}
+
+/** The facts known, of those that are learnt by heart. */
+export function knownFacts(recall: Recall): Question[] {
+  return [...unpack(recall).facts]
+    .filter(([key, entry]) => isByHeart(key) && stateOf(entry) === 'known')
+    .map(([, { question }]) => question);
+}
+
+export function knownCount(recall: Recall, op?: Op): number {
+  return knownFacts(recall).filter((fact) => fact.op === (op ?? fact.op)).length;
+}

@@ -1,0 +1,114 @@
+import { factKey, toQuestion, type Fact, type Question } from '../arithmetic';
+import type { Day } from '../days';
+import { skillsOf, type Skill } from '../skills';
+import { isByHeart } from './facts';
+import {
+  lastMissed,
+  NO_HISTORY,
+  stateOf,
+  trimmed,
+  withTry,
+  withVisit,
+  type Attempt,
+} from './history';
+import { dayNumber, NOT_BEGUN, pack, unpack, type FactEntry, type Recall } from './record';
+import { METHOD_ANSWERS, MOST_STARS, shortfalls } from './stars';
+
+/** Answers in the order given. One that names its own day, as in a game carried on, keeps it. */
+export interface Play {
+  day: Day;
+  answers: readonly Attempt[];
+}
+
+// Questions that are not learnt by heart are too many to keep, so only these are.
+const MOST_OTHER_TRICKY = 100;
+const MOST_OTHER_VISITS = 40;
+
+export function foldRecall(recall: Recall, play: Play): Recall {
+  return foldPlay(recall, play).recall;
+}
+
+/** Also counts the times that a tricky fact was fixed. */
+export function foldPlay(recall: Recall, play: Play): { recall: Recall; fixed: number } {
+  if (play.answers.length === 0) return { recall, fixed: 0 };
+  const before = unpack(recall);
+  const memory = { facts: new Map(before.facts), skills: new Map(before.skills) };
+  const { facts, skills } = memory;
+  let fixed = 0;
+
+  for (const { answer, day, practised } of lessonsOf(play)) {
+    const history = facts.get(factKey(answer)) ?? NO_HISTORY;
+    const entry = { question: smallerFirst(answer), ...withTry(history, day, answer) };
+    facts.set(factKey(answer), entry);
+    if (stateOf(history) === 'tricky' && stateOf(entry) !== 'tricky') fixed += 1;
+
+    for (const { id, kind } of practised) {
+      const skill = { ...(skills.get(id) ?? NOT_BEGUN) };
+      skills.set(id, skill);
+      if (kind === 'method') {
+        const tries = answer.correct ? 'r' : 'x';
+        skill.answers = withVisit(skill.answers, { day, tries }).slice(-METHOD_ANSWERS);
+      }
+      if (skill.stars === MOST_STARS) continue;
+      skill.stars = Math.max(skill.stars, shortfalls(memory, id).lastIndexOf(0) + 1);
+    }
+  }
+
+  for (const key of new Set(play.answers.map(factKey).filter(isByHeart))) {
+    const entry = facts.get(key)!;
+    facts.set(key, { ...entry, ...trimmed(entry) });
+  }
+  trimOthers(facts);
+  return { recall: pack(memory), fixed };
+}
+
+/**
+ * Each answer with its day and the skills that it counts for. 12 × 7 is a table fact and also a teen
+ * times a digit, but counts for that method only among its other questions: tables alone don't pass it.
+ */
+function lessonsOf(play: Play): { answer: Attempt; day: number; practised: Skill[] }[] {
+  const worked = new Set(
+    play.answers.filter((each) => !isByHeart(factKey(each))).flatMap(skillsOf),
+  );
+  return play.answers.map((answer) => ({
+    answer,
+    day: dayNumber(answer.day ?? play.day),
+    practised: skillsOf(answer).filter((skill) => skill.kind === 'fact' || worked.has(skill)),
+  }));
+}
+
+function smallerFirst({ a, op, b }: Fact): Question {
+  const turned = { a: b, op, b: a };
+  return toQuestion(a > b && factKey(turned) === factKey({ a, op, b }) ? turned : { a, op, b });
+}
+
+/** Of the questions not learnt by heart, keeps the latest visits, and whatever keeps one tricky. */
+function trimOthers(facts: Map<string, FactEntry>): void {
+  const others = [...facts]
+    .filter(([key]) => !isByHeart(key))
+    .sort(([one], [other]) => (one < other ? -1 : 1));
+  const entries = others.map(([, entry]) => entry);
+  const tricky = latest(
+    entries.filter((entry) => stateOf(entry) === 'tricky'),
+    MOST_OTHER_TRICKY,
+    lastMissed,
+  );
+  const recent = latest(
+    entries.flatMap(({ visits }) => visits),
+    MOST_OTHER_VISITS,
+    ({ day }) => day,
+  );
+
+  for (const [key, entry] of others) {
+    const visits = entry.visits.filter(
+      (visit) => recent.has(visit) || (tricky.has(entry) && visit.day >= lastMissed(entry)),
+    );
+    if (visits.length === 0) facts.delete(key);
+    else if (visits.length < entry.visits.length || entry.credit > 0)
+      facts.set(key, { ...entry, visits, credit: 0 });
+  }
+}
+
+function latest<Item>(items: Item[], most: number, dayOf: (item: Item) => number): Set<Item> {
+  return new Set(items.sort((one, other) => dayOf(other) - dayOf(one)).slice(0, most));
+}
