@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { storage, whenOpenedElsewhere } from '@/services/storage';
+import { storage, whenClosing, whenOpenedElsewhere } from '@/services/storage';
 import { fontFiles, iconFont } from '@/ui';
 import { loadDevice } from './loadDevice';
 
@@ -12,12 +12,13 @@ const useStorage = create<Startup>(() => 'loading');
 
 async function openStorage(): Promise<void> {
   if (useStorage.getState() !== 'loading') return;
-  await loadDevice();
-  useStorage.setState('ready');
+  whenClosing(storage.hurry);
   whenOpenedElsewhere(() => {
     storage.halt();
     useStorage.setState('openElsewhere');
   });
+  await loadDevice();
+  useStorage.setState((stage) => (stage === 'loading' ? 'ready' : stage));
 }
 
 /** Loads the fonts and the stored state side by side. Throws if storage can't be read at all. */

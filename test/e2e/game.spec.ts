@@ -157,11 +157,11 @@ test('a failed save is shown, and retried until nothing is lost', async ({ page 
   await makeProfile(page);
   await startRound(page);
   const mend = await page.evaluateHandle(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = () => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
       throw new DOMException('Full', 'QuotaExceededError');
     };
-    return () => void (Storage.prototype.setItem = setItem);
+    return () => void (IDBObjectStore.prototype.put = put);
   });
   await answer(page, right(2));
   await sees(page, "can't save just now");

@@ -6,6 +6,7 @@ import {
   hold,
   sees,
   setVisible,
+  storedRecords,
   storedText,
   tap,
   test,
@@ -67,9 +68,7 @@ test('acceptance 12: deleting a device-only profile leaves nothing of it in stor
   page,
 }) => {
   await openWith(page, { Lia: [{ marks: '1101' }, { marks: '11' }], Omar: [{ marks: '111' }] });
-  const [liaId, omarId] = await page.evaluate(
-    () => JSON.parse(localStorage['tallyhop/players']).data.ids,
-  );
+  const [liaId, omarId] = JSON.parse((await storedRecords(page))['tallyhop/players']).data.ids;
   await hold(page, 'Lia');
 
   await sees(page, 'What year were you born?');

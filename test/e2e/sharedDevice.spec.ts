@@ -7,6 +7,7 @@ import {
   part,
   sees,
   setVisible,
+  storedText,
   tap,
   test,
   text,
@@ -96,7 +97,7 @@ test('a slow join that was left does not interrupt the next child', async ({ pag
   await tap(page, "Let's go", 'Back', 'Back', 'Lia', 'Start');
 
   await (await held).continue();
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('Omar'));
+  await expect.poll(() => storedText(page)).toContain('Omar');
   await tap(page, '7');
   await expect(part(page, 'entry')).toHaveText('7');
 });

@@ -10,12 +10,14 @@ import {
   type RoundPlan,
 } from '@/core';
 import type { Clock } from '../clock';
+import { logAs } from '../errors';
 import type { RecordStore } from '../storage/recordStore';
-import { gameSchema, packGame, packRound } from './gameRecords';
-import { EMPTY_LEDGER, enterGame, type Ledger } from './ledger';
-import { eraseFolders, loadPlayers } from './loadPlayers';
+import { roundFormat } from './gameRecords';
+import { createGameStore, PAGE_GAMES } from './gameStore';
+import { EMPTY_LEDGER, enterGame, ledgerFormat, type Ledger } from './ledger';
+import { eraseFolders, listFormat, loadPlayers } from './loadPlayers';
 import { keys, type Player } from './player';
-import { newProfile, packProfile, type Identity, type Profile } from './profile';
+import { newProfile, profileFormat, type Identity, type Profile } from './profile';
 
 export interface Outcome {
   game: Game;
@@ -38,24 +40,46 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   endRound(id: string, ending: GameEnding, wonChallenge?: boolean): Outcome | null;
   /** Null when the record is damaged. */
   readGame(id: string, slot: number): Promise<Game | null>;
+  /** Packs every full page of games. Loading and ending a game start it, and don't wait for it. */
+  packGames(): Promise<void>;
+  /** The ids of profiles that are damaged or from a newer release. Only `remove` touches them. */
+  unopened: StoreApi<string[]>;
 }
 
 export function createPlayers(storage: RecordStore, clock: Clock, newId: () => string): Players {
   const { setState, ...state } = createStore<Player[]>(() => []);
   const find = (id: string): Player | undefined =>
     state.getState().find((player) => player.id === id);
-  const ids = (): string[] => state.getState().map((player) => player.id);
+  const unopened = createStore<string[]>(() => []);
+  const ids = (): string[] => [...state.getState().map(({ id }) => id), ...unopened.getState()];
+  const games = createGameStore(storage);
+  let packing = Promise.resolve();
 
   // A late change to a removed player is dropped, so nothing of theirs returns to the disk.
   function update(id: string, change: (player: Player) => Partial<Player>): void {
     const player = find(id);
     if (!player) return;
     const next = { ...player, ...change(player) };
-    if (next.profile !== player.profile) storage.write(keys.profile(id), packProfile(next.profile));
-    if (next.ledger !== player.ledger) storage.write(keys.ledger(id), next.ledger);
-    if (next.round !== player.round)
-      storage.write(keys.round(id), next.round && packRound(next.round));
+    if (next.profile !== player.profile)
+      storage.write(keys.profile(id), profileFormat, next.profile);
+    if (next.ledger !== player.ledger) storage.write(keys.ledger(id), ledgerFormat, next.ledger);
+    if (next.round !== player.round) storage.write(keys.round(id), roundFormat, next.round);
     setState((players) => players.map((other) => (other.id === id ? next : other)), true);
+  }
+
+  async function packFullPages(): Promise<void> {
+    const hasFullPage = ({ ledger }: Player) => (ledger.pages + 1) * PAGE_GAMES <= ledger.games;
+    for (let due; (due = state.getState().find(hasFullPage));) {
+      const { id, ledger } = due;
+      // One page at a time, so that an answer never waits behind a long history to be saved.
+      await storage.settled();
+      await games.pack(id, ledger.pages, () => find(id) !== undefined);
+      update(id, (player) => ({ ledger: { ...player.ledger, pages: ledger.pages + 1 } }));
+    }
+  }
+
+  function packGames(): Promise<void> {
+    return (packing = packing.then(packFullPages).catch(logAs('packing games')));
   }
 
   // The game is written first, then the ledger, then the round's removal. Loading completes the
@@ -68,8 +92,9 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     if (wonChallenge)
       ledger.summary = foldSummary(ledger.summary, { kind: 'challengeWon', at: clock.now() });
 
-    storage.write(keys.game(id, player.ledger.games), packGame(game));
+    games.write(id, player.ledger.games, game);
     update(id, () => ({ ledger, round: null }));
+    void packGames();
     return { game, rewards: rewardsBetween(player.ledger.summary, ledger.summary) };
   }
 
@@ -79,8 +104,9 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     endRound,
     findPupil: (pupilId) =>
       state.getState().find(({ profile }) => profile.enrolment?.pupilId === pupilId),
-    load: async () => setState(await loadPlayers(storage, newId), true),
-    readGame: async (id, slot) => (await storage.read(keys.game(id, slot), gameSchema)).value,
+    packGames,
+    unopened,
+    readGame: async (id, slot) => (await games.read(id, slot)).value,
     changeProfile: (id, changes) =>
       update(id, ({ profile }) => ({ profile: { ...profile, ...changes } })),
     changeAvatar: (id, avatarId) =>
@@ -92,18 +118,26 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     saveRound: (id, round) =>
       update(id, (player) => (player.round?.id === round.id ? { round } : {})),
 
+    async load() {
+      const loaded = await loadPlayers(storage, games);
+      unopened.setState(loaded.unopened, true);
+      setState(loaded.players, true);
+      void packGames();
+    },
+
     add(given) {
       const id = newId();
       const profile = { ...newProfile(given, newId()), ...given };
       // Cut short, this would otherwise leave a nickname on the disk that nobody could remove.
-      storage.write(keys.list, { ids: ids(), erasing: [id] });
-      storage.write(keys.profile(id), packProfile(profile));
-      storage.write(keys.list, { ids: [...ids(), id], erasing: [] });
+      storage.write(keys.list, listFormat, { ids: ids(), erasing: [id] });
+      storage.write(keys.profile(id), profileFormat, profile);
+      storage.write(keys.list, listFormat, { ids: [...ids(), id], erasing: [] });
       setState((players) => [...players, { id, profile, ledger: EMPTY_LEDGER, round: null }], true);
       return id;
     },
 
     remove(id) {
+      unopened.setState((all) => all.filter((other) => other !== id), true);
       setState((players) => players.filter((player) => player.id !== id), true);
       eraseFolders(storage, { ids: ids(), erasing: [id] });
     },

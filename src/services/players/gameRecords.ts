@@ -10,121 +10,102 @@ import {
   type Answer,
   type Day,
   type Game,
-  type GameBasics,
+  type Question,
   type Round,
 } from '@/core';
 import * as field from '../storage/fields';
-import type { RecordSchema } from '../storage/recordStore';
+import { listOf, orNull, type RecordFormat } from '../storage/format';
+import { gameFrom1, roundFrom1 } from './format1';
 
-// Games are the bulk of what a device stores, so they are kept as rows without field names, and
-// without anything that marking them again gives back.
+// Questions and answers are the bulk of what a device stores, so each is a row without field names,
+// and without what marking it again gives back. Whatever else it has goes in an object at its end.
 
 const { count, time, textOrNull } = field;
 
-const basics = v.pipe(
-  v.tuple([
-    v.string(),
-    v.picklist(GAME_TYPES),
-    v.picklist(GAME_FORMATS),
-    field.operation,
-    field.level,
-    textOrNull,
-    textOrNull,
-    textOrNull,
-    time,
-  ]),
-  v.transform(([id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt]) => {
-    return { id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt };
-  }),
-);
+const flag = v.optional(v.literal(true));
+const extras = v.optional(v.object({ gap: flag, helped: flag, day: v.optional(field.day) }));
+const questionRow = v.tuple([count, field.op, count, extras]);
+const answerRow = v.tuple([count, field.op, count, v.nullable(count), count, extras]);
 
-function packBasics(game: GameBasics): v.InferInput<typeof basics> {
-  const { id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt } = game;
-  return [id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt];
+function toRow(cells: unknown[], more: object): unknown[] {
+  return Object.keys(more).length > 0 ? [...cells, more] : cells;
 }
 
-const flag = v.optional(v.picklist([0, 1]), 0);
+function packQuestion({ a, op, b, expected, ...more }: Question): unknown[] {
+  return toRow([a, op, b], more);
+}
 
-const question = v.pipe(
-  v.tuple([count, field.op, count, flag]),
-  v.transform(([a, op, b, gap]) => toQuestion({ a, op, b, ...(gap === 1 && { gap: true }) })),
-);
-
-// Format 1 rows end at the time taken.
-const answer = v.tuple([
-  count,
-  field.op,
-  count,
-  v.nullable(count),
-  count,
-  v.optional(field.day),
-  flag,
-  flag,
-]);
-
-function readAnswers(rows: v.InferOutput<typeof answer>[], gameDay: Day): Answer[] {
-  return rows.map(([a, op, b, given, ms, day = gameDay, gap, helped]) =>
-    markAnswer({ a, op, b, ...(gap === 1 && { gap: true }) }, given, ms, day, helped === 1),
+function packAnswers(answers: Answer[], usualDay: Day): unknown[] {
+  return answers.map(({ a, op, b, given, ms, day, expected, correct, ...more }) =>
+    toRow([a, op, b, given, ms], day === usualDay ? more : { ...more, day }),
   );
 }
 
-function packAnswer({
-  a,
-  op,
-  b,
-  given,
-  ms,
-  day,
-  gap,
-  helped,
-}: Answer): v.InferInput<typeof answer> {
-  return [a, op, b, given, ms, day, gap ? 1 : 0, helped ? 1 : 0];
+function unpackAnswers(rows: v.InferOutput<typeof answerRow>[], usualDay: Day): Answer[] {
+  return rows.map(([a, op, b, given, ms, { day = usualDay, helped, ...asked } = {}]) =>
+    markAnswer({ a, op, b, ...asked }, given, ms, day, helped),
+  );
 }
 
-export const gameSchema: RecordSchema<Game> = v.pipe(
-  v.tuple([basics, v.picklist(GAME_ENDINGS), count, time, field.day, v.array(answer)]),
-  v.transform(([game, status, questionCount, finishedAt, day, rows]) => {
-    const answers = readAnswers(rows, day);
-    return { ...game, ...scoreAnswers(answers), status, questionCount, finishedAt, day, answers };
+const basics = {
+  id: v.string(),
+  type: v.picklist(GAME_TYPES),
+  format: v.picklist(GAME_FORMATS),
+  operation: field.operation,
+  level: field.level,
+  taskId: textOrNull,
+  taskTitle: textOrNull,
+  challengeId: textOrNull,
+  startedAt: time,
+  /** The day of each answer that names no other. */
+  day: field.day,
+  answers: v.array(answerRow),
+};
+
+export const gameFormat: RecordFormat<Game> = {
+  steps: [gameFrom1],
+  schema: v.pipe(
+    v.object({
+      ...basics,
+      status: v.picklist(GAME_ENDINGS),
+      questionCount: count,
+      finishedAt: time,
+    }),
+    v.transform((game) => {
+      const answers = unpackAnswers(game.answers, game.day);
+      return { ...game, ...scoreAnswers(answers), answers };
+    }),
+  ),
+  pack: ({ answered, correct, longestStreak, durationMs, ...game }) => ({
+    ...game,
+    answers: packAnswers(game.answers, game.day),
   }),
-);
+};
 
-export function packGame(game: Game): unknown {
-  const { status, questionCount, finishedAt, day, answers } = game;
-  return [packBasics(game), status, questionCount, finishedAt, day, answers.map(packAnswer)];
-}
+/** A game that could not be read when its page was packed leaves a gap. */
+export const pageFormat = listOf(orNull(gameFormat));
 
-export const roundSchema: RecordSchema<Round> = v.pipe(
-  v.tuple([
-    basics,
-    v.nullable(count),
-    v.boolean(),
-    count,
-    time,
-    v.pipe(v.array(question), v.nonEmpty()),
-    v.array(answer),
-  ]),
-  v.transform(([game, table, timer, recordToBeat, playedAt, questions, rows]) => {
-    const answers = readAnswers(rows, localDay(playedAt));
-    return { ...game, table, timer, recordToBeat, playedAt, questions, answers };
-  }),
-);
-
-export function packRound(round: Round): unknown {
-  const { table, timer, recordToBeat, playedAt } = round;
-  const questions = round.questions.map((asked) => [
-    asked.a,
-    asked.op,
-    asked.b,
-    Number('gap' in asked),
-  ]);
-  return [
-    packBasics(round),
-    table,
-    timer,
-    recordToBeat,
-    playedAt,
-    questions,
-    round.answers.map(packAnswer),
-  ];
-}
+// Between games the record holds null, because on iOS it is adding or removing a key that costs.
+export const roundFormat = orNull<Round>({
+  steps: [roundFrom1],
+  schema: v.pipe(
+    v.object({
+      ...basics,
+      table: v.nullable(count),
+      timer: v.boolean(),
+      recordToBeat: count,
+      playedAt: time,
+      questions: v.pipe(v.array(questionRow), v.nonEmpty()),
+    }),
+    v.transform(({ day, ...round }) => ({
+      ...round,
+      questions: round.questions.map(([a, op, b, more]) => toQuestion({ a, op, b, ...more })),
+      answers: unpackAnswers(round.answers, day),
+    })),
+  ),
+  pack(round) {
+    const day = localDay(round.playedAt);
+    const questions = round.questions.map(packQuestion);
+    return { ...round, day, questions, answers: packAnswers(round.answers, day) };
+  },
+});

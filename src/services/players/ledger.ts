@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { BADGE_IDS, EMPTY_SUMMARY, foldSummary, RANKS, type Game, type Summary } from '@/core';
 import * as field from '../storage/fields';
-import type { RecordSchema } from '../storage/recordStore';
+import type { RecordFormat, RecordSchema } from '../storage/format';
+import { ledgerFrom1 } from './format1';
 
 const { count } = field;
 const tally = v.object({ answered: count, correct: count });
@@ -39,8 +40,10 @@ const taskResultSchema = v.object({ finishedAt: field.time, score: count, outOf:
  * A profile's games lie in numbered slots, oldest first. The ledger says how many of them its
  * summary holds and how far each stage of sending has come, so one write moves them all together.
  */
-export const ledgerSchema = v.object({
+const ledgerSchema = v.object({
   games: count,
+  /** How many pages of those games have been packed. */
+  pages: count,
   lastGameId: field.textOrNull,
   /** A challenge whose game has ended here is not played again, even if it is still live. */
   lastChallengeId: field.textOrNull,
@@ -59,6 +62,8 @@ export const ledgerSchema = v.object({
 export type TaskResult = v.InferOutput<typeof taskResultSchema>;
 export type Ledger = v.InferOutput<typeof ledgerSchema>;
 
+export const ledgerFormat: RecordFormat<Ledger> = { steps: [ledgerFrom1], schema: ledgerSchema };
+
 export const NOTHING_SENT = {
   sent: 0,
   stamped: 0,
@@ -68,6 +73,7 @@ export const NOTHING_SENT = {
 
 export const EMPTY_LEDGER: Ledger = {
   games: 0,
+  pages: 0,
   lastGameId: null,
   lastChallengeId: null,
   summary: EMPTY_SUMMARY,

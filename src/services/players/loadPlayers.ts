@@ -1,59 +1,74 @@
 import * as v from 'valibot';
 import type { RecordStore } from '../storage/recordStore';
-import { gameSchema, roundSchema } from './gameRecords';
-import { EMPTY_LEDGER, enterGame, ledgerSchema, type Ledger } from './ledger';
-import { keys, type Player } from './player';
-import { newProfile, profileSchema, type Identity } from './profile';
+import { roundFormat } from './gameRecords';
+import type { GameStore } from './gameStore';
+import { EMPTY_LEDGER, ledgerFormat } from './ledger';
+import { mendLedger } from './mendLedger';
+import { keys, readKey, type Player } from './player';
+import { profileFormat } from './profile';
 
-const listSchema = v.object({ ids: v.array(v.string()), erasing: v.array(v.string()) });
-type PlayerList = v.InferOutput<typeof listSchema>;
+export const listFormat = {
+  schema: v.object({ ids: v.array(v.string()), erasing: v.array(v.string()) }),
+};
+type PlayerList = v.InferOutput<typeof listFormat.schema>;
 
-/** Stands in for a profile that can't be read, so that the child's games can still be reached. */
-const NAMELESS: Identity = { nickname: 'Player', avatarId: 'robot' };
+interface Loaded {
+  players: Player[];
+  unopened: string[];
+}
 
 /** Reads every player, and completes whatever a crash cut short. */
-export async function loadPlayers(storage: RecordStore, newId: () => string): Promise<Player[]> {
-  const stored = await storage.read(keys.list, listSchema);
-  if (!stored.exists) return [];
+export async function loadPlayers(storage: RecordStore, games: GameStore): Promise<Loaded> {
+  const { value, flaw } = await storage.read(keys.list, listFormat);
+  const list = value ?? { ids: flaw ? await idsFromKeys(storage) : [], erasing: [] };
+  const found = await Promise.all(list.ids.map((id) => loadPlayer(storage, games, id)));
 
-  const { ids, erasing } = stored.value ?? (await listFromKeys(storage));
-  if (erasing.length > 0) eraseFolders(storage, { ids, erasing });
-  return Promise.all(ids.map((id) => loadPlayer(storage, id, newId)));
+  const ids = list.ids.filter((_, place) => found[place] !== 'erased');
+  if (flaw || list.erasing.length > 0 || ids.length < list.ids.length)
+    eraseFolders(storage, { ...list, ids });
+  return {
+    players: found.filter((player) => typeof player === 'object'),
+    unopened: list.ids.filter((_, place) => found[place] === 'unopened'),
+  };
 }
 
 /** The list names a folder as being erased until it is gone, so a crash leaves nothing behind. */
 export function eraseFolders(storage: RecordStore, list: PlayerList): void {
-  storage.write(keys.list, list);
-  for (const id of list.erasing) storage.removeUnder(keys.folder(id));
-  storage.write(keys.list, { ...list, erasing: [] });
+  storage.write(keys.list, listFormat, list);
+  for (const id of list.erasing) storage.erase(keys.folder(id));
+  storage.write(keys.list, listFormat, { ...list, erasing: [] });
 }
 
-async function listFromKeys(storage: RecordStore): Promise<PlayerList> {
-  const ids = (await storage.keysUnder(keys.everyone)).map((key) => key.split('/')[1]!);
-  return { ids: [...new Set(ids)], erasing: [] };
+async function idsFromKeys(storage: RecordStore): Promise<string[]> {
+  const ids = (await storage.keysUnder(keys.everyone)).flatMap(
+    (key) => readKey(key).playerId ?? [],
+  );
+  return [...new Set(ids)];
 }
 
-async function loadPlayer(storage: RecordStore, id: string, newId: () => string): Promise<Player> {
-  const [profile, ledger, round] = await Promise.all([
-    storage.read(keys.profile(id), profileSchema),
-    loadLedger(storage, id),
-    storage.read(keys.round(id), roundSchema),
+async function loadPlayer(
+  storage: RecordStore,
+  games: GameStore,
+  id: string,
+): Promise<Player | 'unopened' | 'erased'> {
+  const [profile, stored, round] = await Promise.all([
+    storage.read(keys.profile(id), profileFormat),
+    storage.read(keys.ledger(id), ledgerFormat),
+    storage.read(keys.round(id), roundFormat),
   ]);
+  // Playing on would write over what a newer release can still read.
+  if (stored.flaw === 'newer' || round.flaw === 'newer') return 'unopened';
+  if (!profile.value)
+    return (await storage.keysUnder(keys.folder(id))).length > 0 ? 'unopened' : 'erased';
+
+  const ledger = await mendLedger(games, id, stored);
+  if (stored.flaw || ledger !== (stored.value ?? EMPTY_LEDGER))
+    storage.write(keys.ledger(id), ledgerFormat, ledger);
   return {
     id,
-    profile: profile.value ?? newProfile(NAMELESS, newId()),
+    profile: profile.value,
     ledger,
     // A round that is also the last game has ended; only its removal was lost.
     round: round.value?.id === ledger.lastGameId ? null : round.value,
   };
-}
-
-/** Enters any games beyond the ledger's count: one after a crash, all of them if it was damaged. */
-async function loadLedger(storage: RecordStore, id: string): Promise<Ledger> {
-  let ledger = (await storage.read(keys.ledger(id), ledgerSchema)).value ?? EMPTY_LEDGER;
-  for (;;) {
-    const game = await storage.read(keys.game(id, ledger.games), gameSchema);
-    if (!game.exists) return ledger;
-    ledger = game.value ? enterGame(ledger, game.value) : { ...ledger, games: ledger.games + 1 };
-  }
 }

@@ -20,4 +20,11 @@ export const keys = {
   ledger: (id: string): string => `player/${id}/ledger`,
   round: (id: string): string => `player/${id}/round`,
   game: (id: string, slot: number): string => `player/${id}/game/${slot}`,
+  page: (id: string, page: number): string => `player/${id}/page/${page}`,
 };
+
+/** What a key holds and, in a player's folder, whose it is and its slot or page. */
+export function readKey(key: string): { name: string; playerId?: string; number: number } {
+  const [, playerId, name = '', number] = /^(?:player\/([^/]+)\/)?(\w+)\/?(\d*)/.exec(key) ?? [];
+  return { name, playerId, number: Number(number) };
+}

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { AVATAR_IDS, ROUND_LENGTHS } from '@/core';
 import * as field from '../storage/fields';
+import type { RecordFormat } from '../storage/format';
+import { profileFrom1 } from './format1';
 
 const enrolmentSchema = v.object({
   pupilId: v.string(),
@@ -9,7 +11,7 @@ const enrolmentSchema = v.object({
   joinedAt: v.nullable(field.time),
 });
 
-const storedProfile = v.object({
+const profileSchema = v.object({
   nickname: v.string(),
   avatarId: v.picklist(AVATAR_IDS),
   /** The avatar was changed here, and the server has yet to hear of it. */
@@ -17,7 +19,7 @@ const storedProfile = v.object({
   /** Sent when this profile joins a class or is adopted, so that a retry makes no second pupil. */
   requestId: v.string(),
   /** The pupil on the server, or null for a device-only profile. */
-  link: v.nullable(enrolmentSchema),
+  enrolment: v.nullable(enrolmentSchema),
   lastSettings: v.nullable(
     v.object({
       operation: field.operation,
@@ -29,14 +31,10 @@ const storedProfile = v.object({
   ),
 });
 
-export const profileSchema = v.pipe(
-  storedProfile,
-  v.transform(({ link, ...profile }) => ({ ...profile, enrolment: link })),
-);
-
-export function packProfile({ enrolment, ...profile }: Profile): unknown {
-  return { ...profile, link: enrolment };
-}
+export const profileFormat: RecordFormat<Profile> = {
+  steps: [profileFrom1],
+  schema: profileSchema,
+};
 
 export type Enrolment = v.InferOutput<typeof enrolmentSchema>;
 export type Profile = v.InferOutput<typeof profileSchema>;

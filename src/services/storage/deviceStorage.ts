@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceClock } from '../clock';
+import { deviceDisk } from './deviceDisk';
 import { createRecordStore } from './recordStore';
 
-export const storage = createRecordStore(AsyncStorage, deviceClock);
+export const storage = createRecordStore(deviceDisk, deviceClock);

@@ -1,2 +1,3 @@
 export * from './deviceStorage';
-export * from './otherWindow';
+export type { Flaw } from './format';
+export * from './windows';

@@ -77,4 +77,19 @@ export async function setVisible(page, visible) {
   );
 }
 
-export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+/** The app's records by key, from the browser's database. */
+export const storedRecords = (page) =>
+  page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const opening = indexedDB.open('tallyhop');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('records');
+    const store = (await result(opening)).transaction('records').objectStore('records');
+    const [keys, texts] = await Promise.all([store.getAllKeys(), store.getAll()].map(result));
+    opening.result.close();
+    return Object.fromEntries(keys.map((key, place) => [key, texts[place]]));
+  });
+
+/** All that the browser keeps: the app's records, and the sign-ins in localStorage. */
+export const storedText = async (page) =>
+  JSON.stringify([await storedRecords(page), await page.evaluate(() => ({ ...localStorage }))]);

@@ -13,10 +13,10 @@ import { createRecordStore } from '../../../src/services/storage/recordStore';
 import { memoryDisk } from '../../support/memoryDisk';
 
 /**
- * Opens the app on a device where these children have already played these games, each
+ * What a device stores once these children have played these games, each
  * `{ marks, operation?, level?, daysAgo? }`. The app's own storage code writes them.
  */
-export async function openWith(page, gamesByNickname) {
+export async function recordsOf(gamesByNickname) {
   const disk = memoryDisk();
   const storage = createRecordStore(disk, deviceClock);
   const players = createPlayers(storage, deviceClock, randomUUID);
@@ -36,12 +36,34 @@ export async function openWith(page, gamesByNickname) {
       players.endRound(id, 'finished');
     }
   }
+  await players.packGames();
   await storage.settled();
+  return Object.fromEntries(disk.entries);
+}
 
+/** Closes the app, and puts these records into the browser's database. */
+export async function putRecords(page, records) {
   await page.goto('/metadata.json');
   await page.evaluate(
-    (entries) => void Object.assign(localStorage, JSON.parse(entries)),
-    JSON.stringify(Object.fromEntries(disk.entries)),
+    (json) =>
+      new Promise((resolve, reject) => {
+        const opening = indexedDB.open('tallyhop');
+        opening.onupgradeneeded = () => opening.result.createObjectStore('records');
+        opening.onsuccess = () => {
+          const writing = opening.result.transaction('records', 'readwrite');
+          for (const [key, text] of Object.entries(JSON.parse(json)))
+            writing.objectStore('records').put(text, key);
+          writing.oncomplete = () => resolve();
+          writing.onabort = () => reject(writing.error);
+          opening.result.close();
+        };
+      }),
+    JSON.stringify(records),
   );
+}
+
+/** Opens the app on a device where these children have already played these games. */
+export async function openWith(page, gamesByNickname) {
+  await putRecords(page, await recordsOf(gamesByNickname));
   await page.goto('/');
 }

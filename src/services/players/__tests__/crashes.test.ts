@@ -1,28 +1,13 @@
 import { planTask } from '@/core';
 import { memoryDisk } from '../../../../test/support/memoryDisk';
+import { PAGE_GAMES } from '../gameStore';
 import { deviceGames } from '../history';
-import { everythingOn, finish, LIA, MAX, play, switchOn, watched } from './device';
+import { crashesDuring, everythingOn, finish, LIA, MAX, play, switchOn, watched } from './device';
 
 const TASK = planTask(
   { id: 'task', title: 'Bonds', operation: 'add', level: 1, questionCount: 5 },
   2,
 );
-
-function copyOf(disk) {
-  const copy = memoryDisk();
-  disk.entries.forEach((text, key) => copy.entries.set(key, text));
-  return copy;
-}
-
-/** The disk as a crash would leave it before each write of some work, and as it is after the last. */
-async function crashesDuring(start, work) {
-  const disk = copyOf(start);
-  const remains = [];
-  const { storage, players } = await switchOn(watched(disk, () => remains.push(copyOf(disk))));
-  work(players, players.getState()[0]?.id);
-  await storage.settled();
-  return [...remains, disk];
-}
 
 const after = async (disk, work) => (await crashesDuring(disk, work)).at(-1);
 const withLia = () => after(memoryDisk(), (players) => players.add(LIA));
@@ -38,7 +23,7 @@ function lesson(players, id) {
 
 /** How many answers a fresh start finds, having checked that each is counted exactly once. */
 async function answersOn(disk) {
-  const { players } = await switchOn(copyOf(disk));
+  const { players } = await switchOn(memoryDisk(disk.entries));
   const [{ id, ledger, round }] = players.getState();
   const games = await deviceGames(players, id)(99);
   const ids = [...games.map((game) => game.id), round?.id];
@@ -87,10 +72,25 @@ test('a passing error at any write is shown, retried, and loses nothing', async 
   }
 });
 
+test('a crash while a page is packed loses no game, and the next start finishes the page', async () => {
+  const start = await after(await withLia(), (players, id) => {
+    for (let game = 1; game < PAGE_GAMES; game++) finish(players, id, '1');
+    play(players, id, '1');
+  });
+  const crashes = await crashesDuring(start, (players, id) => players.endRound(id, 'finished'));
+  for (const first of crashes.slice(1)) {
+    const seconds = await crashesDuring(first);
+    for (const disk of seconds) expect(await answersOn(disk)).toBe(PAGE_GAMES);
+    const kinds = [...seconds.at(-1).entries.keys()].map((key) => key.split('/')[3]);
+    expect(kinds.filter((kind) => kind === 'game' || kind === 'page')).toEqual(['page']);
+  }
+});
+
 /** The nicknames that a fresh start finds, having checked that it leaves no trace of anyone else. */
 async function survivorsOn(disk) {
   const { storage, players } = await switchOn(disk);
   await storage.settled();
+  expect(players.unopened.getState()).toEqual([]);
   const folders = (await storage.keysUnder('player/')).map((key) => key.split('/')[1]);
   expect(new Set(folders)).toEqual(new Set(players.getState().map(({ id }) => id)));
   return players
@@ -114,6 +114,25 @@ test('a removal that has begun is completed, through one crash or two', async ()
   }
 });
 
+test('removing a profile makes room on a full disk, and the games that waited are saved', async () => {
+  const disk = await after(await withLia(), (players) => finish(players, players.add(MAX), '111'));
+  const crashes = [];
+  const { storage, players } = await switchOn(
+    watched(disk, ({ kind }) => {
+      if (!everythingOn(disk).includes('Max')) crashes.push(memoryDisk(disk.entries));
+      else if (kind === 'write') throw new Error('Disk full');
+    }),
+  );
+  const [lia, max] = players.getState();
+  lesson(players, lia.id);
+  await new Promise((resolve) => storage.failing.subscribe(resolve));
+  players.remove(max.id);
+  await storage.settled();
+
+  expect(await answersOn(disk)).toBe(10);
+  expect(new Set(await Promise.all(crashes.map(survivorsOn)))).toEqual(new Set(['Lia']));
+});
+
 test('a crash while adding a profile leaves all of it or none', async () => {
   const crashes = await crashesDuring(await withLia(), (players) => players.add(MAX));
   expect(new Set(await Promise.all(crashes.map(survivorsOn)))).toEqual(new Set(['Lia', 'Lia,Max']));
@@ -123,13 +142,14 @@ test('removal leaves nothing, even with writes waiting before it and changes arr
   const disk = memoryDisk();
   const { storage, players } = await switchOn(disk);
   const id = players.add(LIA);
-  lesson(players, id);
+  for (let game = 0; game < PAGE_GAMES; game++) lesson(players, id);
   const { round } = players.find(id);
   players.remove(id);
   players.saveRound(id, round);
   players.changeAvatar(id, 'cat');
   players.changeLedger(id, () => ({ sent: 1 }));
   expect(players.endRound(id, 'finished')).toBeNull();
+  await players.packGames();
   await storage.settled();
   expect([...disk.entries.keys()]).toEqual(['tallyhop/players']);
   expect(everythingOn(disk)).not.toContain(id);

@@ -1,4 +1,5 @@
 import { FIRST_SETTINGS, localDay, markAnswer, planPractice } from '@/core';
+import { memoryDisk } from '../../../../test/support/memoryDisk';
 import { createRecordStore } from '../../storage/recordStore';
 import { createPlayers } from '../createPlayers';
 
@@ -39,13 +40,26 @@ export function finish(players, id, marks, plan) {
 
 /** Calls `before` ahead of each write. If it throws, the write fails. */
 export function watched(disk, before) {
-  const guard =
-    (write) =>
-    async (...values) => {
-      before(...values);
-      await write(...values);
-    };
-  return { ...disk, setItem: guard(disk.setItem), multiRemove: guard(disk.multiRemove) };
+  return {
+    ...disk,
+    async apply(changes) {
+      before(changes[0]);
+      return disk.apply(changes);
+    },
+  };
+}
+
+/** The disk as a crash would leave it before each write of a start and some work, and after the last. */
+export async function crashesDuring(start, work = () => {}) {
+  const disk = memoryDisk(start.entries);
+  const remains = [];
+  const { storage, players } = await switchOn(
+    watched(disk, () => remains.push(memoryDisk(disk.entries))),
+  );
+  work(players, players.getState()[0]?.id);
+  await players.packGames();
+  await storage.settled();
+  return [...remains, disk];
 }
 
 export const everythingOn = (disk) => JSON.stringify([...disk.entries]);

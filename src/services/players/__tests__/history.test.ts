@@ -16,12 +16,13 @@ test('the device reads one page, newest first, and makes up for a damaged game',
   const { storage, players } = await switchOn(disk);
   const id = players.add(LIA);
   const games = Array.from({ length: 30 }, () => finish(players, id, '1').game).reverse();
+  await players.packGames();
   await storage.settled();
   disk.entries.set(`tallyhop/player/${id}/game/28`, '');
-  const getItem = jest.spyOn(disk, 'getItem');
+  const read = jest.spyOn(disk, 'read');
 
   expect(await deviceGames(players, id)(3)).toEqual([games[0], games[2], games[3]]);
-  expect(getItem).toHaveBeenCalledTimes(4);
+  expect(read).toHaveBeenCalledTimes(4);
   expect(await deviceGames(players, id)(99)).toHaveLength(29);
   expect(await deviceGames(players, 'nobody')(3)).toEqual([]);
 });

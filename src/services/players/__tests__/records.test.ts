@@ -1,6 +1,6 @@
-import { FIRST_SETTINGS, planPractice, planTask } from '@/core';
+import { FIRST_SETTINGS, markAnswer, planPractice, planTask } from '@/core';
 import { memoryDisk } from '../../../../test/support/memoryDisk';
-import { everythingOn, finish, LIA, MAX, play, switchOn } from './device';
+import { everythingOn, finish, LIA, MAX, play, switchOn, watched } from './device';
 
 /** Lia has two ended games and an open one. Max has one ended game. */
 async function usedDevice() {
@@ -59,40 +59,113 @@ test('the longest game takes under 12 kB', async () => {
   expect(disk.entries.get(`tallyhop/player/${max}/game/1`).length).toBeLessThan(12_000);
 });
 
+test('an answer keeps its own day, its gap and its help, in a round and in a game', async () => {
+  const { disk, storage, players, lia } = await usedDevice();
+  const { round } = players.find(lia);
+  const early = markAnswer({ a: 3, op: 'add', b: 7, gap: true }, 7, 800, '2027-01-02', true);
+  const answers = [early, ...round.answers];
+  players.saveRound(lia, { ...round, answers });
+  await storage.settled();
+  expect((await switchOn(disk)).players.find(lia).round.answers).toEqual(answers);
+  players.endRound(lia, 'finished');
+  expect((await players.readGame(lia, 2)).answers).toEqual(answers);
+});
+
+test('a start reads as many records, and an answer writes as much, after 200 games as after none', async () => {
+  async function costsAfter(games) {
+    const disk = memoryDisk();
+    const first = await switchOn(disk);
+    const id = first.players.add(LIA);
+    for (let game = 0; game < games; game++) finish(first.players, id, '10');
+    await first.players.packGames();
+    await first.storage.settled();
+
+    const read = jest.spyOn(disk, 'read');
+    const written = [];
+    const { storage, players } = await switchOn(watched(disk, (change) => written.push(change)));
+    play(players, id, '11');
+    await storage.settled();
+    // The test's ids grow longer as it goes.
+    const lengths = written.map(({ text }) => text.replace(/id\d+x/, '').length);
+    return { reads: read.mock.calls.length, lengths, keys: disk.entries.size };
+  }
+  const empty = await costsAfter(0);
+  // Ten pages and a ledger.
+  expect(await costsAfter(200)).toEqual({ ...empty, keys: empty.keys + 11 });
+});
+
+const cutShort = (text) => text.slice(0, -7);
+const wrongShape = () => '{"v":1,"data":[{"games":-1}]}';
+const newer = (text) => text.replace(/\d+/, (version) => Number(version) + 1);
+
+function spoil(disk, name, id, damage) {
+  const key = `tallyhop/${name.replace('@', id)}`;
+  disk.entries.set(key, damage(disk.entries.get(key)));
+  return disk.entries.get(key);
+}
+
 describe.each([
-  ['cut short', (text) => text.slice(0, -7)],
-  ['of the wrong shape', () => '{"v":1,"data":[{"games":-1}]}'],
-  ['from another format version', (text) => text.replace('"v":1', '"v":2')],
-])('a record %s', (_, damage) => {
-  test.each([
-    ['players', {}],
-    ['player/@/profile', { nickname: 'Player' }],
-    ['player/@/ledger', {}],
-    ['player/@/round', { open: false }],
-    ['player/@/game/0', {}],
-    ['player/@/game/1', {}],
-  ])('at %s leaves the rest usable, and is never overwritten', async (name, lost) => {
+  ['players', [cutShort, wrongShape, newer]],
+  ['player/@/ledger', [cutShort, wrongShape]],
+  ['player/@/round', [cutShort, wrongShape]],
+  ['player/@/game/0', [cutShort, wrongShape, newer]],
+  ['player/@/game/1', [cutShort, wrongShape, newer]],
+])('a record at %s', (name, damages) => {
+  test.each(damages)('%p leaves the rest usable, and is never overwritten', async (damage) => {
     const { disk, lia, max, players: before } = await usedDevice();
-    const key = `tallyhop/${name.replace('@', lia)}`;
-    const damaged = damage(disk.entries.get(key));
-    disk.entries.set(key, damaged);
+    const damaged = spoil(disk, name, lia, damage);
 
     const { storage, players } = await switchOn(disk);
-    const { profile, ledger, round } = players.find(lia);
     expect(players.find(max)).toEqual(before.find(max));
-    expect(ledger).toEqual(before.find(lia).ledger);
-    expect({ nickname: profile.nickname, open: round !== null }).toEqual({
-      nickname: 'Lia',
-      open: true,
-      ...lost,
+    expect(players.find(lia)).toEqual({
+      ...before.find(lia),
+      ...(name.endsWith('round') && { round: null }),
     });
 
-    players.changeAvatar(lia, 'cat');
     finish(players, lia, '1111');
     players.add(MAX);
     await storage.settled();
     expect([...disk.entries.values()]).toContain(damaged);
     expect((await switchOn(disk)).players.getState()).toEqual(players.getState());
+  });
+});
+
+test.each([
+  ['profile', cutShort],
+  ['profile', wrongShape],
+  ['profile', newer],
+  ['ledger', newer],
+  ['round', newer],
+])('a player whose %s is %p is left untouched until they are removed', async (name, damage) => {
+  const { disk, lia, max } = await usedDevice();
+  spoil(disk, `player/@/${name}`, lia, damage);
+  const hers = () => [...disk.entries].filter(([key]) => key.includes(lia));
+  const found = hers();
+
+  const first = await switchOn(disk);
+  first.players.add({ ...MAX, nickname: 'Noor' });
+  first.players.remove(max);
+  await first.storage.settled();
+  const { storage, players } = await switchOn(disk);
+  expect(players.getState()).toMatchObject([{ profile: { nickname: 'Noor' } }]);
+  expect(players.unopened.getState()).toEqual([lia]);
+  expect(hers()).toEqual(found);
+
+  players.remove(lia);
+  await storage.settled();
+  expect(everythingOn(disk)).not.toContain(lia);
+});
+
+test('a damaged ledger is rebuilt from pages too, and past a game that was removed', async () => {
+  const { disk, storage, players, max } = await usedDevice();
+  for (let game = 1; game < 43; game++) finish(players, max, '1');
+  await players.packGames();
+  await storage.settled();
+  spoil(disk, 'player/@/ledger', max, cutShort);
+  disk.entries.delete(`tallyhop/player/${max}/game/41`);
+  expect((await switchOn(disk)).players.find(max).ledger).toMatchObject({
+    games: 43,
+    summary: { totalAnswered: 42 },
   });
 });
 
