@@ -6,6 +6,7 @@ export * from './classroom';
 export * from './contract';
 export * from './days';
 export * from './dealing';
+export * from './hop';
 export * from './input';
 export * from './outfits';
 export * from './practice';

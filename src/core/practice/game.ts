@@ -1,5 +1,6 @@
 import type { Level, Operation, Question } from '../arithmetic';
 import { localDay, type Day } from '../days';
+import { HOP_LENGTH, hopQuestion, type HopStart } from '../hop';
 import { scoreAnswers, type Answer, type Score } from './marking';
 
 export const GAME_TYPES = ['practice', 'task', 'challenge'] as const;
@@ -55,8 +56,10 @@ export interface Round extends GameBasics {
   recordToBeat: number;
   /** When the last answer was given, or else when the game began. */
   playedAt: number;
+  /** A hop has only its questions so far, since each is chosen after the last answer. */
   questions: Question[];
   answers: Answer[];
+  hop?: HopStart;
 }
 
 /** An ended game, as a line of history. */
@@ -71,6 +74,18 @@ export interface Game extends GameLine {
   answers: Answer[];
 }
 
+export function roundLength({ format, questions }: Round): number {
+  return format === 'hop' ? HOP_LENGTH : questions.length;
+}
+
+/** Adds an answer, and to a hop the question that follows from it. */
+export function withAnswer(round: Round, answer: Answer): Round {
+  const answers = [...round.answers, answer];
+  if (!round.hop || answers.length >= HOP_LENGTH) return { ...round, answers };
+  const next = hopQuestion({ ...round.hop, answers });
+  return { ...round, answers, questions: [...round.questions, next] };
+}
+
 export function isComplete(round: Round): boolean {
   return round.answers.length >= round.questions.length;
 }
@@ -80,13 +95,13 @@ export function isComplete(round: Round): boolean {
  * answer never is. It is dated by its last answer, since it may be closed days after it was played.
  */
 export function closeRound(round: Round, ending: GameEnding): Game {
-  const { table, timer, recordToBeat, playedAt, questions, ...kept } = round;
+  const { table, timer, recordToBeat, playedAt, questions, hop, ...kept } = round;
   const finished = isComplete(round) || (ending === 'finished' && round.answers.length > 0);
   return {
     ...kept,
     ...scoreAnswers(round.answers),
     status: finished ? 'finished' : 'abandoned',
-    questionCount: round.format === 'free' ? round.answers.length : questions.length,
+    questionCount: round.format === 'free' ? round.answers.length : roundLength(round),
     finishedAt: playedAt,
     day: localDay(playedAt),
   };

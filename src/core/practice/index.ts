@@ -3,3 +3,4 @@ export * from './loop';
 export * from './marking';
 export * from './samples';
 export * from './plans';
+export * from './replay';

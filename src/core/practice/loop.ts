@@ -1,6 +1,6 @@
 import type { Question } from '../arithmetic';
 import { localDay } from '../days';
-import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, type Round } from './game';
+import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, withAnswer, type Round } from './game';
 import { currentStreak, markAnswer, scoreAnswers } from './marking';
 
 /** Next takes Submit's place on screen, so the second half of a double tap must not reach it. */
@@ -62,7 +62,7 @@ function answer(loop: Loop, given: number | null, tick: number, now: number): Lo
   const marked = markAnswer(shownQuestion(loop), given, thinkingMs(loop, tick), localDay(now));
   // A game never ends before it began, even if the date is put back meanwhile.
   const dates = { startedAt: Math.min(now, loop.round.startedAt), playedAt: now };
-  const round = { ...loop.round, answers: [...loop.round.answers, marked], ...dates };
+  const round = { ...withAnswer(loop.round, marked), ...dates };
   return { ...openLoop(round, tick), stage: marked.correct ? 'right' : 'correction' };
 }
 

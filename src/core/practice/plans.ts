@@ -1,12 +1,16 @@
 import type { Question } from '../arithmetic';
+import type { Day } from '../days';
 import { dealQuestions, MOST_ANSWERS } from '../dealing';
+import { hopQuestion } from '../hop';
+import { currentSkill, pathFrom, type Recall } from '../recall';
+import type { SkillId } from '../skills';
 import type { Topic } from '../topic';
 import type { PlaySettings, Round } from './game';
 
 /** A game that is ready to start. */
 export type RoundPlan = Omit<Round, 'id' | 'startedAt' | 'playedAt' | 'recordToBeat' | 'answers'>;
 
-function basicPlan({ operation, level }: Topic, questions: Question[]): RoundPlan {
+export function basicPlan({ operation, level }: Topic, questions: Question[]): RoundPlan {
   const unattached = { taskId: null, taskTitle: null, challengeId: null };
   return {
     ...unattached,
@@ -38,6 +42,18 @@ export function planPractice(settings: PlaySettings, seed: number): RoundPlan {
   return length === 'free'
     ? { ...dealtPlan(settings, MOST_ANSWERS, seed, table), format: 'free' }
     : { ...dealtPlan(settings, length, seed, table), timer };
+}
+
+export function planHop(
+  recall: Recall,
+  startSkill: SkillId | null,
+  day: Day,
+  seed: number,
+): RoundPlan {
+  const hop = { recall, skills: pathFrom(startSkill), day, seed };
+  const { level } = currentSkill(recall, startSkill);
+  const first = hopQuestion({ ...hop, answers: [] });
+  return { ...basicPlan({ operation: 'mixed', level }, [first]), format: 'hop', hop };
 }
 
 export function planReview(review: Topic & { questions: Question[] }): RoundPlan {

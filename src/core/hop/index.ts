@@ -1,0 +1,2 @@
+export * from './question';
+export type { HopStart } from './situation';

@@ -1,0 +1,64 @@
+import { factKey } from '../arithmetic';
+import type { Day } from '../days';
+import { randomFrom, type Random } from '../dealing/random';
+import { isByHeart, keysOf, stretchOf } from '../recall/facts';
+import { foldRecall } from '../recall/fold';
+import type { Attempt } from '../recall/history';
+import { dayNumber, unpack, type FactEntry, type Recall } from '../recall/record';
+import { isPassed } from '../recall/stars';
+import { skillById, SKILLS, type Skill, type SkillId } from '../skills';
+
+/** What a hop is chosen from. It is fixed when the hop starts. */
+export interface HopStart {
+  recall: Recall;
+  /** The path from the child's starting point. */
+  skills: readonly SkillId[];
+  day: Day;
+  seed: number;
+}
+
+export interface HopSoFar extends HopStart {
+  answers: readonly Attempt[];
+}
+
+/** Where things stand just before a question is chosen. */
+export interface Situation {
+  before: Recall;
+  /** The record with this hop's answers in it. */
+  recall: Recall;
+  answers: readonly Attempt[];
+  today: number;
+  random: Random;
+  /** The path as far as new questions may come from. */
+  open: Skill[];
+  /** The skills that may be reviewed. */
+  reached: Skill[];
+  /** The questions met so far that may be reviewed. */
+  met: FactEntry[];
+}
+
+/** A skill can take days to pass, so the next few give something new meanwhile. */
+const MOST_OPEN_SKILLS = 3;
+
+export function situationOf({ recall: before, skills, day, seed, answers }: HopSoFar): Situation {
+  const recall = foldRecall(before, { day, answers });
+  const path = skills.length > 0 ? skills.map(skillById) : SKILLS;
+  const ahead = path.filter(({ id }) => !isPassed(recall, id));
+  const beyond = ahead[MOST_OPEN_SKILLS];
+  const open = path.slice(0, beyond && path.indexOf(beyond));
+
+  const stretch = ahead[0]?.level ?? Math.max(...path.map(({ level }) => level));
+  const reached = SKILLS.filter((skill) => skill.level <= stretch || open.includes(skill));
+  const reachedKeys = new Set(reached.flatMap(({ id }) => keysOf(id)));
+  const met = [...unpack(recall).facts]
+    .filter(([key, { question }]) =>
+      isByHeart(key)
+        ? reachedKeys.has(key)
+        : stretchOf(question) <= stretch || answers.some((answer) => factKey(answer) === key),
+    )
+    .map(([, entry]) => entry);
+
+  const today = dayNumber(day);
+  const random = randomFrom((seed + Math.imul(today * 64 + answers.length, 0x9e3779b1)) >>> 0);
+  return { before, recall, answers, today, random, open, reached, met };
+}
