@@ -20,9 +20,10 @@ interface Props {
 
 export function Drawing({ artwork, width, style }: Props): ReactElement {
   const box = { width, height: heightAt(width, artwork) };
+  const marginTop = -heightAt(width, { ...artwork, height: artwork.overhang ?? 0 });
   // On a phone, it is View that turns aria-hidden into the native accessibility props.
   return (
-    <View aria-hidden style={[box, style]}>
+    <View aria-hidden style={[box, { marginTop }, style]}>
       <SvgAst ast={treeOf(artwork)} override={box} />
     </View>
   );

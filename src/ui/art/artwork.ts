@@ -3,6 +3,8 @@ export interface Artwork {
   body: string;
   width?: number;
   height?: number;
+  /** How much of the height rises above the place that the picture is given. */
+  overhang?: number;
 }
 
 const PICTURE_BOX = 32;
@@ -21,6 +23,24 @@ export function line(path: string, color: string, width: number): string {
   return `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
+export function moved(transform: string, part: string): string {
+  return `<g transform="${transform}">${part}</g>`;
+}
+
+export function shape(path: string, color: string): string {
+  return `<path d="${path}" fill="${color}"/>`;
+}
+
+export function dot(x: number, y: number, radius: number, color: string): string {
+  return `<circle cx="${x}" cy="${y}" r="${radius}" fill="${color}"/>`;
+}
+
+export function sparkle(x: number, y: number, scale: number, color: string): string {
+  const star = shape('M0-6Q1-1 6 0Q1 1 0 6Q-1 1-6 0Q-1-1 0-6z', color);
+  return moved(`translate(${x} ${y}) scale(${scale})`, star);
+}
+
+const COLORS = /#(?:[0-9a-f]{3}){1,2}\b/gi;
 const DARKEST_GREY = 140;
 const LIGHTEST_GREY = 226;
 
@@ -34,5 +54,10 @@ function paleGrey(color: string): string {
 
 /** The same picture in pale greys. Its colours are replaced, since SVG filters are slow on phones. */
 export function faded(artwork: Artwork): Artwork {
-  return { ...artwork, body: artwork.body.replace(/#(?:[0-9a-f]{3}){1,2}\b/gi, paleGrey) };
+  return { ...artwork, body: artwork.body.replace(COLORS, paleGrey) };
+}
+
+/** The same picture as a shadow of one colour. */
+export function silhouette(artwork: Artwork, color: string): Artwork {
+  return { ...artwork, body: artwork.body.replace(COLORS, color) };
 }

@@ -1,10 +1,14 @@
 export { Avatar } from './Avatar';
 export { BadgePicture, RankPicture } from './Awards';
-export { Frog, FrogOnPad } from './Frog';
+export { Friend } from './Friend';
+export { Frog, FrogOnPad, HAT_ROOM } from './Frog';
 export type { FrogMood } from './frogArtwork';
 export { Icon, iconFont, type IconName } from './Icon';
-export { LilyPad } from './LilyPad';
 export { OPERATION_HUES, OperationSign } from './OperationSign';
 export { Picture } from './Picture';
 export type { PictureName } from './pictures';
+export { Lily, LilyPad, Reeds } from './plants';
 export { Pond } from './Pond';
+export { PondScenery } from './PondScenery';
+export { STRETCH_LOOKS } from './stretchLooks';
+export { Wash } from './Wash';

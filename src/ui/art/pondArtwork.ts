@@ -1,5 +1,5 @@
 import { hues } from '../tokens';
-import { line, type Artwork } from './artwork';
+import { line, moved, shape, type Artwork } from './artwork';
 
 export const PAD_GREEN = '#8FD098';
 export const PAD_SHADE = '#77C083';
@@ -15,30 +15,50 @@ export function lilyPad(color: string): Artwork {
 function petals(color: string, angles: number[]): string {
   const petal = (angle: number): string =>
     `<path d="M0 0C-13-8-9-22 0-30C9-22 13-8 0 0z" transform="rotate(${angle})"/>`;
-  return `<g fill="${color}" transform="translate(44 34)">${angles.map(petal).join('')}</g>`;
+  return `<g fill="${color}" stroke="${hues.pink.edge}" stroke-width="0.9">${angles.map(petal).join('')}</g>`;
 }
+
+const FLOWER =
+  petals(hues.pink.face, [-74, 74]) +
+  petals('#F9B0CD', [-37, 37]) +
+  petals('#FCD6E5', [0]) +
+  `<ellipse cx="0" cy="-1" rx="5.5" ry="4" fill="${hues.gold.face}"/>`;
+
+export const LILY: Artwork = { width: 60, height: 60, body: moved('translate(30 43)', FLOWER) };
 
 export const WATER_LILY: Artwork = {
   width: 100,
   height: 52,
-  body:
-    `<path d="${PAD_OUTLINE}" fill="${PAD_GREEN}" transform="translate(0 14)"/>` +
-    petals(hues.pink.face, [-72, 72]) +
-    petals('#F9BAD3', [-36, 36]) +
-    petals(hues.pink.tint, [0]),
+  body: moved('translate(0 14)', shape(PAD_OUTLINE, PAD_GREEN)) + moved('translate(44 32)', FLOWER),
 };
+
+/** A pad to stand on: thick, and in a ring of ripples. */
+function steppingPad(face: string, edge: string): Artwork {
+  return {
+    width: 120,
+    height: 54,
+    body:
+      '<ellipse cx="60" cy="29" rx="60" ry="25" fill="#fff" fill-opacity="0.3"/>' +
+      moved('translate(10 10)', shape(PAD_OUTLINE, edge)) +
+      moved('translate(10 4)', shape(PAD_OUTLINE, face)),
+  };
+}
+
+export const GREEN_PAD = steppingPad('#7DCB86', '#4A9F5A');
+export const PALE_PAD = steppingPad('#C9E8C8', '#9ACFA9');
 
 export const REEDS: Artwork = {
   width: 40,
   height: 60,
   body:
-    `<path d="M16 59Q14 38 1 28Q9 44 11 59zM24 59Q28 42 39 34Q31 47 29 59z" fill="${PAD_GREEN}"/>` +
-    line('M18 58Q18 30 14 2M22 58Q23 36 28 13', PAD_SHADE, 2) +
-    line('M14.9 9L16.3 21M26.7 20L25 29', '#C39A6B', 5.5),
+    shape('M14 59Q13 40 1 27Q7 44 9 59zM26 59Q29 42 39 33Q33 47 31 59z', '#6DBB77') +
+    shape('M18 59Q18 40 22 27Q24 44 22 59z', PAD_GREEN) +
+    line('M17 58Q17 30 13 2M24 58Q24 36 29 13', '#4FA35E', 2) +
+    line('M13.9 9L15.3 21M27.7 20L26 29', '#B0764A', 5.5),
 };
 
 export const RIPPLES: Artwork = {
   width: 44,
   height: 11,
-  body: line('M2 2h24M18 9h14M38 9h4', '#E6F5FB', 3),
+  body: line('M2 2h24M18 9h14M38 9h4', 'rgba(255,255,255,0.55)', 2.5),
 };

@@ -1,18 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Answer } from '@/core';
-import {
-  Frog,
-  hues,
-  Icon,
-  LilyPad,
-  Motion,
-  moves,
-  palette,
-  radius,
-  space,
-  useViewport,
-} from '@/ui';
+import { Frog, Icon, LilyPad, Motion, moves, palette, radius, space, useViewport } from '@/ui';
 
 interface Props {
   answers: readonly Answer[];
@@ -72,7 +61,6 @@ interface PadProps {
 }
 
 const Pad = memo(function Pad({ correct, frogSize, broad }: PadProps): ReactNode {
-  const marked = correct ? hues.green.edge : hues.coral.face;
   return (
     <View style={[styles.pad, { gap: frogSize * 0.2, paddingBottom: frogSize * 0.15 }]}>
       {correct !== undefined && (
@@ -82,10 +70,7 @@ const Pad = memo(function Pad({ correct, frogSize, broad }: PadProps): ReactNode
           color={palette.softInk}
         />
       )}
-      <LilyPad
-        width={frogSize * (broad ? 0.8 : 0.62)}
-        color={correct === undefined ? palette.card : marked}
-      />
+      <LilyPad width={frogSize * (broad ? 0.8 : 0.62)} pale={correct === undefined} />
     </View>
   );
 });

@@ -1,8 +1,10 @@
 import { render } from '@testing-library/react-native';
-import { AVATAR_IDS, BADGE_IDS, OPERATIONS, RANKS } from '@/core';
+import { StyleSheet } from 'react-native';
+import { AVATAR_IDS, BADGE_IDS, LEVELS, OPERATIONS, OUTFIT_IDS, RANKS } from '@/core';
 import {
   Avatar,
   BadgePicture,
+  Friend,
   Frog,
   FrogOnPad,
   Icon,
@@ -11,7 +13,9 @@ import {
   OperationSign,
   Picture,
   Pond,
+  PondScenery,
   RankPicture,
+  Reeds,
 } from '..';
 import glyphs from '../../../../assets/fonts/icons.json';
 import { PICTURES } from '../pictures';
@@ -43,7 +47,14 @@ const SETS = {
   signs: each(OperationSign, 'operation', OPERATIONS),
   frogs: each(Frog, 'mood', MOODS),
   'frogs on pads': each(FrogOnPad, 'mood', MOODS),
-  scenery: [<Pond key="pond" />, <LilyPad key="pad" width={30} color="#FFFFFF" />],
+  'dressed frogs': MOODS.flatMap((mood) => each(Frog, 'outfit', OUTFIT_IDS, { mood, rival: true })),
+  friends: each(Friend, 'level', LEVELS),
+  stretches: each(PondScenery, 'level', LEVELS),
+  scenery: [
+    <Pond key="pond" />,
+    <LilyPad key="pad" width={30} />,
+    <Reeds key="reeds" width={30} />,
+  ],
 };
 
 const flatten = (node) => [node, ...(node.children ?? []).flatMap(flatten)];
@@ -85,13 +96,19 @@ test('a locked badge has only pale greys', () => {
 
 test('a picture is parsed once, however often and at whatever size it is shown', () => {
   const before = mockParsed.mock.calls.length;
-  render(<LilyPad width={30} color="#123456" />);
-  render(<LilyPad width={90} color="#123456" />);
+  render(<LilyPad width={30} pale />);
+  render(<LilyPad width={90} pale />);
   expect(mockParsed).toHaveBeenCalledTimes(before + 1);
 });
 
 test('the frog keeps its proportions', () => {
   expect(nativeViews(<Frog size={240} />)[1].props).toMatchObject({ width: 240, height: 224 });
+});
+
+test('a hat rises above the frog, and moves nothing around it', () => {
+  const { style } = nativeViews(<Frog size={240} outfit="wizard" />)[0].props;
+  const { height, marginTop } = StyleSheet.flatten(style);
+  expect(height + marginTop).toBe(224);
 });
 
 test('an icon is its glyph in the icon font, hidden from screen readers', () => {
