@@ -1,4 +1,5 @@
 import { forgetFailedCodes } from './classes/throttle';
+import { upgradeSummaries } from './games/repair';
 import { tombstones } from './platform/store';
 import { finishDeletions } from './pupils/deletion';
 import { markMissedTasks } from './tasks/following';
@@ -7,4 +8,6 @@ export async function doUpkeep(now: number): Promise<void> {
   await markMissedTasks(now);
   await forgetFailedCodes(now);
   await finishDeletions(tombstones.where('pendingFor', '!=', null));
+  // Last, because after a release it may use all of the run's time.
+  await upgradeSummaries();
 }

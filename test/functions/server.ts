@@ -10,6 +10,7 @@ import { followTask } from '../../functions/src/tasks/following';
 import { gameWrites, sampleGame, sampleTask, writeTogether } from '../support/samples';
 
 export { settleOverdue } from '../../functions/src/challenges/settling';
+export { rebuildPupil } from '../../functions/src/games/rebuilding';
 export { doUpkeep } from '../../functions/src/upkeep';
 export { auth, db, handlers };
 
@@ -61,8 +62,8 @@ export function addPupils({ teacher, classId }, nicknames, requestId = randomUUI
 }
 
 /** Stores a game, and gives a function that runs its trigger. */
-export async function storeGame(pupil, game) {
-  const writes = gameWrites(game, pupil.uid);
+export async function storeGame(pupil, game, toWrites = gameWrites) {
+  const writes = toWrites(game, pupil.uid);
   await writeTogether(db, writes);
   const receivedAt = time.now;
   return () => countGame(game.id, writes[`games/${game.id}`], receivedAt);

@@ -5,6 +5,7 @@ import {
   isChallengeActive,
   judgeChallenge,
   progressInMillis,
+  readSummary,
   type ChallengeDoc,
   type ChallengeProgress,
   type ChallengeReply,
@@ -78,10 +79,12 @@ export function advanceChallenge(
 
 async function awardWin(batch: WriteBatch, pupilId: string, now: number): Promise<void> {
   const stored = await summaries.doc(pupilId).get();
-  const before = stored.data();
-  if (!before) return;
+  if (!stored.exists) return;
+  const before = readSummary(stored.data());
   const after = foldSummary(before, { kind: 'challengeWon', at: now });
-  batch.update(stored.ref, { ...after }, { lastUpdateTime: stored.updateTime });
+  // Only these two, so that a summary which awaits its rebuild is not made to look whole.
+  const { challengesWon, badges } = after;
+  batch.update(stored.ref, { challengesWon, badges }, { lastUpdateTime: stored.updateTime });
   for (const { ref, badge } of newBadges(pupilId, before, after)) batch.set(ref, badge);
 }
 

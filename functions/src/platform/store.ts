@@ -35,7 +35,24 @@ export const taskProgress = collection<core.TaskProgressDoc>('taskProgress');
 export const linkRequests = collection<core.LinkRequestDoc>('linkRequests');
 export const challenges = collection<core.ChallengeDoc>('challenges');
 
-// No client can read the four below.
+/** A summary that is being counted again. */
+export interface Rebuild {
+  /** The stamped games up to `after`, folded. */
+  counted: core.Summary;
+  after: core.GamePlace | null;
+  /** The revision that the finished summary must reach. */
+  revision: number;
+  /** In a rebuild from the first game: the rank, badges, stars and wins found outside the summary. */
+  earned?: core.Summary;
+}
+
+// No client can read those below.
+/** By pupil id and slot. */
+export const checkpoints = collection<core.Summary>('checkpoints');
+/** By pupil id, while one is under way. */
+export const rebuilds = collection<Rebuild>('rebuilds');
+/** How far upkeep has got with bringing every pupil to a new format. */
+export const upgrades = collection<{ after: string | null; done: boolean }>('upgrades');
 /** One per class code, seat and nickname in use. Creating it twice fails, which keeps it unique. */
 export const claims = collection<{ holderId: string }>('claims');
 /** By pupil id. `pendingFor` is who asked for the deletion, until all of it is done. */

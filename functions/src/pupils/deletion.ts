@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { whoMayDelete } from '@/core';
 import { cutClassTies } from '../classes/leaving';
 import { writePupil } from '../classes/places';
+import { checkpointsOf } from '../games/standing';
 import { ADULTS, refuse, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { deleteSignIn } from '../platform/signIns';
@@ -19,6 +20,7 @@ import {
   pupilBadges,
   pupils,
   readAll,
+  rebuilds,
   summaries,
   taskProgress,
   tombstones,
@@ -51,6 +53,8 @@ export async function erasePupil(pupilId: string, uid: string): Promise<void> {
     if (pupil.classId) await cutClassTies(tx, pupilId);
     writePupil(tx, pupilId, pupil, undefined);
     tx.delete(summaries.doc(pupilId));
+    tx.delete(rebuilds.doc(pupilId));
+    for (const checkpoint of checkpointsOf(pupilId)) tx.delete(checkpoint);
     tx.delete(lastChallenges.doc(pupilId));
     tx.create(tombstones.doc(pupilId), { pendingFor: uid });
     return true;

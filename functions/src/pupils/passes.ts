@@ -1,18 +1,20 @@
 import * as v from 'valibot';
 import { MOST_CLASS_PUPILS, type PupilPass } from '@/core';
 import { ownClass, rosterOf } from '../classes/places';
+import { wholeSummary } from '../games/repair';
 import { ADULTS, refuse, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
-import { auth, db, pupils, readAll, summaries, type Pupil } from '../platform/store';
+import { auth, db, pupils, read, type Pupil } from '../platform/store';
 import { isAdultOf } from './records';
 
 export async function passFor(
   pupilId: string,
   isAllowed: (pupil: Pupil) => boolean,
 ): Promise<PupilPass> {
-  const [pupil, summary] = await readAll(db, pupils.doc(pupilId), summaries.doc(pupilId));
-  if (!pupil || !summary || !isAllowed(pupil)) refuse('notAllowed');
+  const pupil = await read(pupils.doc(pupilId));
+  if (!pupil || !isAllowed(pupil)) refuse('notAllowed');
   const { nickname, avatarId, classId, guardianId, joinedAt } = pupil;
+  const summary = await wholeSummary(pupilId);
   const token = await auth.createCustomToken(pupilId);
   return { pupilId, token, nickname, avatarId, classId, guardianId, joinedAt, summary };
 }

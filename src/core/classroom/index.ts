@@ -2,3 +2,4 @@ export * from './limits';
 export * from './roster';
 export * from './task';
 export * from './taskDraft';
+export * from './taskResult';

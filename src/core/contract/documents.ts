@@ -50,13 +50,15 @@ export interface PupilDoc<Time> extends Pick<
   joinDigest: string | null;
 }
 
-/** `summaries/{pupilId}`, which exists for as long as the pupil does. */
+/** `summaries/{pupilId}`, which exists for as long as the pupil does. Read it with `readSummary`. */
 export type SummaryDoc = Summary;
 
 /** The server's own marking of a game. */
 export interface GameStamp extends Score {
   /** A summary of this revision or later includes the game, and the task that it completed. */
   revision: number;
+  /** Its task was gone, or was not this pupil's, so it completed none. */
+  unassigned?: true;
 }
 
 /** `games/{id}` */

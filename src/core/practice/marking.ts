@@ -10,7 +10,6 @@ export interface Answer extends Question {
   day: Day;
   /** The pupil used "Show me" first. */
   helped?: true;
-  gap?: true;
 }
 
 export interface Tally {

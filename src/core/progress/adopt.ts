@@ -1,5 +1,5 @@
 import { foldSummary, type FoldedGame } from './fold';
-import { higherRank } from './ranks';
+import { joinSummaries, keepEarned } from './rebuild';
 import type { Summary } from './summary';
 
 /**
@@ -11,16 +11,17 @@ export function adoptSummary(
   server: Summary,
   refused: readonly FoldedGame[],
 ): Summary {
+  if (server.partial) return joinSummaries(device, server);
   const whole = refused.reduce(
     (summary, game) => foldSummary(summary, { kind: 'game', game }),
     server,
   );
   return {
-    ...whole,
-    rank: higherRank(device.rank, whole.rank),
-    badges: { ...device.badges, ...whole.badges },
+    ...keepEarned(whole, device),
     totalCorrect: Math.max(device.totalCorrect, whole.totalCorrect),
     totalAnswered: Math.max(device.totalAnswered, whole.totalAnswered),
     bestStreak: Math.max(device.bestStreak, whole.bestStreak),
+    // Only the server judges a challenge.
+    challengesWon: whole.challengesWon,
   };
 }

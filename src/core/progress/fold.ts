@@ -1,24 +1,36 @@
+import { finishedTask } from '../classroom';
 import { scoreAnswers, type Game, type Tally } from '../practice';
+import { foldPlay, isQuick } from '../recall';
 import { accuracyBand } from './accuracy';
 import { awardBadges, BADGE_IDS, type BadgeId } from './badges';
+import { comesLast } from './order';
 import { rankAfter, type Rank } from './ranks';
-import { NO_ANSWERS, RECENT_ANSWERS, recentKey, type Summary } from './summary';
-import { trackTricky } from './tricky';
+import { NO_ANSWERS, type Summary } from './summary';
 
 /** The fold counts from the answers, so it trusts none of a game's own totals. */
 export type FoldedGame = Pick<
   Game,
-  'format' | 'operation' | 'level' | 'status' | 'finishedAt' | 'day' | 'answers'
+  'id' | 'type' | 'format' | 'level' | 'taskId' | 'status' | 'finishedAt' | 'day' | 'answers'
 >;
 
+/** The server judges a challenge whether or not its games ever arrive, so a win stands alone. */
 export type SummaryEvent =
-  { kind: 'game'; game: FoldedGame } | { kind: 'taskCompleted' | 'challengeWon'; at: number };
+  { kind: 'game'; game: FoldedGame } | { kind: 'challengeWon'; at: number };
 
 const MOST_DAYS_KEPT = 60;
+const MOST_TASKS_KEPT = 50;
+const MOST_HOPS_KEPT = 3;
+const NO_PLAY = { ...NO_ANSWERS, ms: 0, hops: 0 };
 
-/** The one place where totals, rank and badges change. Give it each event once. */
+/**
+ * The one place where totals, rank and badges change. Give it each event once. For a game that does
+ * not come last, the totals are right and the rest is an estimate until `foldGames` has run again.
+ */
 export function foldSummary(summary: Summary, event: SummaryEvent): Summary {
-  const counted = { ...summary, ...changesFor(summary, event), revision: summary.revision + 1 };
+  const counted =
+    event.kind === 'game'
+      ? withGame(summary, event.game)
+      : { ...summary, challengesWon: summary.challengesWon + 1 };
   return {
     ...counted,
     rank: rankAfter(counted.rank, counted.totalCorrect, counted.totalAnswered),
@@ -26,63 +38,87 @@ export function foldSummary(summary: Summary, event: SummaryEvent): Summary {
   };
 }
 
-function changesFor(summary: Summary, event: SummaryEvent): Partial<Summary> {
-  switch (event.kind) {
-    case 'taskCompleted':
-      return { tasksCompleted: summary.tasksCompleted + 1 };
-    case 'challengeWon':
-      return { challengesWon: summary.challengesWon + 1 };
-    case 'game':
-      return event.game.answers.length > 0 ? countGame(summary, event.game) : {};
-  }
-}
-
-function countGame(summary: Summary, game: FoldedGame): Partial<Summary> {
-  const score = scoreAnswers(game.answers);
-  const finished = game.status === 'finished';
-  const perfect = finished && score.correct === score.answered;
-  const mastered =
-    finished && game.format !== 'review' && accuracyBand(score.correct, score.answered) === 'high';
-  const { tricky, cleared } = trackTricky(summary.tricky, game.answers, game.level);
-
-  const perOp = { ...summary.perOp };
-  for (const { op, correct } of game.answers) {
-    perOp[op] = addTallies(perOp[op], { answered: 1, correct: Number(correct) });
-  }
-
+function withGame(summary: Summary, game: FoldedGame): Summary {
+  const { id, finishedAt, answers } = game;
   return {
-    totalCorrect: summary.totalCorrect + score.correct,
-    totalAnswered: summary.totalAnswered + score.answered,
-    bestStreak: Math.max(summary.bestStreak, score.longestStreak),
-    gamesFinished: summary.gamesFinished + Number(finished),
-    longestPerfectRound: Math.max(summary.longestPerfectRound, perfect ? score.answered : 0),
-    topLevel: Math.max(summary.topLevel, mastered ? game.level : 0),
-    daysPlayed: summary.daysPlayed + Number(!summary.perDay[game.day]),
-    factsFixed: summary.factsFixed + cleared,
-    perOp,
-    perDay: latestDays({
-      ...summary.perDay,
-      [game.day]: addTallies(summary.perDay[game.day] ?? NO_ANSWERS, score),
+    ...summary,
+    revision: summary.revision + 1,
+    games: summary.games + 1,
+    lastGame: comesLast(summary, game) ? { finishedAt, id } : summary.lastGame,
+    ...(answers.length > 0 && {
+      ...countAnswers(summary, game),
+      ...countDays(summary, game),
+      ...countTask(summary, game),
     }),
-    // A replay of misses says nothing about whether a level suits the pupil.
-    recent: game.format === 'review' ? summary.recent : withRecent(summary.recent, game),
-    tricky,
   };
 }
 
-function addTallies(one: Tally, other: Tally): Tally {
-  return { answered: one.answered + other.answered, correct: one.correct + other.correct };
+const isFinishedHop = ({ format, status }: FoldedGame): boolean =>
+  format === 'hop' && status === 'finished';
+
+function countAnswers(summary: Summary, game: FoldedGame): Partial<Summary> {
+  const { answered, correct, longestStreak } = scoreAnswers(game.answers);
+  const finished = game.status === 'finished';
+  // A replay asks what the pupil has just been told, so it proves nothing about a round or a level.
+  const proving = finished && game.format !== 'review';
+  const perfect = proving && correct === answered;
+  const mastered = proving && accuracyBand(correct, answered) === 'high';
+  const { recall, fixed } = foldPlay(summary.recall, game);
+  const hop = {
+    at: game.finishedAt,
+    level: game.level,
+    answered,
+    correct,
+    quick: game.answers.filter(isQuick).length,
+  };
+
+  const perOp = { ...summary.perOp };
+  for (const answer of game.answers) perOp[answer.op] = withAnswer(perOp[answer.op], answer);
+
+  return {
+    totalCorrect: summary.totalCorrect + correct,
+    totalAnswered: summary.totalAnswered + answered,
+    bestStreak: Math.max(summary.bestStreak, longestStreak),
+    gamesFinished: summary.gamesFinished + Number(finished),
+    longestPerfectRound: Math.max(summary.longestPerfectRound, perfect ? answered : 0),
+    topLevel: Math.max(summary.topLevel, mastered ? game.level : 0),
+    factsFixed: summary.factsFixed + fixed,
+    perOp,
+    recall,
+    ...(isFinishedHop(game) && { lastHops: [...summary.lastHops, hop].slice(-MOST_HOPS_KEPT) }),
+  };
 }
 
-function latestDays(perDay: Summary['perDay']): Summary['perDay'] {
-  const inOrder = Object.entries(perDay).sort(([one], [other]) => (one < other ? -1 : 1));
-  return Object.fromEntries(inOrder.slice(-MOST_DAYS_KEPT));
+function countDays(summary: Summary, game: FoldedGame): Partial<Summary> {
+  const days = new Map(Object.entries(summary.perDay));
+  const daysBefore = days.size;
+  for (const [place, answer] of game.answers.entries()) {
+    const soFar = days.get(answer.day) ?? NO_PLAY;
+    const endsHop = isFinishedHop(game) && place === game.answers.length - 1;
+    days.set(answer.day, {
+      ...withAnswer(soFar, answer),
+      ms: soFar.ms + answer.ms,
+      hops: soFar.hops + Number(endsHop),
+    });
+  }
+  const inOrder = [...days].sort(([one], [other]) => (one < other ? -1 : 1));
+  return {
+    daysPlayed: summary.daysPlayed + days.size - daysBefore,
+    perDay: Object.fromEntries(inOrder.slice(-MOST_DAYS_KEPT)),
+  };
 }
 
-function withRecent(recent: Summary['recent'], game: FoldedGame): Summary['recent'] {
-  const key = recentKey(game.operation, game.level);
-  const marks = game.answers.map((answer) => Number(answer.correct)).join('');
-  return { ...recent, [key]: `${recent[key] ?? ''}${marks}`.slice(-RECENT_ANSWERS) };
+function countTask({ tasksCompleted, lastTasks }: Summary, game: FoldedGame): Partial<Summary> {
+  const taskId = finishedTask(game);
+  if (taskId === null || lastTasks.includes(taskId)) return {};
+  return {
+    tasksCompleted: tasksCompleted + 1,
+    lastTasks: [...lastTasks, taskId].slice(-MOST_TASKS_KEPT),
+  };
+}
+
+function withAnswer(tally: Tally, { correct }: { correct: boolean }): Tally {
+  return { answered: tally.answered + 1, correct: tally.correct + Number(correct) };
 }
 
 /** What there is to celebrate between two summaries. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FIRST_SETTINGS, OPERATIONS, trickyReview } from '@/core';
+import { OPERATIONS, trickyReview } from '@/core';
 import { startReview } from '@/features/practice';
 import {
   Column,
@@ -26,10 +26,7 @@ import { t } from './strings';
 /** The tiles grow into whatever height is left. */
 export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): ReactNode {
   const { tablet, wide, tight, largeText } = useViewport();
-  const review = trickyReview(
-    player.ledger.summary.tricky,
-    (player.profile.lastSettings ?? FIRST_SETTINGS).level,
-  );
+  const review = trickyReview(player.ledger.summary.recall);
   const signSize = tablet ? 104 : tight ? 52 : 64;
 
   function practiseTricky(): void {

@@ -1,38 +1,10 @@
 import * as v from 'valibot';
-import { BADGE_IDS, EMPTY_SUMMARY, foldSummary, RANKS, type Game, type Summary } from '@/core';
+import { EMPTY_SUMMARY, firstFinish, foldSummary, readSummary, type Game } from '@/core';
 import * as field from '../storage/fields';
-import type { RecordFormat, RecordSchema } from '../storage/format';
+import type { RecordFormat } from '../storage/format';
 import { ledgerFrom1 } from './format1';
 
 const { count } = field;
-const tally = v.object({ answered: count, correct: count });
-
-const summarySchema: RecordSchema<Summary> = v.object({
-  ...v.entriesFromList(
-    [
-      'revision',
-      'totalCorrect',
-      'totalAnswered',
-      'bestStreak',
-      'gamesFinished',
-      'longestPerfectRound',
-      'topLevel',
-      'daysPlayed',
-      'factsFixed',
-      'tasksCompleted',
-      'challengesWon',
-    ],
-    count,
-  ),
-  rank: v.picklist(RANKS),
-  badges: v.record(v.picklist(BADGE_IDS), field.time),
-  perOp: v.object({ add: tally, sub: tally, mul: tally, div: tally }),
-  perDay: v.record(field.day, tally),
-  recent: v.record(v.string(), v.string()),
-  tricky: v.array(
-    v.object({ a: count, op: field.op, b: count, level: field.level, rightSince: count }),
-  ),
-});
 
 const taskResultSchema = v.object({ finishedAt: field.time, score: count, outOf: count });
 
@@ -47,7 +19,7 @@ const ledgerSchema = v.object({
   lastGameId: field.textOrNull,
   /** A challenge whose game has ended here is not played again, even if it is still live. */
   lastChallengeId: field.textOrNull,
-  summary: summarySchema,
+  summary: v.pipe(v.optional(v.unknown(), null), v.transform(readSummary)),
   /** The earliest finished game of each task. */
   taskResults: v.record(v.string(), taskResultSchema),
   /** How many slots the server has taken or refused. */
@@ -83,23 +55,14 @@ export const EMPTY_LEDGER: Ledger = {
 
 /** Enters the game in the next slot. */
 export function enterGame(ledger: Ledger, game: Game): Ledger {
-  const summary = foldSummary(ledger.summary, { kind: 'game', game });
-  const entered = {
+  const { taskResults } = ledger;
+  const first = game.taskId && firstFinish(taskResults[game.taskId], game);
+  return {
     ...ledger,
-    summary,
+    summary: foldSummary(ledger.summary, { kind: 'game', game }),
     games: ledger.games + 1,
     lastGameId: game.id,
     lastChallengeId: game.challengeId ?? ledger.lastChallengeId,
-  };
-  const { taskId, finishedAt } = game;
-  if (taskId === null || game.status !== 'finished' || taskId in ledger.taskResults) return entered;
-
-  return {
-    ...entered,
-    summary: foldSummary(summary, { kind: 'taskCompleted', at: finishedAt }),
-    taskResults: {
-      ...ledger.taskResults,
-      [taskId]: { finishedAt, score: game.correct, outOf: game.answered },
-    },
+    taskResults: first ? { ...taskResults, [game.taskId!]: first } : taskResults,
   };
 }

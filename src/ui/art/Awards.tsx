@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import type { BadgeId, Rank } from '@/core';
-import { hues, type Hue } from '../tokens';
+import { BADGES, type BadgeId, type Rank } from '@/core';
+import { hues } from '../tokens';
 import { faded } from './artwork';
 import { Picture } from './Picture';
 import { PICTURES, type PictureName } from './pictures';
@@ -17,24 +17,6 @@ export const RankPicture = memo(function RankPicture({ rank, size }: { rank: Ran
   return <Picture name={RANK_PICTURES[rank]} size={size} />;
 });
 
-const BADGE_PICTURES: Record<BadgeId, [PictureName, Hue]> = {
-  firstGame: ['hatchling', 'green'],
-  streak10: ['fire', 'orange'],
-  allFour: ['abacus', 'gold'],
-  fixer: ['puzzle', 'purple'],
-  right100: ['hundred', 'pink'],
-  perfectRound: ['target', 'blue'],
-  days7: ['calendar', 'coral'],
-  streak25: ['comet', 'blue'],
-  firstWin: ['trophy', 'purple'],
-  tasks10: ['clipboard', 'gold'],
-  games50: ['medal', 'green'],
-  streak50: ['volcano', 'coral'],
-  summit: ['mountain', 'blue'],
-  days30: ['tree', 'gold'],
-  right2000: ['gem', 'pink'],
-};
-
 const LOCKED_TINT = '#F2F1EF';
 
 interface BadgeProps {
@@ -44,7 +26,7 @@ interface BadgeProps {
 }
 
 export const BadgePicture = memo(function BadgePicture({ id, size, locked }: BadgeProps) {
-  const [name, hue] = BADGE_PICTURES[id];
+  const { picture: name, hue } = BADGES[id];
   return locked ? (
     <Medallion artwork={faded(PICTURES[name])} tint={LOCKED_TINT} size={size} />
   ) : (

@@ -26,11 +26,19 @@ const STORIES = {
   fixer: facts(10).flatMap(fixing),
   right100: [game(99, 5), game(1)],
   right2000: [game(1999, 5), game(1)],
-  perfectRound: [game(19), game(29, 1), game(25, 0, { status: 'abandoned' }), game(20)],
+  perfectRound: [
+    game(19),
+    game(29, 1),
+    game(25, 0, { status: 'abandoned' }),
+    game(20, 0, { format: 'review' }),
+    game(20),
+  ],
   days7: days(7),
   days30: days(30),
   firstWin: [game(10, 0, { type: 'challenge' }), { kind: 'challengeWon', at: 1 }],
-  tasks10: times(10, () => ({ kind: 'taskCompleted', at: 1 })),
+  tasks10: times(19, (index) =>
+    game(1, 0, { type: 'task', taskId: `task${Math.floor(index / 2)}` }),
+  ),
   games50: [game(1, 0, { status: 'abandoned' }), ...times(50, () => game(1))],
   summit: [
     game(10, 0, { level: 5 }),

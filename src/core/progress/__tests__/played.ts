@@ -8,7 +8,15 @@ export { sampleGame };
 export const marks = (right, wrong = 0) => '1'.repeat(right) + '0'.repeat(wrong);
 export const hit = (fact) => markAnswer(fact, solve(fact), 1000);
 export const miss = (fact) => markAnswer(fact, null, 1000);
-export const gameOf = (answers, changes = {}) => sampleGame('', { answers, ...changes });
+
+/** A game of these answers. One with no day of its own takes the game's. */
+export function gameOf(answers, changes = {}) {
+  const game = sampleGame('', changes);
+  return {
+    ...game,
+    answers: answers.map((answer) => ({ ...answer, day: answer.day ?? game.day })),
+  };
+}
 
 /** Different facts: 100 + 1, 101 + 1 and so on. */
 export const facts = (count, first = 100) =>

@@ -58,10 +58,10 @@ export function ResultsScreen({
   onHome,
 }: Props): ReactNode {
   const { tight, tablet, height } = useViewport();
-  const { bestStreak, tricky } = player.ledger.summary;
+  const { bestStreak } = player.ledger.summary;
   const { correct, answered, operation, level, taskId, taskTitle } = game;
   const settings = player.profile.lastSettings ?? { ...FIRST_SETTINGS, operation, level };
-  const mistakes = mistakesReview(game, tricky);
+  const mistakes = mistakesReview(game);
   const longer = rewards.record ? null : lengthToBeatRecord(game, bestStreak);
   const timed = game.type === 'practice' && game.format === 'set' && settings.timer;
   const tone = toneOf(game);

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { factKey, factText, type Summary } from '@/core';
+import { factKey, factText, type Summary, trickyFacts } from '@/core';
 import { reachAsAdult, useAdultLive } from '@/services/accounts';
 import { serverGames } from '@/services/players';
 import type { Pupil } from '@/services/server';
@@ -85,7 +85,8 @@ export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode
 }
 
 function Report({ pupilId, summary }: { pupilId: string; summary: Summary }): ReactNode {
-  const { revision, tricky } = summary;
+  const { revision } = summary;
+  const tricky = trickyFacts(summary.recall);
   // A new revision means a new game, so the history is read again.
   const { sources, records } = useMemo(() => {
     const reach = async () => (await reachAsAdult()).recordsOf(pupilId);
@@ -100,7 +101,7 @@ function Report({ pupilId, summary }: { pupilId: string; summary: Summary }): Re
             {t(tricky.length > 0 ? 'statistics.trickyDetail' : 'statistics.noTricky')}
           </Txt>
           <Row wrap>
-            {[...tricky].reverse().map((fact) => (
+            {tricky.map((fact) => (
               <Tag key={factKey(fact)} large hue={OPERATION_HUES[fact.op]} label={factText(fact)} />
             ))}
           </Row>
