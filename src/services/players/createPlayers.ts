@@ -3,6 +3,7 @@ import {
   closeRound,
   foldSummary,
   rewardsBetween,
+  type Choices,
   type Game,
   type GameEnding,
   type Rewards,
@@ -14,6 +15,7 @@ import { logAs } from '../errors';
 import type { RecordStore } from '../storage/recordStore';
 import { roundFormat } from './gameRecords';
 import { createGameStore, PAGE_GAMES } from './gameStore';
+import { hopFormat } from './hopRecord';
 import { EMPTY_LEDGER, enterGame, ledgerFormat, type Ledger } from './ledger';
 import { eraseFolders, listFormat, loadPlayers } from './loadPlayers';
 import { keys, type Player } from './player';
@@ -33,6 +35,7 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   remove(id: string): void;
   changeProfile(id: string, changes: Partial<Profile>): void;
   changeAvatar(id: string, avatarId: Profile['avatarId']): void;
+  choose(id: string, choices: Partial<Choices>): void;
   changeLedger(id: string, change: (ledger: Ledger) => Partial<Ledger>): void;
   /** Abandons any game in progress. */
   startRound(id: string, plan: RoundPlan): void;
@@ -63,6 +66,8 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     if (next.profile !== player.profile)
       storage.write(keys.profile(id), profileFormat, next.profile);
     if (next.ledger !== player.ledger) storage.write(keys.ledger(id), ledgerFormat, next.ledger);
+    if (next.round?.hop !== player.round?.hop)
+      storage.write(keys.hop(id), hopFormat, next.round?.hop ?? null);
     if (next.round !== player.round) storage.write(keys.round(id), roundFormat, next.round);
     setState((players) => players.map((other) => (other.id === id ? next : other)), true);
   }
@@ -112,6 +117,10 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     changeAvatar: (id, avatarId) =>
       update(id, ({ profile }) => ({
         profile: { ...profile, avatarId, avatarUnsent: profile.enrolment !== null },
+      })),
+    choose: (id, choices) =>
+      update(id, ({ profile }) => ({
+        profile: { ...profile, ...choices, avatarUnsent: profile.enrolment !== null },
       })),
     changeLedger: (id, change) =>
       update(id, ({ ledger }) => ({ ledger: { ...ledger, ...change(ledger) } })),

@@ -103,7 +103,7 @@ export const roundFormat = orNull<Round>({
       answers: unpackAnswers(round.answers, day),
     })),
   ),
-  pack(round) {
+  pack({ hop, ...round }) {
     const day = localDay(round.playedAt);
     const questions = round.questions.map(packQuestion);
     return { ...round, day, questions, answers: packAnswers(round.answers, day) };

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { RecordStore } from '../storage/recordStore';
 import { roundFormat } from './gameRecords';
 import type { GameStore } from './gameStore';
+import { withHop } from './hopRecord';
 import { EMPTY_LEDGER, ledgerFormat } from './ledger';
 import { mendLedger } from './mendLedger';
 import { keys, readKey, type Player } from './player';
@@ -64,11 +65,11 @@ async function loadPlayer(
   const ledger = await mendLedger(games, id, stored);
   if (stored.flaw || ledger !== (stored.value ?? EMPTY_LEDGER))
     storage.write(keys.ledger(id), ledgerFormat, ledger);
-  return {
+  return withHop(storage, {
     id,
     profile: profile.value,
     ledger,
     // A round that is also the last game has ended; only its removal was lost.
     round: round.value?.id === ledger.lastGameId ? null : round.value,
-  };
+  });
 }

@@ -19,6 +19,7 @@ export const keys = {
   profile: (id: string): string => `player/${id}/profile`,
   ledger: (id: string): string => `player/${id}/ledger`,
   round: (id: string): string => `player/${id}/round`,
+  hop: (id: string): string => `player/${id}/hop`,
   game: (id: string, slot: number): string => `player/${id}/game/${slot}`,
   page: (id: string, page: number): string => `player/${id}/page/${page}`,
 };

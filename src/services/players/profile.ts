@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { AVATAR_IDS, ROUND_LENGTHS } from '@/core';
+import { AVATAR_IDS, isSkillId, OUTFIT_IDS, ROUND_LENGTHS, type SkillId } from '@/core';
 import * as field from '../storage/fields';
 import type { RecordFormat } from '../storage/format';
 import { profileFrom1 } from './format1';
@@ -14,6 +14,8 @@ const enrolmentSchema = v.object({
 const profileSchema = v.object({
   nickname: v.string(),
   avatarId: v.picklist(AVATAR_IDS),
+  outfitId: v.nullish(v.picklist(OUTFIT_IDS), null),
+  startSkill: v.nullish(v.custom<SkillId>(isSkillId), null),
   /** The avatar was changed here, and the server has yet to hear of it. */
   avatarUnsent: v.boolean(),
   /** Sent when this profile joins a class or is adopted, so that a retry makes no second pupil. */
@@ -44,6 +46,8 @@ export function newProfile({ nickname, avatarId }: Identity, requestId: string):
   return {
     nickname,
     avatarId,
+    outfitId: null,
+    startSkill: null,
     avatarUnsent: false,
     requestId,
     enrolment: null,
