@@ -5,6 +5,7 @@ import { logError } from './errors';
 const PACES = {
   disk: { firstMs: 250, longestMs: 5000 },
   background: { firstMs: 400, longestMs: 5 * 60_000 },
+  lobby: { firstMs: 2000, longestMs: 10_000 },
   /** Several tries have to fit into the silence that loses a challenge. */
   live: { firstMs: 700, longestMs: 1500 },
 };

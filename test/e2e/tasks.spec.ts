@@ -15,6 +15,7 @@ import {
 import { look } from './support/look';
 import { answer, chooseTopic, quit, right } from './support/playing';
 import { freshName, joinClass, makeClass, signIn } from './support/school';
+import { travelTo } from './support/time';
 import { DAY_MS } from '../../src/core';
 import { adminDb } from '../support/admin';
 
@@ -178,7 +179,7 @@ for (const [timezoneId, moment, end] of [
   test(`"today" is the teacher's own day at ${moment}`, async ({ newDevice }) => {
     const school = await makeClass();
     const page = await newDevice({ timezoneId });
-    await page.clock.install({ time: new Date(moment) });
+    await travelTo(page, moment);
     await school.openOn(page);
     await tap(page, 'New task', 'Save task');
     await expect(heading(page, 'Maple class')).toBeVisible();

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { warn } from 'firebase-functions/logger';
 import { call, goOnline, handlers, invite, newAdult, newClass, outcome } from './server';
+
+jest.mock('firebase-functions/logger');
 
 const ADULTS = ['guardian', 'teacher', 'otherAdult'];
 const CALLERS = ['pupil', 'rival', 'classmate', 'outsider', ...ADULTS, 'newcomer', 'nobody'];
@@ -49,6 +52,7 @@ async function newSchool() {
       challengeId,
       pupilId: pupil.uid,
       pupilIds: [pupil.uid],
+      pupils: [{ pupilId: pupil.uid }],
       toPupil: rival.uid,
       requestId: randomUUID(),
       role: 'parent',
@@ -66,7 +70,7 @@ async function newSchool() {
 // Each function, the fields that it is sent, and who may call it so.
 const TABLE = [
   ['serverTime', [], CALLERS],
-  ['askFate', ['pupilId'], CALLERS],
+  ['checkPupils', ['pupils'], CALLERS],
   ['setRole', ['role'], [...ADULTS, 'newcomer']],
   ['deleteAccount', [], [...ADULTS, 'newcomer']],
   ['createClass', ['requestId', 'name'], ['teacher', 'otherAdult']],
@@ -111,6 +115,12 @@ test.each(TABLE)('$name with $fields', async ({ name, fields, welcome, otherReas
     expect(await ask(welcome[0], data)).toBe('badInput');
   }
   for (const caller of welcome) expect([caller, await ask(caller)]).toEqual([caller, 'ok']);
+});
+
+test('bad input is logged by its field, without its value', async () => {
+  await outcome(call(await newAdult(), 'setRole', { role: 'Priya' }));
+  expect(warn.mock.lastCall).toMatchObject(['badInput', { field: 'role' }]);
+  expect(JSON.stringify(warn.mock.lastCall)).not.toContain('Priya');
 });
 
 test('only a Google sign-in makes an adult', async () => {

@@ -63,23 +63,12 @@ test('last activity neither runs ahead of the server nor goes back', async () =>
   expect([pupil.lastActiveAt.toMillis(), pupil.totalCorrect]).toEqual([time.now, 2]);
 });
 
-test('a device can learn why a game was refused', async () => {
+test('a stranger learns of a deletion, and cannot tell a living pupil from a made-up one', async () => {
   const ben = await oak.enrol('Ben');
-  const [hers, his] = [await play(lia, '1'), await play(ben, '1')];
-  const fate = async (caller, gameId, pupilId = lia.uid) =>
-    (await call(caller, 'askFate', { pupilId, gameId })).fate;
-
-  expect(await fate(lia, hers)).toBe('stored');
-  expect(await fate(oak.teacher, hers)).toBe('stored');
-  for (const asked of [
-    [lia, 'unsent'],
-    [lia, his],
-    [ben, hers],
-    [null, hers],
-    [null, null, 'neverExisted'],
-  ]) {
-    expect(await fate(...asked)).toBe('neither');
-  }
   await call(oak.teacher, 'deletePupil', { pupilId: lia.uid });
-  expect(await fate(null, null)).toBe('deleted');
+  const pupils = [ben.uid, lia.uid, 'neverExisted'].map((pupilId) => ({ pupilId }));
+  expect(await call(null, 'checkPupils', { pupils })).toEqual({
+    changes: [{ pupilId: lia.uid, kind: 'deleted' }],
+    now: time.now,
+  });
 });

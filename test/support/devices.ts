@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inMemoryPersistence } from 'firebase/auth';
 import { FIRST_SETTINGS, localDay, markAnswer, planPractice } from '@/core';
+import { createClock } from '@/services/clock/createClock';
 import { createPlayers } from '@/services/players/createPlayers';
 import { createServer } from '@/services/server/firebase/server';
 import { createRecordStore } from '@/services/storage/recordStore';
@@ -30,12 +31,13 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
   const server = createServer(network.settings, inMemoryPersistence, name);
   const stops = [];
   // A closed device's timers never fire, as if the app had been killed.
-  const clock = {
-    now: Date.now,
+  const clock = createClock({
+    wall: given.clock?.now ?? Date.now,
+    monotonic: () => performance.now(),
     sleep: (ms) =>
       new Promise((resolve) => setTimeout(() => running.has(close) && resolve(), ms).unref()),
     ...given.clock,
-  };
+  });
   const storage = createRecordStore(disk, clock);
   const players = createPlayers(storage, clock, randomUUID);
   const sync = createSync({ players, clock, reachServer: async () => server });

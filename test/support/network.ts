@@ -17,7 +17,7 @@ lite.setLogLevel('silent');
 /** One device's way to the emulators, through sockets that a test can break. */
 export async function openNetwork(projectId = PROJECT_ID) {
   const sockets = new Set<Socket>();
-  /** The last part of each HTTP request's path, such as `commit` or `askFate`. */
+  /** The last part of each HTTP request's path, such as `commit` or `checkPupils`. */
   const requests: string[] = [];
   const traps = new Map<string, { lose: 'request' | 'reply'; sprung: () => void }>();
   let up = true;

@@ -1,4 +1,4 @@
-import { FIRST_SETTINGS, planPractice } from '@/core';
+import { DAY_MS, FIRST_SETTINGS, planPractice } from '@/core';
 import { Failure } from '@/services/errors';
 import { createSync, waitingGames } from '@/services/sync/createSync';
 import { adminDb } from '../support/admin';
@@ -19,7 +19,6 @@ test('a device-only profile never reaches for the server', async () => {
   play(id);
   players.changeAvatar(id, 'fox');
   await sync.run();
-  await sync.eraseIfDeleted(id);
   await sync.forget(id);
   expect(reachServer).not.toHaveBeenCalled();
 });
@@ -56,14 +55,28 @@ describe('a deleted pupil', () => {
   test('is erased only once the server has said so', async () => {
     const lia = await newPupil();
     await deletePupil(lia);
-    void lia.network.lose('reply', 'askFate');
+    void lia.network.lose('reply', 'checkPupils');
     await lia.sync.turnedAway(lia.id, new Failure('denied'));
     expect(idsOn(lia)).toEqual([lia.id]);
 
-    await lia.sync.eraseIfDeleted(lia.id);
+    await lia.sync.checkPupils();
     expect(idsOn(lia)).toEqual([]);
     await expect(lia.own.readSummary()).rejects.toMatchObject({ reason: 'signedOut' });
   });
+});
+
+test('one request sets the clock and finds the deleted among 60 profiles', async () => {
+  const lia = await newPupil({ clock: { now: () => Date.now() - DAY_MS } });
+  for (let count = 1; count < 60; count += 1)
+    lia.players.add({ ...LIA, enrolment: { pupilId: `other${count}` } });
+  await deletePupil(lia);
+  const [before, others] = [Date.now(), idsOn(lia).slice(1)];
+  lia.network.requests.length = 0;
+
+  await lia.sync.checkPupils();
+  expect(lia.network.requests).toEqual(['checkPupils']);
+  expect(idsOn(lia)).toEqual(others);
+  expect(lia.clock.now()).toBeGreaterThanOrEqual(before);
 });
 
 test('a good game that was refused in a bad moment counts once, after a restart', async () => {

@@ -1,4 +1,5 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+import { warn } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import type { CallName, Calls, Refusal, RefusalDetails } from '@/core';
 import { adults, read } from './store';
@@ -60,7 +61,12 @@ export async function runCall<Name extends CallName>(
     if (!callers.includes(kind)) refuse(whyNot(kind, callers));
   }
   const input = v.safeParse(handler.input, data, { abortEarly: true });
-  if (!input.success) refuse('badInput');
+  if (!input.success) {
+    // The platform logs whatever else is thrown. A value could be a name, so it is left out.
+    const [{ type, expected, path }] = input.issues;
+    warn('badInput', { field: path?.[0].key, type, expected });
+    refuse('badInput');
+  }
   return handler.run(input.output, { ...visit, uid: signIn?.uid ?? '', isPupil });
 }
 

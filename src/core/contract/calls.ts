@@ -50,8 +50,11 @@ export interface ChallengeReply {
   now: number;
 }
 
-/** `stored` is told only to the pupil or their adults; anyone else gets `neither` for it. */
-export type Fate = 'deleted' | 'stored' | 'neither';
+/** What has happened to a pupil that a device with their profile must act on. */
+export type PupilChange = { pupilId: string; kind: 'deleted' };
+
+/** More than a device can hold. */
+export const MOST_CHECKED_PUPILS = 100;
 
 type Call<Input, Output = null> = { input: Input; output: Output };
 type ChallengeCall = Call<{ challengeId: string }, ChallengeReply>;
@@ -76,7 +79,8 @@ export interface Calls {
   renamePupil: Call<{ pupilId: string; nickname: string }, { nickname: string }>;
   removeFromClass: Call<{ classId: string; pupilId: string }>;
   deletePupil: Call<{ pupilId: string }>;
-  askFate: Call<{ pupilId: string; gameId?: string | null }, { fate: Fate }>;
+  /** One question for all of a device's pupils, which also tells it the server's time. */
+  checkPupils: Call<{ pupils: { pupilId: string }[] }, { changes: PupilChange[]; now: number }>;
 
   requestLink: Call<
     { code: string; nickname: string; profileId?: string | null },

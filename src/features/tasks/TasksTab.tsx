@@ -19,6 +19,7 @@ import {
   words,
 } from '@/ui';
 import { StandingTag } from './labels';
+import { OlderTasks } from './OlderTasks';
 import { t } from './strings';
 import type { PupilTask } from './usePupilTasks';
 
@@ -57,6 +58,7 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
           </Tiles>
         </Section>
       )}
+      {online && <OlderTasks player={player} />}
     </>
   );
 }

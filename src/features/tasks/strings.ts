@@ -5,6 +5,7 @@ export const t = addStrings('tasks', {
   start: 'Start {{title}}',
   carryOn: 'Carry on',
   carryOnWith: 'Carry on with {{title}}',
+  older: 'Show older tasks',
   none: 'No tasks right now',
   noneDetail: 'When your teacher sets one, it will be here.',
   offline: "You're offline. New tasks will arrive when you are back online.",

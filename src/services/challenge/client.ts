@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { nextSettleAt, type ChallengeProgress, type ChallengeReply, type Topic } from '@/core';
-import type { Clock } from '../clock';
-import { reasonOf } from '../errors';
+import type { CorrectedClock } from '../clock';
+import { logAs, reasonOf } from '../errors';
+import { keepTrying } from '../retry';
 import type { PupilServer } from '../server/pupilServer';
 import type { ClassChallenge } from '../server/types';
 
@@ -29,39 +30,29 @@ export interface ChallengeClient extends Omit<StoreApi<ClientState>, 'setState'>
   close(): void;
 }
 
-const RETRY_MS = 1500;
 const stage = ({ state }: ClassChallenge): number =>
   state === 'invited' ? 0 : state === 'live' ? 1 : 2;
 
 export function openChallengeClient(
   server: PupilServer,
   pupilId: string,
-  clock: Clock,
+  clock: CorrectedClock,
 ): ChallengeClient {
   const { setState, ...store } = createStore<ClientState>(() => ({
     challenge: null,
     progress: {},
   }));
-  let ahead: number | null = null;
   let closed = false;
   let alarm = 0;
-  const now = (): number => clock.now() + (ahead ?? 0);
+  const { now, sleep } = clock;
 
-  // The server read its clock between the request and the reply. A reading that still fits
-  // between the two stands; one that doesn't was slower, or the device's clock has been changed.
-  async function timed<Reply extends { now: number }>(request: Promise<Reply>): Promise<Reply> {
-    const sentAt = clock.now();
-    const reply = await request;
-    const [least, most] = [reply.now - clock.now(), reply.now - sentAt];
-    if (ahead === null || ahead < least || ahead > most) ahead = least;
-    return reply;
-  }
-
-  async function setClock(): Promise<void> {
-    while (ahead === null && !closed) {
-      await timed(server.call('serverTime', null)).catch(() => clock.sleep(RETRY_MS));
-    }
-  }
+  const setClock = (): Promise<void> =>
+    keepTrying(() => clock.setBy(server.call('serverTime', null)), {
+      during: 'asking the time',
+      pace: 'live',
+      sleep,
+      wanted: () => !closed && !clock.isSure(),
+    });
 
   // Replies and the listener race each other, and only news that moves forward is taken.
   function note(challenge: ClassChallenge): void {
@@ -74,7 +65,7 @@ export function openChallengeClient(
   }
 
   async function noteReply(request: Promise<ChallengeReply>): Promise<void> {
-    const { challenge, challengeId } = await timed(request);
+    const { challenge, challengeId } = await clock.setBy(request);
     note({ ...challenge, id: challengeId });
   }
 
@@ -94,7 +85,7 @@ export function openChallengeClient(
     const known = store.getState().challenge;
     if (known && stage(known) < 2 && (latest?.createdAt ?? 0) < known.createdAt) {
       // Either the listener is behind a reply or the challenge has gone. The server knows which.
-      answer('settleChallenge', known.id).catch(() => {});
+      answer('settleChallenge', known.id).catch(logAs('settling a challenge'));
     }
     if (latest && stage(latest) < 2) void setClock().then(() => note(latest));
     else if (latest) note(latest);
@@ -105,11 +96,14 @@ export function openChallengeClient(
     const dueAt = challenge && nextSettleAt(challenge, progress);
     if (!challenge || dueAt === null) return;
     // The invited device waits a little longer, so that the two seldom ask at once.
-    await clock.sleep(Math.max(0, dueAt - now()) + (challenge.fromPupil === pupilId ? 0 : 800));
-    while (mine === alarm && !closed) {
-      await answer('settleChallenge', challenge.id).catch(() => {});
-      await clock.sleep(RETRY_MS);
-    }
+    await sleep(Math.max(0, dueAt - now()) + (challenge.fromPupil === pupilId ? 0 : 800));
+    // Whatever settles it changes the state, which sets a new alarm in place of this one.
+    await keepTrying(() => answer('settleChallenge', challenge.id).then(() => false), {
+      during: 'settling a challenge',
+      pace: 'live',
+      sleep,
+      wanted: () => mine === alarm && !closed,
+    });
   }
 
   store.subscribe((state) => void settleWhenDue(state));

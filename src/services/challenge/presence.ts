@@ -1,9 +1,8 @@
 import { LOBBY_HEARTBEAT_MS } from '@/core';
 import type { Clock } from '../clock';
-import { reasonOf, type FailureReason } from '../errors';
+import { isTemporary, reasonOf, type FailureReason } from '../errors';
+import { keepTrying } from '../retry';
 import type { PupilServer } from '../server/pupilServer';
-
-const RETRY_MS = 5000;
 
 // Leaving and coming straight back must reach the server in that order.
 const writes = new WeakMap<PupilServer, Promise<unknown>>();
@@ -20,8 +19,13 @@ export function stayOnline(server: PupilServer, clock: Clock): () => void {
   let present = true;
   void (async () => {
     while (present) {
-      const failure = await setOnline(server, true);
-      await clock.sleep(failure === 'offline' ? RETRY_MS : LOBBY_HEARTBEAT_MS);
+      await keepTrying(async () => !isTemporary(await setOnline(server, true)), {
+        during: 'showing as online',
+        pace: 'lobby',
+        sleep: clock.sleep,
+        wanted: () => present,
+      });
+      await clock.sleep(LOBBY_HEARTBEAT_MS);
     }
   })();
   return () => {

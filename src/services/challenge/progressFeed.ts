@@ -1,6 +1,7 @@
 import { CHALLENGE_HEARTBEAT_MS, CHALLENGE_QUESTIONS, opponentOf, type Tally } from '@/core';
 import type { Clock } from '../clock';
-import { reasonOf } from '../errors';
+import { isTemporary, reasonOf } from '../errors';
+import { keepTrying } from '../retry';
 import type { ClassChallenge } from '../server/types';
 import type { ChallengeClient } from './client';
 
@@ -17,8 +18,6 @@ interface Needs {
   onRefused: () => void;
 }
 
-const RETRY_MS = 700;
-
 /** Sends this pupil's progress and heartbeat through a live challenge, and follows the opponent's. */
 export function openProgressFeed(
   { client, challenge, clock, onRefused }: Needs,
@@ -27,23 +26,19 @@ export function openProgressFeed(
   const { server, pupilId } = client;
   let tally = starting;
   let stopped = false;
-  let refusals = 0;
   let wake = (): void => {};
+  const trying = { during: 'a challenge', pace: 'live', wanted: () => !stopped } as const;
 
   // The challenge may just have ended, and then the client has the result and nothing is wrong.
-  async function explainRefusal(): Promise<void> {
-    while (!stopped) {
-      const failure = await client.answer('settleChallenge', challenge.id).catch(reasonOf);
-      if (failure !== 'offline') {
-        const latest = client.getState().challenge;
-        const unexplained =
-          latest?.id === challenge.id ? latest.state === 'live' : Boolean(failure);
-        if (unexplained && !stopped) onRefused();
-        return;
-      }
-      await clock.sleep(RETRY_MS);
-    }
+  async function askWhyRefused(): Promise<boolean> {
+    const failure = await client.answer('settleChallenge', challenge.id).catch(reasonOf);
+    if (isTemporary(failure)) return false;
+    const latest = client.getState().challenge;
+    const unexplained = latest?.id === challenge.id ? latest.state === 'live' : Boolean(failure);
+    if (unexplained && !stopped) onRefused();
+    return true;
   }
+  const explainRefusal = () => keepTrying(askWhyRefused, { ...trying, sleep: clock.sleep });
 
   const follow = (playerId: string): (() => void) =>
     server.watchProgress(challenge.id, playerId)(
@@ -52,32 +47,38 @@ export function openProgressFeed(
     );
   const stops = [follow(opponentOf(challenge, pupilId))];
 
-  /** Resolves to how long to wait before sending again, or null when there is no more to send. */
-  async function send(sending: Tally): Promise<number | null> {
+  let sending = tally;
+  let refusals = 0;
+  let moreToSend = true;
+
+  /** Waits, unless there is a new answer to send. */
+  async function rest(ms: number): Promise<void> {
+    if (sending !== tally) return;
+    await Promise.race([clock.sleep(ms), new Promise<void>((resolve) => (wake = resolve))]);
+  }
+
+  async function send(): Promise<void> {
+    sending = tally;
     const finished = sending.answered === CHALLENGE_QUESTIONS;
     try {
       await server.sendProgress(challenge.id, sending);
       refusals = 0;
+      moreToSend = !finished;
     } catch (error) {
       const reason = reasonOf(error);
-      if (reason !== 'denied' && reason !== 'signedOut') return RETRY_MS;
       // The rules also deny a good write when a look-up fails, so one refusal proves nothing.
-      if (++refusals === 1) return RETRY_MS;
+      if ((reason !== 'denied' && reason !== 'signedOut') || ++refusals === 1) throw error;
       // A finish can be written only once, so that refusal may be of a write whose reply was lost.
       if (!finished || reason === 'signedOut') await explainRefusal();
-      return null;
+      moreToSend = false;
     }
-    return finished ? null : CHALLENGE_HEARTBEAT_MS;
   }
 
   // One write at a time, each with the latest totals, so a slow network skips rather than queues.
   async function keepSending(): Promise<void> {
-    while (!stopped) {
-      const sending = tally;
-      const waitMs = await send(sending);
-      if (waitMs === null) break;
-      if (sending === tally)
-        await Promise.race([clock.sleep(waitMs), new Promise<void>((resolve) => (wake = resolve))]);
+    while (!stopped && moreToSend) {
+      await keepTrying(send, { ...trying, sleep: rest });
+      if (moreToSend) await rest(CHALLENGE_HEARTBEAT_MS);
     }
     // The client settles as soon as the server holds both finishes.
     if (!stopped) stops.push(follow(pupilId));

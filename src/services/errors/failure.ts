@@ -27,3 +27,8 @@ export class Failure extends Error {
 export function reasonOf(error: unknown): FailureReason {
   return error instanceof Failure ? error.reason : 'unknown';
 }
+
+/** The network or the server failed, so the same request may work later. */
+export function isTemporary(reason: FailureReason | void): boolean {
+  return reason === 'offline' || reason === 'unknown';
+}

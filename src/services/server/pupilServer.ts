@@ -7,7 +7,7 @@ import type {
   Tally,
   TaskProgressDoc,
 } from '@/core';
-import type { Call, ClassTask, ClassChallenge, HistoryLine, Pupil, Watch } from './types';
+import type { Call, ClassTask, ClassChallenge, HistoryLine, Pupil, Watch, WithId } from './types';
 
 /** What a pupil and their adults can all read about that pupil. */
 export interface PupilRecords {
@@ -25,13 +25,16 @@ export interface PupilServer extends PupilRecords {
   signOut(): Promise<void>;
 
   sendGame(game: Game): Promise<void>;
+  hasGame(gameId: string): Promise<boolean>;
   /** The summary revision that counted a sent game, or null while it waits to be counted. */
   readStamp(gameId: string): Promise<number | null>;
   readSummary(): Promise<Summary | undefined>;
   saveAvatar(avatarId: AvatarId): Promise<void>;
 
-  watchTasks(classId: string): Watch<ClassTask[]>;
-  watchTaskProgress: Watch<TaskProgressDoc[]>;
+  /** Every open task, and the `pastCount` whose due dates passed last. */
+  watchTasks(classId: string, pastCount: number): Watch<ClassTask[]>;
+  /** The pupil's progress on at least those tasks. */
+  watchTaskProgress(classId: string, pastCount: number): Watch<WithId<TaskProgressDoc>[]>;
 
   setOnline(online: boolean): Promise<void>;
   watchClassmates(classId: string): Watch<Pupil[]>;

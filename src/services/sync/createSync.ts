@@ -1,23 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { adoptSummary } from '@/core';
-import type { Clock } from '../clock';
-import { reasonOf } from '../errors';
+import type { CorrectedClock } from '../clock';
+import { logAs, logError, reasonOf } from '../errors';
 import type { Players } from '../players/createPlayers';
 import type { Player } from '../players/player';
+import { keepTrying } from '../retry';
 import type { Server } from '../server/server';
 import { offerAgain, readStamps, sendGames, takeSummary } from './sendQueue';
 
 interface Needs {
   players: Players;
-  clock: Clock;
+  clock: CorrectedClock;
   reachServer: () => Promise<Server>;
 }
 
 export interface Sync {
   /** Sends every profile's queue now, and keeps trying with backoff. Resolves after the one try. */
   run(): Promise<void>;
-  /** Asks the server whether a pupil was deleted, and if so erases their profile. */
-  eraseIfDeleted(playerId: string): Promise<void>;
+  /** In one request, sets the clock and erases the profile of each pupil who was deleted. */
+  checkPupils(): Promise<void>;
   /** Erases a profile and its sign-in from this device. */
   forget(playerId: string): Promise<void>;
   /** Call when the server turns a profile away. */
@@ -25,9 +26,6 @@ export interface Sync {
   /** The profiles whose sign-in is lost, though their pupil still exists. */
   signedOut: StoreApi<Record<string, boolean>>;
 }
-
-const FIRST_RETRY_MS = 400;
-const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** How many of a profile's games have yet to reach the server. */
 export function waitingGames({ profile, ledger }: Player): number {
@@ -61,21 +59,23 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
       await (await reachServer()).asPupil(pupilId).signOut();
   }
 
-  async function eraseIfDeleted(playerId: string): Promise<void> {
-    const pupilId = pupilOf(playerId);
-    if (!pupilId) return;
-    try {
-      const { fate } = await (await reachServer()).callSignedOut('askFate', { pupilId });
-      if (fate === 'deleted') await forget(playerId);
-    } catch {
-      // No answer is no reason to erase anything. The question comes up again at the next start.
+  async function checkPupils(): Promise<void> {
+    const server = await reachServer();
+    const pupils = players
+      .getState()
+      .flatMap(({ profile }) => (profile.enrolment ? { pupilId: profile.enrolment.pupilId } : []));
+    const { changes } = await clock.setBy(server.callSignedOut('checkPupils', { pupils }));
+    for (const { pupilId, kind } of changes) {
+      if (kind === 'deleted') for (const { id } of profilesOf(pupilId)) await forget(id);
     }
   }
 
   async function turnedAway(playerId: string, error: unknown): Promise<void> {
     const reason = reasonOf(error);
     if (reason === 'signedOut') signedOut.setState({ [playerId]: true });
-    if (reason === 'signedOut' || reason === 'denied') await eraseIfDeleted(playerId);
+    // No answer is no reason to erase anything. The question comes up again at the next start.
+    if (reason === 'signedOut' || reason === 'denied')
+      await checkPupils().catch(logAs('checking pupils'));
   }
 
   async function syncPlayer(playerId: string): Promise<void> {
@@ -131,6 +131,7 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
         await syncPlayer(id);
         if (signedOut.getState()[id]) signedOut.setState({ [id]: false });
       } catch (error) {
+        logError('sending games', error);
         await turnedAway(id, error);
         if (reasonOf(error) !== 'offline') continue;
         lastCutOff = id;
@@ -149,21 +150,25 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
     return nextPass;
   }
 
-  // Only the latest call of `run` goes on retrying, and waiting does not bring a sign-in back.
-  async function keepTrying(run: number, retryMs: number): Promise<void> {
-    await pass();
-    const lost = signedOut.getState();
-    if (!players.getState().some((player) => isDue(player) && !lost[player.id])) return;
-    void clock.sleep(retryMs).then(() => {
-      if (run === latestRun) void keepTrying(run, Math.min(retryMs * 2, LONGEST_RETRY_MS));
+  // Only the latest call goes on retrying, and waiting does not bring a sign-in back.
+  function run(): Promise<void> {
+    const mine = ++latestRun;
+    return new Promise((tried) => {
+      const attempt = async (): Promise<boolean> => {
+        await pass().finally(tried);
+        return players
+          .getState()
+          .every((player) => !isDue(player) || signedOut.getState()[player.id]);
+      };
+      const wanted = (): boolean => mine === latestRun;
+      void keepTrying(attempt, {
+        during: 'sending games',
+        pace: 'background',
+        sleep: clock.sleep,
+        wanted,
+      });
     });
   }
 
-  return {
-    run: () => keepTrying(++latestRun, FIRST_RETRY_MS),
-    eraseIfDeleted,
-    forget,
-    turnedAway,
-    signedOut,
-  };
+  return { run, checkPupils, forget, turnedAway, signedOut };
 }

@@ -1,22 +1,47 @@
 import { AppState } from 'react-native';
+import { account } from '../accounts/account';
 import { deviceClock } from '../clock';
 import { players } from '../players/devicePlayers';
+import { keepTrying } from '../retry';
 import { followNetwork, useOnline } from '../server/online';
-import { reachServer, reconnectServer } from '../server/setup';
+import { hasBackend, reachServer, reconnectServer } from '../server/setup';
 import { createSync, waitingGames } from './createSync';
 
 export const sync = createSync({ players, clock: deviceClock, reachServer });
 
-const ROLL_CALL_EVERY_MS = 60 * 60_000;
-let lastRollCall = -Infinity;
+const CHECK_EVERY_MS = 60 * 60_000;
+let checkedAt = -Infinity;
+let latestCheck = 0;
+let checking: Promise<unknown> | null = null;
 
-async function catchUp(): Promise<void> {
+/** A device with only its own profiles never contacts the server, not even for the time. */
+const usesServer = (): boolean =>
+  hasBackend() &&
+  (account.getState().adult !== null ||
+    players.getState().some(({ profile }) => profile.enrolment));
+
+// A device with nothing to send would otherwise never learn the time, or that a pupil was deleted.
+function checkIfDue(): void {
+  const mine = ++latestCheck;
+  const isFresh = (): boolean =>
+    deviceClock.isSure() && deviceClock.now() - checkedAt < CHECK_EVERY_MS;
+  const check = () =>
+    (checking ??= sync
+      .checkPupils()
+      .then(() => (checkedAt = deviceClock.now()))
+      .finally(() => (checking = null)));
+  void keepTrying(check, {
+    during: 'checking pupils',
+    pace: 'background',
+    sleep: deviceClock.sleep,
+    wanted: () => mine === latestCheck && useOnline.getState() && usesServer() && !isFresh(),
+  });
+}
+
+function catchUp(): void {
   reconnectServer();
-  await sync.run();
-  // A profile with nothing to send would otherwise never learn that its pupil was deleted.
-  if (!useOnline.getState() || deviceClock.now() - lastRollCall < ROLL_CALL_EVERY_MS) return;
-  lastRollCall = deviceClock.now();
-  for (const { id } of players.getState()) await sync.eraseIfDeleted(id);
+  checkIfDue();
+  void sync.run();
 }
 
 /** Sends games at start, on reconnecting, on returning to the foreground and after each game. */
@@ -28,8 +53,17 @@ export function startSync(): void {
     );
 
   followNetwork();
-  useOnline.subscribe((online) => online && void catchUp());
-  AppState.addEventListener('change', (state) => state === 'active' && void catchUp());
+  useOnline.subscribe((online) => online && catchUp());
+  AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   players.subscribe((now, before) => unsent(now) > unsent(before) && void sync.run());
-  void catchUp();
+
+  let used = usesServer();
+  const noteFirstUse = (): void => {
+    if (used === usesServer()) return;
+    used = !used;
+    checkIfDue();
+  };
+  players.subscribe(noteFirstUse);
+  account.subscribe(noteFirstUse);
+  catchUp();
 }

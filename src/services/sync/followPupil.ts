@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import type { TaskProgressDoc } from '@/core';
 import { Failure } from '../errors';
 import { classTasks } from '../players/classTasks';
@@ -7,8 +8,18 @@ import type { Enrolment } from '../players/profile';
 import type { PupilServer } from '../server/pupilServer';
 import { reachAsPupil, watchWhenReady } from '../server/setup';
 import type { Pupil, Watch } from '../server/types';
+import { watchBoth } from '../server/watchBoth';
 import { sync } from './deviceSync';
 import { takeSummary } from './sendQueue';
+
+const FIRST_PAST_TASKS = 10;
+
+/** How many tasks whose due date has passed are followed, for the pupil who is playing. */
+export const usePastTaskCount = create<number>(() => FIRST_PAST_TASKS);
+
+export function followOlderTasks(): void {
+  usePastTaskCount.setState((count) => count * 3);
+}
 
 /** Keeps the open profile in step with the server: its name and class, its summary and its tasks. */
 export function followPupil(
@@ -33,16 +44,27 @@ export function followPupil(
     ),
   ];
   if (classId) {
+    // Together, or a task that was done on another device would show as missed at first.
+    const followTasks = (pastCount: number) =>
+      follow(
+        (loaded) =>
+          watchBoth(
+            loaded.watchTasks(classId, pastCount),
+            loaded.watchTaskProgress(classId, pastCount),
+          ),
+        ([tasks, progress]) => {
+          noteTaskProgress(playerId, progress);
+          classTasks.change({ byClass: { ...classTasks.getState().byClass, [classId]: tasks } });
+        },
+      );
+    let stopTasks = followTasks(FIRST_PAST_TASKS);
+    usePastTaskCount.setState(FIRST_PAST_TASKS);
     stops.push(
-      follow(
-        (loaded) => loaded.watchTasks(classId),
-        (tasks) =>
-          classTasks.change({ byClass: { ...classTasks.getState().byClass, [classId]: tasks } }),
-      ),
-      follow(
-        (loaded) => loaded.watchTaskProgress,
-        (progress) => noteTaskProgress(playerId, progress),
-      ),
+      () => stopTasks(),
+      usePastTaskCount.subscribe((pastCount) => {
+        stopTasks();
+        stopTasks = followTasks(pastCount);
+      }),
     );
   }
   return () => stops.forEach((stop) => stop());

@@ -27,7 +27,7 @@ async function eachSlot(
   }
 }
 
-/** Sends the waiting games, oldest first. One leaves the queue only once its fate is known. */
+/** Sends the waiting games, oldest first. One leaves the queue only once it is taken or refused. */
 export async function sendGames(channel: Channel): Promise<void> {
   await eachSlot(channel, ['sent', 'games'], async (game, { sent, refused }) =>
     game && (await deliver(channel, game)) ? {} : { refused: [...refused, sent] },
@@ -57,9 +57,10 @@ async function deliver({ server, pupilId }: Channel, game: Game): Promise<boolea
     if (reasonOf(error) !== 'denied') throw error;
   }
   // A resend, a bad game and a deleted pupil all look alike, so the server is asked which it was.
-  const { fate } = await server.call('askFate', { pupilId, gameId: game.id });
-  if (fate === 'deleted') throw new Failure('signedOut');
-  return fate === 'stored';
+  if (await server.hasGame(game.id)) return true;
+  const { changes } = await server.call('checkPupils', { pupils: [{ pupilId }] });
+  if (changes.some(({ kind }) => kind === 'deleted')) throw new Failure('signedOut');
+  return false;
 }
 
 /** True once the server has counted every game that it took. */

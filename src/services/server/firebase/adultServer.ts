@@ -12,7 +12,7 @@ import {
 import { reasonOf } from '../../errors';
 import type { AdultServer } from '../adultServer';
 import type { Connection } from './connection';
-import { pupilRecords, toPupil } from './records';
+import { pupilRecords } from './records';
 
 // Rules are not filters: each query has to name the field that its rule tests.
 export function adultServer(connection: Connection, uid: string): AdultServer {
@@ -30,7 +30,7 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
     watchSelf: watchDocument(`adults/${uid}`),
     recordsOf: (pupilId) => pupilRecords(connection, pupilId),
 
-    watchChildren: watchList('pupils', matching({ guardianId: uid }), toPupil),
+    watchChildren: watchList('pupils', matching({ guardianId: uid })),
     watchOwnRequests: watchList('linkRequests', matching({ parentId: uid })),
 
     watchClasses: watchList('classes', matching({ ownerId: uid })),
@@ -38,7 +38,7 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
     renameClass: (classId, name) =>
       request((db) => updateDoc(doc(db, 'classes', classId), { name })),
     countPupils: (classId) => countTaught('pupils', whereOnce('classId', '==', classId)),
-    watchRoster: (classId) => watchList('pupils', matching({ teacherId: uid, classId }), toPupil),
+    watchRoster: (classId) => watchList('pupils', matching({ teacherId: uid, classId })),
     watchPendingRequests: (classId) =>
       watchList('linkRequests', matching({ teacherId: uid, classId, state: 'pending' })),
 

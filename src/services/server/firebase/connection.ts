@@ -3,8 +3,9 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/core';
-import { Failure } from '../../errors';
+import { Failure, logError } from '../../errors';
 import type { Call } from '../types';
+import { readReply } from './documents';
 import { createListeners, type Listeners } from './listeners';
 import type { FirebaseSettings } from './settings';
 import { toFailure } from './toFailure';
@@ -41,7 +42,11 @@ export function connect(
     if (!auth.currentUser) throw new Failure('signedOut');
   }
 
-  async function attempt<Result>(work: () => Promise<Result>, patienceMs: number): Promise<Result> {
+  async function attempt<Result>(
+    during: string,
+    work: () => Promise<Result>,
+    patienceMs: number,
+  ): Promise<Result> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const silence = new Promise<never>((_, reject) => {
       timer = setTimeout(() => reject(new Failure('offline')), patienceMs);
@@ -55,6 +60,7 @@ export function connect(
     } catch (error) {
       const failure = toFailure(error);
       wasCutOff ||= failure.reason === 'offline';
+      logError(during, failure);
       throw failure;
     } finally {
       clearTimeout(timer);
@@ -63,22 +69,31 @@ export function connect(
 
   const invoke: Call = async (callName, input) => {
     const reply = await httpsCallable(getFunctions(app, FUNCTIONS_REGION), callName)(input);
-    return reply.data as never;
+    return readReply(callName, reply.data) as never;
   };
 
   return {
     ...listeners,
     request: (send, patienceMs = REQUEST_PATIENCE_MS) =>
-      attempt(() => signedIn().then(() => send(getFirestore(app))), patienceMs),
+      attempt(
+        'a database request',
+        () => signedIn().then(() => send(getFirestore(app))),
+        patienceMs,
+      ),
     call: (callName, input) =>
-      attempt(async () => {
-        await signedIn();
-        // If the token can't be renewed, the SDK would make the call as nobody instead of failing.
-        await auth.currentUser?.getIdToken();
-        return invoke(callName, input);
-      }, CALL_PATIENCE_MS),
-    callSignedOut: (callName, input) => attempt(() => invoke(callName, input), CALL_PATIENCE_MS),
-    withAuth: (act) => attempt(() => act(auth), REQUEST_PATIENCE_MS),
+      attempt(
+        callName,
+        async () => {
+          await signedIn();
+          // If the token can't be renewed, the SDK would make the call as nobody instead of failing.
+          await auth.currentUser?.getIdToken();
+          return invoke(callName, input);
+        },
+        CALL_PATIENCE_MS,
+      ),
+    callSignedOut: (callName, input) =>
+      attempt(callName, () => invoke(callName, input), CALL_PATIENCE_MS),
+    withAuth: (act) => attempt('signing in or out', () => act(auth), REQUEST_PATIENCE_MS),
     close: () => deleteApp(app),
   };
 }

@@ -7,27 +7,24 @@ import {
   getFirestore,
   onSnapshot,
   query,
-  type DocumentData,
   type Firestore,
   type QueryConstraint,
   type Unsubscribe,
 } from 'firebase/firestore';
-import type { Failure } from '../../errors';
-import type { Watch, WithId } from '../types';
+import { logError, type Failure } from '../../errors';
+import type { Watch } from '../types';
+import { readDocument } from './documents';
 import { toFailure } from './toFailure';
-
-type Reader<Value> = (fields: WithId<DocumentData>) => Value;
 
 /** These report only what the server has confirmed: an offline device's empty cache is not news. */
 export interface Listeners {
-  watchDocument<Value>(path: string, read?: Reader<Value>): Watch<Value | null>;
-  watchList<Value>(path: string, filters: QueryConstraint[], read?: Reader<Value>): Watch<Value[]>;
+  watchDocument<Value>(path: string): Watch<Value | null>;
+  watchList<Value>(path: string, filters: QueryConstraint[]): Watch<Value[]>;
   /** Skips the SDK's own backoff, which is long enough to lose a challenge. */
   reconnect(): void;
 }
 
 const WITH_METADATA = { includeMetadataChanges: true };
-const asStored = <Value>(fields: DocumentData): Value => fields as Value;
 
 export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>): Listeners {
   let listening = 0;
@@ -39,7 +36,12 @@ export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>)
   ): Unsubscribe {
     let stopped = false;
     let unsubscribe: Unsubscribe | undefined;
-    const fail = (error: unknown): void => void (stopped || onFailure(toFailure(error)));
+    const fail = (error: unknown): void => {
+      if (stopped) return;
+      const failure = toFailure(error);
+      logError('listening', failure);
+      onFailure(failure);
+    };
 
     signedIn()
       .then(() => {
@@ -58,21 +60,17 @@ export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>)
   }
 
   return {
-    watchDocument:
-      (path, read = asStored) =>
-      (onValue, onFailure) =>
-        listen(
-          (db, error) =>
-            onSnapshot(doc(db, path), WITH_METADATA, {
-              error,
-              next: (found) =>
-                found.metadata.fromCache ||
-                onValue(found.exists() ? read({ ...found.data(), id: found.id }) : null),
-            }),
-          onFailure,
-        ),
+    watchDocument: (path) => (onValue, onFailure) =>
+      listen(
+        (db, error) =>
+          onSnapshot(doc(db, path), WITH_METADATA, {
+            error,
+            next: (found) => found.metadata.fromCache || onValue(readDocument(found)),
+          }),
+        onFailure,
+      ),
     watchList:
-      (path, filters, read = asStored) =>
+      <Value>(path: string, filters: QueryConstraint[]): Watch<Value[]> =>
       (onValue, onFailure) =>
         listen(
           (db, error) =>
@@ -80,7 +78,7 @@ export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>)
               error,
               next: (found) =>
                 found.metadata.fromCache ||
-                onValue(found.docs.map((each) => read({ ...each.data(), id: each.id }))),
+                onValue(found.docs.flatMap((each) => readDocument<Value>(each) ?? [])),
             }),
           onFailure,
         ),

@@ -1,25 +1,45 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
-import { limit, orderBy, where } from 'firebase/firestore';
+import { endAt, limit, orderBy, startAfter, where, type QueryConstraint } from 'firebase/firestore';
 import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
-import {
-  CHALLENGE_QUESTIONS,
-  gameDocument,
-  progressInMillis,
-  type GameDoc,
-  type Summary,
-} from '@/core';
+import { CHALLENGE_QUESTIONS, gameDocument, type GameDoc, type Summary } from '@/core';
+import { deviceClock } from '../../clock';
+import { reasonOf } from '../../errors';
 import type { PupilServer } from '../pupilServer';
+import type { Watch } from '../types';
+import { watchBoth } from '../watchBoth';
 import type { Connection } from './connection';
-import { pupilRecords, toPupil } from './records';
+import { readDocument } from './documents';
+import { pupilRecords } from './records';
 
 // Several tries have to fit into the silence that loses a challenge.
 const PROGRESS_PATIENCE_MS = 4000;
 
 export function pupilServer(connection: Connection, pupilId: string): PupilServer {
   const { call, request, watchDocument, watchList, withAuth } = connection;
-  const read = (path: string) => request(async (db) => (await getDoc(doc(db, path))).data());
+  const read = <Value>(path: string) =>
+    request(async (db) => readDocument<Value>(await getDoc(doc(db, path))));
   const changeOwn = (fields: object) =>
     request((db) => updateDoc(doc(db, 'pupils', pupilId), fields));
+
+  /** All that are not yet due, and the latest `pastCount` of the rest. */
+  function watchByDue<Value extends { id: string }>(
+    path: string,
+    filters: QueryConstraint[],
+    pastCount: number,
+  ): Watch<Value[]> {
+    const now = deviceClock.now();
+    const latestFirst = [...filters, orderBy('dueAt', 'desc')];
+    const both = watchBoth(
+      watchList<Value>(path, [...latestFirst, endAt(now)]),
+      watchList<Value>(path, [...latestFirst, startAfter(now), limit(pastCount)]),
+    );
+    // One whose date is changed can be in both lists for a moment.
+    return (onValue, onFailure) =>
+      both(
+        (lists) => onValue([...new Map(lists.flat().map((each) => [each.id, each])).values()]),
+        onFailure,
+      );
+  }
 
   return {
     ...pupilRecords(connection, pupilId),
@@ -29,17 +49,28 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
 
     sendGame: (game) =>
       request((db) => setDoc(doc(db, 'games', game.id), gameDocument(game, pupilId))),
-    readStamp: async (gameId) =>
-      ((await read(`games/${gameId}`)) as GameDoc | undefined)?.stamp?.revision ?? null,
-    readSummary: async () => (await read(`summaries/${pupilId}`)) as Summary | undefined,
+    hasGame: (gameId) =>
+      read(`games/${gameId}`).then(Boolean, (error: unknown) => {
+        // A game that isn't there has no owner, so the rules deny the read.
+        if (reasonOf(error) !== 'denied') throw error;
+        return false;
+      }),
+    readStamp: async (gameId) => (await read<GameDoc>(`games/${gameId}`))?.stamp?.revision ?? null,
+    readSummary: async () => (await read<Summary>(`summaries/${pupilId}`)) ?? undefined,
     saveAvatar: (avatarId) => changeOwn({ avatarId }),
 
-    watchTasks: (classId) => watchList('tasks', [where('classId', '==', classId)]),
-    watchTaskProgress: watchList('taskProgress', [where('pupilId', '==', pupilId)]),
+    watchTasks: (classId, pastCount) =>
+      watchByDue('tasks', [where('classId', '==', classId)], pastCount),
+    watchTaskProgress: (classId, pastCount) =>
+      watchByDue(
+        'taskProgress',
+        [where('pupilId', '==', pupilId), where('classId', '==', classId)],
+        pastCount,
+      ),
 
     setOnline: (online) => changeOwn({ online, lastActiveAt: serverTimestamp() }),
     watchClassmates: (classId) =>
-      watchList('pupils', [where('classId', '==', classId), where('online', '==', true)], toPupil),
+      watchList('pupils', [where('classId', '==', classId), where('online', '==', true)]),
     watchLatestChallenge: watchList('challenges', [
       where('players', 'array-contains', pupilId),
       orderBy('createdAt', 'desc'),
@@ -47,9 +78,7 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
     ]),
     watchChallenge: (challengeId) => watchDocument(`challenges/${challengeId}`),
     watchProgress: (challengeId, playerId) =>
-      watchDocument(`challenges/${challengeId}/progress/${playerId}`, (fields) =>
-        progressInMillis(fields as never),
-      ),
+      watchDocument(`challenges/${challengeId}/progress/${playerId}`),
     sendProgress: (challengeId, { answered, correct }) =>
       request(
         (db) =>

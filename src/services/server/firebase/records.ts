@@ -9,24 +9,19 @@ import {
   query,
   startAfter,
   where,
-  type DocumentData,
 } from 'firebase/firestore/lite';
-import { gameAnswers, type AnswerDoc, type GameDoc, type Summary } from '@/core';
+import { gameAnswers, type AnswerDoc, type GameDoc } from '@/core';
 import type { PupilRecords } from '../pupilServer';
-import type { Pupil } from '../types';
 import type { Connection } from './connection';
-
-export function toPupil(fields: DocumentData): Pupil {
-  return { ...(fields as Pupil), lastActiveAt: fields.lastActiveAt?.toMillis() ?? null };
-}
+import { readDocument } from './documents';
 
 export function pupilRecords(
   { request, watchDocument }: Connection,
   pupilId: string,
 ): PupilRecords {
   return {
-    watchPupil: watchDocument(`pupils/${pupilId}`, toPupil),
-    watchSummary: watchDocument(`summaries/${pupilId}`, ({ id, ...summary }) => summary as Summary),
+    watchPupil: watchDocument(`pupils/${pupilId}`),
+    watchSummary: watchDocument(`summaries/${pupilId}`),
 
     readGames: (count, after) =>
       request(async (db) => {
@@ -37,7 +32,7 @@ export function pupilRecords(
           query(collection(db, 'games'), theirs, ...newestFirst, ...from, limit(count)),
         );
         return page.docs.map((found) => {
-          const { stamp, v, lines, ...game } = found.data() as GameDoc;
+          const { stamp, v, lines, ...game } = readDocument<GameDoc>(found)!;
           // The server's marking stands over the score that the device sent.
           return { ...game, ...stamp, id: found.id };
         });

@@ -5,6 +5,7 @@ import type { PupilServer } from '../pupilServer';
 import type { Server } from '../server';
 import { adultServer } from './adultServer';
 import { connect, type Connection } from './connection';
+import { readDocument } from './documents';
 import { pupilServer } from './pupilServer';
 import type { FirebaseSettings } from './settings';
 
@@ -41,7 +42,7 @@ export function createServer(
       const credential = GoogleAuthProvider.credential(googleIdToken);
       const { user } = await withAuth((auth) => signInWithCredential(auth, credential));
       const found = await request((db) => getDoc(doc(db, 'adults', user.uid)));
-      const role = (found.data() as AdultDoc | undefined)?.role ?? null;
+      const role = readDocument<AdultDoc>(found)?.role ?? null;
       return { uid: user.uid, displayName: user.displayName ?? '', role };
     },
   };

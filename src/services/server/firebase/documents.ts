@@ -1,0 +1,104 @@
+// The server and other devices may be a release ahead of this one, so all that they send is read
+// here. An unknown field passes through unseen. An unknown choice becomes a known one where that
+// misleads nobody, and otherwise its document is left out.
+import * as v from 'valibot';
+import {
+  ADULT_ROLES,
+  AVATAR_IDS,
+  GAME_ENDINGS,
+  GAME_FORMATS,
+  GAME_TYPES,
+  LEVELS,
+  OPERATIONS,
+  RANKS,
+  type CallName,
+} from '@/core';
+import { logError } from '../../errors';
+
+const choiceOr = <Choice extends string>(fallback: Choice, choices: readonly Choice[]) =>
+  v.fallback(v.picklist(choices), fallback);
+
+const text = v.string();
+const number = v.number();
+const avatarId = choiceOr(AVATAR_IDS[0], AVATAR_IDS);
+const topic = { operation: v.picklist(OPERATIONS), level: v.picklist(LEVELS) };
+const timestamp = v.pipe(
+  v.object({ seconds: number, nanoseconds: number }),
+  v.transform(({ seconds, nanoseconds }) => seconds * 1000 + Math.floor(nanoseconds / 1e6)),
+);
+
+const challenge = v.looseObject({
+  ...topic,
+  faces: v.record(text, v.looseObject({ nickname: text, avatarId })),
+  state: choiceOr('cancelled', ['invited', 'declined', 'expired', 'live', 'finished']),
+});
+
+/** By the name of their collection. */
+const DOCUMENTS: Record<string, v.GenericSchema> = {
+  adults: v.looseObject({ role: choiceOr('parent', ADULT_ROLES) }),
+  classes: v.looseObject({ name: text }),
+  pupils: v.looseObject({
+    nickname: text,
+    avatarId,
+    // A new rank would be a higher one.
+    rank: choiceOr(RANKS.at(-1)!, RANKS),
+    lastActiveAt: v.fallback(v.nullable(timestamp), null),
+  }),
+  summaries: v.pipe(
+    v.looseObject({}),
+    v.transform(({ id, ...summary }) => summary),
+  ),
+  games: v.looseObject({
+    type: choiceOr('practice', GAME_TYPES),
+    format: choiceOr('set', GAME_FORMATS),
+    status: choiceOr('finished', GAME_ENDINGS),
+    operation: choiceOr('mixed', OPERATIONS),
+  }),
+  tasks: v.looseObject({
+    ...topic,
+    title: text,
+    questionCount: number,
+    dueDate: v.pipe(text, v.isoDate()),
+    assignees: v.union([v.literal('all'), v.array(text)]),
+  }),
+  taskProgress: v.looseObject({ finishedAt: v.nullable(number) }),
+  linkRequests: v.looseObject({ state: choiceOr('declined', ['pending', 'approved']) }),
+  challenges: challenge,
+  progress: v.looseObject({ heartbeatAt: timestamp, doneAt: v.nullable(timestamp) }),
+};
+
+/** Null if this release can't understand it. */
+export function readDocument<Value>(found: {
+  id: string;
+  ref: { parent: { id: string } };
+  data(): object | undefined;
+}): Value | null {
+  const [collection, fields] = [found.ref.parent.id, found.data()];
+  if (!fields) return null;
+  const read = v.safeParse(DOCUMENTS[collection]!, { ...fields, id: found.id });
+  if (read.success) return read.output as Value;
+  logError(`reading ${collection}`, `Unknown value in ${read.issues[0].path?.[0].key}`);
+  return null;
+}
+
+const pass = v.looseObject({ avatarId, summary: DOCUMENTS.summaries! });
+
+const REPLIES: Partial<Record<CallName, v.GenericSchema>> = {
+  joinClass: pass,
+  issuePasses: v.looseObject({ passes: v.array(pass) }),
+  ...v.entriesFromList(
+    [
+      'sendInvite',
+      'acceptInvite',
+      'declineInvite',
+      'cancelInvite',
+      'leaveChallenge',
+      'settleChallenge',
+    ],
+    v.looseObject({ challenge }),
+  ),
+};
+
+export function readReply(name: CallName, reply: unknown): unknown {
+  return v.parse(REPLIES[name] ?? v.unknown(), reply);
+}
