@@ -4,7 +4,7 @@ import type { Joiner } from '@/features/family';
 import type { HomeTab } from '@/features/home';
 import { account, pinRecord } from '@/services/accounts';
 import { deviceClock } from '@/services/clock';
-import { players, type Outcome } from '@/services/players';
+import { countProfiles, players, type Outcome } from '@/services/players';
 import type { ClassTask } from '@/services/server';
 import type { BookletRecord } from '@/services/settings';
 
@@ -62,19 +62,19 @@ export function playerIn(stack?: {
 
 /** Where children choose who is playing. */
 export function playersDoor(): Place {
-  return { name: players.getState().length > 0 ? 'Picker' : 'Welcome' };
+  return { name: countProfiles() > 0 ? 'Picker' : 'Welcome' };
 }
 
 export function openingPlace(): Place {
   const everyone = players.getState();
-  if (account.getState().adult && (everyone.length === 0 || pinRecord.getState().hash === null)) {
+  if (account.getState().adult && (countProfiles() === 0 || pinRecord.getState().hash === null)) {
     return { name: 'AdultHome' };
   }
   // A pupil cut off in a challenge has seconds to get back to it.
   const racing = everyone.find(
     ({ round }) => round?.challengeId && deviceClock.now() - round.startedAt < CHALLENGE_MS,
   );
-  const only = everyone.length === 1 ? everyone[0] : racing;
+  const only = countProfiles() === 1 ? everyone[0] : racing;
   return only ? homeOf(only.id) : playersDoor();
 }
 
@@ -90,6 +90,6 @@ export function backFrom(navigation: Navigation): () => void {
 }
 
 export function leave(navigation: Navigation): void {
-  if (navigation.canGoBack() && players.getState().length > 0) navigation.goBack();
+  if (navigation.canGoBack() && countProfiles() > 0) navigation.goBack();
   else startAt(navigation, playersDoor());
 }

@@ -21,6 +21,13 @@ export const t = addStrings('account', {
     mismatch: "The two PINs didn't match. Choose one again.",
     keep: 'Keep the current PIN',
   },
+  lost: {
+    title: 'This device needs a new PIN',
+    detail:
+      'The saved PIN can’t be read. Sign in with the account that set it, then choose a new one.',
+    otherAccount: 'That account didn’t set this PIN. Sign in with the one that did.',
+    signIn: 'Sign in with Google',
+  },
   role: {
     title: 'Teacher or parent?',
     welcome: 'Welcome to Tallyhop',

@@ -19,6 +19,7 @@ import {
 import { AccountRows } from './AccountRows';
 import { PreferenceRows } from './PreferenceRows';
 import { t } from './strings';
+import { UnreadableRows } from './UnreadableRows';
 
 interface Props {
   onAdultHome: () => void;
@@ -41,6 +42,7 @@ export function GrownUpSettings({
     <Screen header={<TitleBar title={t('grownUps')} onBack={onBack} />}>
       <Spread>
         <Column>
+          <UnreadableRows />
           <Section title={t('account.title')}>
             <AccountRows onAdultHome={onAdultHome} onSignedOut={onSignedOut} />
           </Section>

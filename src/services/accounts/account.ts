@@ -18,8 +18,10 @@ export const account = storedValue(
       }),
     ),
     handedOver: v.boolean(),
+    /** Who set the PIN. It is kept apart from the PIN, so that it outlasts damage to that record. */
+    pinOwnerId: v.optional(v.nullable(v.string()), null),
   }),
-  { adult: null, handedOver: false },
+  { adult: null, handedOver: false, pinOwnerId: null },
 );
 
 export function useAdult(): Adult | null {

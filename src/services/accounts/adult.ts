@@ -54,6 +54,7 @@ export async function deletePupil(pupilId: string): Promise<void> {
 export async function deleteAccount(): Promise<void> {
   const uid = account.getState().adult?.uid;
   await callAsAdult('deleteAccount', null);
+  if (account.getState().pinOwnerId === uid) account.change({ pinOwnerId: null });
   for (const { id, profile } of players.getState()) {
     if (profile.enrolment && profile.enrolment.guardianId === uid) await sync.forget(id);
   }

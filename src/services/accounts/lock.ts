@@ -1,7 +1,10 @@
 import { create, useStore } from 'zustand';
-import { usePlayers } from '../players/devicePlayers';
+import { Failure } from '../errors';
+import { usePlayers, useUnopenedCount } from '../players/devicePlayers';
+import { reachServer } from '../server/setup';
 import { account } from './account';
 import { signInAdult } from './adult';
+import { isPinLost, pinRecord } from './pin';
 
 const LOCKED = { passed: false, freshSignIn: false };
 
@@ -28,12 +31,19 @@ export function passCheck(): void {
 export function useNeedsCheck(): boolean {
   const passed = useLock((lock) => lock.passed);
   const { handedOver } = useStore(account);
-  return (usePlayers().length > 0 || handedOver) && !passed;
+  const profiles = usePlayers().length + useUnopenedCount();
+  const pinLost = useStore(pinRecord, isPinLost);
+  return (profiles > 0 || handedOver || pinLost) && !passed;
 }
 
 /** A Google sign-in proves more than the PIN does, so it passes the check and may set a new PIN. */
 export async function signInWithGoogle(): Promise<void> {
+  const { pinOwnerId, adult: before } = account.getState();
   const adult = await signInAdult();
+  if (isPinLost() && adult.uid !== (pinOwnerId ?? before?.uid ?? adult.uid)) {
+    await (await reachServer()).signOutAdult();
+    throw new Failure('denied');
+  }
   useLock.setState({ passed: true, freshSignIn: true });
   account.change({ adult });
 }

@@ -4,6 +4,11 @@ import { randomId } from '../random';
 import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
 import { storedValue } from '../storage/storedValue';
+import { account } from './account';
+
+const NO_PIN = { salt: '', hash: null, misses: 0, lockedAt: null };
+/** Stands for the hash of a PIN that can't be read. No digits give it, so the check stays shut. */
+const LOST = 'lost';
 
 /** The grown-ups' PIN. It belongs to the device, and outlasts signing out. */
 export const pinRecord = storedValue(
@@ -15,8 +20,13 @@ export const pinRecord = storedValue(
     misses: field.count,
     lockedAt: v.nullable(field.time),
   }),
-  { salt: '', hash: null, misses: 0, lockedAt: null },
+  NO_PIN,
+  { ifUnreadable: { ...NO_PIN, hash: LOST } },
 );
+
+export function isPinLost({ hash } = pinRecord.getState()): boolean {
+  return hash === LOST;
+}
 
 const MISSES_BEFORE_LOCK = 5;
 const LOCK_MS = 60_000;
@@ -27,6 +37,7 @@ const hashPin = (pin: string, salt: string): Promise<string> =>
 
 export async function savePin(pin: string): Promise<void> {
   const salt = randomId();
+  account.change({ pinOwnerId: account.getState().adult?.uid ?? null });
   pinRecord.change({ salt, hash: await hashPin(pin, salt), misses: 0, lockedAt: null });
 }
 

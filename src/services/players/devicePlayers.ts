@@ -14,3 +14,12 @@ export function usePlayers(): Player[] {
 export function usePlayer(id: string | undefined): Player | undefined {
   return useStore(players, (all) => all.find((player) => player.id === id));
 }
+
+/** Counts those that can't be opened too. */
+export function countProfiles(): number {
+  return players.getState().length + players.unopened.getState().length;
+}
+
+export function useUnopenedCount(): number {
+  return useStore(players.unopened).length;
+}

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
+  isPinLost,
   passCheck,
   pinRecord,
   signOutAdult,
@@ -12,6 +13,7 @@ import {
 import { ScreenInUse } from '@/ui';
 import { RoleChoice } from '../RoleChoice';
 import { GrownUpsCheck } from './GrownUpsCheck';
+import { PinLost } from './PinLost';
 import { PinSetup } from './PinSetup';
 
 interface Props {
@@ -26,6 +28,7 @@ export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
   const needsCheck = useNeedsCheck();
   const adult = useAdult();
   const hasPin = useStore(pinRecord).hash !== null;
+  const pinLost = useStore(pinRecord, isPinLost);
   const freshSignIn = useLock((lock) => lock.freshSignIn);
 
   // An adult let through on an empty device must not be stopped on adding its first profile.
@@ -40,9 +43,9 @@ export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
   }, [leftUnfinished]);
 
   let step: ReactNode = null;
-  if (needsCheck) step = <GrownUpsCheck onBack={onBack} />;
+  if (needsCheck) step = pinLost ? <PinLost onBack={onBack} /> : <GrownUpsCheck onBack={onBack} />;
   else if (adult && !adult.role) step = <RoleChoice />;
-  else if (adult && (freshSignIn || !hasPin)) step = <PinSetup hasPin={hasPin} />;
+  else if (adult && (freshSignIn || !hasPin)) step = <PinSetup hasPin={hasPin && !pinLost} />;
 
   // Once opened, a screen stays mounted while locked, so that nothing typed into it is lost.
   const [opened, setOpened] = useState(false);

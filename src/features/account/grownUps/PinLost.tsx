@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { signInWithGoogle } from '@/services/accounts';
+import { Button, EmptyState, Problem, Screen, TitleBar, useAction } from '@/ui';
+import { t } from '../strings';
+
+/** Takes the place of the check while the stored PIN can't be read. */
+export function PinLost({ onBack }: { onBack: () => void }): ReactNode {
+  const signIn = useAction();
+  return (
+    <Screen header={<TitleBar title={t('check.title')} onBack={onBack} />}>
+      <EmptyState mood="thinking" title={t('lost.title')} detail={t('lost.detail')}>
+        <Problem text={signIn.failure === 'denied' ? t('lost.otherAccount') : signIn.problem} />
+        <Button
+          centered
+          icon="logo-google"
+          label={t('lost.signIn')}
+          busy={signIn.busy}
+          onPress={() => signIn.run(signInWithGoogle)}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
