@@ -12,6 +12,7 @@ export function adding(fact: Fact): Strategy {
 
   if (small === 0) return worked('noChange', fact);
   if (small === 1) return derived('oneMore', fact, fact.b === 1 ? { b: 0 } : { a: 0 });
+  if (big === small && big > 2 && big < 10) return doubling(fact, big);
   if ((small < 10 || big < 20) && spillsOver(big, small, 1)) {
     return worked('makeTen', fact, bridge(big, small, 1));
   }
@@ -27,6 +28,12 @@ export function adding(fact: Fact): Strategy {
   return placeParts(small).length === 1
     ? addingRound(fact, big, small)
     : addingInParts(fact, big, small);
+}
+
+function doubling(fact: Fact, half: number): Strategy {
+  return half <= 5
+    ? worked('countTwos', fact, plus(...copies(half, 2)))
+    : worked('twoFives', fact, plus(5, 5, half - 5, half - 5));
 }
 
 /** `round` is whole tens or whole hundreds. */

@@ -24,10 +24,8 @@ export function dividing(fact: Fact): Strategy {
   if ((a <= 20 && groups <= 5) || (b > 10 && groups <= 3)) {
     return undone('countGroups', fact, plus(...copies(groups, b)));
   }
-  const knownTable = b <= 12 || b === 25;
-  if (b === 10 || groups === 10 || (knownTable && groups < 10)) {
-    return undone('useTimes', fact, times(b, groups));
-  }
+  const inATable = (b <= 12 && groups <= 12) || (b === 25 && groups < 10);
+  if (inATable || b === 10 || groups === 10) return undone('useTimes', fact, times(groups, b));
   if (groups < 10) {
     const [check] = lots(b, groups, handyTens(b));
     return undone('estimate', fact, check);

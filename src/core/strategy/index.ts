@@ -1,2 +1,3 @@
 export type { StrategyKind } from './kinds';
-export { strategyFor } from './strategy';
+export { productGroups } from './multiplying';
+export { hasCounters, strategyFor } from './strategy';

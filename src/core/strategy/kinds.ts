@@ -10,6 +10,12 @@ export type StrategyKind =
   | 'makeTen'
   /** "Use a double": 25 + 26 = 25 + 25 + 1 = 51, 2 × 7 = 7 + 7 = 14 */
   | 'double'
+  /** "Count in twos": 3 + 3 = 2 + 2 + 2 = 6 */
+  | 'countTwos'
+  /** "Two fives, then the rest": 7 + 7 = 5 + 5 + 2 + 2 = 14 */
+  | 'twoFives'
+  /** "Fill up the ten": 7 + 1 + 1 + 1 = 10, so 7 + 3 = 10 */
+  | 'fillTen'
   /** "Look at the ones": 3 + 4 = 7, so 13 + 4 = 17 */
   | 'useOnes'
   /** "Nothing is left": 7 − 7 = 0 */
@@ -34,6 +40,8 @@ export type StrategyKind =
   | 'timesZero'
   /** "It stays the same": 7 × 1 = 7, 7 ÷ 1 = 7 */
   | 'byOne'
+  /** "Ones become tens": 7 × 1 = 7, so 7 × 10 = 70 */
+  | 'timesTen'
   /** "Add equal groups": 3 × 7 = 7 + 7 + 7 = 21 */
   | 'addGroups'
   /** "Double, double again": 4 × 7 = 2 × 7 + 2 × 7 = 14 + 14 = 28 */
@@ -42,7 +50,7 @@ export type StrategyKind =
   | 'halfOfTen'
   /** "Start from five times": 7 × 8 = 5 × 8 + 2 × 8 = 40 + 16 = 56 */
   | 'fromFive'
-  /** "Start from ten times": 9 × 7 = 10 × 7 − 7 = 70 − 7 = 63 */
+  /** "Start from ten times": 9 × 7 = 10 × 7 − 7 = 70 − 7 = 63, and the 11s and 12s */
   | 'fromTen'
   /** "Nothing to share": 0 ÷ 7 = 0 */
   | 'shareNothing'
@@ -50,7 +58,7 @@ export type StrategyKind =
   | 'oneGroup'
   /** "Count the groups": 2 + 2 + 2 = 6, so 6 ÷ 2 = 3 */
   | 'countGroups'
-  /** "Use a times fact": 7 × 8 = 56, so 56 ÷ 7 = 8 */
+  /** "Use a times fact": 8 × 7 = 56, so 56 ÷ 7 = 8 */
   | 'useTimes'
   /** "Guess, then check": 50 × 8 + 4 × 8 = 432, so 432 ÷ 54 = 8 */
   | 'estimate'

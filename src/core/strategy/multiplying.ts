@@ -2,15 +2,30 @@ import type { Fact } from '../arithmetic';
 import { gapTo } from './places';
 import { copies, derived, minus, over, plus, times, worked, type Strategy } from './writing';
 
-/** Thinks of the smaller number as the rows, as the counters beside it do. */
+const MOST_FIVES_COUNTED = 6;
+
+/** A product as equal groups, for its words and its picture: a few large ones, or else fives. */
+export function productGroups({ a, b }: Fact): { rows: number; each: number } {
+  const [smaller, larger] = [Math.min(a, b), Math.max(a, b)];
+  const inFives = smaller === 5 && larger <= MOST_FIVES_COUNTED;
+  return inFives ? { rows: larger, each: smaller } : { rows: smaller, each: larger };
+}
+
 export function multiplying(fact: Fact): Strategy {
-  const rows = Math.min(fact.a, fact.b);
-  const each = Math.max(fact.a, fact.b);
+  const { rows, each } = productGroups(fact);
 
   if (rows === 0) return worked('timesZero', fact);
   if (rows === 1) return worked('byOne', fact);
-  if (each <= 10 && rows <= 3) {
-    return worked(rows === 2 ? 'double' : 'addGroups', fact, plus(...copies(rows, each)));
+  if (rows === 2 && each <= 12) return worked('double', fact, plus(each, each));
+  if (each === 5 || (rows === 3 && each <= 10)) {
+    return worked('addGroups', fact, plus(...copies(rows, each)));
+  }
+  if (each === 10 || rows === 10) {
+    return derived('timesTen', fact, fact.b === 10 ? { b: 1 } : { a: 1 });
+  }
+  if (each === 11 || each === 12) {
+    // Eleven lots are one step from ten, where twelve are two.
+    return worked('fromTen', fact, ...(rows === 11 ? lots(11, each, 10) : lots(each, rows, 10)));
   }
   if (each % 10 === 0) {
     return derived('easierFact', fact, fact.b === each ? { b: each / 10 } : { a: each / 10 });
@@ -24,9 +39,6 @@ export function multiplying(fact: Fact): Strategy {
 
 /** Both numbers are from 4 to 9. */
 function fromTables(fact: Fact, rows: number, each: number): Strategy {
-  if (each === 5 || (rows === 5 && each === 6)) {
-    return worked('addGroups', fact, plus(...copies((rows * each) / 5, 5)));
-  }
   if (each === 9) return worked('fromTen', fact, ...lots(9, rows, 10));
   if (rows === 4) return worked('doubleTwice', fact, ...lots(4, each, 2));
   if (rows === 5) return worked('halfOfTen', fact, over(times(10, each), 2), over(10 * each, 2));

@@ -60,7 +60,7 @@ function sharedPart(a: number, b: number): number {
 }
 
 /** Hops from the smaller number to the larger, resting at a multiple of `unit` on the way. */
-function countingUp(fact: Fact, unit: number): Strategy {
+export function countingUp(fact: Fact, unit: number): Strategy {
   const gap = fact.a - fact.b;
   const firstHop = gapTo(fact.b, unit);
   const hops = firstHop > 0 && firstHop < gap ? [firstHop, gap - firstHop] : [gap];

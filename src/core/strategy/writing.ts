@@ -1,4 +1,4 @@
-import { factText, SIGNS, solve, type Fact, type Op } from '../arithmetic';
+import { equationText, factText, SIGNS, solve, type Fact, type Op } from '../arithmetic';
 import type { StrategyKind } from './kinds';
 
 export interface Strategy {
@@ -23,6 +23,7 @@ export function copies(count: number, value: number): number[] {
 }
 
 function equation(fact: Fact, ...working: string[]): string {
+  if (fact.gap) return equationText(fact, solve(fact));
   return [factText(fact), ...working, solve(fact)].join(' = ');
 }
 

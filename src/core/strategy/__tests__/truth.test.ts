@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { strategyFor } from '..';
-import { factText, LEVELS, OPS } from '../../arithmetic';
+import { LEVELS, OPS } from '../../arithmetic';
 import { dealQuestions } from '../../dealing';
-import { isGiveaway } from '../../dealing/__tests__/curriculum';
+import { answerTo, isGiveaway } from '../../dealing/__tests__/curriculum';
+import { LESSONS } from '../../dealing/__tests__/lessons';
 
 const EXPRESSION = '(0|[1-9]\\d*)( [+−×÷] (0|[1-9]\\d*))*';
 const EQUATION = new RegExp(`^${EXPRESSION}( = ${EXPRESSION})+$`);
@@ -29,15 +30,17 @@ function faultsOf(question) {
   const equations = steps.map((step) => step.split(' = '));
   const sides = equations.flat();
   const conclusion = equations.at(-1);
-  const asked = factText(question);
-  const turned = factText({ ...question, a: question.b, b: question.a });
+  const { a, op, b, gap } = question;
+  const sign = { add: '+', sub: '−', mul: '×', div: '÷' }[op];
+  const [asked, result] = gap ? [`${b} + ${a - b}`, a] : [`${a} ${sign} ${b}`, answerTo(question)];
+  const turned = `${b} ${sign} ${a}`;
 
   const checks = {
     'is one or two plain equations': steps.length <= 2 && steps.every((s) => EQUATION.test(s)),
     'is true': equations.every((all) => new Set(all.map((s) => numbersMet(s).at(-1))).size === 1),
     'meets no negative or fraction': sides.flatMap(numbersMet).every((n) => n >= 0 && n % 1 === 0),
     'leads from the question to its answer':
-      conclusion[0] === asked && conclusion.at(-1) === `${question.expected}`,
+      conclusion[0] === asked && conclusion.at(-1) === `${result}`,
     'says more than the question':
       isGiveaway(question) || sides.some((s) => s.includes(' ') && s !== asked && s !== turned),
     'has no idle step': !conclusion.slice(1, -1).some((s) => s === asked || /\b0\b/.test(s)),
@@ -63,4 +66,12 @@ describe.each(LEVELS)('level %i', (level) => {
       { seed: 7, numRuns: 8 },
     );
   });
+});
+
+test.each(Object.keys(LESSONS))('every correction in %s is short, true working', (id) => {
+  for (const seed of [1, 2, 3]) {
+    const deal = dealQuestions({ operation: 'mixed', level: 1, skills: [id], count: 400, seed });
+    const different = new Map(deal.map((question) => [`${question.a} ${question.b}`, question]));
+    expect([...different.values()].flatMap(faultsOf)).toEqual([]);
+  }
 });

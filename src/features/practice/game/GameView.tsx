@@ -81,7 +81,6 @@ export function GameView({
             <>
               <WorkingOut
                 question={shownQuestion(loop)}
-                level={loop.round.level}
                 width={padSize.width ?? width - space.xl}
               />
               <Button

@@ -1,25 +1,23 @@
 import type { ReactNode } from 'react';
-import { strategyFor, type Level, type Question } from '@/core';
+import { hasCounters, strategyFor, type Question } from '@/core';
 import { Card, fitFigures, Picture, Row, space, Txt, useViewport } from '@/ui';
 import { t } from '../strings';
 import { Counters } from './Counters';
+import { strategyName } from './strategyNames';
 
 interface Props {
   question: Question;
-  level: Level;
   width: number;
 }
-
-const LAST_LEVEL_WITH_COUNTERS = 2;
 
 // A long line breaks before an equals sign: never inside a sum, nor just before the answer.
 const keepSumsWhole = (equation: string): string => equation.replace(/ (?!=.*=)/g, '\u00A0');
 
 /** One way to work the question out in your head. */
-export function WorkingOut({ question, level, width }: Props): ReactNode {
+export function WorkingOut({ question, width }: Props): ReactNode {
   const { tablet, sideways, height } = useViewport();
   const { kind, steps } = strategyFor(question);
-  const drawn = level <= LAST_LEVEL_WITH_COUNTERS;
+  const drawn = hasCounters(question);
   const zoom = tablet ? 1.15 : height < (sideways ? 360 : 700) ? 0.85 : 1;
   const line = steps.map(keepSumsWhole).join(t('game.so').replace(' ', '\n'));
   const fitted = line.split(/[ \n]/).map((piece) => fitFigures(piece, 'figure', width - space.xl));
@@ -29,7 +27,7 @@ export function WorkingOut({ question, level, width }: Props): ReactNode {
       <Row>
         <Picture name="bulb" size={28 * zoom} />
         <Txt look="title" zoom={zoom}>
-          {t(`strategy.${kind}`)}
+          {strategyName(kind)}
         </Txt>
       </Row>
       {drawn && <Counters question={question} zoom={tablet ? 1.5 : 1.15} />}

@@ -1,4 +1,4 @@
-import type { Question } from '@/core';
+import { productGroups, strategyFor, type Question } from '@/core';
 
 /** A picture of a sum, measured in counters' widths. */
 export interface CounterLayout {
@@ -12,30 +12,58 @@ export type CounterKind = 'first' | 'second' | 'takenAway' | 'empty';
 
 const GAP = 0.45;
 
-export function layCounters({ a, op, b, expected }: Question): CounterLayout {
-  const [smaller, larger] = [Math.min(a, b), Math.max(a, b)];
+/** Follows the question's strategy, so that the picture shows what the words say. */
+export function layCounters(question: Question, solved = true): CounterLayout {
+  const { op, b, expected, gap } = question;
+  if (gap) return tenFrames([b, 'first'], [expected, solved ? 'second' : 'empty']);
   switch (op) {
     case 'add':
-      return tenFrames(larger, 'second', smaller);
+      return added(question);
     case 'sub':
-      return tenFrames(expected, 'takenAway', b);
-    case 'mul':
-      return equalGroups(smaller, larger);
+      return takenAway(question);
+    case 'mul': {
+      const { rows, each } = productGroups(question);
+      return equalGroups(rows, each);
+    }
     case 'div':
       return equalGroups(expected, b);
   }
 }
 
-function tenFrames(plain: number, kind: CounterKind, marked: number): CounterLayout {
-  const frames = Math.max(1, Math.ceil((plain + marked) / 10));
-  return grid({ frames, perLine: Math.min(frames, 2), across: 5, down: 2 }, (place) =>
-    place < plain ? 'first' : place < plain + marked ? kind : 'empty',
-  );
+function added(question: Question): CounterLayout {
+  const { a, b } = question;
+  switch (strategyFor(question).kind) {
+    case 'countTwos':
+      return tenFrames([a, 'first'], [5 - a, 'empty'], [b, 'second']);
+    case 'twoFives':
+      return tenFrames([a, 'first'], [10 - a, 'empty'], [b, 'second']);
+    default:
+      return tenFrames([Math.max(a, b), 'first'], [Math.min(a, b), 'second']);
+  }
+}
+
+function takenAway(question: Question): CounterLayout {
+  const { b, expected } = question;
+  switch (strategyFor(question).kind) {
+    case 'countUp':
+      return tenFrames([b, 'takenAway'], [expected, 'first']);
+    case 'partition':
+      return tenFrames([10, 'takenAway'], [expected, 'first'], [b - 10, 'takenAway']);
+    default:
+      return tenFrames([expected, 'first'], [b, 'takenAway']);
+  }
+}
+
+function tenFrames(...runs: [count: number, kind: CounterKind][]): CounterLayout {
+  const kinds = runs.flatMap(([count, kind]) => Array<CounterKind>(count).fill(kind));
+  const frames = Math.max(1, Math.ceil(kinds.length / 10));
+  const shape = { frames, perLine: Math.min(frames, 2), across: 5, down: 2 };
+  return grid(shape, (place) => kinds[place] ?? 'empty');
 }
 
 // Many small groups stand side by side, since the room for the picture is wide and low.
 function equalGroups(groups: number, each: number): CounterLayout {
-  if (groups === 0) return tenFrames(0, 'empty', 0);
+  if (groups === 0) return tenFrames();
   if (groups === 1 && each > 10) {
     return grid({ frames: 1, perLine: 1, across: 10, down: 2 }, (place) =>
       place < each ? 'first' : 'empty',

@@ -1,0 +1,19 @@
+import type { Fact } from '../arithmetic';
+import { countingUp } from './subtracting';
+import { copies, derived, plus, undone, type Strategy } from './writing';
+
+/** A gap question, such as `6 + ? = 10`, is always worked upwards from the number that is there. */
+export function filling(fact: Fact): Strategy {
+  const { a: total, b: start } = fact;
+  const missing = total - start;
+
+  if (total === 10) {
+    if (missing === 1) return derived('oneLess', fact, { gap: undefined, b: 1 });
+    // The rest of the ten-frame's top row and then all of its bottom row, or else space by space.
+    const spaces = start < 5 ? [5 - start, 5] : copies(missing, 1);
+    return undone('fillTen', fact, plus(start, ...spaces));
+  }
+  if (start % 10 === 0) return derived('easierFact', fact, { a: total / 10, b: start / 10 });
+  if (missing < 10) return derived('useOnes', fact, { a: 10, b: start % 10 });
+  return countingUp(fact, 10);
+}

@@ -1,0 +1,38 @@
+import type { StrategyKind } from '@/core';
+import { addStrings } from '@/ui';
+
+/** The heading of each way to work a question out. */
+export const strategyName = addStrings<Record<StrategyKind, string>>('strategies', {
+  noChange: 'Zero changes nothing',
+  oneMore: 'Just one more',
+  countOn: 'Start big, count on',
+  makeTen: 'Make ten first',
+  double: 'Use a double',
+  countTwos: 'Count in twos',
+  twoFives: 'Two fives, then the rest',
+  fillTen: 'Fill up the ten',
+  useOnes: 'Look at the ones',
+  takeAll: 'Nothing is left',
+  oneLess: 'Just one less',
+  countBack: 'Count back',
+  countUp: 'Count up the gap',
+  backToTen: 'Hop back to a ten',
+  crossHundred: 'Hop past the hundred',
+  easierFact: 'Use an easier fact',
+  roundAndAdjust: 'Round it, then fix it',
+  partition: 'Split it into parts',
+  timesZero: 'Times 0 is always 0',
+  byOne: 'It stays the same',
+  timesTen: 'Ones become tens',
+  addGroups: 'Add equal groups',
+  doubleTwice: 'Double, double again',
+  halfOfTen: 'Half of ten times',
+  fromFive: 'Start from five times',
+  fromTen: 'Start from ten times',
+  shareNothing: 'Nothing to share',
+  oneGroup: 'It fits just once',
+  countGroups: 'Count the groups',
+  useTimes: 'Use a times fact',
+  estimate: 'Guess, then check',
+  chunk: 'Share it in chunks',
+});
