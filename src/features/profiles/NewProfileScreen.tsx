@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { leastUsedAvatar } from '@/core';
-import { players, type Identity } from '@/services/players';
+import { players, type Identity, type Player } from '@/services/players';
 import { randomId } from '@/services/random';
 import {
   Avatar,
@@ -20,13 +20,15 @@ import {
 import { AvatarGrid } from './AvatarGrid';
 import { CodeField, NicknameField } from './fields';
 import { t } from './strings';
+import { twinProblem } from './twins';
 import { usePupilForm } from './usePupilForm';
 
 interface Props {
   title: string;
   submitLabel?: string;
   withCode?: boolean;
-  starting?: Identity;
+  /** The player whom the form is about, where there is one already. */
+  starting?: Player;
   /** `requestId` stays the same however often the form is sent. */
   onSubmit: (identity: Identity, more: { code: string; requestId: string }) => Promise<unknown>;
   onBack: () => void;
@@ -43,17 +45,21 @@ export function NewProfileScreen({
 }: Props): ReactNode {
   const { height, tablet } = useViewport();
   const scroller = useRef<ScrollView>(null);
-  const form = usePupilForm(withCode, starting?.nickname);
+  const form = usePupilForm(withCode, starting?.profile.nickname);
+  const [refused, setRefused] = useState<Identity | null>(null);
   const [requestId] = useState(randomId);
   const [avatarId, setAvatarId] = useState(
     () =>
-      starting?.avatarId ??
+      starting?.profile.avatarId ??
       leastUsedAvatar(players.getState().map(({ profile }) => profile.avatarId)),
   );
+  const typed = { nickname: form.nickname.value, avatarId };
+  const stillRefused = refused?.nickname === typed.nickname && refused.avatarId === avatarId;
 
   function submit(): void {
     // The fields, and so their errors, may have scrolled away above the pictures.
     scroller.current?.scrollTo({ y: 0 });
+    if (twinProblem(typed, starting?.id)) return setRefused(typed);
     form.send(({ nickname, code }) => onSubmit({ nickname, avatarId }, { code, requestId }));
   }
 
@@ -64,7 +70,7 @@ export function NewProfileScreen({
       header={<TitleBar title={title} onBack={onBack} />}
       footer={
         <>
-          <Problem text={form.problem} />
+          <Problem text={stillRefused ? twinProblem(typed, starting?.id) : form.problem} />
           <Button
             centered
             icon="checkmark-circle"

@@ -5,5 +5,6 @@ export { NewProfileScreen } from './NewProfileScreen';
 export { PickerScreen } from './PickerScreen';
 export { HomePlayerScreen, JoinScreen } from './pupilScreens';
 export { DeleteProfile, RemoveProfileScreen } from './RemoveProfileScreen';
+export { twinProblem } from './twins';
 export { usePupilForm } from './usePupilForm';
 export { WelcomeScreen } from './WelcomeScreen';

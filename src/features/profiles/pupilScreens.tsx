@@ -31,7 +31,7 @@ export function JoinScreen({
     <NewProfileScreen
       title={t('form.join')}
       withCode
-      starting={player?.profile}
+      starting={player}
       onBack={onBack}
       onSubmit={async (identity, { code, requestId }) =>
         onReady(

@@ -22,6 +22,7 @@ export const t = addStrings('profiles', {
     nickname: 'First name or nickname',
     avatar: 'Pick a picture',
     go: "Let's go",
+    twin: '{{name}} is here already, with that picture. For another {{name}}, pick a different picture.',
   },
   nickname: {
     empty: 'Type a first name or a nickname.',

@@ -38,6 +38,14 @@ export function serverGames(records: () => Promise<PupilRecords>): GameSource {
   };
 }
 
+/** A game left with no answer is no part of the history, so older ones make up the count. */
+async function playedGames(source: GameSource, count: number, extra = 0): Promise<HistoryLine[]> {
+  const lines = await source(count + extra);
+  const played = lines.filter(({ answered }) => answered > 0);
+  const enough = played.length >= count || lines.length < count + extra;
+  return enough ? played : playedGames(source, count, 2 * (lines.length - played.length));
+}
+
 /** Reports the newest `count` games of all sources together, again as each source answers. */
 export async function mergeHistory(
   sources: GameSource[],
@@ -51,7 +59,7 @@ export async function mergeHistory(
   await Promise.all(
     sources.map(async (source) => {
       try {
-        for (const line of await source(count))
+        for (const line of await playedGames(source, count))
           byId.set(line.id, { ...byId.get(line.id), ...line });
       } catch (error) {
         failure = reasonOf(error);

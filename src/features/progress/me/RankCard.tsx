@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nextRankGoal } from '@/core';
-import { AvatarGrid } from '@/features/profiles';
+import { AvatarGrid, twinProblem } from '@/features/profiles';
 import { players, type Player } from '@/services/players';
 import {
   Avatar,
@@ -12,6 +12,7 @@ import {
   RankPicture,
   RoundButton,
   Row,
+  showToast,
   Txt,
   words,
 } from '@/ui';
@@ -69,7 +70,9 @@ export function RankCard({ player: { id, profile, ledger } }: { player: Player }
             columns={4}
             chosen={profile.avatarId}
             onChoose={(avatarId) => {
-              players.changeAvatar(id, avatarId);
+              const twin = twinProblem({ ...profile, avatarId }, id);
+              if (twin) showToast(twin, 'bad');
+              else players.changeAvatar(id, avatarId);
               setEditing(false);
             }}
           />
