@@ -29,7 +29,7 @@ export function WeekRow({ week, today }: Props): ReactNode {
       {week.map(({ day, hopped }, place) => (
         <Column key={day} gap="none" style={styles.day}>
           <Column center style={[styles.dot, hopped && styles.hopped, day === today && styles.today]}>
-            {hopped && <Lily width={DOT * 0.72} />}
+            {hopped && <Lily size={DOT * 0.72} />}
           </Column>
           <Txt look="tag" soft={day !== today} center zoom={1}>
             {t('week.initials').charAt(place)}
