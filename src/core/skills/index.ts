@@ -1,3 +1,4 @@
+export * from './chart';
 export {
   factsOf,
   isSkillId,

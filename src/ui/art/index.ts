@@ -10,5 +10,6 @@ export type { PictureName } from './pictures';
 export { Lily, LilyPad, Reeds } from './plants';
 export { Pond } from './Pond';
 export { PondScenery } from './PondScenery';
+export { Flotsam, River } from './River';
 export { STRETCH_LOOKS } from './stretchLooks';
 export { Wash } from './Wash';

@@ -17,7 +17,9 @@ const DOT = 34;
 
 /** This week's hops. A day with one has a lily, and a day without is only an empty dot. */
 export function WeekRow({ week, today }: Props): ReactNode {
-  const days = week.filter(({ hopped }) => hopped).map(({ day }) => formatDay(day, { weekday: 'long' }));
+  const days = week
+    .filter(({ hopped }) => hopped)
+    .map(({ day }) => formatDay(day, { weekday: 'long' }));
   return (
     <Row
       accessible
@@ -28,7 +30,10 @@ export function WeekRow({ week, today }: Props): ReactNode {
     >
       {week.map(({ day, hopped }, place) => (
         <Column key={day} gap="none" style={styles.day}>
-          <Column center style={[styles.dot, hopped && styles.hopped, day === today && styles.today]}>
+          <Column
+            center
+            style={[styles.dot, hopped && styles.hopped, day === today && styles.today]}
+          >
             {hopped && <Lily size={DOT * 0.72} />}
           </Column>
           <Txt look="tag" soft={day !== today} center zoom={1}>

@@ -13,6 +13,8 @@ interface Props {
   /** The title holds a user's own text, so it is set in the fuller font. */
   named?: boolean;
   onClose: () => void;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,7 +25,7 @@ export const ScreenInUse = createContext(true);
  * Open while mounted. iOS can't present a modal while another is leaving, so a flow of several
  * steps keeps one Dialog mounted and changes what is in it.
  */
-export function Dialog({ title, named, onClose, children }: Props): ReactNode {
+export function Dialog({ title, named, onClose, footer, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   if (!use(ScreenInUse)) return null;
   return (
@@ -55,6 +57,7 @@ export function Dialog({ title, named, onClose, children }: Props): ReactNode {
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.body}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <TapShield />

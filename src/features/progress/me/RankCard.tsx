@@ -72,7 +72,7 @@ export function RankCard({ player: { id, profile, ledger } }: { player: Player }
             onChoose={(avatarId) => {
               const twin = twinProblem({ ...profile, avatarId }, id);
               if (twin) showToast(twin, 'bad');
-              else players.changeAvatar(id, avatarId);
+              else players.choose(id, { avatarId });
               setEditing(false);
             }}
           />

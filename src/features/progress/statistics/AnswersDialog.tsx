@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { equationText, topicLabel, type Answer } from '@/core';
+import { equationText, type Answer } from '@/core';
 import { once, useLive, type HistoryLine, type PupilRecords } from '@/services/server';
 import { Card, Dialog, Row, Tag, Txt, Waiting } from '@/ui';
 import { t } from '../strings';
+import { gameName } from './gameText';
 
 interface Props {
   line: HistoryLine;
@@ -18,7 +19,7 @@ export function AnswersDialog({ line, about, records, onClose }: Props): ReactNo
   const answers = line.answers ?? fetched.value;
 
   return (
-    <Dialog title={topicLabel(line)} onClose={onClose}>
+    <Dialog title={gameName(line)} onClose={onClose}>
       <Row>
         <Txt look="small" soft grow>
           {about}

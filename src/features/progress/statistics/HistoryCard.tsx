@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { shownOperation, topicLabel, type Day } from '@/core';
+import { shownOperation } from '@/core';
 import { mergeHistory, type GameSource, type History } from '@/services/players';
 import { useOnline, type HistoryLine, type PupilRecords } from '@/services/server';
 import {
   Card,
   Column,
-  dayText,
   Loading,
   OperationWell,
   PillButton,
@@ -20,6 +19,7 @@ import {
 } from '@/ui';
 import { t } from '../strings';
 import { AnswersDialog } from './AnswersDialog';
+import { aboutGame, gameName } from './gameText';
 
 export interface HistoryProps {
   /** A new array reads the history afresh. */
@@ -86,18 +86,8 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
   );
 }
 
-function aboutGame({ day, type, taskTitle, taskDeleted, status }: HistoryLine, today: Day): string {
-  const kind =
-    taskTitle === null
-      ? t(`history.${type}`)
-      : t(taskDeleted ? 'history.deletedTask' : 'history.namedTask', { title: taskTitle });
-  return [dayText(day, today), kind, status === 'abandoned' && t('history.abandoned')]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void }): ReactNode {
-  const [topic, about] = [topicLabel(line), aboutGame(line, useToday())];
+  const [topic, about] = [gameName(line), aboutGame(line, useToday())];
   const score = words('outOf', { part: line.correct, whole: line.answered });
   return (
     <Tappable

@@ -1,0 +1,21 @@
+import { topicLabel, type Day } from '@/core';
+import type { HistoryLine } from '@/services/server';
+import { dayText } from '@/ui';
+import { t } from '../strings';
+
+/** A hop or a replay asks whatever the pupil needs, so no topic describes it. */
+export function gameName(line: HistoryLine): string {
+  const { format } = line;
+  return format === 'hop' || format === 'review' ? t(`history.${format}`) : topicLabel(line);
+}
+
+export function aboutGame(line: HistoryLine, today: Day): string {
+  const { taskTitle: title, answered, questionCount } = line;
+  const kind =
+    title === null
+      ? t(`history.${line.type}`)
+      : t(line.taskDeleted ? 'history.deletedTask' : 'history.namedTask', { title });
+  // Free play has no length to fall short of.
+  const stopped = answered < questionCount && t('history.stopped', { answered, questionCount });
+  return [dayText(line.day, today), kind, stopped].filter(Boolean).join(' · ');
+}
