@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { topicLabel, upNext, type Operation, type Suggestion } from '@/core';
-import { startPractice, startReview, startTask } from '@/features/practice';
+import { startHop, startTask } from '@/features/practice';
 import type { PupilTask } from '@/features/tasks';
 import type { Player } from '@/services/players';
 import {
@@ -14,6 +14,7 @@ import {
   PondScene,
   Row,
   Txt,
+  useToday,
   useViewport,
   words,
 } from '@/ui';
@@ -52,18 +53,12 @@ function toOffer(playerId: string, next: Suggestion<PupilTask>): Offer {
         start: () => startTask(playerId, next.task),
       };
     }
-    case 'tricky':
+    case 'hop':
       return {
-        title: t('tricky'),
-        why: t('upNext.tricky', { count: next.review.questions.length }),
-        start: () => startReview(playerId, next.review),
-      };
-    default:
-      return {
-        operation: next.settings.operation,
-        title: topicLabel(next.settings),
-        why: t(`upNext.${next.kind}`),
-        start: () => startPractice(playerId, next.settings),
+        operation: next.skill.operation,
+        title: t('upNext.hop'),
+        why: next.skill.name,
+        start: () => startHop(playerId),
       };
   }
 }
@@ -74,13 +69,14 @@ export function UpNextCard({
   onStarted,
 }: Props): ReactNode {
   const { tablet, sideways, tight, height } = useViewport();
+  const today = useToday();
   const insets = useSafeAreaInsets();
   // The frog shows where the tiles, and any row of tasks due, still fit below.
   const withScene = tablet || height - insets.top - insets.bottom >= (task ? 810 : 740);
   const wellSize = tight ? 56 : 72;
   const { operation, title, why, start } = toOffer(
     id,
-    upNext({ round, task, lastSettings: profile.lastSettings, summary: ledger.summary }),
+    upNext({ round, task, startSkill: profile.startSkill, today, summary: ledger.summary }),
   );
 
   return (

@@ -15,9 +15,7 @@ export const t = addStrings('home', {
     carryOn: 'Carry on',
     resume: 'You were on question {{number}}',
     task: 'Your task · {{due}}',
-    tricky: '{{count}} facts to fix',
-    again: 'Just like last time',
-    first: 'A good place to start',
+    hop: 'Daily hop',
   },
   noClass: {
     tasks: 'Tasks come from your teacher',

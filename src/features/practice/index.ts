@@ -4,4 +4,4 @@ export { useLoop } from './game/useLoop';
 export { ResultsLayout } from './results/ResultsLayout';
 export { ResultsScreen } from './results/ResultsScreen';
 export { SetupScreen } from './setup/SetupScreen';
-export { startPractice, startReview, startTask } from './start';
+export { startHop, startPractice, startReview, startTask } from './start';

@@ -1,10 +1,27 @@
-import { planPractice, planReview, planTask, type PlaySettings, type Review } from '@/core';
+import {
+  localDay,
+  planHop,
+  planPractice,
+  planReview,
+  planTask,
+  type PlaySettings,
+  type Review,
+} from '@/core';
+import { deviceClock } from '@/services/clock';
 import { players } from '@/services/players';
 import { randomSeed } from '@/services/random';
 
 export function startPractice(playerId: string, settings: PlaySettings): void {
   players.changeProfile(playerId, { lastSettings: settings });
   players.startRound(playerId, planPractice(settings, randomSeed()));
+}
+
+export function startHop(playerId: string): void {
+  const player = players.find(playerId);
+  if (!player) return;
+  const { recall } = player.ledger.summary;
+  const today = localDay(deviceClock.now());
+  players.startRound(playerId, planHop(recall, player.profile.startSkill, today, randomSeed()));
 }
 
 export function startReview(playerId: string, review: Review): void {
