@@ -47,7 +47,6 @@ export * from './text/strings';
 export * from './text/Txt';
 export * from './text/words';
 export * from './tokens';
-export * from './topic/levelPickers';
 export * from './topic/TopicPicker';
 export * from './topic/UpdateNeeded';
 export { TapShield } from './controls/TapShield';

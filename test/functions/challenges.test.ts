@@ -54,6 +54,19 @@ describe('inviting', () => {
     expect(await challenges()).toHaveLength(1);
   });
 
+  test('with a focus needs known skills, and a device that will deal them to accept it', async () => {
+    const focusing = (skills) =>
+      call(ana, 'sendInvite', { toPupil: ben.uid, operation: 'add', level: 1, skills });
+    expect(await outcome(focusing(['times-7', 'times-13']))).toBe('unknownSkill');
+    expect(await outcome(focusing(Array(31).fill('times-7')))).toBe('tooManySkills');
+
+    const { challengeId, challenge } = await focusing(['divide-7', 'times-3', 'times-3']);
+    const skills = ['times-3', 'divide-7'];
+    expect(challenge).toMatchObject({ operation: 'mixed', level: 4, skills });
+    expect(await outcome(call(ben, 'acceptInvite', { challengeId }))).toBe('badInput');
+    expect((await call(ben, 'acceptInvite', { challengeId, skills })).challenge.state).toBe('live');
+  });
+
   test('takes a free inviter and a classmate who is there', async () => {
     const [cy, outsider] = [await oak.enrol('Cy'), await (await newClass()).enrol('Di')];
     await goOnline(outsider);

@@ -29,6 +29,7 @@ test.each([
   ['a game from a clock at 1970', sampleGame('1', { finishedAt: 0 })],
   ['a game from a clock years ahead', sampleGame('1', { finishedAt: Date.UTC(2099, 0) })],
   ['a game of a deleted task', sampleGame('1', { type: 'task', taskId: 'gone', taskTitle: 'Old' })],
+  ['a game with a focus', sampleGame('1', { skills: ['times-7', 'divide-7'] })],
   ['a Daily hop', sampleGame('1', { format: 'hop' })],
   ['a challenge game', sampleGame('1', { type: 'challenge', challengeId: 'race' })],
 ])('%s is accepted', async (_, game) => {
@@ -70,6 +71,7 @@ test.each([
       { correct: 3 },
       { questionCount: 401 },
       { level: 7 },
+      { skills: ['times-13'] },
       { day: '__proto__' },
       { taskId: 'bonds' },
       { type: 'task', taskId: 'a/b', taskTitle: 'Path' },

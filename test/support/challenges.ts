@@ -17,7 +17,7 @@ export async function startChallenge(from, to) {
   // The emulator can miss an invite that lands while the client's listener is still opening.
   if (!to.client.getState().challenge) await seen(to.own.watchLatestChallenge);
   await from.client.invite(to.pupilId, { operation: 'mul', level: 3 });
-  await to.client.answer('acceptInvite', (await challengeWhen(to, 'invited')).id);
+  await to.client.accept(await challengeWhen(to, 'invited'));
   return challengeWhen(from, 'live');
 }
 

@@ -4,8 +4,9 @@ import {
   INVITE_MS,
   isChallengeActive,
   isInLobby,
-  LEVELS,
-  OPERATIONS,
+  topicFields,
+  topicOf,
+  topicProblem,
   type ChallengeDoc,
   type ChallengeReply,
 } from '@/core';
@@ -16,12 +17,10 @@ import { settleOverdue } from './settling';
 
 export const sendInvite: Handler<'sendInvite'> = {
   callers: ['pupil'],
-  input: v.strictObject({
-    toPupil: id,
-    operation: v.picklist(OPERATIONS),
-    level: v.picklist(LEVELS),
-  }),
-  async run({ toPupil, operation, level }, { uid: fromPupil, clock }) {
+  input: v.strictObject({ toPupil: id, ...topicFields }),
+  async run({ toPupil, ...topic }, { uid: fromPupil, clock }) {
+    const problem = topicProblem(topic);
+    if (problem) refuse(problem);
     if (toPupil === fromPupil) refuse('notClassmates');
     // A challenge that everyone walked away from must not keep its players busy.
     await Promise.all([settleOverdue(clock, fromPupil), settleOverdue(clock, toPupil)]);
@@ -44,8 +43,7 @@ export const sendInvite: Handler<'sendInvite'> = {
         toPupil,
         players: [fromPupil, toPupil],
         faces: { [fromPupil]: faceOf(from), [toPupil]: faceOf(to) },
-        operation,
-        level,
+        ...topicOf(topic),
         state: 'invited',
         createdAt: now,
         expiresAt: now + INVITE_MS,

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { CHALLENGE_COUNTDOWN_MS, CHALLENGE_MS, opponentOf } from '@/core';
+import { CHALLENGE_COUNTDOWN_MS, CHALLENGE_MS, opponentOf, topicFields } from '@/core';
 import { ANYONE, refuse, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { playersOf } from '../platform/store';
@@ -26,7 +26,7 @@ function answeringInvite(side: 'fromPupil' | 'toPupil', move: Move): Handler<'se
   });
 }
 
-export const acceptInvite = answeringInvite('toPupil', ({ challengeId, challenge, now, batch }) => {
+const begin: Move = ({ challengeId, challenge, now, batch }) => {
   const unstarted = {
     answered: 0,
     correct: 0,
@@ -37,7 +37,18 @@ export const acceptInvite = answeringInvite('toPupil', ({ challengeId, challenge
     batch.set(playersOf(challengeId).doc(pupilId), unstarted);
   const startsAt = now + CHALLENGE_COUNTDOWN_MS;
   return { state: 'live', seed: randomInt(2 ** 32), startsAt, endsAt: startsAt + CHALLENGE_MS };
-});
+};
+
+export const acceptInvite: Handler<'acceptInvite'> = {
+  callers: ['pupil'],
+  input: v.strictObject({ challengeId: id, skills: topicFields.skills }),
+  run({ challengeId, skills = [] }, context) {
+    const accepting = answeringInvite('toPupil', (turn) =>
+      String(skills) === String(turn.challenge.skills ?? []) ? begin(turn) : refuse('badInput'),
+    );
+    return accepting.run({ challengeId }, context);
+  },
+};
 
 export const declineInvite = answeringInvite('toPupil', () => DECLINED);
 export const cancelInvite = answeringInvite('fromPupil', () => WITHDRAWN);

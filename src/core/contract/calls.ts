@@ -1,6 +1,6 @@
-import type { Level, Operation } from '../arithmetic';
 import type { AvatarId } from '../avatars';
 import type { Summary } from '../progress';
+import type { Topic } from '../topic';
 import type {
   AdultDoc,
   AdultRole,
@@ -92,8 +92,9 @@ export interface Calls {
 
   serverTime: Call<null, { now: number }>;
   /** If the two already share an active challenge, whoever sent it, the reply is that one. */
-  sendInvite: Call<{ toPupil: string; operation: Operation; level: Level }, ChallengeReply>;
-  acceptInvite: ChallengeCall;
+  sendInvite: Call<{ toPupil: string } & Topic, ChallengeReply>;
+  /** The device repeats a challenge's focus, to show that it will deal the same questions. */
+  acceptInvite: Call<{ challengeId: string } & Pick<Topic, 'skills'>, ChallengeReply>;
   declineInvite: ChallengeCall;
   /** Takes an invite back. One that was accepted meanwhile stays live. */
   cancelInvite: ChallengeCall;

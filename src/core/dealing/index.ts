@@ -1,2 +1,1 @@
 export { dealQuestions, MOST_ANSWERS } from './deal';
-export { tablesFor } from '../skills/levels';

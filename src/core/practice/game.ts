@@ -1,6 +1,7 @@
-import type { Level, Operation, Question } from '../arithmetic';
+import type { Question } from '../arithmetic';
 import { localDay, type Day } from '../days';
 import { HOP_LENGTH, hopQuestion, type HopStart } from '../hop';
+import type { Topic } from '../topic';
 import { scoreAnswers, type Answer, type Score } from './marking';
 
 export const GAME_TYPES = ['practice', 'task', 'challenge'] as const;
@@ -19,10 +20,7 @@ export type GameEnding = (typeof GAME_ENDINGS)[number];
 export type RoundLength = (typeof ROUND_LENGTHS)[number];
 
 /** What a pupil chooses in Play setup. */
-export interface PlaySettings {
-  operation: Operation;
-  level: Level;
-  table: number | null;
+export interface PlaySettings extends Topic {
   length: RoundLength;
   timer: boolean;
 }
@@ -30,18 +28,15 @@ export interface PlaySettings {
 export const FIRST_SETTINGS: PlaySettings = {
   operation: 'add',
   level: 1,
-  table: null,
   length: 10,
   timer: false,
 };
 
 /** What is known about a game from its start. Times are epoch milliseconds. */
-export interface GameBasics {
+export interface GameBasics extends Topic {
   id: string;
   type: GameType;
   format: GameFormat;
-  operation: Operation;
-  level: Level;
   taskId: string | null;
   taskTitle: string | null;
   challengeId: string | null;
@@ -50,7 +45,6 @@ export interface GameBasics {
 
 /** A game in progress. */
 export interface Round extends GameBasics {
-  table: number | null;
   timer: boolean;
   /** The pupil's best streak when the game began. */
   recordToBeat: number;
@@ -95,7 +89,7 @@ export function isComplete(round: Round): boolean {
  * answer never is. It is dated by its last answer, since it may be closed days after it was played.
  */
 export function closeRound(round: Round, ending: GameEnding): Game {
-  const { table, timer, recordToBeat, playedAt, questions, hop, ...kept } = round;
+  const { timer, recordToBeat, playedAt, questions, hop, ...kept } = round;
   const finished = isComplete(round) || (ending === 'finished' && round.answers.length > 0);
   return {
     ...kept,

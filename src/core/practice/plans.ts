@@ -4,44 +4,33 @@ import { dealQuestions, MOST_ANSWERS } from '../dealing';
 import { hopQuestion } from '../hop';
 import { currentSkill, pathFrom, type Recall } from '../recall';
 import type { SkillId } from '../skills';
-import type { Topic } from '../topic';
+import { topicOf, type Topic } from '../topic';
 import type { PlaySettings, Round } from './game';
 
 /** A game that is ready to start. */
 export type RoundPlan = Omit<Round, 'id' | 'startedAt' | 'playedAt' | 'recordToBeat' | 'answers'>;
 
-export function basicPlan({ operation, level }: Topic, questions: Question[]): RoundPlan {
+export function basicPlan(topic: Topic, questions: Question[]): RoundPlan {
   const unattached = { taskId: null, taskTitle: null, challengeId: null };
   return {
     ...unattached,
     type: 'practice',
     format: 'set',
-    operation,
-    level,
-    table: null,
+    ...topicOf(topic),
     timer: false,
     questions,
   };
 }
 
-function dealtPlan(
-  { operation, level }: Topic,
-  count: number,
-  seed: number,
-  table: number | null = null,
-): RoundPlan {
-  const skills = table ? [`${operation === 'mul' ? 'times' : 'divide'}-${table}`] : [];
-  return {
-    ...basicPlan({ operation, level }, dealQuestions({ operation, level, count, seed, skills })),
-    table,
-  };
+function dealtPlan(topic: Topic, count: number, seed: number): RoundPlan {
+  return basicPlan(topic, dealQuestions({ ...topic, count, seed }));
 }
 
 export function planPractice(settings: PlaySettings, seed: number): RoundPlan {
-  const { length, table, timer } = settings;
+  const { length, timer } = settings;
   return length === 'free'
-    ? { ...dealtPlan(settings, MOST_ANSWERS, seed, table), format: 'free' }
-    : { ...dealtPlan(settings, length, seed, table), timer };
+    ? { ...dealtPlan(settings, MOST_ANSWERS, seed), format: 'free' }
+    : { ...dealtPlan(settings, length, seed), timer };
 }
 
 export function planHop(

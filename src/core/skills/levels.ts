@@ -1,4 +1,4 @@
-import type { Level, Op, Operation } from '../arithmetic';
+import type { Level, Op } from '../arithmetic';
 import type { Grid } from './grid';
 
 // Booklets and challenges are rebuilt from their seeds, and any change here changes their questions.
@@ -51,13 +51,3 @@ export const LEVEL_GRIDS: Record<Op, Record<Level, Grid>> = {
     6: { x: [10, 99], y: [2, 20], holds: (x, y) => x * y <= 999 },
   },
 };
-
-const TABLES: Partial<Record<Level, readonly number[]>> = {
-  3: [2, 3, 4, 5],
-  4: [2, 3, 4, 5, 6, 7, 8, 9, 10],
-};
-
-/** The times tables that a round can be narrowed to. Empty where there is no such choice. */
-export function tablesFor(operation: Operation, level: Level): readonly number[] {
-  return operation === 'mul' || operation === 'div' ? (TABLES[level] ?? []) : [];
-}

@@ -30,23 +30,26 @@ export function hasOption({ skills = [] }: Topic, option: FocusOption): boolean 
   return option.some(({ id }) => skills.includes(id));
 }
 
+/** A remembered topic, without any skill that the picker could not show as ticked. */
+export function offeredTopic(topic: Topic): Topic {
+  return withOptions(topic, (option) => hasOption(topic, option));
+}
+
 /** Unticking the last option leaves the whole level. */
 export function toggleOption(topic: Topic, [toggled]: FocusOption): Topic {
   return withOptions(topic, (option) => hasOption(topic, option) !== option.includes(toggled));
 }
 
 /**
- * The topic at another operation or level. Its tables come along where they are offered, so the 7s
- * become dividing by 7, and any other focus stays only where it was chosen.
+ * The topic at another operation or level. Only its tables come along, where they are offered, so
+ * the 7 times table becomes dividing by 7.
  */
 export function moveTopic(topic: Topic, to: Partial<Pick<Topic, 'operation' | 'level'>>): Topic {
   const { operation = topic.operation, level = topic.level } = to;
-  const stays = operation === topic.operation && level === topic.level;
+  if (operation === topic.operation && level === topic.level) return topic;
   const chosen = SKILLS.filter(({ id }) => topic.skills?.includes(id));
-  return withOptions({ operation, level }, ([skill]) =>
-    skill.table
-      ? chosen.some(({ table }) => table === skill.table)
-      : stays && chosen.includes(skill),
+  return withOptions({ operation, level }, ([{ table }]) =>
+    chosen.some((skill) => table && skill.table === table),
   );
 }
 

@@ -2,10 +2,6 @@ import { addStrings } from '@/ui';
 
 export const t = addStrings('practice', {
   setup: {
-    table: 'Table',
-    allTables: 'All tables',
-    oneTable: '{{table}} times table',
-    pickTable: 'Pick a table',
     questions: 'Questions',
     free: 'Free play',
     timer: 'Show timer',

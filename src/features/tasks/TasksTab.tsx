@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isKnownTopic, shownOperation } from '@/core';
 import { startTask } from '@/features/practice';
 import type { Player } from '@/services/players';
 import { useOnline } from '@/services/server';
@@ -15,10 +16,11 @@ import {
   Tag,
   Tiles,
   Txt,
+  UpdateNeeded,
   useViewport,
   words,
 } from '@/ui';
-import { StandingTag } from './labels';
+import { aboutTask, StandingTag } from './labels';
 import { OlderTasks } from './OlderTasks';
 import { t } from './strings';
 import type { PupilTask } from './usePupilTasks';
@@ -71,15 +73,16 @@ interface CardProps {
 }
 
 function TaskCard({ task, first, begun, onStart }: CardProps): ReactNode {
-  const { title, state, level, questionCount } = task;
+  const { title, state } = task;
+  const open = state === 'assigned' || state === 'missed';
   return (
     <Card testID="task" style={styles.card}>
       <Row gap="gap">
-        <OperationWell operation={task.operation} size={68} />
+        <OperationWell operation={shownOperation(task)} size={68} />
         <Column grow gap="xs">
           <Txt look="name">{title}</Txt>
           <Txt look="small" soft>
-            {words('level', { level })} · {words('questions', { count: questionCount })}
+            {aboutTask(task)}
           </Txt>
           <Row wrap gap="xs">
             {state === 'assigned' ? (
@@ -95,7 +98,8 @@ function TaskCard({ task, first, begun, onStart }: CardProps): ReactNode {
           </Row>
         </Column>
       </Row>
-      {(state === 'assigned' || state === 'missed') && (
+      {open && !isKnownTopic(task) && <UpdateNeeded />}
+      {open && isKnownTopic(task) && (
         <Button
           hue={first ? 'green' : 'sand'}
           icon="play"

@@ -1,6 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { FIRST_SETTINGS, MOST_BOOKLET_TITLE, moveTopic, readBookletTitle, topicOf } from '@/core';
+import {
+  FIRST_SETTINGS,
+  MOST_BOOKLET_TITLE,
+  offeredTopic,
+  readBookletTitle,
+  topicOf,
+} from '@/core';
 import { useAdult } from '@/services/accounts';
 import { deviceClock } from '@/services/clock';
 import { randomId, randomSeed } from '@/services/random';
@@ -35,7 +41,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
   const stored = useStore(booklets).recent;
   const ownerId = useAdult()?.uid ?? null;
   const recent = stored.filter((booklet) => [null, ownerId].includes(booklet.ownerId));
-  const [topic, setTopic] = useState(() => moveTopic(recent[0] ?? FIRST_SETTINGS, {}));
+  const [topic, setTopic] = useState(() => offeredTopic(recent[0] ?? FIRST_SETTINGS));
   const [withAnswers, setWithAnswers] = useState(recent[0]?.withAnswers ?? false);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   useEffect(() => loadBookletFonts(), []);

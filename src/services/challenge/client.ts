@@ -1,5 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { nextSettleAt, type ChallengeProgress, type ChallengeReply, type Topic } from '@/core';
+import {
+  nextSettleAt,
+  topicOf,
+  type ChallengeProgress,
+  type ChallengeReply,
+  type Topic,
+} from '@/core';
 import type { CorrectedClock } from '../clock';
 import { logAs, reasonOf } from '../errors';
 import { keepTrying } from '../retry';
@@ -13,8 +19,7 @@ export interface ClientState {
   progress: Record<string, ChallengeProgress>;
 }
 
-type Answer =
-  'acceptInvite' | 'declineInvite' | 'cancelInvite' | 'leaveChallenge' | 'settleChallenge';
+type Answer = 'declineInvite' | 'cancelInvite' | 'leaveChallenge' | 'settleChallenge';
 
 /** One pupil's view of their challenges. It asks the server to settle each deadline as it passes. */
 export interface ChallengeClient extends Omit<StoreApi<ClientState>, 'setState'> {
@@ -25,6 +30,7 @@ export interface ChallengeClient extends Omit<StoreApi<ClientState>, 'setState'>
   /** Resolves once `now` can be trusted. */
   setClock(): Promise<void>;
   invite(toPupil: string, topic: Topic): Promise<void>;
+  accept(challenge: ClassChallenge): Promise<void>;
   answer(call: Answer, challengeId: string): Promise<void>;
   noteProgress(challengeId: string, playerId: string, progress: ChallengeProgress): void;
   close(): void;
@@ -117,8 +123,10 @@ export function openChallengeClient(
     now,
     setClock,
     answer,
-    invite: (toPupil, { operation, level }) =>
-      noteReply(server.call('sendInvite', { toPupil, operation, level })),
+    invite: (toPupil, topic) =>
+      noteReply(server.call('sendInvite', { toPupil, ...topicOf(topic) })),
+    accept: ({ id, skills = [] }) =>
+      noteReply(server.call('acceptInvite', { challengeId: id, skills })),
     noteProgress(challengeId, playerId, latest) {
       const { challenge, progress } = store.getState();
       if (challenge?.id === challengeId)

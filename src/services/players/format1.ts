@@ -33,6 +33,15 @@ type Round = [
   answers: unknown[],
 ];
 
+interface Profile {
+  link: unknown;
+  lastSettings: { operation: string; table: number | null } | null;
+}
+
+function tableFocus(operation: string, table: number | null): object {
+  return table ? { skills: [`${operation === 'div' ? 'divide' : 'times'}-${table}`] } : {};
+}
+
 function nameBasics(row: Basics): object {
   const [id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt] = row;
   return { id, type, format, operation, level, taskId, taskTitle, challengeId, startedAt };
@@ -45,11 +54,22 @@ export function gameFrom1([basics, status, questionCount, finishedAt, day, answe
 export function roundFrom1(row: Round): object {
   const [basics, table, timer, recordToBeat, playedAt, questions, answers] = row;
   const day = localDay(playedAt);
-  return { ...nameBasics(basics), table, timer, recordToBeat, playedAt, day, questions, answers };
+  const focus = tableFocus(basics[3], table);
+  return {
+    ...nameBasics(basics),
+    ...focus,
+    timer,
+    recordToBeat,
+    playedAt,
+    day,
+    questions,
+    answers,
+  };
 }
 
-export function profileFrom1({ link, ...profile }: { link: unknown }): object {
-  return { ...profile, enrolment: link };
+export function profileFrom1({ link, lastSettings: last, ...profile }: Profile): object {
+  const lastSettings = last && { ...last, ...tableFocus(last.operation, last.table) };
+  return { ...profile, lastSettings, enrolment: link };
 }
 
 export function ledgerFrom1(ledger: object): object {

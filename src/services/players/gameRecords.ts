@@ -6,6 +6,7 @@ import {
   localDay,
   markAnswer,
   scoreAnswers,
+  topicFields,
   toQuestion,
   type Answer,
   type Day,
@@ -51,8 +52,7 @@ const basics = {
   id: v.string(),
   type: v.picklist(GAME_TYPES),
   format: v.picklist(GAME_FORMATS),
-  operation: field.operation,
-  level: field.level,
+  ...topicFields,
   taskId: textOrNull,
   taskTitle: textOrNull,
   challengeId: textOrNull,
@@ -91,7 +91,6 @@ export const roundFormat = orNull<Round>({
   schema: v.pipe(
     v.object({
       ...basics,
-      table: v.nullable(count),
       timer: v.boolean(),
       recordToBeat: count,
       playedAt: time,

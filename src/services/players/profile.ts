@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { AVATAR_IDS, isSkillId, OUTFIT_IDS, ROUND_LENGTHS, type SkillId } from '@/core';
+import {
+  AVATAR_IDS,
+  isSkillId,
+  OUTFIT_IDS,
+  ROUND_LENGTHS,
+  topicFields,
+  type SkillId,
+} from '@/core';
 import * as field from '../storage/fields';
 import type { RecordFormat } from '../storage/format';
 import { profileFrom1 } from './format1';
@@ -24,9 +31,7 @@ const profileSchema = v.object({
   enrolment: v.nullable(enrolmentSchema),
   lastSettings: v.nullable(
     v.object({
-      operation: field.operation,
-      level: field.level,
-      table: v.nullable(field.count),
+      ...topicFields,
       length: v.picklist(ROUND_LENGTHS),
       timer: v.boolean(),
     }),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LEVELS, OPERATIONS, OPS } from '@/core';
+import { OPS } from '@/core';
 
 // Schemas for the fields that several stored records share.
 export const count = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -7,5 +7,3 @@ export const time = v.number();
 export const day = v.pipe(v.string(), v.isoDate());
 export const textOrNull = v.nullable(v.string());
 export const op = v.picklist(OPS);
-export const operation = v.picklist(OPERATIONS);
-export const level = v.picklist(LEVELS);

@@ -14,9 +14,9 @@ import {
   DayField,
   HardwareKeys,
   Keypad,
-  LevelPicker,
   Screen,
   Tiles,
+  TopicPicker,
   Txt,
   useLeaveQuestion,
 } from '..';
@@ -142,11 +142,12 @@ describe('a screen', () => {
 test('large text grows and gets fewer columns, while the keys’ figures keep to their keys', () => {
   const scaleText = (fontScale) =>
     act(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } }));
+  const columns = () => screen.UNSAFE_getAllByType(Tiles).map(({ props }) => props.columns);
   scaleText(1);
-  render(<LevelPicker operation="add" level={1} onChange={() => {}} />);
-  expect(screen.UNSAFE_getByType(Tiles).props.columns).toBe(3);
+  render(<TopicPicker topic={{ operation: 'add', level: 1 }} onChange={() => {}} />);
+  expect(columns()).toEqual([5, 3, 2]);
   scaleText(2);
-  expect(screen.UNSAFE_getByType(Tiles).props.columns).toBe(2);
+  expect(columns()).toEqual([5, 2, 1]);
   expect(screen.getByText('12 + 7').props).toMatchObject({
     allowFontScaling: true,
     maxFontSizeMultiplier: 2,

@@ -14,6 +14,7 @@ import {
 } from '@/core';
 import { OPERATION_HUES } from '../art';
 import { Choice } from '../controls/Choice';
+import { Stars, starsText } from '../display/Stars';
 import { Section } from '../layout/Section';
 import { Column, Row, Tiles } from '../layout/stacks';
 import { useViewport } from '../layout/useViewport';
@@ -88,7 +89,7 @@ function OptionTile({
   const ids = option.map(({ id }) => id);
   const name = topicLabel(focusOn(ids));
   const earned = stars ? Math.min(...ids.map(stars)) : null;
-  const said = [name, factText(sample), ...(earned === null ? [] : [earned])];
+  const said = [name, factText(sample), ...(earned === null ? [] : [starsText(earned)])];
 
   return (
     <Choice
@@ -106,6 +107,7 @@ function OptionTile({
         <Txt look={table ? 'fine' : 'small'} soft>
           {factText(sample)}
         </Txt>
+        {earned !== null && <Stars count={earned} size={12} />}
       </Row>
     </Choice>
   );

@@ -13,10 +13,10 @@ test.each(OPERATIONS)('each sample of %s is a real question of its level', (oper
 
 test('a round follows its settings, down to the one table', () => {
   const plan = planPractice(
-    { ...FIRST_SETTINGS, operation: 'mul', level: 4, table: 7, length: 20, timer: true },
+    { ...FIRST_SETTINGS, operation: 'mul', level: 4, skills: ['times-7'], length: 20, timer: true },
     5,
   );
-  expect(plan).toMatchObject({ type: 'practice', format: 'set', table: 7, timer: true });
+  expect(plan).toMatchObject({ type: 'practice', format: 'set', skills: ['times-7'], timer: true });
   expect(plan.questions.filter(({ a, b }) => a === 7 || b === 7)).toHaveLength(20);
 });
 

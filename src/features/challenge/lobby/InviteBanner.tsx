@@ -86,7 +86,7 @@ function Invite({
           icon="flash"
           label={t('invite.accept')}
           busy={accepting.busy}
-          onPress={() => accepting.run(() => client.answer('acceptInvite', challenge.id))}
+          onPress={() => accepting.run(() => client.accept(challenge))}
         />
       )}
       <Button grow hue="white" label={t('invite.decline')} busy={refusing.busy} onPress={refuse} />

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import type { Topic } from '@/core';
+import { offeredTopic, type Topic } from '@/core';
 import type { ChallengeClient } from '@/services/challenge';
 import type { Pupil } from '@/services/server';
-import { Button, Dialog, LevelPicker, OperationPicker, Problem, useAction } from '@/ui';
+import { Button, Dialog, Problem, TopicPicker, useAction } from '@/ui';
 import { t } from '../strings';
 
 interface Props {
@@ -13,18 +13,23 @@ interface Props {
 }
 
 export function InviteDialog({ client, mate, starting, onClose }: Props): ReactNode {
-  const [operation, setOperation] = useState(starting.operation);
-  const [level, setLevel] = useState(starting.level);
+  const [topic, setTopic] = useState(() => offeredTopic(starting));
   const action = useAction();
-  const send = (): void =>
-    action.run(() => client.invite(mate.id, { operation, level }).then(onClose));
+  const send = (): void => action.run(() => client.invite(mate.id, topic).then(onClose));
 
   return (
-    <Dialog named title={t('lobby.challengeName', { name: mate.nickname })} onClose={onClose}>
-      <OperationPicker operation={operation} onChange={setOperation} />
-      <LevelPicker operation={operation} level={level} onChange={setLevel} />
-      <Problem text={action.problem} />
-      <Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={send} />
+    <Dialog
+      named
+      title={t('lobby.challengeName', { name: mate.nickname })}
+      onClose={onClose}
+      footer={
+        <>
+          <Problem text={action.problem} />
+          <Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={send} />
+        </>
+      }
+    >
+      <TopicPicker topic={topic} onChange={setTopic} />
     </Dialog>
   );
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import {
   FIRST_SETTINGS,
+  offeredTopic,
   ROUND_LENGTHS,
-  tablesFor,
+  skillStars,
   type Operation,
   type PlaySettings,
 } from '@/core';
@@ -11,9 +12,7 @@ import {
   Button,
   Choice,
   Column,
-  LevelPicker,
   OPERATION_HUES,
-  OperationPicker,
   Picture,
   PondScene,
   Row,
@@ -23,13 +22,13 @@ import {
   Spread,
   SwitchRow,
   TitleBar,
+  TopicPicker,
   Txt,
   useViewport,
   words,
 } from '@/ui';
 import { startPractice } from '../start';
 import { t } from '../strings';
-import { TablePicker } from './TablePicker';
 
 interface Props {
   player: Player;
@@ -40,19 +39,19 @@ interface Props {
 
 export function SetupScreen({ player, operation: opening, onStarted, onBack }: Props): ReactNode {
   const { tablet, sideways } = useViewport();
-  const [chosen, setChosen] = useState<PlaySettings>({
-    ...(player.profile.lastSettings ?? FIRST_SETTINGS),
-    operation: opening,
+  const [chosen, setChosen] = useState<PlaySettings>(() => {
+    const last = player.profile.lastSettings ?? FIRST_SETTINGS;
+    const topic =
+      opening === last.operation ? offeredTopic(last) : { operation: opening, skills: [] };
+    return { ...last, ...topic };
   });
   const choose = (changes: Partial<PlaySettings>): void => setChosen({ ...chosen, ...changes });
 
-  const { operation, level, length, timer } = chosen;
+  const { operation, length, timer } = chosen;
   const hue = OPERATION_HUES[operation];
-  const tables = tablesFor(operation, level);
-  const table = tables.find((each) => each === chosen.table) ?? null;
 
   const start = (): void => {
-    startPractice(player.id, { ...chosen, table });
+    startPractice(player.id, chosen);
     onStarted();
   };
 
@@ -64,23 +63,14 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
     >
       <Spread short>
         <Column>
-          <OperationPicker operation={operation} onChange={(next) => choose({ operation: next })} />
-          <LevelPicker
-            operation={operation}
-            level={level}
-            onChange={(next) => choose({ level: next })}
+          <TopicPicker
+            topic={chosen}
+            onChange={choose}
+            stars={(id) => skillStars(player.ledger.summary.recall, id)}
           />
         </Column>
         <Column>
           {tablet && sideways && <PondScene mood="waving" frogSize={220} style={{ height: 270 }} />}
-          {tables.length > 0 && (
-            <TablePicker
-              tables={tables}
-              table={table}
-              hue={hue}
-              onChange={(next) => choose({ table: next })}
-            />
-          )}
           <Section title={t('setup.questions')}>
             <Row role="radiogroup" aria-label={t('setup.questions')}>
               {ROUND_LENGTHS.map((each) => (
