@@ -1,5 +1,6 @@
 import { hideAsync } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
+import { logError } from '@/services/errors';
 import { Button, EmptyState, Screen, words } from '@/ui';
 import { t } from './strings';
 
@@ -11,7 +12,8 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
     return { crashed: true };
   }
 
-  override componentDidCatch(): void {
+  override componentDidCatch(error: Error): void {
+    logError('drawing a screen', error);
     void hideAsync();
   }
 

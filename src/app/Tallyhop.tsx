@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { logAs } from '@/services/errors';
 import { storage } from '@/services/storage';
 import { startSync } from '@/services/sync';
 import { loadMotion, EmptyState, Screen, TapShield, ToastHost } from '@/ui';
@@ -22,7 +23,7 @@ function afterFirstScreen(): void {
   setTimeout(() => {
     startSync();
     // If a browser can't fetch it, the app is whole but still.
-    loadMotion().catch(() => {});
+    loadMotion().catch(logAs('loading animations'));
   }, FIRST_PAINT_MS);
 }
 

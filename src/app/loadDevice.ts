@@ -1,10 +1,15 @@
 import { account, pinRecord } from '@/services/accounts';
+import { keepOutOfLog } from '@/services/errors';
 import { classTasks, players } from '@/services/players';
 import { booklets, preferences } from '@/services/settings';
+import { rememberClock, rememberErrors } from '@/services/storage';
 
 /** Reads all that the first screen needs. Ended games are read later, a page at a time. */
 export async function loadDevice(): Promise<void> {
-  await Promise.all(
-    [players, preferences, account, pinRecord, classTasks, booklets].map((stored) => stored.load()),
-  );
+  keepOutOfLog(() => [
+    account.getState().adult?.displayName ?? '',
+    ...players.getState().map(({ profile }) => profile.nickname),
+  ]);
+  const records = [players, preferences, account, pinRecord, classTasks, booklets];
+  await Promise.all([rememberClock(), rememberErrors(), ...records.map((stored) => stored.load())]);
 }

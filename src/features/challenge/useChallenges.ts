@@ -9,6 +9,7 @@ import {
   type ClientState,
 } from '@/services/challenge';
 import { deviceClock } from '@/services/clock';
+import { logAs } from '@/services/errors';
 import { players, type Player } from '@/services/players';
 import { reachAsPupil, useOnline, type ClassChallenge } from '@/services/server';
 
@@ -29,7 +30,7 @@ function withdrawInvite(client: ChallengeClient): void {
   const { challenge } = client.getState();
   if (challenge?.state !== 'invited' || challenge.fromPupil !== client.pupilId) return;
   // Failing that, it expires.
-  client.answer('cancelInvite', challenge.id).catch(() => {});
+  client.answer('cancelInvite', challenge.id).catch(logAs('cancelling an invite'));
 }
 
 function followAppState(onChange: () => void): () => void {

@@ -17,6 +17,7 @@ import {
   Waiting,
 } from '@/ui';
 import { AccountRows } from './AccountRows';
+import { ErrorLogRow } from './ErrorLogRow';
 import { PreferenceRows } from './PreferenceRows';
 import { t } from './strings';
 import { UnreadableRows } from './UnreadableRows';
@@ -51,6 +52,7 @@ export function GrownUpSettings({
           <Section title={t('device')}>
             <WorksheetsRow onPress={onWorksheets} />
             <PreferenceRows />
+            <ErrorLogRow />
           </Section>
           {adult?.role === 'teacher' && <ClassRows uid={adult.uid} />}
           {everyone.length > 0 && (

@@ -36,6 +36,18 @@ export const t = addStrings('settings', {
       'Removing it erases the profile and its games from this device for good. Games that were sent to a teacher or parent stay online, and they can add the child again.',
     remove: 'Remove from this device',
   },
+  errors: {
+    title: 'Error log',
+    none: 'Nothing has gone wrong',
+    count_one: '{{count}} recent error',
+    count_other: '{{count}} recent errors',
+    about:
+      'Copy these for whoever helps you with Tallyhop. They hold no names, and are not sent anywhere.',
+    aboutNone: 'If something goes wrong on this device, you can copy the details from here.',
+    copy: 'Copy errors',
+    copied: 'Copied. You can paste it into a message.',
+    notCopied: "This device wouldn't copy them. Select the text and copy it instead.",
+  },
   account: {
     title: 'Account',
     signIn: 'Sign in with Google',

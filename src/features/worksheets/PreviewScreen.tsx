@@ -7,6 +7,7 @@ import {
   topicLabel,
   type Booklet,
 } from '@/core';
+import { logError } from '@/services/errors';
 import { printer } from '@/services/printing';
 import { Button, Column, Row, Screen, showToast, TitleBar, UpdateNeeded, useViewport } from '@/ui';
 import { useBookletFonts } from './fonts';
@@ -41,7 +42,10 @@ function Preview({ booklet, onBack }: Props): ReactNode {
     if (running) return;
     setRunning(job);
     void printer[job]?.(html, bookletFileName(booklet.title))
-      .catch(() => showToast(t(`failed.${job}`), 'bad'))
+      .catch((error: unknown) => {
+        logError('printing', error);
+        showToast(t(`failed.${job}`), 'bad');
+      })
       .finally(() => setRunning(null));
   }
 

@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { logAs } from '../errors';
 
 const FEEDBACK = {
   tap: () => Haptics.selectionAsync(),
@@ -14,7 +15,7 @@ let hapticsOn = true;
 
 export function buzz(cue: HapticCue): void {
   // Many tablets cannot vibrate, and nothing depends on it.
-  if (hapticsOn) FEEDBACK[cue]().catch(() => {});
+  if (hapticsOn) FEEDBACK[cue]().catch(logAs('haptics'));
 }
 
 export function setHapticsOn(on: boolean): void {

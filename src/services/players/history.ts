@@ -1,4 +1,4 @@
-import { reasonOf, type FailureReason } from '../errors';
+import { logError, reasonOf, type FailureReason } from '../errors';
 import type { PupilRecords } from '../server/pupilServer';
 import type { HistoryLine } from '../server/types';
 import type { Players } from './createPlayers';
@@ -62,6 +62,7 @@ export async function mergeHistory(
         for (const line of await playedGames(source, count))
           byId.set(line.id, { ...byId.get(line.id), ...line });
       } catch (error) {
+        logError('reading history', error);
         failure = reasonOf(error);
       }
       const lines = [...byId.values()].sort((one, other) => other.finishedAt - one.finishedAt);

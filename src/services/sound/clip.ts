@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { logAs } from '../errors';
 import type { Clip } from './types';
 
 let audioMode: Promise<void> | undefined;
@@ -17,7 +18,7 @@ function shareTheSpeaker(): Promise<void> {
 
 export function loadClip(source: number): Clip {
   // Asked for now so that the first sound does not wait. A failure is retried on rewinding.
-  shareTheSpeaker().catch(() => {});
+  shareTheSpeaker().catch(logAs('sound'));
   // By default iOS closes the audio session after each sound, and reopening it delays the next.
   const player = createAudioPlayer(source, { keepAudioSessionActive: true });
   return {

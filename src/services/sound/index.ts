@@ -1,3 +1,4 @@
+import { logError } from '../errors';
 import { loadClip } from './clip';
 import type { Clip } from './types';
 
@@ -25,8 +26,9 @@ function clipFor(cue: SoundCue): Clip {
 async function attempt(action: () => unknown): Promise<void> {
   try {
     await action();
-  } catch {
+  } catch (error) {
     // A device may refuse to play, as during a call. The screen shows all that a sound says.
+    logError('sound', error);
   }
 }
 

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { logAs } from '../errors';
 
 /** Reads the text aloud, in place of whatever was being read. */
 export function speak(text: string): void {
@@ -14,5 +15,5 @@ export function speak(text: string): void {
 
 export function stopSpeaking(): void {
   // A device with no voice has nothing to stop.
-  Speech.stop().catch(() => {});
+  Speech.stop().catch(logAs('speech'));
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { reasonOf, type FailureReason } from '@/services/errors';
+import { logError, reasonOf, type FailureReason } from '@/services/errors';
 import { t } from './strings';
 
 export interface Action {
@@ -28,7 +28,10 @@ export function useAction(): Action {
     setBusy(true);
     setFailure(null);
     void work()
-      .catch((error: unknown) => setFailure(reasonOf(error)))
+      .catch((error: unknown) => {
+        logError('an action', error);
+        setFailure(reasonOf(error));
+      })
       .finally(() => {
         working.current = false;
         setBusy(false);

@@ -4,6 +4,7 @@ import { CHALLENGE_CORRECTION_MS, opponentOf, scoreAnswers, type Round } from '@
 import { GameView, useLoop } from '@/features/practice';
 import { openProgressFeed, type ChallengeClient, type ProgressFeed } from '@/services/challenge';
 import { deviceClock } from '@/services/clock';
+import { logAs } from '@/services/errors';
 import type { ClassChallenge } from '@/services/server';
 import {
   Button,
@@ -65,7 +66,7 @@ export function LiveChallenge({
 
   async function leave(): Promise<void> {
     // If the server can't be told, it gives the opponent the win when this device goes silent.
-    await client.answer('leaveChallenge', challenge.id).catch(() => {});
+    await client.answer('leaveChallenge', challenge.id).catch(logAs('leaving a challenge'));
     if (client.getState().challenge?.state === 'live') onWalkAway();
   }
 

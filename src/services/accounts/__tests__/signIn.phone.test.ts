@@ -68,7 +68,7 @@ beforeEach(() => {
   fetch.mockImplementation(async (url) => {
     const reply = Object.entries(replies).find(([address]) => url.includes(address))?.[1];
     if (!reply) throw new TypeError('Network request failed');
-    return Response.json(reply, { status: reply.error ? 400 : 200 });
+    return Response.json(reply, { status: reply.error ? (reply.error.code ?? 400) : 200 });
   });
 });
 
@@ -132,4 +132,43 @@ test('one sign-in serves both builds of Firestore, and outlasts a restart', asyn
     .asAdult('adult')
     .call('setRole', { role: 'teacher' });
   expect(sentTo('setRole').headers.Authorization).toBe('Bearer session');
+});
+
+describe('after a restart', () => {
+  const start = (device) => createServer(firebase, persistence, device);
+  const ask = (server) =>
+    server
+      .asAdult('adult')
+      .call('setRole', { role: 'teacher' })
+      .then(
+        ({ role }) => role,
+        ({ reason }) => reason,
+      );
+
+  test.each([
+    [503, 'UNAVAILABLE', 'teacher'],
+    [429, 'RESOURCE_EXHAUSTED', 'teacher'],
+    [400, 'INVALID_ID_TOKEN', 'teacher'],
+    [400, 'USER_NOT_FOUND', 'signedOut'],
+  ])('Auth answering %i %s leaves the adult as %s', async (code, message, outcome) => {
+    const before = start(message);
+    await before.signInAdult('google-token');
+    await before.close();
+    replies['accounts:lookup'] = { error: { code, message } };
+    expect(await ask(start(message))).toBe(outcome);
+  });
+
+  test('a token that Auth fails to renew is renewed when Auth is back', async () => {
+    replies['accounts:signInWithIdp'].expiresIn = '1';
+    replies['/v1/token'] = { access_token: 'session', refresh_token: 'refresh', expires_in: '1' };
+    const [renewal, before] = [replies['/v1/token'], start('overnight')];
+    await before.signInAdult('google-token');
+    await before.close();
+
+    replies['/v1/token'] = { error: { code: 503, message: 'UNAVAILABLE' } };
+    const server = start('overnight');
+    expect(await ask(server)).toBe('unknown');
+    replies['/v1/token'] = renewal;
+    expect(await ask(server)).toBe('teacher');
+  });
 });
