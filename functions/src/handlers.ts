@@ -4,6 +4,7 @@ export { sendInvite } from './challenges/invite';
 export * from './challenges/moves';
 export { createClass, deleteClass, endCode, renewCode } from './classes/classes';
 export { removeFromClass } from './classes/leaving';
+export { repairSummary } from './games/repair';
 export { checkPupils } from './pupils/changes';
 export { deletePupil } from './pupils/deletion';
 export { joinClass } from './pupils/join';

@@ -36,6 +36,7 @@ export const renamePupil = callable('renamePupil');
 export const removeFromClass = callable('removeFromClass');
 export const deletePupil = callable('deletePupil');
 export const checkPupils = callable('checkPupils');
+export const repairSummary = callable('repairSummary');
 export const requestLink = callable('requestLink');
 export const answerLink = callable('answerLink');
 export const dismissLink = callable('dismissLink');

@@ -81,6 +81,7 @@ const TABLE = [
   ['addPupils', ['requestId', 'classId', 'nicknames'], ['teacher']],
   ['issuePasses', ['pupilIds'], ['guardian', 'teacher']],
   ['issuePasses', ['classId'], ['teacher']],
+  ['repairSummary', ['pupilId'], ['pupil', 'guardian', 'teacher']],
   ['renamePupil', ['pupilId', 'nickname'], ['guardian', 'teacher']],
   ['removeFromClass', ['classId', 'pupilId'], ['teacher']],
   ['deletePupil', ['pupilId'], ['guardian']],

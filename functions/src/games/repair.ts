@@ -1,7 +1,11 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
+import * as v from 'valibot';
 import { readSummary, SUMMARY_FORMAT, type Summary } from '@/core';
+import { ADULTS, refuse, type Handler } from '../platform/call';
+import { id } from '../platform/fields';
 import { pupils, read, rebuilds, summaries, upgrades } from '../platform/store';
+import { isAdultOf } from '../pupils/records';
 import { rebuildPupil, resumeRebuild } from './rebuilding';
 
 const PUPILS_AT_ONCE = 10;
@@ -13,6 +17,16 @@ export async function wholeSummary(pupilId: string): Promise<Summary> {
   await rebuildPupil(pupilId, ({ shown, rebuild }) => shown.partial === true && !rebuild);
   return readSummary(await read(summaries.doc(pupilId)));
 }
+
+export const repairSummary: Handler<'repairSummary'> = {
+  callers: ['pupil', ...ADULTS],
+  input: v.strictObject({ pupilId: id }),
+  async run({ pupilId }, { uid }) {
+    const pupil = await read(pupils.doc(pupilId));
+    if (!pupil || (uid !== pupilId && !isAdultOf(pupil, uid))) refuse('notAllowed');
+    return wholeSummary(pupilId);
+  },
+};
 
 /**
  * Finishes rebuilds that were cut short, then goes once through every pupil for each new format of

@@ -79,6 +79,8 @@ export interface Calls {
   renamePupil: Call<{ pupilId: string; nickname: string }, { nickname: string }>;
   removeFromClass: Call<{ classId: string; pupilId: string }>;
   deletePupil: Call<{ pupilId: string }>;
+  /** Rebuilds a summary that reads as `partial`. Any other is returned as it is. */
+  repairSummary: Call<{ pupilId: string }, Summary>;
   /** One question for all of a device's pupils, which also tells it the server's time. */
   checkPupils: Call<{ pupils: { pupilId: string }[] }, { changes: PupilChange[]; now: number }>;
 

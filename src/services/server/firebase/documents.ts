@@ -11,6 +11,7 @@ import {
   LEVELS,
   OPERATIONS,
   RANKS,
+  readSummary,
   type CallName,
 } from '@/core';
 import { logError } from '../../errors';
@@ -27,6 +28,7 @@ const timestamp = v.pipe(
   v.transform(({ seconds, nanoseconds }) => seconds * 1000 + Math.floor(nanoseconds / 1e6)),
 );
 
+const summary = v.pipe(v.unknown(), v.transform(readSummary));
 const challenge = v.looseObject({
   ...topic,
   faces: v.record(text, v.looseObject({ nickname: text, avatarId })),
@@ -44,10 +46,7 @@ const DOCUMENTS: Record<string, v.GenericSchema> = {
     rank: choiceOr(RANKS.at(-1)!, RANKS),
     lastActiveAt: v.fallback(v.nullable(timestamp), null),
   }),
-  summaries: v.pipe(
-    v.looseObject({}),
-    v.transform(({ id, ...summary }) => summary),
-  ),
+  summaries: summary,
   games: v.looseObject({
     type: choiceOr('practice', GAME_TYPES),
     format: choiceOr('set', GAME_FORMATS),
@@ -81,10 +80,11 @@ export function readDocument<Value>(found: {
   return null;
 }
 
-const pass = v.looseObject({ avatarId, summary: DOCUMENTS.summaries! });
+const pass = v.looseObject({ avatarId, summary });
 
 const REPLIES: Partial<Record<CallName, v.GenericSchema>> = {
   joinClass: pass,
+  repairSummary: summary,
   issuePasses: v.looseObject({ passes: v.array(pass) }),
   ...v.entriesFromList(
     [

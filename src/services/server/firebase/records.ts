@@ -14,14 +14,13 @@ import { gameAnswers, type AnswerDoc, type GameDoc } from '@/core';
 import type { PupilRecords } from '../pupilServer';
 import type { Connection } from './connection';
 import { readDocument } from './documents';
+import { watchWholeSummary } from './wholeSummary';
 
-export function pupilRecords(
-  { request, watchDocument }: Connection,
-  pupilId: string,
-): PupilRecords {
+export function pupilRecords(connection: Connection, pupilId: string): PupilRecords {
+  const { request, watchDocument } = connection;
   return {
     watchPupil: watchDocument(`pupils/${pupilId}`),
-    watchSummary: watchDocument(`summaries/${pupilId}`),
+    watchSummary: watchWholeSummary(connection, pupilId),
 
     readGames: (count, after) =>
       request(async (db) => {

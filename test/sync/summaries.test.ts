@@ -1,0 +1,21 @@
+import { trickyFacts } from '@/core';
+import { takeSummary } from '@/services/sync/sendQueue';
+import { adminDb } from '../support/admin';
+import { seen } from '../support/devices';
+import { newPupil, school } from './school';
+
+test('a format 1 summary empties no device’s record, and a report first sees it rebuilt', async () => {
+  const lia = await newPupil();
+  const onDevice = () => lia.players.find(lia.id).ledger.summary;
+  lia.play(lia.id, '11100');
+  await lia.drain();
+  const whole = onDevice();
+  expect(trickyFacts(whole.recall)).toHaveLength(2);
+
+  const { v, games, lastGame, lastTasks, lastHops, recall, ...format1 } = whole;
+  await adminDb.doc(`summaries/${lia.pupilId}`).set({ ...format1, recent: {}, tricky: [] });
+  await takeSummary(lia.players, lia.id, await lia.own.readSummary());
+  expect(onDevice()).toEqual(whole);
+
+  expect(await seen(school.teacher.recordsOf(lia.pupilId).watchSummary)).toEqual(whole);
+});
