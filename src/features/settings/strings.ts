@@ -17,7 +17,7 @@ export const t = addStrings('settings', {
     whose: '{{what}} of {{name}}',
     kind: {
       profile: 'Profile',
-      ledger: 'Earlier totals',
+      totals: 'Earlier totals',
       round: 'Unfinished game',
       game_one: 'One game',
       game_other: '{{count}} games',

@@ -20,6 +20,7 @@ import { EMPTY_LEDGER, enterGame, ledgerFormat, type Ledger } from './ledger';
 import { eraseFolders, listFormat, loadPlayers } from './loadPlayers';
 import { keys, type Player } from './player';
 import { newProfile, profileFormat, type Identity, type Profile } from './profile';
+import { recount, saveCheckpoints } from './recount';
 
 export interface Outcome {
   game: Game;
@@ -43,8 +44,8 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   endRound(id: string, ending: GameEnding, wonChallenge?: boolean): Outcome | null;
   /** Null when the record is damaged. */
   readGame(id: string, slot: number): Promise<Game | null>;
-  /** Packs every full page of games. Loading and ending a game start it, and don't wait for it. */
-  packGames(): Promise<void>;
+  /** Recounts after late games, and packs full pages. Loading and ending a game set it going. */
+  tidy(): Promise<void>;
   /** The ids of profiles that are damaged or from a newer release. Only `remove` touches them. */
   unopened: StoreApi<string[]>;
 }
@@ -56,7 +57,7 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
   const unopened = createStore<string[]>(() => []);
   const ids = (): string[] => [...state.getState().map(({ id }) => id), ...unopened.getState()];
   const games = createGameStore(storage);
-  let packing = Promise.resolve();
+  let tidying = Promise.resolve();
 
   // A late change to a removed player is dropped, so nothing of theirs returns to the disk.
   function update(id: string, change: (player: Player) => Partial<Player>): void {
@@ -83,8 +84,19 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     }
   }
 
-  function packGames(): Promise<void> {
-    return (packing = packing.then(packFullPages).catch(logAs('packing games')));
+  // An enrolled profile's games are put in order by the server, whose summary it takes.
+  async function orderLateGames(): Promise<void> {
+    const hasLateGame = ({ profile, ledger }: Player) => !profile.enrolment && ledger.lateGame;
+    for (let due; (due = state.getState().find(hasLateGame)); ) {
+      const counted = await recount(storage, games, due);
+      if (find(due.id)?.ledger !== due.ledger) continue;
+      saveCheckpoints(storage, due.id, counted);
+      update(due.id, () => ({ ledger: counted.ledger }));
+    }
+  }
+
+  function tidy(): Promise<void> {
+    return (tidying = tidying.then(orderLateGames).then(packFullPages).catch(logAs('tidying games')));
   }
 
   // The game is written first, then the ledger, then the round's removal. Loading completes the
@@ -93,13 +105,15 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     const player = find(id);
     if (!player?.round) return null;
     const game = closeRound(player.round, ending);
-    const ledger = enterGame(player.ledger, game);
+    const counted = enterGame(player.ledger, game);
+    const { ledger } = counted;
     if (wonChallenge)
       ledger.summary = foldSummary(ledger.summary, { kind: 'challengeWon', at: clock.now() });
 
     games.write(id, player.ledger.games, game);
     update(id, () => ({ ledger, round: null }));
-    void packGames();
+    if (!player.profile.enrolment) saveCheckpoints(storage, id, counted);
+    void tidy();
     return { game, rewards: rewardsBetween(player.ledger.summary, ledger.summary) };
   }
 
@@ -109,7 +123,7 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     endRound,
     findPupil: (pupilId) =>
       state.getState().find(({ profile }) => profile.enrolment?.pupilId === pupilId),
-    packGames,
+    tidy,
     unopened,
     readGame: async (id, slot) => (await games.read(id, slot)).value,
     changeProfile: (id, changes) =>
@@ -131,7 +145,7 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
       const loaded = await loadPlayers(storage, games);
       unopened.setState(loaded.unopened, true);
       setState(loaded.players, true);
-      void packGames();
+      void tidy();
     },
 
     add(given) {

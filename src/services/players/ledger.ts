@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { EMPTY_SUMMARY, firstFinish, foldSummary, readSummary, type Game } from '@/core';
+import { comesLast, compareGames, EMPTY_SUMMARY, firstFinish, foldGames, foldSummary, readSummary, type Game, type Summary } from '@/core';
 import * as field from '../storage/fields';
 import type { RecordFormat } from '../storage/format';
 import { ledgerFrom1 } from './format1';
@@ -20,6 +20,8 @@ const ledgerSchema = v.object({
   /** A challenge whose game has ended here is not played again, even if it is still live. */
   lastChallengeId: field.textOrNull,
   summary: v.pipe(v.optional(v.unknown(), null), v.transform(readSummary)),
+  /** The earliest game that was counted out of order, as after a clock was put back. */
+  lateGame: v.optional(v.nullable(v.object({ finishedAt: field.time, id: v.string() })), null),
   /** The earliest finished game of each task. */
   taskResults: v.record(v.string(), taskResultSchema),
   /** How many slots the server has taken or refused. */
@@ -49,20 +51,40 @@ export const EMPTY_LEDGER: Ledger = {
   lastGameId: null,
   lastChallengeId: null,
   summary: EMPTY_SUMMARY,
+  lateGame: null,
   taskResults: {},
   ...NOTHING_SENT,
 };
 
+/** A ledger, and the checkpoints that its summary has passed, by slot. */
+export interface Counted {
+  ledger: Ledger;
+  checkpoints: Map<number, Summary>;
+}
+
+function countGame(ledger: Ledger, game: Game): Counted {
+  const { lateGame } = ledger;
+  if (lateGame === null && comesLast(ledger.summary, game)) {
+    const { summary, checkpoints } = foldGames(ledger.summary, [game]);
+    return { ledger: { ...ledger, summary }, checkpoints };
+  }
+  const { id, finishedAt } = lateGame && compareGames(lateGame, game) < 0 ? lateGame : game;
+  const summary = foldSummary(ledger.summary, { kind: 'game', game });
+  return { ledger: { ...ledger, summary, lateGame: { id, finishedAt } }, checkpoints: new Map() };
+}
+
 /** Enters the game in the next slot. */
-export function enterGame(ledger: Ledger, game: Game): Ledger {
-  const { taskResults } = ledger;
+export function enterGame(before: Ledger, game: Game): Counted {
+  const { taskResults } = before;
   const first = game.taskId && firstFinish(taskResults[game.taskId], game);
-  return {
-    ...ledger,
-    summary: foldSummary(ledger.summary, { kind: 'game', game }),
-    games: ledger.games + 1,
-    lastGameId: game.id,
-    lastChallengeId: game.challengeId ?? ledger.lastChallengeId,
-    taskResults: first ? { ...taskResults, [game.taskId!]: first } : taskResults,
-  };
+  return countGame(
+    {
+      ...before,
+      games: before.games + 1,
+      lastGameId: game.id,
+      lastChallengeId: game.challengeId ?? before.lastChallengeId,
+      taskResults: first ? { ...taskResults, [game.taskId!]: first } : taskResults,
+    },
+    game,
+  );
 }

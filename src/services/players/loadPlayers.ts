@@ -7,6 +7,7 @@ import { EMPTY_LEDGER, ledgerFormat } from './ledger';
 import { mendLedger } from './mendLedger';
 import { keys, readKey, type Player } from './player';
 import { profileFormat } from './profile';
+import { recount, saveCheckpoints } from './recount';
 
 export const listFormat = {
   schema: v.object({ ids: v.array(v.string()), erasing: v.array(v.string()) }),
@@ -27,8 +28,17 @@ export async function loadPlayers(storage: RecordStore, games: GameStore): Promi
   const ids = list.ids.filter((_, place) => found[place] !== 'erased');
   if (flaw || list.erasing.length > 0 || ids.length < list.ids.length)
     eraseFolders(storage, { ...list, ids });
+
+  const players = found.filter((player) => typeof player === 'object');
+  // One at a time, so that only one history is in memory, and a start that is cut short resumes.
+  for (const player of players.filter(({ ledger }) => ledger.summary.partial)) {
+    const counted = await recount(storage, games, player);
+    saveCheckpoints(storage, player.id, counted);
+    player.ledger = counted.ledger;
+    storage.write(keys.ledger(player.id), ledgerFormat, player.ledger);
+  }
   return {
-    players: found.filter((player) => typeof player === 'object'),
+    players,
     unopened: list.ids.filter((_, place) => found[place] === 'unopened'),
   };
 }

@@ -17,6 +17,6 @@ export async function mendLedger(
   for (;;) {
     const { value: game, flaw } = await games.read(id, ledger.games);
     if (!game && !flaw && ledger.games >= used) return ledger;
-    ledger = game ? enterGame(ledger, game) : { ...ledger, games: ledger.games + 1 };
+    ledger = game ? enterGame(ledger, game).ledger : { ...ledger, games: ledger.games + 1 };
   }
 }

@@ -21,6 +21,7 @@ export const keys = {
   round: (id: string): string => `player/${id}/round`,
   hop: (id: string): string => `player/${id}/hop`,
   game: (id: string, slot: number): string => `player/${id}/game/${slot}`,
+  checkpoint: (id: string, slot: number): string => `player/${id}/checkpoint/${slot}`,
   page: (id: string, page: number): string => `player/${id}/page/${page}`,
 };
 

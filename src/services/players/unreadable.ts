@@ -1,19 +1,28 @@
-import * as v from 'valibot';
 import type { Flaw } from '../storage/format';
 import type { RecordStore } from '../storage/recordStore';
 import type { Players } from './createPlayers';
 import { keys, readKey } from './player';
 import { profileFormat } from './profile';
 
-const kindSchema = v.fallback(
-  v.picklist(['profile', 'ledger', 'round', 'game', 'page', 'pin', 'booklets', 'tasks', 'other']),
-  'other',
-);
+/** What each record is to an adult, by the name in its key. */
+const KINDS = {
+  profile: 'profile',
+  ledger: 'totals',
+  checkpoint: 'totals',
+  round: 'round',
+  hop: 'round',
+  game: 'game',
+  page: 'page',
+  pin: 'pin',
+  booklets: 'booklets',
+  tasks: 'tasks',
+} as const;
+type Named = keyof typeof KINDS;
 
 /** Stored records of one kind and one child that can't be read, as an adult is told of them. */
 export interface Unreadable {
   id: string;
-  kind: v.InferOutput<typeof kindSchema>;
+  kind: (typeof KINDS)[Named] | 'other';
   flaw: Flaw;
   nickname: string | null;
   keys: string[];
@@ -61,7 +70,7 @@ export async function findUnreadable(
   for (const { key, flaw } of records) {
     const { name, playerId = '' } = readKey(key);
     if (found.has(playerId)) continue;
-    const kind = v.parse(kindSchema, name);
+    const kind = name in KINDS ? KINDS[name as Named] : 'other';
     const id = `${playerId}/${kind}/${flaw}`;
     const nickname = players.find(playerId)?.profile.nickname ?? null;
     const others = found.get(id)?.keys ?? [];

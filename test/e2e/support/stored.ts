@@ -36,7 +36,7 @@ export async function recordsOf(gamesByNickname) {
       players.endRound(id, 'finished');
     }
   }
-  await players.packGames();
+  await players.tidy();
   await storage.settled();
   return Object.fromEntries(disk.entries);
 }

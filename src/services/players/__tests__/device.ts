@@ -57,7 +57,7 @@ export async function crashesDuring(start, work = () => {}) {
     watched(disk, () => remains.push(memoryDisk(disk.entries))),
   );
   work(players, players.getState()[0]?.id);
-  await players.packGames();
+  await players.tidy();
   await storage.settled();
   return [...remains, disk];
 }

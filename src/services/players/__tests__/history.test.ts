@@ -3,7 +3,7 @@ import { Failure } from '../../errors';
 import { deviceGames, mergeHistory, serverGames } from '../history';
 import { finish, LIA, switchOn } from './device';
 
-const line = (finishedAt, more = {}) => ({ id: `game${finishedAt}`, finishedAt, ...more });
+const line = (finishedAt, more = {}) => ({ id: `game${finishedAt}`, finishedAt, answered: 1, ...more });
 
 async function reportsOf(sources, count) {
   const reports = [];
@@ -16,7 +16,7 @@ test('the device reads one page, newest first, and makes up for a damaged game',
   const { storage, players } = await switchOn(disk);
   const id = players.add(LIA);
   const games = Array.from({ length: 30 }, () => finish(players, id, '1').game).reverse();
-  await players.packGames();
+  await players.tidy();
   await storage.settled();
   disk.entries.set(`tallyhop/player/${id}/game/28`, '');
   const read = jest.spyOn(disk, 'read');

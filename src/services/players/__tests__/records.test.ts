@@ -77,7 +77,7 @@ test('a start reads as many records, and an answer writes as much, after 200 gam
     const first = await switchOn(disk);
     const id = first.players.add(LIA);
     for (let game = 0; game < games; game++) finish(first.players, id, '10');
-    await first.players.packGames();
+    await first.players.tidy();
     await first.storage.settled();
 
     const read = jest.spyOn(disk, 'read');
@@ -159,7 +159,7 @@ test.each([
 test('a damaged ledger is rebuilt from pages too, and past a game that was removed', async () => {
   const { disk, storage, players, max } = await usedDevice();
   for (let game = 1; game < 43; game++) finish(players, max, '1');
-  await players.packGames();
+  await players.tidy();
   await storage.settled();
   spoil(disk, 'player/@/ledger', max, cutShort);
   disk.entries.delete(`tallyhop/player/${max}/game/41`);
