@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname } from '@/core';
 import { useAdult } from '@/services/accounts';
-import { usePlayers } from '@/services/players';
+import { usePlayers, useUnopenedCount } from '@/services/players';
 import {
   Avatar,
   Column,
   Icon,
+  InfoCard,
+  measure,
   palette,
   PillButton,
   radius,
@@ -38,6 +40,7 @@ const WIDEST_TILE = 220;
 export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: Props): ReactNode {
   const { width, wide, low, tablet, largeText } = useViewport();
   const adult = useAdult();
+  const unopened = useUnopenedCount();
   const everyone = byNickname(
     usePlayers().map((player) => ({ ...player, nickname: player.profile.nickname })),
   );
@@ -71,6 +74,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
       <Txt role="heading" look="hero" center style={tablet && !dense && styles.lowered}>
         {t('picker.title')}
       </Txt>
+      {unopened > 0 && (<Column style={styles.unopened}><InfoCard hue="gold" icon="alert-circle" text={t('picker.unopened', { count: unopened })} /></Column>)}
       <Tiles columns={columns} style={[styles.tiles, { maxWidth: columns * WIDEST_TILE }]}>
         {everyone.map(({ id, profile, ledger }) => (
           <Tappable
@@ -111,6 +115,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
 const styles = StyleSheet.create({
   lowered: { marginTop: space.xxl * 2, marginBottom: space.md },
   bar: { justifyContent: 'flex-end' },
+  unopened: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
   tiles: { width: '100%', alignSelf: 'center', paddingTop: space.sm },
   tile: {
     flexGrow: 1,

@@ -12,6 +12,8 @@ export const t = addStrings('profiles', {
     title: 'Who is playing?',
     add: 'Add a player',
     grownUps: 'Grown-ups',
+    unopened_one: 'One player can’t be opened. Ask a grown-up to look in Settings.',
+    unopened_other: '{{count}} players can’t be opened. Ask a grown-up to look in Settings.',
     holdHint: 'A grown-up can press and hold to remove this profile',
   },
   form: {
