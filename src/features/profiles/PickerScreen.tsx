@@ -74,7 +74,15 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
       <Txt role="heading" look="hero" center style={tablet && !dense && styles.lowered}>
         {t('picker.title')}
       </Txt>
-      {unopened > 0 && (<Column style={styles.unopened}><InfoCard hue="gold" icon="alert-circle" text={t('picker.unopened', { count: unopened })} /></Column>)}
+      {unopened > 0 && (
+        <Column style={styles.unopened}>
+          <InfoCard
+            hue="gold"
+            icon="alert-circle"
+            text={t('picker.unopened', { count: unopened })}
+          />
+        </Column>
+      )}
       <Tiles columns={columns} style={[styles.tiles, { maxWidth: columns * WIDEST_TILE }]}>
         {everyone.map(({ id, profile, ledger }) => (
           <Tappable

@@ -87,7 +87,7 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
   // An enrolled profile's games are put in order by the server, whose summary it takes.
   async function orderLateGames(): Promise<void> {
     const hasLateGame = ({ profile, ledger }: Player) => !profile.enrolment && ledger.lateGame;
-    for (let due; (due = state.getState().find(hasLateGame)); ) {
+    for (let due; (due = state.getState().find(hasLateGame));) {
       const counted = await recount(storage, games, due);
       if (find(due.id)?.ledger !== due.ledger) continue;
       saveCheckpoints(storage, due.id, counted);
@@ -96,7 +96,10 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
   }
 
   function tidy(): Promise<void> {
-    return (tidying = tidying.then(orderLateGames).then(packFullPages).catch(logAs('tidying games')));
+    return (tidying = tidying
+      .then(orderLateGames)
+      .then(packFullPages)
+      .catch(logAs('tidying games')));
   }
 
   // The game is written first, then the ledger, then the round's removal. Loading completes the

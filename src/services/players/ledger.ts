@@ -1,5 +1,15 @@
 import * as v from 'valibot';
-import { comesLast, compareGames, EMPTY_SUMMARY, firstFinish, foldGames, foldSummary, readSummary, type Game, type Summary } from '@/core';
+import {
+  comesLast,
+  compareGames,
+  EMPTY_SUMMARY,
+  firstFinish,
+  foldGames,
+  foldSummary,
+  readSummary,
+  type Game,
+  type Summary,
+} from '@/core';
 import * as field from '../storage/fields';
 import type { RecordFormat } from '../storage/format';
 import { ledgerFrom1 } from './format1';

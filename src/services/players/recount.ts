@@ -55,7 +55,7 @@ export async function recount(
 async function readBackTo(checkpoint: Summary, games: GameStore, id: string, ledger: Ledger) {
   const read: Game[] = [];
   let lacking = ledger.games - checkpoint.games;
-  for (let end = ledger.games; end > 0 && lacking !== 0; ) {
+  for (let end = ledger.games; end > 0 && lacking !== 0;) {
     const slots = Array.from({ length: end % PAGE_GAMES || PAGE_GAMES }, () => --end);
     const found = await Promise.all(slots.map((slot) => games.read(id, slot)));
     const page = found.flatMap(({ value }) => value ?? []);

@@ -43,7 +43,11 @@ async function expectWhole(disk, fixture) {
 
     const open = was(`player/${id}/round`);
     expect(
-      round && [basicsOf(round), round.questions.map(({ a, op, b }) => [a, op, b]), round.answers.map(rowOf)],
+      round && [
+        basicsOf(round),
+        round.questions.map(({ a, op, b }) => [a, op, b]),
+        round.answers.map(rowOf),
+      ],
     ).toEqual(open && [open[0], open[5], open[6]]);
   }
   expect(await storage.listUnreadable()).toEqual([]);
@@ -51,7 +55,9 @@ async function expectWhole(disk, fixture) {
 
 /** The tablet, had Zoë also opened twenty games and left them at once, which fills a page. */
 function longerTablet() {
-  const folder = Object.keys(tablet).find((key) => key.endsWith('/round')).replace('round', '');
+  const folder = Object.keys(tablet)
+    .find((key) => key.endsWith('/round'))
+    .replace('round', '');
   const ledger = JSON.parse(tablet[`${folder}ledger`]);
   const [[, ...basics], ...rest] = JSON.parse(tablet[`${folder}game/3`]).data;
   const more = Array.from({ length: 20 }, (_, place) => [
@@ -69,7 +75,8 @@ test.each([
 ])('the %s opens whole, also when killed at any write of the migration', async (_, fixture) => {
   const crashes = await crashesDuring(memoryDisk(Object.entries(fixture)));
   expect(crashes.length).toBeGreaterThan(1);
-  const parsed = ({ entries }) => new Map([...entries].map(([key, text]) => [key, JSON.parse(text)]));
+  const parsed = ({ entries }) =>
+    new Map([...entries].map(([key, text]) => [key, JSON.parse(text)]));
   for (const disk of crashes) {
     await expectWhole(disk, fixture);
     expect(parsed((await crashesDuring(disk)).at(-1))).toEqual(parsed(crashes.at(-1)));

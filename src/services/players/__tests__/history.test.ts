@@ -3,7 +3,12 @@ import { Failure } from '../../errors';
 import { deviceGames, mergeHistory, serverGames } from '../history';
 import { finish, LIA, switchOn } from './device';
 
-const line = (finishedAt, more = {}) => ({ id: `game${finishedAt}`, finishedAt, answered: 1, ...more });
+const line = (finishedAt, more = {}) => ({
+  id: `game${finishedAt}`,
+  finishedAt,
+  answered: 1,
+  ...more,
+});
 
 async function reportsOf(sources, count) {
   const reports = [];

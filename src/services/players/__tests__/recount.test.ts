@@ -49,7 +49,9 @@ test.each([
   ['with', () => {}],
   ['without', (entries, key) => key.includes('checkpoint') && entries.set(key, '')],
 ])('a damaged summary is counted again, %s its checkpoints', async (_, damage) => {
-  const { disk, id, summary } = await playedInOrder(sampleHistory(35).filter((_, at) => at % 7 < 6));
+  const { disk, id, summary } = await playedInOrder(
+    sampleHistory(35).filter((_, at) => at % 7 < 6),
+  );
   const key = `tallyhop/player/${id}/ledger`;
   const record = JSON.parse(disk.entries.get(key));
   Object.assign(record.data.summary, { recall: 'smudge', totalCorrect: -1 });

@@ -7,7 +7,8 @@ const [mia, lia, zoe] = JSON.parse(tablet['tallyhop/players']).data.ids;
 
 test('each unreadable record is named with its child, at every start until it is removed', async () => {
   const disk = memoryDisk(Object.entries(tablet));
-  const spoil = (key, damage) => disk.entries.set(`tallyhop/${key}`, damage(tablet[`tallyhop/${key}`]));
+  const spoil = (key, damage) =>
+    disk.entries.set(`tallyhop/${key}`, damage(tablet[`tallyhop/${key}`]));
   spoil(`player/${mia}/ledger`, (text) => text.replace('"v":1', '"v":3'));
   for (const key of [`${lia}/profile`, `${zoe}/ledger`, `${zoe}/game/0`, `${zoe}/game/2`])
     spoil(`player/${key}`, (text) => text.slice(0, -9));
@@ -16,7 +17,11 @@ test('each unreadable record is named with its child, at every start until it is
   await (await switchOn(disk)).storage.settled();
   const { storage, players } = await switchOn(disk);
   const found = await findUnreadable(storage, players);
-  expect(found.map(({ nickname, kind, flaw, keys }) => `${nickname} ${kind} ${flaw} ${keys.length}`).sort()).toEqual([
+  expect(
+    found
+      .map(({ nickname, kind, flaw, keys }) => `${nickname} ${kind} ${flaw} ${keys.length}`)
+      .sort(),
+  ).toEqual([
     'Lia profile damaged 0',
     'Mia profile newer 0',
     'Zoë game damaged 2',
