@@ -45,10 +45,6 @@ export function planHop(
   return { ...basicPlan({ operation: 'mixed', level }, [first]), format: 'hop', hop };
 }
 
-export function planReview(review: Topic & { questions: Question[] }): RoundPlan {
-  return { ...basicPlan(review, review.questions), format: 'review' };
-}
-
 export function planTask(
   task: Topic & { id: string; title: string; questionCount: number },
   seed: number,

@@ -5,7 +5,6 @@ export * from './fold';
 export * from './order';
 export * from './ranks';
 export * from './rebuild';
-export * from './review';
 export * from './summary';
 export * from './trend';
 export * from './upNext';

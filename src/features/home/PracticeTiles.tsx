@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { OPERATIONS, trickyReview } from '@/core';
-import { startReview } from '@/features/practice';
+import { OPERATIONS, trickyFacts } from '@/core';
+import { startReplay } from '@/features/practice';
 import {
   Column,
   hues,
@@ -26,12 +26,12 @@ import { t } from './strings';
 /** The tiles grow into whatever height is left. */
 export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): ReactNode {
   const { tablet, wide, tight, largeText } = useViewport();
-  const review = trickyReview(player.ledger.summary.recall);
+  const tricky = trickyFacts(player.ledger.summary.recall).length;
   const signSize = tablet ? 104 : tight ? 52 : 64;
 
   function practiseTricky(): void {
-    if (!review) return showToast(t('noTricky'), 'news');
-    startReview(player.id, review);
+    if (tricky === 0) return showToast(t('noTricky'), 'news');
+    startReplay(player.id);
     onStarted();
   }
 
@@ -71,7 +71,7 @@ export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): Reac
         'green',
         <Picture name="puzzle" size={signSize * 0.9} />,
         practiseTricky,
-        review?.questions.length,
+        tricky || undefined,
       )}
     </Tiles>
   );

@@ -1,35 +1,59 @@
 import {
+  FIRST_SETTINGS,
+  focusOn,
   localDay,
   planHop,
   planPractice,
-  planReview,
+  planReplay,
   planTask,
+  type Fact,
   type PlaySettings,
-  type Review,
+  type RoundPlan,
+  type SkillId,
 } from '@/core';
 import { deviceClock } from '@/services/clock';
-import { players } from '@/services/players';
+import { players, progressOf, type Player } from '@/services/players';
 import { randomSeed } from '@/services/random';
+
+function start(playerId: string, plan: (player: Player) => RoundPlan): void {
+  const player = players.find(playerId);
+  if (player) players.startRound(playerId, plan(player));
+}
+
+function hopFor(player: Player): RoundPlan {
+  const today = localDay(deviceClock.now());
+  return planHop(progressOf(player).recall, player.profile.startSkill, today, randomSeed());
+}
+
+/** Leaves what Play setup remembers as it is. */
+export function startRound(playerId: string, settings: PlaySettings): void {
+  start(playerId, () => planPractice(settings, randomSeed()));
+}
 
 export function startPractice(playerId: string, settings: PlaySettings): void {
   players.changeProfile(playerId, { lastSettings: settings });
-  players.startRound(playerId, planPractice(settings, randomSeed()));
+  startRound(playerId, settings);
+}
+
+export function startSkill(playerId: string, skill: SkillId): void {
+  startRound(playerId, { ...FIRST_SETTINGS, ...focusOn([skill]) });
 }
 
 export function startHop(playerId: string): void {
-  const player = players.find(playerId);
-  if (!player) return;
-  const { recall } = player.ledger.summary;
-  const today = localDay(deviceClock.now());
-  players.startRound(playerId, planHop(recall, player.profile.startSkill, today, randomSeed()));
+  start(playerId, hopFor);
 }
 
-export function startReview(playerId: string, review: Review): void {
-  players.startRound(playerId, planReview(review));
+/** Replays the facts `among` these that are tricky; failing that, any that are; or else hops. */
+export function startReplay(playerId: string, among?: readonly Fact[]): void {
+  start(playerId, (player) => {
+    const { recall } = progressOf(player);
+    const seed = randomSeed();
+    return planReplay(recall, seed, among) ?? planReplay(recall, seed) ?? hopFor(player);
+  });
 }
 
 /** A task that is already under way carries on from where it was left. */
 export function startTask(playerId: string, task: Parameters<typeof planTask>[0]): void {
   if (players.find(playerId)?.round?.taskId === task.id) return;
-  players.startRound(playerId, planTask(task, randomSeed()));
+  start(playerId, () => planTask(task, randomSeed()));
 }

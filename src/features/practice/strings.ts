@@ -7,6 +7,13 @@ export const t = addStrings('practice', {
     timer: 'Show timer',
     freeHint: 'No timer and no finish line. Stop whenever you like.',
   },
+  saved: {
+    willEnd: 'Your saved game will end',
+    title: 'Start a new game?',
+    detail: 'Your saved game will end. The answers you gave still count.',
+    startNew: 'Start new game',
+    keep: 'Play the saved one',
+  },
   game: {
     pause: 'Pause',
     number: 'Question {{number}}',

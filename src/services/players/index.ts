@@ -5,3 +5,4 @@ export { createPlayers, type Outcome, type Players } from './createPlayers';
 export { NOTHING_SENT, type Ledger, type TaskResult } from './ledger';
 export { MOST_PLAYERS, type Player } from './player';
 export type { Identity, Enrolment } from './profile';
+export { progressOf } from './progress';

@@ -1,4 +1,11 @@
-import { daysBetween, type Day, OPERATION_NAMES } from '@/core';
+import {
+  daysBetween,
+  type Day,
+  OPERATION_NAMES,
+  STRETCHES,
+  type Level,
+  type OutfitId,
+} from '@/core';
 import { addStrings } from './strings';
 
 /** The words that several features share. */
@@ -28,6 +35,28 @@ export const words = addStrings('common', {
   operation: OPERATION_NAMES,
   band: { high: 'High', medium: 'Medium', low: 'Low', none: 'Not enough data' },
   rank: { Beginner: 'Beginner', Explorer: 'Explorer', Pro: 'Pro', Genius: 'Genius' },
+  friend: {
+    snail: 'Snail',
+    duck: 'Duck',
+    fish: 'Fish',
+    swan: 'Swan',
+    otter: 'Otter',
+    flamingo: 'Flamingo',
+  },
+  outfit: {
+    party: 'Party hat',
+    cap: 'Cap',
+    shades: 'Sunglasses',
+    sunhat: 'Sun hat',
+    specs: 'Round glasses',
+    bow: 'Big bow',
+    tophat: 'Top hat',
+    goggles: 'Snorkel',
+    wizard: 'Wizard hat',
+    pirate: 'Pirate hat',
+    graduate: 'Clever cap',
+    crown: 'Crown',
+  },
   levelName: {
     add: {
       1: 'Up to 10 + 10',
@@ -71,6 +100,14 @@ export const words = addStrings('common', {
     },
   },
 });
+
+export function friendName(level: Level): string {
+  return words(`friend.${STRETCHES[level].friend}`);
+}
+
+export function outfitName(id: OutfitId): string {
+  return words(`outfit.${id}`);
+}
 
 export function formatDay(day: Day, parts: Intl.DateTimeFormatOptions): string {
   return new Date(day).toLocaleDateString('en-GB', { ...parts, timeZone: 'UTC' });

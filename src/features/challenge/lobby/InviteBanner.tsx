@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { INVITE_MS, isKnownTopic, opponentOf, topicLabel } from '@/core';
+import { SavedGameNotice } from '@/features/practice';
 import type { ChallengeClient } from '@/services/challenge';
 import { buzz } from '@/services/haptics';
+import { players } from '@/services/players';
 import type { ClassChallenge } from '@/services/server';
 import { playSound } from '@/services/sound';
 import {
@@ -118,6 +120,7 @@ function Invite({
         most={INVITE_MS}
       />
       {!playable && <UpdateNeeded />}
+      {received && playable && <SavedGameNotice player={players.findPupil(client.pupilId)} />}
       <Problem text={accepting.problem ?? refusing.problem} />
       {!wide && answers}
     </Card>

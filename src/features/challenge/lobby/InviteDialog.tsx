@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { offeredTopic, type Topic } from '@/core';
+import { SavedGameNotice } from '@/features/practice';
 import type { ChallengeClient } from '@/services/challenge';
+import { players } from '@/services/players';
 import type { Pupil } from '@/services/server';
 import { Button, Dialog, Problem, TopicPicker, useAction } from '@/ui';
 import { t } from '../strings';
@@ -24,6 +26,7 @@ export function InviteDialog({ client, mate, starting, onClose }: Props): ReactN
       onClose={onClose}
       footer={
         <>
+          <SavedGameNotice player={players.findPupil(client.pupilId)} />
           <Problem text={action.problem} />
           <Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={send} />
         </>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { elapsedMs, shownIndex, type GameEnding, type Loop, type Round } from '@/core';
+import { elapsedMs, roundLength, shownIndex, type GameEnding, type Loop, type Round } from '@/core';
 import { deviceClock } from '@/services/clock';
 import { players, type Outcome } from '@/services/players';
 import {
@@ -54,7 +54,7 @@ function SelfPacedGame({ playerId, round, onEnded }: Props & { round: Round }): 
 
   const free = round.format === 'free';
   const number = shownIndex(loop) + 1;
-  const total = round.questions.length;
+  const total = roundLength(round);
   return (
     <>
       <GameView

@@ -5,7 +5,6 @@ import {
   BAND_FLOORS,
   FIRST_SETTINGS,
   lengthToBeatRecord,
-  mistakesReview,
   topicLabel,
   type Game,
 } from '@/core';
@@ -24,7 +23,7 @@ import {
   useViewport,
   words,
 } from '@/ui';
-import { startPractice, startReview, startTask } from '../start';
+import { startPractice, startReplay, startTask } from '../start';
 import { t } from '../strings';
 import { ResultsLayout } from './ResultsLayout';
 
@@ -61,7 +60,7 @@ export function ResultsScreen({
   const { bestStreak } = player.ledger.summary;
   const { correct, answered, operation, level, taskId, taskTitle } = game;
   const settings = player.profile.lastSettings ?? { ...FIRST_SETTINGS, operation, level };
-  const mistakes = mistakesReview(game);
+  const mistakes = game.answers.filter(({ correct }) => !correct);
   const longer = rewards.record ? null : lengthToBeatRecord(game, bestStreak);
   const timed = game.type === 'practice' && game.format === 'set' && settings.timer;
   const tone = toneOf(game);
@@ -72,8 +71,7 @@ export function ResultsScreen({
   };
   const playAgain = starting(() => {
     if (taskId && taskTitle) startTask(player.id, { ...game, id: taskId, title: taskTitle });
-    else if (game.format === 'review')
-      startReview(player.id, { operation, level, questions: game.answers });
+    else if (game.format === 'review') startReplay(player.id, game.answers);
     else startPractice(player.id, settings);
   });
 
@@ -88,13 +86,13 @@ export function ResultsScreen({
         <>
           <Button icon="refresh" label={t('results.again')} onPress={playAgain} />
           <Row wrap>
-            {mistakes && (
+            {mistakes.length > 0 && (
               <Button
                 grow
                 hue="white"
                 picture={tight ? undefined : 'puzzle'}
                 label={t('results.fix')}
-                onPress={starting(() => startReview(player.id, mistakes))}
+                onPress={starting(() => startReplay(player.id, mistakes))}
               />
             )}
             <Button grow hue="white" icon="home" label={words('home')} onPress={onHome} />

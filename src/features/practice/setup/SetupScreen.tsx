@@ -7,7 +7,7 @@ import {
   type Operation,
   type PlaySettings,
 } from '@/core';
-import type { Player } from '@/services/players';
+import { progressOf, type Player } from '@/services/players';
 import {
   Button,
   Choice,
@@ -27,6 +27,7 @@ import {
   useViewport,
   words,
 } from '@/ui';
+import { SavedGameNotice } from '../savedGame';
 import { startPractice } from '../start';
 import { t } from '../strings';
 
@@ -59,14 +60,19 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
     <Screen
       backdrop={tablet && !sideways && <Shore />}
       header={<TitleBar title={words(`operation.${operation}`)} onBack={onBack} />}
-      footer={<Button icon="play" label={words('start')} onPress={start} centered />}
+      footer={
+        <>
+          <SavedGameNotice player={player} />
+          <Button icon="play" label={words('start')} onPress={start} centered />
+        </>
+      }
     >
       <Spread short>
         <Column>
           <TopicPicker
             topic={chosen}
             onChange={choose}
-            stars={(id) => skillStars(player.ledger.summary.recall, id)}
+            stars={(id) => skillStars(progressOf(player).recall, id)}
           />
         </Column>
         <Column>
