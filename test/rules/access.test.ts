@@ -79,6 +79,9 @@ const TABLE = {
   'claims/code_ABCDEF': {},
   'tombstones/gone': {},
   'lastChallenges/pupil': {},
+  'checkpoints/pupil_0': {},
+  'rebuilds/pupil': {},
+  'upgrades/summaries-2': {},
   'failedCodes/1_abcdef': {},
 };
 

@@ -83,6 +83,9 @@ export const SCHOOL = {
   'challenges/race/progress/rival': progress,
   'claims/code_ABCDEF': { holderId: 'oak' },
   'tombstones/gone': { pendingFor: null },
+  'checkpoints/pupil_0': { games: 20 },
+  'rebuilds/pupil': { revision: 21 },
+  'upgrades/summaries-2': { done: true },
   'lastChallenges/pupil': { challengeId: 'race' },
   'failedCodes/1_abcdef': { hour: 1, count: 1 },
 };
