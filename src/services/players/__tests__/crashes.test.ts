@@ -149,7 +149,7 @@ test('removal leaves nothing, even with writes waiting before it and changes arr
   players.changeAvatar(id, 'cat');
   players.changeLedger(id, () => ({ sent: 1 }));
   expect(players.endRound(id, 'finished')).toBeNull();
-  await players.packGames();
+  await players.tidy();
   await storage.settled();
   expect([...disk.entries.keys()]).toEqual(['tallyhop/players']);
   expect(everythingOn(disk)).not.toContain(id);
