@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useFollowedChallenges } from '@/features/challenge';
 import { players } from '@/services/players';
 import { useOnline } from '@/services/server';
 import { followPupil } from '@/services/sync';
@@ -14,4 +15,5 @@ export function useFollowedPupil(playerId: string | undefined): void {
   useEffect(() => {
     if (playerId && pupilId && online) return followPupil(playerId, { pupilId, classId });
   }, [playerId, pupilId, classId, online]);
+  useFollowedChallenges(classId ? pupilId : undefined);
 }

@@ -14,7 +14,7 @@ import {
 import { look } from './support/look';
 import { answer, makeProfile, quit, readQuestion, right } from './support/playing';
 import { joinClass, makeClass } from './support/school';
-import { daysAgo } from './support/time';
+import { daysAgo, travelTo } from './support/time';
 
 /** The next such request gets this status, in Google's words. Resolves to how many have. */
 async function failOnce(page, address, status) {
@@ -88,6 +88,9 @@ test("the server's day decides what is missed and late, and an old task can stil
   await openTab(page, 'Tasks');
   await tap(page, 'Show older tasks');
   await expect(part(page, 'task').last()).toHaveText(/Old 12.*Late/);
+
+  await travelTo(page, daysAgo(-5));
+  await expect(part(page, 'task').first()).toHaveText(/Open.*Missed/);
 });
 
 test('the timer runs on when the clock is put back, and Today rolls over on an open screen', async ({

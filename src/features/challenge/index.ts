@@ -1,4 +1,4 @@
 export { ChallengeScreen } from './live/ChallengeScreen';
 export { InviteBanner } from './lobby/InviteBanner';
 export { LobbyTab } from './lobby/LobbyTab';
-export { useChallenges } from './useChallenges';
+export { useChallenges, useFollowedChallenges } from './useChallenges';

@@ -38,18 +38,8 @@ function followAppState(onChange: () => void): () => void {
   return () => watching.remove();
 }
 
-/**
- * Makes a class pupil available for challenges while Home is in front, and calls `onChallenge`
- * when there is one to play, to resume, or to hear the end of.
- */
-export function useChallenges(player: Player, inFront: boolean, onChallenge: () => void): void {
-  const { enrolment } = player.profile;
-  const pupilId = enrolment?.classId ? enrolment.pupilId : null;
-  const client = useChallengeClient();
-  const challenge = useLatestChallenge();
-  const online = useOnline();
-  const awake = useSyncExternalStore(followAppState, () => AppState.currentState !== 'background');
-
+/** Follows the challenges of the class pupil who is playing. */
+export function useFollowedChallenges(pupilId: string | undefined): void {
   useEffect(() => {
     if (!pupilId) return;
     let wanted = true;
@@ -71,6 +61,19 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
       useChallengeClient.setState(null, true);
     };
   }, [pupilId]);
+}
+
+/**
+ * Makes a class pupil available for challenges while Home is in front, and calls `onChallenge`
+ * when there is one to play, to resume, or to hear the end of.
+ */
+export function useChallenges(player: Player, inFront: boolean, onChallenge: () => void): void {
+  // The last player's client outlasts their Home by a moment.
+  const followed = useChallengeClient();
+  const client = followed?.pupilId === player.profile.enrolment?.pupilId ? followed : null;
+  const challenge = useStore(client ?? NO_CLIENT, (state) => state.challenge);
+  const online = useOnline();
+  const awake = useSyncExternalStore(followAppState, () => AppState.currentState !== 'background');
 
   const present = inFront && awake && online;
   useEffect(() => {

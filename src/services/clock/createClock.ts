@@ -21,6 +21,7 @@ export interface CorrectedClock extends Clock {
   setBy<Reply extends { now: number }>(request: Promise<Reply>): Promise<Reply>;
   /** The server has been heard since the app started, and since the device's clock last leapt. */
   isSure(): boolean;
+  /** Changes whenever the time leaps or is set. */
   correction: StoreApi<Correction>;
 }
 
@@ -51,12 +52,14 @@ export function createClock({ wall, monotonic, sleep }: Sources): CorrectedClock
     const gap = time - monotonic();
     const leap = Math.round(gap - lastGap);
     lastGap = gap;
-    if (Math.abs(leap) > LEAP_MS) sure = false;
 
     const { heardAt } = current;
     if (heardAt === null) return time;
     // A leap forward may be sleep, so it stands until the server is heard. One back is never real.
-    if (leap < -LEAP_MS) adjust(current.aheadMs - leap);
+    if (Math.abs(leap) > LEAP_MS) {
+      sure = false;
+      adjust(current.aheadMs - Math.min(0, leap));
+    }
     // The clock was put back while the app was closed, perhaps to the right time.
     if (time + current.aheadMs < heardAt - LEAP_MS) adjust(Math.max(0, heardAt - time));
     return time + current.aheadMs;
@@ -78,8 +81,8 @@ export function createClock({ wall, monotonic, sleep }: Sources): CorrectedClock
       // between the two stands, since it may have come from a quicker reply.
       const lead = now() - reply.now;
       const fits = lead >= 0 && lead <= monotonic() - sentAt;
-      correction.setState({ aheadMs: current.aheadMs - (fits ? 0 : lead), heardAt: reply.now });
       sure = true;
+      correction.setState({ aheadMs: current.aheadMs - (fits ? 0 : lead), heardAt: reply.now });
       return reply;
     },
   };

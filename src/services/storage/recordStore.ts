@@ -58,7 +58,10 @@ export function createRecordStore(disk: Disk, clock: Clock): RecordStore {
       if (found.flaw) {
         unreadable.set(key, { key, flaw: found.flaw, text });
         // A parser's own message quotes the record, which may hold a name.
-        logError('reading storage', new Error(`The record ${key} is ${found.flaw}`));
+        logError(
+          'reading storage',
+          new Error(`The record ${key.replaceAll('/', '.')} is ${found.flaw}`),
+        );
       }
       return found;
     },

@@ -65,5 +65,6 @@ export function startSync(): void {
   };
   players.subscribe(noteFirstUse);
   account.subscribe(noteFirstUse);
+  deviceClock.correction.subscribe(() => deviceClock.isSure() || checkIfDue());
   catchUp();
 }

@@ -7,6 +7,7 @@ import { adultServer } from './adultServer';
 import { connect, type Connection } from './connection';
 import { readDocument } from './documents';
 import { pupilServer } from './pupilServer';
+import { interceptServerFaults } from './serverFaults';
 import type { FirebaseSettings } from './settings';
 
 /** Sign-ins are stored under `device`, and each is started when it is first needed. */
@@ -15,6 +16,7 @@ export function createServer(
   persistence: Persistence,
   device: string,
 ): Server {
+  interceptServerFaults();
   const connections = new Map<string, Connection>();
   const pupils = new Map<string, PupilServer>();
 

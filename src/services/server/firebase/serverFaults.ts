@@ -15,13 +15,19 @@ async function isFault(url: string, reply: Response): Promise<boolean> {
   return FIRESTORE.test(url) && reply.status >= 500;
 }
 
-globalThis.fetch = new Proxy(fetch, {
-  async apply(send, _, request: Parameters<typeof fetch>) {
-    const reply = await send(...request);
-    if (await isFault(String(request[0]), reply)) throw new Error(`${FAULT} ${reply.status}`);
-    return reply;
-  },
-});
+let intercepting = false;
+
+export function interceptServerFaults(): void {
+  if (intercepting) return;
+  intercepting = true;
+  globalThis.fetch = new Proxy(fetch, {
+    async apply(send, _, request: Parameters<typeof fetch>) {
+      const reply = await send(...request);
+      if (await isFault(String(request[0]), reply)) throw new Error(`${FAULT} ${reply.status}`);
+      return reply;
+    },
+  });
+}
 
 export function serverFaultIn({ message, customData }: FirebaseError): string | undefined {
   return new RegExp(`${FAULT} \\d+`).exec(`${message} ${customData?.message}`)?.[0];
