@@ -5,7 +5,7 @@ import { HomePlayerScreen, JoinScreen, PickerScreen, WelcomeScreen } from '@/fea
 import { StatisticsScreen } from '@/features/progress';
 import { SettingsScreen } from '@/features/settings';
 import { forChildren, withPlayer } from './guards';
-import { backFrom, homeOf, startAt } from './routes';
+import { backFrom, homeOf, playerIn, startAt } from './routes';
 
 export const pupilRoutes = {
   Welcome: forChildren<'Welcome'>(({ navigation }) => (
@@ -42,6 +42,7 @@ export const pupilRoutes = {
   )),
   Settings: forChildren<'Settings'>(({ navigation }) => (
     <SettingsScreen
+      playerId={playerIn(navigation.getState())}
       onGrownUps={() => navigation.navigate('GrownUpSettings')}
       onBack={backFrom(navigation)}
     />
@@ -94,6 +95,7 @@ export const pupilRoutes = {
         outcome={route.params.outcome}
         onStarted={() => navigation.replace('Game', { playerId: player.id })}
         onHome={backFrom(navigation)}
+        onNextPlayer={() => startAt(navigation, { name: 'Picker' })}
       />
     )),
   ),

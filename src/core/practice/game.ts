@@ -72,16 +72,15 @@ export function roundLength({ format, questions }: Round): number {
   return format === 'hop' ? HOP_LENGTH : questions.length;
 }
 
-/** Adds an answer, and to a hop the question that follows from it. */
-export function withAnswer(round: Round, answer: Answer): Round {
-  const answers = [...round.answers, answer];
-  if (!round.hop || answers.length >= HOP_LENGTH) return { ...round, answers };
-  const next = hopQuestion({ ...round.hop, answers });
-  return { ...round, answers, questions: [...round.questions, next] };
+/** Gives a hop the question that follows from its answers so far. Other games have all of theirs. */
+export function withNextQuestion(round: Round): Round {
+  const { hop, questions, answers } = round;
+  if (!hop || isComplete(round) || questions.length > answers.length) return round;
+  return { ...round, questions: [...questions, hopQuestion({ ...hop, answers })] };
 }
 
 export function isComplete(round: Round): boolean {
-  return round.answers.length >= round.questions.length;
+  return round.answers.length >= roundLength(round);
 }
 
 /**

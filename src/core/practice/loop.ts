@@ -1,10 +1,12 @@
 import type { Question } from '../arithmetic';
 import { localDay } from '../days';
-import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, withAnswer, type Round } from './game';
-import { currentStreak, markAnswer, scoreAnswers } from './marking';
+import { hasCounters } from '../strategy';
+import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, withNextQuestion, type Round } from './game';
+import { markAnswer, scoreAnswers, type Answer } from './marking';
 
 /** Next takes Submit's place on screen, so the second half of a double tap must not reach it. */
 const CORRECTION_GUARD_MS = 500;
+const LAST_LEVEL_WITH_HELP = 2;
 
 export interface Loop {
   round: Round;
@@ -12,20 +14,29 @@ export interface Loop {
   /** The digits typed for the next unanswered question. */
   entry: string;
   paused: boolean;
+  /** The question is being read aloud, which is not thinking time. */
+  listening: boolean;
+  /** "Show me" was used on the question on screen. */
+  helped: boolean;
   /** The tick at which this stage began, or play last resumed. */
   since: number;
-  /** Thinking time on this question before the last pause. */
+  /** Thinking time on this question before the last pause or reading. */
   bankedMs: number;
 }
 
+export type ShownLoop = Omit<Loop, 'entry'>;
+
 export type LoopInput =
   | { type: 'digit'; digit: number }
-  | { type: 'delete' | 'submit' | 'skip' | 'next' | 'pause' | 'resume' };
+  | { type: 'delete' | 'submit' | 'skip' | 'next' | 'help' }
+  | { type: 'pause' | 'resume' | 'listen' | 'think' };
+
+const FRESH = { entry: '', paused: false, listening: false, helped: false, bankedMs: 0 };
 
 /** Starts a game, or picks a stored one up at its first unanswered question. */
 export function openLoop(round: Round, tick: number): Loop {
   const stage = isComplete(round) ? 'over' : 'asking';
-  return { round, stage, entry: '', paused: false, since: tick, bankedMs: 0 };
+  return { ...FRESH, round: withNextQuestion(round), stage, since: tick };
 }
 
 /**
@@ -51,44 +62,55 @@ export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number
     case 'next':
       if (asking || (correcting && tick - loop.since < CORRECTION_GUARD_MS)) return loop;
       return { ...openLoop(loop.round, tick), entry: loop.entry };
+    case 'help':
+      return offersHelp(loop) ? { ...loop, helped: true } : loop;
+    case 'listen':
+      return asking ? { ...loop, listening: true, bankedMs: thinkingMs(loop, tick) } : loop;
+    case 'think':
+      return loop.listening ? { ...loop, listening: false, since: tick } : loop;
     case 'pause':
-      return { ...loop, paused: true, bankedMs: thinkingMs(loop, tick) };
+      return { ...loop, paused: true, listening: false, bankedMs: thinkingMs(loop, tick) };
     case 'resume':
       return loop;
   }
 }
 
 function answer(loop: Loop, given: number | null, tick: number, now: number): Loop {
-  const marked = markAnswer(shownQuestion(loop), given, thinkingMs(loop, tick), localDay(now));
+  const { helped } = loop;
+  const ms = thinkingMs(loop, tick);
+  const marked = markAnswer(shownQuestion(loop), given, ms, localDay(now), helped);
   // A game never ends before it began, even if the date is put back meanwhile.
   const dates = { startedAt: Math.min(now, loop.round.startedAt), playedAt: now };
-  const round = { ...withAnswer(loop.round, marked), ...dates };
-  return { ...openLoop(round, tick), stage: marked.correct ? 'right' : 'correction' };
+  const round = { ...loop.round, answers: [...loop.round.answers, marked], ...dates };
+  return { ...FRESH, round, helped, since: tick, stage: marked.correct ? 'right' : 'correction' };
 }
 
-function thinkingMs(loop: Loop, tick: number): number {
-  const running = loop.stage === 'asking' && !loop.paused;
+function thinkingMs(loop: ShownLoop, tick: number): number {
+  const running = loop.stage === 'asking' && !loop.paused && !loop.listening;
   return Math.min(loop.bankedMs + (running ? tick - loop.since : 0), MOST_ANSWER_MS);
 }
 
-/** What the timer shows: thinking time alone, without pauses or corrections. */
-export function elapsedMs(loop: Loop, tick: number): number {
+/** What the timer shows: thinking time alone, without pauses, readings or corrections. */
+export function elapsedMs(loop: ShownLoop, tick: number): number {
   return scoreAnswers(loop.round.answers).durationMs + thinkingMs(loop, tick);
 }
 
 /** The place of the question on screen, which stays there while its answer is shown. */
-export function shownIndex({ round, stage }: Loop): number {
+export function shownIndex({ round, stage }: ShownLoop): number {
   return round.answers.length - (stage === 'asking' ? 0 : 1);
 }
 
-export function shownQuestion(loop: Loop): Question {
+export function shownQuestion(loop: ShownLoop): Question {
   return loop.round.questions[shownIndex(loop)]!;
 }
 
-/** True when the latest answer is the first of its game to beat the pupil's best streak. */
-export function justBeatRecord({ answers, recordToBeat }: Round): boolean {
-  return (
-    currentStreak(answers) > recordToBeat &&
-    scoreAnswers(answers.slice(0, -1)).longestStreak <= recordToBeat
-  );
+/** The answer whose feedback is on screen. */
+export function shownAnswer({ round, stage }: ShownLoop): Answer | undefined {
+  return stage === 'asking' ? undefined : round.answers.at(-1);
+}
+
+/** Whether "Show me" has counters to give for the question on screen. */
+export function offersHelp(loop: ShownLoop): boolean {
+  const open = loop.stage === 'asking' && !loop.helped;
+  return open && loop.round.level <= LAST_LEVEL_WITH_HELP && hasCounters(shownQuestion(loop));
 }

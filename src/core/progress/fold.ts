@@ -2,9 +2,9 @@ import { finishedTask } from '../classroom';
 import { scoreAnswers, type Game, type Tally } from '../practice';
 import { foldPlay, isQuick } from '../recall';
 import { accuracyBand } from './accuracy';
-import { awardBadges, BADGE_IDS, type BadgeId } from './badges';
+import { awardBadges } from './badges';
 import { comesLast } from './order';
-import { rankAfter, type Rank } from './ranks';
+import { rankAfter } from './ranks';
 import { NO_ANSWERS, type Summary } from './summary';
 
 /** The fold counts from the answers, so it trusts none of a game's own totals. */
@@ -119,19 +119,4 @@ function countTask({ tasksCompleted, lastTasks }: Summary, game: FoldedGame): Pa
 
 function withAnswer(tally: Tally, { correct }: { correct: boolean }): Tally {
   return { answered: tally.answered + 1, correct: tally.correct + Number(correct) };
-}
-
-/** What there is to celebrate between two summaries. */
-export interface Rewards {
-  record: boolean;
-  rank: Rank | null;
-  badges: BadgeId[];
-}
-
-export function rewardsBetween(before: Summary, after: Summary): Rewards {
-  return {
-    record: after.bestStreak > before.bestStreak,
-    rank: after.rank === before.rank ? null : after.rank,
-    badges: BADGE_IDS.filter((id) => id in after.badges && !(id in before.badges)),
-  };
 }

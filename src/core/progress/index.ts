@@ -5,6 +5,7 @@ export * from './fold';
 export * from './order';
 export * from './ranks';
 export * from './rebuild';
+export * from './rewards';
 export * from './summary';
 export * from './trend';
 export * from './upNext';

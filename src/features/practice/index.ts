@@ -1,6 +1,8 @@
 export { GameScreen } from './game/GameScreen';
 export { GameView } from './game/GameView';
+export { useGameLayout } from './game/useGameLayout';
 export { useLoop } from './game/useLoop';
+export { RecordTag } from './results/RecordTag';
 export { ResultsLayout } from './results/ResultsLayout';
 export { ResultsScreen } from './results/ResultsScreen';
 export { SavedGameNotice, useStart } from './savedGame';

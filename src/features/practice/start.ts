@@ -6,13 +6,15 @@ import {
   planPractice,
   planReplay,
   planTask,
+  ROUND_LENGTHS,
+  topicOf,
   type Fact,
   type PlaySettings,
   type RoundPlan,
   type SkillId,
 } from '@/core';
 import { deviceClock } from '@/services/clock';
-import { players, progressOf, type Player } from '@/services/players';
+import { players, progressOf, type Outcome, type Player } from '@/services/players';
 import { randomSeed } from '@/services/random';
 
 function start(playerId: string, plan: (player: Player) => RoundPlan): void {
@@ -26,7 +28,7 @@ function hopFor(player: Player): RoundPlan {
 }
 
 /** Leaves what Play setup remembers as it is. */
-export function startRound(playerId: string, settings: PlaySettings): void {
+function startRound(playerId: string, settings: PlaySettings): void {
   start(playerId, () => planPractice(settings, randomSeed()));
 }
 
@@ -56,4 +58,14 @@ export function startReplay(playerId: string, among?: readonly Fact[]): void {
 export function startTask(playerId: string, task: Parameters<typeof planTask>[0]): void {
   if (players.find(playerId)?.round?.taskId === task.id) return;
   start(playerId, () => planTask(task, randomSeed()));
+}
+
+/** Another game of the same kind. After a replay, that is whatever it left unfixed. */
+export function startAgain(playerId: string, { game, questions, timer }: Outcome): void {
+  const { format, taskId, taskTitle, questionCount } = game;
+  if (taskId && taskTitle) return startTask(playerId, { ...game, id: taskId, title: taskTitle });
+  if (format === 'hop') return startHop(playerId);
+  if (format === 'review') return startReplay(playerId, questions);
+  const length = ROUND_LENGTHS.find((each) => format === 'set' && each === questionCount) ?? 'free';
+  startRound(playerId, { ...topicOf(game), length, timer });
 }

@@ -2,12 +2,16 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { MenuRow, PictureWell, Screen, Shore, TitleBar, Txt, useViewport, words } from '@/ui';
 import { PreferenceRows } from './PreferenceRows';
+import { ReadAloudRow } from './ReadAloudRow';
 import { t } from './strings';
 
 export function SettingsScreen({
+  playerId,
   onGrownUps,
   onBack,
 }: {
+  /** Whoever is playing, if anyone is. */
+  playerId: string | undefined;
   onGrownUps: () => void;
   onBack: () => void;
 }): ReactNode {
@@ -19,6 +23,7 @@ export function SettingsScreen({
       header={<TitleBar title={words('settings')} onBack={onBack} />}
     >
       <PreferenceRows />
+      <ReadAloudRow playerId={playerId} />
       <MenuRow
         lead={<PictureWell name="lock" hue="gold" size={44} />}
         label={t('grownUps')}

@@ -2,6 +2,10 @@ import { addStrings } from '@/ui';
 
 export const t = addStrings('settings', {
   sound: 'Sound',
+  readAloud: 'Read aloud',
+  readAloudDetail: 'Say every question and correction to {{name}}',
+  readAloudMuted: 'Silent until sound is on',
+  readAloudSample: 'I will read the questions to you.',
   haptics: 'Haptics',
   hapticsDetail: 'A little buzz for each tap and answer',
   grownUps: 'For grown-ups',

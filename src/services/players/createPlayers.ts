@@ -2,11 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   closeRound,
   foldSummary,
-  rewardsBetween,
   type Choices,
   type Game,
   type GameEnding,
-  type Rewards,
   type Round,
   type RoundPlan,
 } from '@/core';
@@ -16,16 +14,12 @@ import type { RecordStore } from '../storage/recordStore';
 import { roundFormat } from './gameRecords';
 import { createGameStore, PAGE_GAMES } from './gameStore';
 import { hopFormat } from './hopRecord';
-import { EMPTY_LEDGER, enterGame, ledgerFormat, type Ledger } from './ledger';
+import { EMPTY_LEDGER, enterGame, ledgerFormat, withRewards, type Ledger } from './ledger';
 import { eraseFolders, listFormat, loadPlayers } from './loadPlayers';
+import { outcomeOf, type Outcome } from './outcome';
 import { keys, type Player } from './player';
 import { newProfile, profileFormat, type Identity, type Profile } from './profile';
 import { recount, saveCheckpoints } from './recount';
-
-export interface Outcome {
-  game: Game;
-  rewards: Rewards;
-}
 
 /** The children on this device. Changes show at once, and reach the disk in order behind. */
 export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
@@ -41,6 +35,9 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   /** Abandons any game in progress. */
   startRound(id: string, plan: RoundPlan): void;
   saveRound(id: string, round: Round): void;
+  /** Takes a round at no cost, to be saved by `saveHeldRound` or when its game ends. */
+  holdRound(id: string, round: Round): void;
+  saveHeldRound(id: string): void;
   endRound(id: string, ending: GameEnding, wonChallenge?: boolean): Outcome | null;
   /** Null when the record is damaged. */
   readGame(id: string, slot: number): Promise<Game | null>;
@@ -56,6 +53,7 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     state.getState().find((player) => player.id === id);
   const unopened = createStore<string[]>(() => []);
   const ids = (): string[] => [...state.getState().map(({ id }) => id), ...unopened.getState()];
+  const held = new Map<string, Round>();
   const games = createGameStore(storage);
   let tidying = Promise.resolve();
 
@@ -102,9 +100,20 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
       .catch(logAs('tidying games')));
   }
 
+  function saveRound(id: string, round: Round): void {
+    update(id, (player) => (player.round?.id === round.id ? { round } : {}));
+  }
+
+  function saveHeldRound(id: string): void {
+    const round = held.get(id);
+    held.delete(id);
+    if (round) saveRound(id, round);
+  }
+
   // The game is written first, then the ledger, then the round's removal. Loading completes the
   // sequence from any point.
   function endRound(id: string, ending: GameEnding, wonChallenge = false): Outcome | null {
+    saveHeldRound(id);
     const player = find(id);
     if (!player?.round) return null;
     const game = closeRound(player.round, ending);
@@ -114,10 +123,10 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
       ledger.summary = foldSummary(ledger.summary, { kind: 'challengeWon', at: clock.now() });
 
     games.write(id, player.ledger.games, game);
-    update(id, () => ({ ledger, round: null }));
+    update(id, () => ({ ledger: withRewards(player.ledger, ledger), round: null }));
     if (!player.profile.enrolment) saveCheckpoints(storage, id, counted);
     void tidy();
-    return { game, rewards: rewardsBetween(player.ledger.summary, ledger.summary) };
+    return outcomeOf(player.round, game, player.ledger.summary, ledger.summary);
   }
 
   return {
@@ -141,8 +150,9 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
       })),
     changeLedger: (id, change) =>
       update(id, ({ ledger }) => ({ ledger: { ...ledger, ...change(ledger) } })),
-    saveRound: (id, round) =>
-      update(id, (player) => (player.round?.id === round.id ? { round } : {})),
+    saveRound,
+    holdRound: (id, round) => void held.set(id, round),
+    saveHeldRound,
 
     async load() {
       const loaded = await loadPlayers(storage, games);

@@ -7,6 +7,9 @@ import {
   foldGames,
   foldSummary,
   readSummary,
+  rewardsBetween,
+  rewardSchema,
+  withoutRewards,
   type Game,
   type Summary,
 } from '@/core';
@@ -32,6 +35,8 @@ const ledgerSchema = v.object({
   summary: v.pipe(v.optional(v.unknown(), null), v.transform(readSummary)),
   /** The earliest game that was counted out of order, as after a clock was put back. */
   lateGame: v.optional(v.nullable(v.object({ finishedAt: field.time, id: v.string() })), null),
+  /** Rewards won on this device that the player has yet to be shown. */
+  unseen: v.fallback(v.array(rewardSchema), []),
   /** The earliest finished game of each task. */
   taskResults: v.record(v.string(), taskResultSchema),
   /** How many slots the server has taken or refused. */
@@ -62,6 +67,7 @@ export const EMPTY_LEDGER: Ledger = {
   lastChallengeId: null,
   summary: EMPTY_SUMMARY,
   lateGame: null,
+  unseen: [],
   taskResults: {},
   ...NOTHING_SENT,
 };
@@ -97,4 +103,10 @@ export function enterGame(before: Ledger, game: Game): Counted {
     },
     game,
   );
+}
+
+/** Keeps what was won between two ledgers until it is shown. A skill's newer star replaces its older. */
+export function withRewards(before: Ledger, after: Ledger): Ledger {
+  const won = rewardsBetween(before.summary, after.summary);
+  return { ...after, unseen: [...withoutRewards(before.unseen, won), ...won] };
 }

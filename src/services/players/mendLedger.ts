@@ -1,6 +1,6 @@
 import type { Found } from '../storage/format';
 import type { GameStore } from './gameStore';
-import { EMPTY_LEDGER, enterGame, type Ledger } from './ledger';
+import { EMPTY_LEDGER, enterGame, withRewards, type Ledger } from './ledger';
 
 /**
  * Enters any games beyond the ledger's count: one after a crash, all of them if it was damaged.
@@ -16,7 +16,9 @@ export async function mendLedger(
   const used = stored.flaw ? await games.countSlots(id) : 0;
   for (;;) {
     const { value: game, flaw } = await games.read(id, ledger.games);
-    if (!game && !flaw && ledger.games >= used) return ledger;
+    if (!game && !flaw && ledger.games >= used) break;
     ledger = game ? enterGame(ledger, game).ledger : { ...ledger, games: ledger.games + 1 };
   }
+  const before = stored.value ?? EMPTY_LEDGER;
+  return stored.flaw || ledger === before ? ledger : withRewards(before, ledger);
 }

@@ -23,6 +23,8 @@ const profileSchema = v.object({
   avatarId: v.picklist(AVATAR_IDS),
   outfitId: v.nullish(v.picklist(OUTFIT_IDS), null),
   startSkill: v.nullish(v.custom<SkillId>(isSkillId), null),
+  /** Every question and correction is spoken. */
+  readAloud: v.optional(v.boolean(), false),
   /** The avatar was changed here, and the server has yet to hear of it. */
   avatarUnsent: v.boolean(),
   /** Sent when this profile joins a class or is adopted, so that a retry makes no second pupil. */
@@ -53,6 +55,7 @@ export function newProfile({ nickname, avatarId }: Identity, requestId: string):
     avatarId,
     outfitId: null,
     startSkill: null,
+    readAloud: false,
     avatarUnsent: false,
     requestId,
     enrolment: null,

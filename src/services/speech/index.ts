@@ -1,19 +1,34 @@
 import * as Speech from 'expo-speech';
+import { createStore } from 'zustand/vanilla';
 import { logAs } from '../errors';
+
+/** True while a voice can be heard. On a device that has no voice it never is. */
+export const speaking = createStore<boolean>(() => false);
+
+let turn = 0;
 
 /** Reads the text aloud, in place of whatever was being read. */
 export function speak(text: string): void {
   // Both calls join one native queue, so the stop always comes first.
   stopSpeaking();
+  const own = turn;
+  const report = (heard: boolean) => (): void => {
+    if (own === turn) speaking.setState(heard);
+  };
   Speech.speak(text, {
     language: 'en-GB',
     rate: 0.85,
     // The sound effects' iOS session is muted by the silent switch, but this was asked for.
     useApplicationAudioSession: false,
+    onStart: report(true),
+    onDone: report(false),
+    onStopped: report(false),
+    onError: report(false),
   });
 }
 
 export function stopSpeaking(): void {
-  // A device with no voice has nothing to stop.
-  Speech.stop().catch(logAs('speech'));
+  turn += 1;
+  speaking.setState(false);
+  Speech.stop().catch(logAs('stopping the voice'));
 }

@@ -12,4 +12,5 @@ export { Pond } from './Pond';
 export { PondScenery } from './PondScenery';
 export { Flotsam, River } from './River';
 export { STRETCH_LOOKS } from './stretchLooks';
+export { Sunburst } from './Sunburst';
 export { Wash } from './Wash';

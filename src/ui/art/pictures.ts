@@ -29,7 +29,7 @@ import school from '@iconify-icons/fluent-emoji-flat/school';
 import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
 import mountain from '@iconify-icons/fluent-emoji-flat/snow-capped-mountain';
 import speaker from '@iconify-icons/fluent-emoji-flat/speaker-high-volume';
-import speaking from '@iconify-icons/fluent-emoji-flat/speaking-head';
+import speaking from '@iconify-icons/fluent-emoji-flat/parrot';
 import calendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
 import medal from '@iconify-icons/fluent-emoji-flat/sports-medal';
 import plainStar from '@iconify-icons/fluent-emoji-flat/star';

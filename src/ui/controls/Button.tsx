@@ -15,6 +15,8 @@ interface Props {
   hue?: Hue;
   icon?: IconName;
   picture?: PictureName;
+  /** Keeps its label for screen readers alone. */
+  iconOnly?: boolean;
   /** Shows that work is under way, and ignores presses until it is done. */
   busy?: boolean;
   /** Takes the free width of a row. */
@@ -31,6 +33,7 @@ export function Button({
   hue = 'green',
   icon,
   picture,
+  iconOnly,
   busy,
   grow,
   centered,
@@ -51,9 +54,11 @@ export function Button({
       {busy && <ActivityIndicator aria-hidden color={palette.ink} />}
       {!busy && icon && <Icon name={icon} size={21} />}
       {!busy && picture && <Picture name={picture} size={26} />}
-      <Txt look="button" center>
-        {label}
-      </Txt>
+      {!iconOnly && (
+        <Txt look="button" center>
+          {label}
+        </Txt>
+      )}
     </ButtonBody>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon, type IconName } from '../art';
+import { Icon, Picture, type IconName, type PictureName } from '../art';
 import { Txt } from '../text/Txt';
 import { hues, palette, radius, shadow, size, space, type Hue } from '../tokens';
 import { Tappable } from './Tappable';
@@ -27,6 +27,9 @@ export function RoundButton({
 
 interface PillProps extends Props {
   icon?: IconName;
+  picture?: PictureName;
+  /** Its label keeps one size, for a row that has no room to grow. */
+  fitted?: boolean;
   spoken?: string;
   busy?: boolean;
 }
@@ -34,6 +37,8 @@ interface PillProps extends Props {
 /** A quiet button, for whatever is not the main action. */
 export function PillButton({
   icon,
+  picture,
+  fitted,
   label,
   spoken,
   busy,
@@ -52,7 +57,8 @@ export function PillButton({
       ) : (
         icon && <Icon name={icon} size={18} />
       )}
-      <Txt look="strong" center>
+      {picture && <Picture name={picture} size={22} />}
+      <Txt look="strong" center zoom={fitted ? 1 : undefined}>
         {label}
       </Txt>
     </Tappable>

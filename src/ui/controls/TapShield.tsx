@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
 const DOUBLE_TAP_MS = 350;
+const SLOW_DOUBLE_TAP_MS = 650;
 const REACH = 28;
 
 const useSpot = create<{ left: number; top: number } | null>(() => null);
@@ -25,6 +26,17 @@ export function TapShield(): ReactNode {
   return spot && <View collapsable={false} style={[styles.shield, spot]} />;
 }
 
+/** Goes last in whatever has just taken the place of a button, and for a moment takes its taps. */
+export function TapGuard(): ReactNode {
+  const [guarding, setGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setGuarding(false), SLOW_DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return guarding && <View collapsable={false} style={styles.guard} />;
+}
+
 const styles = StyleSheet.create({
+  guard: { position: 'absolute', inset: 0, userSelect: 'none' },
   shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, userSelect: 'none' },
 });

@@ -14,7 +14,9 @@ const SIZES = [
  * Checks the screen as it stands: no accessibility violation, and no link out of the app. Under
  * `npm run screenshots` it also saves a picture at every size.
  */
-export async function look(page, name) {
+export async function look(page, name, { moment = false } = {}) {
+  // A reward's moment would pass halfway through the check.
+  await expect(page.getByTestId('moment')).toHaveCount(Number(moment), { timeout: 20_000 });
   const own = page.viewportSize();
   for (const size of process.env.SCREENSHOTS ? SIZES : []) {
     await page.setViewportSize(size);

@@ -35,6 +35,7 @@ export async function recordsOf(gamesByNickname) {
       players.saveRound(id, { ...round, answers, playedAt });
       players.endRound(id, 'finished');
     }
+    players.changeLedger(id, () => ({ unseen: [] }));
   }
   await players.tidy();
   await storage.settled();

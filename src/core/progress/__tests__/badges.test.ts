@@ -56,12 +56,12 @@ test.each(BADGE_IDS)('%s is awarded at its threshold, not before, and once', (id
   expect(badgeProgress(nearly, id)).toBe(BADGES[id].threshold - 1);
 
   const earned = foldSummary(nearly, story.at(-1));
-  expect(rewardsBetween(nearly, earned).badges).toContain(id);
+  expect(rewardsBetween(nearly, earned)).toContainEqual({ kind: 'badge', id });
 
   const later = summaryOf(
     [sampleGame('1', { finishedAt: 4e12 })],
     story.reduce(foldSummary, earned),
   );
-  expect(rewardsBetween(earned, later).badges).not.toContain(id);
+  expect(rewardsBetween(earned, later)).not.toContainEqual({ kind: 'badge', id });
   expect(later.badges[id]).toBe(earned.badges[id]);
 });

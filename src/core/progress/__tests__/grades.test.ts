@@ -48,10 +48,10 @@ test.each(['Pro', 'Genius'])('%s holds when accuracy falls', (rank) => {
 test('the 300th right answer brings Pro, even in a game that was quit, and only once', () => {
   const before = { ...EMPTY_SUMMARY, rank: 'Explorer', totalCorrect: 299, totalAnswered: 398 };
   const after = summaryOf([sampleGame('1', { status: 'abandoned' })], before);
-  expect(rewardsBetween(before, after)).toMatchObject({ rank: 'Pro', record: true });
-  expect(rewardsBetween(after, summaryOf([sampleGame('1')], after))).toMatchObject({
-    rank: null,
-    record: false,
+  expect(rewardsBetween(before, after)).toContainEqual({ kind: 'rank', id: 'Pro' });
+  expect(rewardsBetween(after, summaryOf([sampleGame('1')], after))).not.toContainEqual({
+    kind: 'rank',
+    id: 'Pro',
   });
 });
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CHALLENGE_QUESTIONS as total, opponentOf, type Rewards } from '@/core';
-import { ResultsLayout } from '@/features/practice';
+import { CHALLENGE_QUESTIONS as total, opponentOf } from '@/core';
+import { RecordTag, ResultsLayout } from '@/features/practice';
+import type { Outcome, Player } from '@/services/players';
 import type { ClassChallenge } from '@/services/server';
 import { Avatar, Button, Card, space, Tag, Tiles, Txt, words } from '@/ui';
 import { t } from '../strings';
@@ -9,7 +10,8 @@ import { t } from '../strings';
 interface Props {
   challenge: ClassChallenge;
   pupilId: string;
-  rewards: Rewards | undefined;
+  player: Player;
+  outcome: Outcome | null;
   onLobby: () => void;
   onHome: () => void;
 }
@@ -35,7 +37,8 @@ function reasonText({ reason }: ClassChallenge, won: boolean, name: string): str
 export function ChallengeResult({
   challenge,
   pupilId,
-  rewards,
+  player,
+  outcome,
   onLobby,
   onHome,
 }: Props): ReactNode {
@@ -52,8 +55,9 @@ export function ChallengeResult({
   return (
     <ResultsLayout
       mood={MOODS[verdict]}
-      headline={t(`result.${verdict}`)}
-      rewards={rewards}
+      player={player}
+      level={challenge.level}
+      known={outcome?.known ?? []}
       triumph={won}
       actions={
         <>
@@ -62,14 +66,20 @@ export function ChallengeResult({
         </>
       }
     >
+      <Card center gap="xs">
+        <Txt role="heading" look="title" center>
+          {t(`result.${verdict}`)}
+        </Txt>
+        <Txt soft center>
+          {reasonText(challenge, won, challenge.faces[rivalId]!.nickname)}
+        </Txt>
+        {outcome?.record && <RecordTag />}
+      </Card>
       <Tiles columns={2}>
         {[pupilId, rivalId].map((id) => (
           <ScoreCard key={id} challenge={challenge} pupilId={id} />
         ))}
       </Tiles>
-      <Txt soft center>
-        {reasonText(challenge, won, challenge.faces[rivalId]!.nickname)}
-      </Txt>
     </ResultsLayout>
   );
 }

@@ -45,7 +45,8 @@ function OneChallenge({
       <ChallengeResult
         challenge={ending.challenge}
         pupilId={client.pupilId}
-        rewards={ending.rewards}
+        player={player}
+        outcome={ending.outcome}
         onLobby={onLobby}
         onHome={onHome}
       />

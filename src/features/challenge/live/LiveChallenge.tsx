@@ -44,7 +44,8 @@ export function LiveChallenge({
   onWalkAway,
   onRefused,
 }: Props): ReactNode {
-  const { loop, send } = useLoop(playerId, round, CHALLENGE_CORRECTION_MS);
+  const game = useLoop(playerId, round, CHALLENGE_CORRECTION_MS);
+  const { loop } = game;
   const [asking, setAsking] = useState(false);
   const { low } = useViewport();
   const leaving = useAction();
@@ -98,7 +99,7 @@ export function LiveChallenge({
           />
         </Screen>
       ) : (
-        <GameView loop={loop} send={send} covered={asking} onEscape={ask} progress={bars}>
+        <GameView game={game} covered={asking} onEscape={ask} progress={bars}>
           {controls}
         </GameView>
       )}

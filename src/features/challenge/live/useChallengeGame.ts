@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { CHALLENGE_QUESTIONS, planChallenge, type Rewards } from '@/core';
+import { CHALLENGE_QUESTIONS, planChallenge } from '@/core';
 import type { ChallengeClient } from '@/services/challenge';
-import { players } from '@/services/players';
+import { players, type Outcome } from '@/services/players';
 import type { ClassChallenge } from '@/services/server';
 
 interface Ending {
   challenge: ClassChallenge;
-  rewards: Rewards | undefined;
+  outcome: Outcome | null;
 }
 
 const PLAYED_OUT: ClassChallenge['reason'][] = ['higherScore', 'quicker', 'draw'];
@@ -34,7 +34,7 @@ export function useChallengeGame(
       const won = latest.winnerId === client.pupilId;
       const status = won || PLAYED_OUT.includes(latest.reason) ? 'finished' : 'abandoned';
       const outcome = playing() ? players.endRound(playerId, status, won) : null;
-      ending.setState({ challenge: latest, rewards: outcome?.rewards }, true);
+      ending.setState({ challenge: latest, outcome }, true);
     }
 
     end(client.getState().challenge);

@@ -22,9 +22,16 @@ const SHAPES: Record<CounterKind, ReactNode> = {
   ),
 };
 
+interface Props {
+  question: Question;
+  /** False before the answer is given, when a gap stays empty. */
+  solved?: boolean;
+  zoom: number;
+}
+
 /** The sum as counters, for children who can't read yet. It shrinks to the room that there is. */
-export function Counters({ question, zoom }: { question: Question; zoom: number }): ReactNode {
-  const layout = layCounters(question);
+export function Counters({ question, solved, zoom }: Props): ReactNode {
+  const layout = layCounters(question, solved);
   const width = layout.width * CELL + 2 * MARGIN;
   const height = layout.height * CELL + 2 * MARGIN;
   return (

@@ -1,8 +1,16 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { elapsedMs, roundLength, shownIndex, type GameEnding, type Loop, type Round } from '@/core';
+import {
+  elapsedMs,
+  friendsOf,
+  roundLength,
+  shownIndex,
+  type GameEnding,
+  type Round,
+  type ShownLoop,
+} from '@/core';
 import { deviceClock } from '@/services/clock';
-import { players, type Outcome } from '@/services/players';
+import { players, type Outcome, type Player } from '@/services/players';
 import {
   clockText,
   PillButton,
@@ -26,17 +34,25 @@ interface Props {
 }
 
 /** Plays the player's game in progress, at their own pace. */
-export function GameScreen(props: Props): ReactNode {
-  const [round] = useState(() => players.find(props.playerId)?.round);
-  return round && <SelfPacedGame {...props} round={round} />;
+export function GameScreen({ playerId, onEnded }: Props): ReactNode {
+  const [player] = useState(() => players.find(playerId));
+  return player?.round && <SelfPacedGame player={player} round={player.round} onEnded={onEnded} />;
 }
 
-function SelfPacedGame({ playerId, round, onEnded }: Props & { round: Round }): ReactNode {
-  const { loop, send } = useLoop(playerId, round);
+interface GameProps extends Pick<Props, 'onEnded'> {
+  player: Player;
+  round: Round;
+}
+
+function SelfPacedGame({ player, round, onEnded }: GameProps): ReactNode {
+  const game = useLoop(player.id, round);
+  const { loop, send } = game;
+  const { outfitId } = player.profile;
+  const [friends] = useState(() => friendsOf(player.ledger.summary.recall));
   const pause = (): void => send({ type: 'pause' });
 
   const end = (ending: GameEnding): void => {
-    const outcome = players.endRound(playerId, ending);
+    const outcome = players.endRound(player.id, ending);
     if (outcome) onEnded(outcome.game.answered > 0 ? outcome : null);
   };
   const ranOut = useEffectEvent(() => end('finished'));
@@ -58,8 +74,7 @@ function SelfPacedGame({ playerId, round, onEnded }: Props & { round: Round }): 
   return (
     <>
       <GameView
-        loop={loop}
-        send={send}
+        game={game}
         teaches
         covered={loop.paused}
         onEscape={pause}
@@ -67,8 +82,10 @@ function SelfPacedGame({ playerId, round, onEnded }: Props & { round: Round }): 
           <LilyTrack
             answers={loop.round.answers}
             total={total}
+            outfit={outfitId}
+            friend={friends.includes(round.level) ? round.level : friends.at(-1)}
             hopping={loop.stage === 'right'}
-            frogAt={loop.stage === 'right' ? number : number - 1}
+            frogAt={loop.round.answers.length - Number(loop.stage === 'correction')}
           />
         }
       >
@@ -85,13 +102,17 @@ function SelfPacedGame({ playerId, round, onEnded }: Props & { round: Round }): 
         {round.timer && <Stopwatch loop={loop} />}
       </GameView>
       {loop.paused && (
-        <PauseDialog onResume={() => send({ type: 'resume' })} onQuit={() => end('abandoned')} />
+        <PauseDialog
+          outfit={outfitId}
+          onResume={() => send({ type: 'resume' })}
+          onQuit={() => end('abandoned')}
+        />
       )}
     </>
   );
 }
 
-function Stopwatch({ loop }: { loop: Loop }): ReactNode {
+function Stopwatch({ loop }: { loop: ShownLoop }): ReactNode {
   const { tight } = useViewport();
   const time = clockText(Math.floor(elapsedMs(loop, useNow(250, deviceClock.monotonic)) / 1000));
   return (

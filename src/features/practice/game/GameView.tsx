@@ -8,89 +8,90 @@ import {
   Keypad,
   Motion,
   moves,
+  PondBackdrop,
   Readout,
   Row,
   Screen,
-  space,
+  TapGuard,
   useViewport,
 } from '@/ui';
 import { t } from '../strings';
 import { QuestionCard } from './QuestionCard';
 import { RecordBanner } from './RecordBanner';
+import { useGameLayout } from './useGameLayout';
 import type { RunningLoop } from './useLoop';
 import { WorkingOut } from './WorkingOut';
 
-interface Props extends RunningLoop {
-  /** A correction explains itself in the keypad's place, and waits for Next. */
+interface Props {
+  game: RunningLoop;
+  /** Offers "Show me", and a correction explains itself in the keypad's place and waits for Next. */
   teaches?: boolean;
   /** A dialog is over the game, and has the keyboard. */
   covered: boolean;
   onEscape: () => void;
+  /** What is on the water, whose size `useGameLayout` gives. */
   progress: ReactNode;
   /** The top bar's controls, before the streak. */
   children: ReactNode;
 }
 
-const clamp = (least: number, value: number, most: number): number =>
-  Math.max(least, Math.min(value, most));
-
-/** Draws the Game loop, for practice, tasks and challenges alike. */
+/** Draws the Game loop in its stretch of the pond, for practice, tasks and challenges alike. */
 export function GameView({
-  loop,
-  send,
+  game,
   teaches,
   covered,
   onEscape,
   progress,
   children,
 }: Props): ReactNode {
-  const { width, height, sideways, tablet } = useViewport();
-  const gap = height < 700 ? 'sm' : 'gap';
+  const { loop, send } = game;
+  const { sideways, tablet } = useViewport();
+  const { cramped, gap, keypad, pond, horizon, sceneryZoom } = useGameLayout();
   const streak = currentStreak(loop.round.answers);
   const explaining = teaches && loop.stage !== 'asking' && streak === 0;
-  const padSize = sideways
-    ? { width: clamp(220, width * 0.38, 400) }
-    : { height: clamp(224, height * 0.4, 440) + (explaining ? height * 0.09 : 0) };
   const acrossTheTop = sideways && tablet;
 
   const status = (
-    <>
-      <Row gap="xs" style={styles.bar}>
-        {children}
-        <Motion move={loop.stage === 'right' && moves.pulse}>
-          <Readout picture="fire" text={String(streak)} spoken={t('game.streak', { streak })} />
-        </Motion>
-      </Row>
-      <View>
-        {progress}
-        <RecordBanner round={loop.round} />
-      </View>
-    </>
+    <Row gap="xs" style={styles.bar}>
+      {children}
+      <Motion move={loop.stage === 'right' && moves.pulse}>
+        <Readout picture="fire" text={String(streak)} spoken={t('game.streak', { streak })} />
+      </Motion>
+      <RecordBanner loop={loop} />
+    </Row>
   );
 
   return (
-    <Screen fixed>
+    <Screen
+      fixed
+      backdrop={<PondBackdrop level={loop.round.level} horizon={horizon} zoom={sceneryZoom} />}
+    >
       {acrossTheTop && status}
       <Column grow gap={sideways ? 'md' : gap} style={sideways && styles.sideways}>
         <Column grow gap={gap}>
           {!acrossTheTop && status}
-          <QuestionCard loop={loop} send={send} />
+          <QuestionCard game={game} teaches={teaches} />
+          <View
+            style={[styles.pond, { minHeight: pond.height }, explaining && cramped && styles.away]}
+          >
+            {progress}
+          </View>
         </Column>
-        <Column gap={gap} style={padSize}>
-          {explaining ? (
+        <Column gap={gap} style={[keypad, acrossTheTop && styles.underThumb]}>
+          {/* It stays mounted behind a correction, since twelve keys are slow to build again. */}
+          <Column grow style={explaining && styles.away}>
+            <Keypad onKey={send} />
+          </Column>
+          {explaining && (
             <>
-              <WorkingOut
-                question={shownQuestion(loop)}
-                width={padSize.width ?? width - space.xl}
-              />
+              <WorkingOut question={shownQuestion(loop)} width={keypad.width} />
               <Button
                 icon="arrow-forward"
                 label={t('game.next')}
                 onPress={() => send({ type: 'next' })}
               />
+              <TapGuard />
             </>
-          ) : (
-            <Keypad onKey={send} />
           )}
         </Column>
       </Column>
@@ -107,4 +108,7 @@ export function GameView({
 const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   bar: { justifyContent: 'space-between' },
+  pond: { justifyContent: 'center' },
+  away: { display: 'none' },
+  underThumb: { alignSelf: 'flex-end', height: '80%' },
 });

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
+import type { OutfitId } from '@/core';
 import { Button, Column, Dialog, FrogOnPad, Txt, useViewport } from '@/ui';
 import { t } from '../strings';
 
 export function PauseDialog({
+  outfit,
   onResume,
   onQuit,
 }: {
+  outfit: OutfitId | null;
   onResume: () => void;
   onQuit: () => void;
 }): ReactNode {
@@ -16,7 +19,11 @@ export function PauseDialog({
     <Dialog title={t(quitting ? 'pause.quitTitle' : 'pause.title')} onClose={onResume}>
       <Column center>
         {!(low && quitting) && (
-          <FrogOnPad mood={quitting ? 'thinking' : 'asleep'} size={low ? 72 : 150} />
+          <FrogOnPad
+            outfit={outfit}
+            mood={quitting ? 'thinking' : 'asleep'}
+            size={low ? 72 : 150}
+          />
         )}
         {quitting && (
           <Txt soft center>

@@ -1,12 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { factText, shownQuestion, type Answer, type Fact } from '@/core';
+import { offersHelp, shownAnswer, shownQuestion, type Question } from '@/core';
 import { preferences } from '@/services/settings';
 import { speak } from '@/services/speech';
 import {
   Column,
-  fitFigures,
   hues,
   Icon,
   Motion,
@@ -20,47 +19,68 @@ import {
   size,
   space,
   Txt,
-  useAnnouncement,
   useBox,
-  type Box,
+  type Hue,
+  type IconName,
 } from '@/ui';
 import { t } from '../strings';
+import { useVoice } from '../useVoice';
+import { Counters } from './Counters';
+import { spokenQuestion, spokenVerdict } from './spoken';
 import { Sum } from './Sum';
 import type { RunningLoop } from './useLoop';
 
-const spoken = ({ a, op, b }: Fact): string => t(`spoken.${op}`, { a, b });
+const VERDICT_HEIGHT = 34;
 
-export function QuestionCard({ loop, send }: RunningLoop): ReactNode {
+export function QuestionCard({
+  game,
+  teaches,
+}: {
+  game: RunningLoop;
+  teaches?: boolean;
+}): ReactNode {
+  const { loop, store, send } = game;
   const [box, onLayout] = useBox();
-  const question = shownQuestion(loop);
-  const answer = loop.stage === 'asking' ? undefined : loop.round.answers.at(-1);
-  const missed = answer && !answer.correct;
-  const hue = hues[answer ? (missed ? 'coral' : 'green') : OPERATION_HUES[question.op]];
 
-  const correction = t('spoken.correction', {
-    question: spoken(question),
-    expected: question.expected,
-  });
-  const verdict = missed ? `${t('game.wrong')}. ${correction}` : t('game.right');
-  useAnnouncement(loop.paused ? null : answer ? verdict : spoken(question));
+  const question = shownQuestion(loop);
+  const answer = shownAnswer(loop);
+  const said = answer ? spokenVerdict(answer) : spokenQuestion(question);
+  useVoice(game.playerId, loop.paused ? null : said, answer?.correct);
+
+  const missed = answer?.correct === false;
+  const hue = answer ? 'green' : OPERATION_HUES[question.op];
+  const counting = loop.helped && !missed;
+  const { width = 0, height = 0 } = box ?? {};
+  const zoom = Math.min(1.4, width / 340, height / 150);
+  const room = height - space.lg - size.edge - (missed ? VERDICT_HEIGHT * zoom : size.touch);
 
   return (
     <View style={styles.place} onLayout={onLayout} aria-live="polite">
       <Motion
         move={answer && (missed ? moves.shake : moves.swell)}
-        style={[styles.card, { backgroundColor: hue.tint, borderColor: hue.face }]}
+        style={[styles.card, { boxShadow: `0 ${size.edge}px 0 ${hues[hue].face}` }]}
       >
-        {box && !loop.paused && missed && <Correction answer={answer} box={box} />}
-        {box && !loop.paused && !missed && (
+        {box && !loop.paused && (
           <>
-            <Sum
-              question={question}
-              entry={answer ? String(answer.given) : loop.entry}
-              edgeColor={hue.face}
-              width={box.width - space.xl}
-              height={box.height - size.touch - space.lg}
-            />
-            <Helpers question={question} right={answer !== undefined} send={send} />
+            <Column grow center gap="sm">
+              {missed && <Verdict given={answer.given} zoom={zoom} />}
+              <Sum
+                question={question}
+                answer={answer}
+                store={store}
+                hue={hue}
+                width={width - space.xl}
+                height={counting ? room * 0.5 : room}
+              />
+              {counting && <Counters question={question} solved={false} zoom={zoom} />}
+            </Column>
+            {!missed && (
+              <Helpers
+                question={question}
+                middle={answer ? 'right' : teaches && offersHelp(loop) ? 'showMe' : null}
+                send={send}
+              />
+            )}
           </>
         )}
       </Motion>
@@ -69,24 +89,33 @@ export function QuestionCard({ loop, send }: RunningLoop): ReactNode {
 }
 
 interface HelpersProps extends Pick<RunningLoop, 'send'> {
-  question: Fact;
-  right: boolean;
+  question: Question;
+  middle: 'right' | 'showMe' | null;
 }
 
-const Helpers = memo(function Helpers({ question, right, send }: HelpersProps): ReactNode {
+const Helpers = memo(function Helpers({ question, middle, send }: HelpersProps): ReactNode {
   const { sound } = useStore(preferences);
   return (
     <Row style={styles.helpers}>
-      <View style={styles.speaker}>
+      <Row>
         {sound && (
           <RoundButton
+            hue="sand"
             icon="volume-high"
             label={t('game.readAloud')}
-            onPress={() => speak(spoken(question))}
+            onPress={() => speak(spokenQuestion(question))}
           />
         )}
-      </View>
-      {right && (
+        {middle === 'showMe' && (
+          <PillButton
+            fitted
+            picture="eyes"
+            label={t('game.showMe')}
+            onPress={() => send({ type: 'help' })}
+          />
+        )}
+      </Row>
+      {middle === 'right' && (
         <Row gap="xs">
           <Icon name="checkmark-circle" size={30} color={hues.green.edge} />
           <Txt look="title" zoom={1}>
@@ -94,35 +123,28 @@ const Helpers = memo(function Helpers({ question, right, send }: HelpersProps): 
           </Txt>
         </Row>
       )}
-      <PillButton hue="white" label={t('game.skip')} onPress={() => send({ type: 'skip' })} />
+      <PillButton fitted label={t('game.skip')} onPress={() => send({ type: 'skip' })} />
     </Row>
   );
 });
 
-function Correction({ answer, box }: { answer: Answer; box: Box }): ReactNode {
-  const equation = `${factText(answer)} = ${answer.expected}`;
-  const zoom = Math.min(1.4, box.width / 340, box.height / 150);
-  const { given } = answer;
+/** Coral marks what the child typed, and nothing else. */
+function Verdict({ given, zoom }: { given: number | null; zoom: number }): ReactNode {
+  const [hue, icon, text]: [Hue, IconName, string] =
+    given === null
+      ? ['sand', 'information-circle', `${t('game.skipped')}. ${t('game.hereItIs')}`]
+      : ['coral', 'close-circle', `${t('game.wrong')}. ${t('game.youSaid', { given })}`];
   return (
-    <Column grow center gap="xs">
-      <Row>
-        <Icon name="close-circle" size={30 * zoom} color={palette.alarm} />
-        <Txt look="title" zoom={zoom}>
-          {t(given === null ? 'game.skipped' : 'game.wrong')}
-        </Txt>
-      </Row>
-      <Txt
-        role="heading"
-        testID="correction"
-        look="giant"
-        zoom={Math.min(zoom, box.height / 190, fitFigures(equation, 'giant', box.width - space.xl))}
-      >
-        {equation}
+    <Row
+      testID="verdict"
+      gap="xs"
+      style={[styles.verdict, { height: VERDICT_HEIGHT * zoom, backgroundColor: hues[hue].tint }]}
+    >
+      <Icon name={icon} size={21 * zoom} />
+      <Txt look="strong" zoom={zoom * 1.1}>
+        {text}
       </Txt>
-      <Txt look="name" soft zoom={zoom * 0.9}>
-        {given === null ? t('game.hereItIs') : t('game.youSaid', { given })}
-      </Txt>
-    </Column>
+    </Row>
   );
 }
 
@@ -130,11 +152,14 @@ const styles = StyleSheet.create({
   place: { flex: 1 },
   card: {
     position: 'absolute',
-    inset: 0,
+    top: 0,
+    right: 0,
+    bottom: size.edge,
+    left: 0,
     padding: space.sm,
     borderRadius: radius.xl,
-    borderWidth: 2,
+    backgroundColor: palette.card,
   },
-  speaker: { minWidth: size.touch },
   helpers: { justifyContent: 'space-between' },
+  verdict: { paddingHorizontal: space.gap, borderRadius: radius.round },
 });

@@ -1,22 +1,22 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { scoreAnswers, type Round } from '@/core';
+import { justBeatRecord, type ShownLoop } from '@/core';
 import { Column, Confetti, Motion, moves, Readout, useAnnouncement } from '@/ui';
 import { t } from '../strings';
 
 const SHOWN_MS = 2500;
 
-/** Shows once, over the progress track, where it can't cover the question. */
-export const RecordBanner = memo(function RecordBanner({ round }: { round: Round }): ReactNode {
-  const beaten = scoreAnswers(round.answers).longestStreak > round.recordToBeat;
-  // A resumed game that had already beaten the record has had its moment.
-  const [over, setOver] = useState(beaten);
-  const showing = beaten && !over;
+/** Shows once, over the top bar, where it can't cover the question. */
+export function RecordBanner({ loop }: { loop: ShownLoop }): ReactNode {
+  const [moment, setMoment] = useState<'toCome' | 'showing' | 'over'>('toCome');
+  if (moment === 'toCome' && loop.stage === 'right' && justBeatRecord(loop.round))
+    setMoment('showing');
+  const showing = moment === 'showing';
   useAnnouncement(showing ? t('game.record') : null);
 
   useEffect(() => {
     if (!showing) return;
-    const timer = setTimeout(() => setOver(true), SHOWN_MS);
+    const timer = setTimeout(() => setMoment('over'), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [showing]);
 
@@ -29,7 +29,7 @@ export const RecordBanner = memo(function RecordBanner({ round }: { round: Round
       </Motion>
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   banner: { position: 'absolute', inset: 0, pointerEvents: 'none' },

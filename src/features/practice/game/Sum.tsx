@@ -1,66 +1,109 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { factText, type Fact } from '@/core';
-import { Column, fitFigures, palette, radius, textLooks, Txt } from '@/ui';
+import { useStore } from 'zustand';
+import { equationText, factText, type Answer, type Question } from '@/core';
+import { Column, fitFigures, hues, radius, textLooks, Txt, type Hue } from '@/ui';
 import { t } from '../strings';
+import type { RunningLoop } from './useLoop';
 
-interface Props {
-  question: Fact;
-  entry: string;
-  edgeColor: string;
+interface Props extends Pick<RunningLoop, 'store'> {
+  question: Question;
+  /** Once there is one, the box holds the right answer. */
+  answer: Answer | undefined;
+  hue: Hue;
   /** The room that it has to fit. */
   width: number;
   height: number;
 }
 
-const TYPICAL_SUM = '00 + 00';
-const EM = textLooks.giant.fontSize;
 const LINE = textLooks.giant.lineHeight;
+/** The box is as wide as this whatever the answer, so that it gives nothing away. */
+const BOX = '000 ';
+const BOX_WIDTH = 1 / fitFigures(BOX, 'giant', 1);
+/** A line reads better than a stack, until it is this much smaller. */
+const SMALLEST_LINE = 0.62;
 
-/** The question and the answer box: one above the other, or in a line if that makes them larger. */
-export function Sum({ question, entry, edgeColor, width, height }: Props): ReactNode {
+/** The question with its answer box: after it, in its gap, or under a sum too long for one line. */
+export function Sum({ question, answer, store, hue, width, height }: Props): ReactNode {
   const text = factText(question);
-  const largest = Math.min(1.8, width / 300);
-  const stacked = (sum: string): number =>
-    Math.min(largest, fitFigures(sum, 'giant', width), height / (LINE * 2.2));
-  const lined = (sum: string): number =>
-    Math.min(largest, fitFigures(`${sum} = 00000`, 'giant', width), height / (LINE * 1.1));
-  // Judged on one typical sum, so that the answer box does not jump about between questions.
-  const inLine = lined(TYPICAL_SUM) > stacked(TYPICAL_SUM);
-  const zoom = inLine ? lined(text) : stacked(text);
+  const largest = Math.min(1.7, width / 330);
+  const fit = (line: string, lines: number): number =>
+    Math.min(largest, fitFigures(line, 'giant', width), height / (LINE * lines * 1.08));
+  const lined = fit(equationText(question, BOX), 1);
+  const inLine = question.gap || lined > fit(text, 2) * SMALLEST_LINE;
+  const zoom = inLine ? lined : fit(text, 2);
 
+  const missed = answer?.correct === false;
+  const [before, after] = question.gap ? text.split('?') : [text];
+  const figures = { look: 'giant', zoom, style: styles.figures } as const;
   return (
     <Column
-      grow
       center
-      style={[{ gap: EM * zoom * 0.12 }, inLine && { flexDirection: 'row', gap: EM * zoom * 0.26 }]}
+      gap="none"
+      testID={missed ? 'correction' : after ? 'question' : undefined}
+      style={inLine && styles.line}
     >
-      <Txt role="heading" testID="question" look="giant" zoom={zoom}>
-        {text}
+      <Txt role="heading" testID={missed || after ? undefined : 'question'} {...figures}>
+        {before}
       </Txt>
-      {inLine && (
-        <Txt aria-hidden look="giant" zoom={zoom}>
-          =
+      {!after && (
+        <Txt {...figures} style={inLine ? styles.figures : styles.unneeded}>
+          {' = '}
         </Txt>
       )}
-      <Column
-        center
-        accessible
-        role="img"
-        aria-label={entry === '' ? t('game.noEntry') : t('game.entry', { entry })}
-        style={[
-          styles.entry,
-          { width: EM * zoom * 2.6, height: LINE * zoom, boxShadow: `0 4px 0 ${edgeColor}` },
-        ]}
+      <AnswerBox store={store} filled={answer?.expected} asks={!!after} hue={hue} zoom={zoom} />
+      {after && <Txt {...figures}>{after}</Txt>}
+    </Column>
+  );
+}
+
+interface BoxProps extends Pick<Props, 'store' | 'hue'> {
+  filled: number | undefined;
+  /** Shows a question mark while it is empty. */
+  asks: boolean;
+  zoom: number;
+}
+
+function AnswerBox({ store, filled, asks, hue, zoom }: BoxProps): ReactNode {
+  const entry = useStore(store, (loop) => filled?.toString() ?? loop.entry);
+  const width = BOX_WIDTH * zoom;
+  const label = filled === undefined ? (entry === '' ? 'noEntry' : 'entry') : 'rightAnswer';
+  return (
+    <Column
+      center
+      gap="none"
+      accessible
+      role="img"
+      aria-label={t(`game.${label}`, { entry })}
+      style={[
+        styles.line,
+        {
+          width,
+          height: LINE * zoom,
+          borderRadius: radius.md * zoom,
+          backgroundColor: hues[hue].tint,
+          boxShadow: `0 4px 0 ${hues[hue].face}`,
+        },
+      ]}
+    >
+      <Txt
+        testID="entry"
+        look="giant"
+        zoom={Math.min(zoom * 0.92, fitFigures(entry, 'giant', width * 0.88))}
       >
-        <Txt testID="entry" look="giant" zoom={zoom * 0.88}>
-          {entry}
+        {entry}
+      </Txt>
+      {asks && entry === '' && (
+        <Txt soft look="giant" zoom={zoom * 0.7}>
+          ?
         </Txt>
-      </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  entry: { borderRadius: radius.md, backgroundColor: palette.card },
+  line: { flexDirection: 'row' },
+  figures: { flexShrink: 0 },
+  unneeded: { display: 'none' },
 });

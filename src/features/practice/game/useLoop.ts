@@ -1,47 +1,41 @@
-import { useCallback, useEffect, useState } from 'react';
-import { createStore, useStore } from 'zustand';
-import { justBeatRecord, openLoop, stepLoop, type Loop, type LoopInput, type Round } from '@/core';
-import { deviceClock } from '@/services/clock';
-import { buzz } from '@/services/haptics';
-import { players } from '@/services/players';
-import { playSound, prepareSounds } from '@/services/sound';
-import { stopSpeaking } from '@/services/speech';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Round, ShownLoop } from '@/core';
+import { prepareSounds } from '@/services/sound';
+import { speaking, stopSpeaking } from '@/services/speech';
+import { runLoop, type LoopRunner } from './runLoop';
 
-export interface RunningLoop {
-  loop: Loop;
-  send: (input: LoopInput) => void;
+export interface RunningLoop extends Pick<LoopRunner, 'playerId' | 'store' | 'send'> {
+  /** It leaves out the entry, so that a digit redraws only what reads that from the store. */
+  loop: ShownLoop;
 }
 
 const RIGHT_SHOWN_MS = 280;
 
 /**
- * Runs the Game loop for a round: saves each answer, gives feedback, and moves on after a right
- * answer. A correction waits for the pupil, unless `correctionMs` says how long it shows.
+ * Runs the Game loop for a round, and moves on after a right answer. A correction waits for the
+ * pupil, unless `correctionMs` says how long it shows.
  */
 export function useLoop(playerId: string, round: Round, correctionMs?: number): RunningLoop {
-  const [store] = useState(() => createStore<Loop>(() => openLoop(round, deviceClock.monotonic())));
-  const loop = useStore(store);
-
-  const send = useCallback(
-    (input: LoopInput): void => {
-      const before = store.getState();
-      const after = stepLoop(before, input, deviceClock.monotonic(), deviceClock.now());
-      store.setState(after, true);
-      if (after.round === before.round) return;
-
-      players.saveRound(playerId, after.round);
-      const verdict = after.stage === 'right' ? 'right' : 'wrong';
-      stopSpeaking();
-      buzz(verdict);
-      playSound(justBeatRecord(after.round) ? 'record' : verdict);
-    },
-    [playerId, store],
+  const [{ store, send, save }] = useState(() => runLoop(playerId, round));
+  const loop = useStore(
+    store,
+    useShallow(({ entry, ...shown }) => shown),
   );
 
   useEffect(() => {
     prepareSounds();
-    return stopSpeaking;
-  }, []);
+    const leaving = AppState.addEventListener('change', save);
+    const stopListening = speaking.subscribe((on) => send({ type: on ? 'listen' : 'think' }));
+    return () => {
+      save();
+      leaving.remove();
+      stopListening();
+      stopSpeaking();
+    };
+  }, [send, save]);
 
   const shownMs = { right: RIGHT_SHOWN_MS, correction: correctionMs, asking: null, over: null }[
     loop.stage
@@ -52,5 +46,5 @@ export function useLoop(playerId: string, round: Round, correctionMs?: number): 
     return () => clearTimeout(timer);
   }, [shownMs, loop.paused, loop.round, send]);
 
-  return { loop, send };
+  return { playerId, store, send, loop };
 }

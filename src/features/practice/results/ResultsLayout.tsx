@@ -1,100 +1,128 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Rewards } from '@/core';
-import { buzz } from '@/services/haptics';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Level, Question, SkillId } from '@/core';
+import type { Player } from '@/services/players';
 import { playSound } from '@/services/sound';
 import {
+  clamp,
   Column,
   Confetti,
-  Frog,
-  Motion,
-  moves,
-  Row,
+  PondBackdrop,
   Screen,
-  Shore,
-  Txt,
+  space,
+  TapGuard,
   useViewport,
   type FrogMood,
 } from '@/ui';
+import { FrogAmongLilies } from './FrogAmongLilies';
+import { GrowthCard } from './GrowthCard';
+import { RewardMoment } from './RewardMoment';
 import { RewardTiles } from './RewardTiles';
+import { useRewards } from './useRewards';
 
 interface Props {
+  player: Player;
+  level: Level;
   mood: FrogMood;
-  headline: string;
-  rewards: Rewards | undefined;
-  /** Confetti even with no record, rank or badge. */
-  triumph?: boolean;
+  /** A record or a win. */
+  triumph: boolean;
+  /** The facts that became known. */
+  known: Question[];
+  /** The skill to show the stars of, when none has gained any. */
+  focus?: SkillId;
+  /** Goes under what was won. */
+  more?: ReactNode;
   actions: ReactNode;
+  /** The score. */
   children: ReactNode;
 }
 
-/** The end of any game: the frog's verdict, the score, what was won, and where to go next. */
-export function ResultsLayout({
-  mood,
-  headline,
-  rewards,
-  triumph,
-  actions,
-  children,
-}: Props): ReactNode {
+/** How far the score's card rides up over the water. */
+const OVERLAP = 44;
+
+/** The end of any game: a moment for each reward, then the score, what grew, and where to go next. */
+export function ResultsLayout(props: Props): ReactNode {
+  const { player, level, mood, triumph, known, focus, more, actions, children } = props;
   const { wide, sideways, tablet, height } = useViewport();
-  const celebrating = Boolean(
-    triumph || rewards?.record || rewards?.rank || rewards?.badges.length,
-  );
+  const { top } = useSafeAreaInsets();
+  const { won, moment, moveOn } = useRewards(player.id);
 
   useEffect(() => {
-    playSound(celebrating ? 'reward' : 'finish');
-    if (celebrating) buzz('reward');
-  }, [celebrating]);
+    if (won.length === 0) playSound(triumph ? 'reward' : 'finish');
+  }, [won, triumph]);
 
-  // On a small phone the frog steps aside, so that what was won shows without scrolling.
-  const cramped = height < 700 && !wide;
-  const verdict = (
-    <Column center gap="sm" style={cramped && styles.inLine}>
-      <Motion move={moves.pop}>
-        <Frog mood={mood} size={tablet ? 220 : cramped ? 56 : sideways ? 104 : 136} />
-      </Motion>
-      <Txt role="heading" look={cramped ? 'title' : 'hero'} center>
-        {headline}
-      </Txt>
-    </Column>
-  );
-  const score = (
+  const starred = won.flatMap((reward) => (reward.kind === 'star' ? reward.id : []));
+  const cards = (
     <>
       {children}
-      {rewards && <RewardTiles rewards={rewards} />}
+      <GrowthCard player={player} known={known} skills={focus && !starred[0] ? [focus] : starred} />
+      <RewardTiles player={player} rewards={won.filter(({ kind }) => kind !== 'star')} />
+      {more}
     </>
   );
   const buttons = <Column gap="sm">{actions}</Column>;
-  const backdrop = (
-    <>
-      {tablet && <Shore />}
-      {celebrating && <Confetti drop={height * 0.7} />}
-    </>
+  const frog = (size: number): ReactNode => (
+    <FrogAmongLilies mood={mood} outfit={player.profile.outfitId} size={size} />
   );
+  const scene = clamp(92, (height - top) * 0.52 - 204, 340);
 
-  return wide && sideways ? (
-    <Screen backdrop={backdrop}>
-      <Row gap="lg" style={[styles.middle, !tablet && styles.fromTop]}>
-        <Column grow gap="lg">
-          {verdict}
-          {buttons}
-        </Column>
-        <Column grow>{score}</Column>
-      </Row>
-    </Screen>
-  ) : (
-    <Screen column backdrop={backdrop} footer={buttons}>
-      <Column style={styles.middle}>
-        {verdict}
-        {score}
-      </Column>
-    </Screen>
+  return (
+    <>
+      {wide && sideways ? (
+        <Screen
+          fixed
+          backdrop={
+            <PondBackdrop level={level} horizon="38%" zoom={clamp(0.6, height / 520, 1.5)} />
+          }
+        >
+          <Column grow gap="lg" style={styles.sideways}>
+            <Column grow gap={tablet ? 'xl' : 'sm'} style={styles.middle}>
+              {frog(Math.min(height * 0.46 - 52, 250))}
+              {buttons}
+            </Column>
+            <Column grow>
+              <ScrollView tabIndex={0} contentContainerStyle={[styles.middle, styles.cards]}>
+                {cards}
+              </ScrollView>
+            </Column>
+          </Column>
+        </Screen>
+      ) : (
+        <Screen
+          column
+          footer={buttons}
+          backdrop={
+            <View style={[styles.scene, { height: top + scene + OVERLAP }]}>
+              <PondBackdrop level={level} horizon={top + scene * 0.66} zoom={scene / 240} />
+              {frog(scene * 0.56)}
+            </View>
+          }
+        >
+          <View style={{ height: scene - space.lg }} />
+          {cards}
+        </Screen>
+      )}
+      {triumph && !moment && <Confetti drop={height * 0.7} />}
+      {/* A tap meant for the last Submit, or for a moment that has just passed, does nothing. */}
+      <View key={moment?.rewards[0]?.kind} style={styles.over}>
+        {moment && <RewardMoment playerId={player.id} rewards={moment.rewards} onDone={moveOn} />}
+        <TapGuard />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  sideways: { flexDirection: 'row' },
   middle: { flexGrow: 1, justifyContent: 'center' },
-  fromTop: { alignItems: 'flex-start' },
-  inLine: { flexDirection: 'row' },
+  cards: { gap: space.gap },
+  scene: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'flex-end',
+    paddingBottom: OVERLAP,
+  },
+  over: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

@@ -1,37 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   accuracyPercent,
   BAND_FLOORS,
-  FIRST_SETTINGS,
+  currentSkill,
+  fixedAmong,
+  hopWeek,
+  isSkillId,
   lengthToBeatRecord,
   topicLabel,
+  topicOf,
+  trickyFacts,
   type Game,
 } from '@/core';
-import type { Outcome, Player } from '@/services/players';
-import {
-  BandTag,
-  Button,
-  Card,
-  clockText,
-  Column,
-  MenuRow,
-  Picture,
-  Readout,
-  Row,
-  Txt,
-  useViewport,
-  words,
-} from '@/ui';
-import { startPractice, startReplay, startTask } from '../start';
+import { players, type Outcome, type Player } from '@/services/players';
+import { Button, Card, MenuRow, Picture, Row, useToday, useViewport, WeekRow, words } from '@/ui';
+import { startAgain, startPractice, startReplay } from '../start';
 import { t } from '../strings';
 import { ResultsLayout } from './ResultsLayout';
+import { ScoreCard } from './ScoreCard';
 
 interface Props {
   player: Player;
   outcome: Outcome;
   onStarted: () => void;
   onHome: () => void;
+  onNextPlayer: () => void;
 }
 
 const MOODS = {
@@ -50,110 +43,126 @@ function toneOf({ status, correct, answered }: Game): keyof typeof MOODS {
   return percent >= BAND_FLOORS.medium ? 'medium' : 'low';
 }
 
+function wordsFor(
+  player: Player,
+  { game, questions }: Outcome,
+): { headline: string; subject: string } {
+  const name = player.profile.nickname;
+  const headline = t(`results.${toneOf(game)}`, { name });
+  if (game.format === 'hop') return { headline, subject: t('results.hop') };
+  if (game.format !== 'review') return { headline, subject: game.taskTitle ?? topicLabel(game) };
+
+  const { recall } = player.ledger.summary;
+  const tally = fixedAmong(recall, questions);
+  const left = t('results.trickyLeft', { count: trickyFacts(recall).length });
+  return tally.fixed === 0
+    ? { headline, subject: left }
+    : { headline: t('results.fixed', tally), subject: `${name} · ${left}` };
+}
+
 export function ResultsScreen({
   player,
-  outcome: { game, rewards },
+  outcome,
   onStarted,
   onHome,
+  onNextPlayer,
 }: Props): ReactNode {
-  const { tight, tablet, height } = useViewport();
-  const { bestStreak } = player.ledger.summary;
-  const { correct, answered, operation, level, taskId, taskTitle } = game;
-  const settings = player.profile.lastSettings ?? { ...FIRST_SETTINGS, operation, level };
-  const mistakes = game.answers.filter(({ correct }) => !correct);
-  const longer = rewards.record ? null : lengthToBeatRecord(game, bestStreak);
-  const timed = game.type === 'practice' && game.format === 'set' && settings.timer;
-  const tone = toneOf(game);
+  const { tight } = useViewport();
+  const today = useToday();
+  const { game, record, known, timer } = outcome;
+  const { summary } = player.ledger;
+  const hop = game.format === 'hop';
+  const missed = game.answers.filter(({ correct }) => !correct);
+  // After a replay, Play again is what fixes the rest.
+  const fixable = game.format !== 'review' && trickyFacts(summary.recall, missed).length > 0;
+  const shared = players.getState().length > 1;
+  const longer = record ? null : lengthToBeatRecord(game, summary.bestStreak);
 
   const starting = (start: () => void) => (): void => {
     start();
     onStarted();
   };
-  const playAgain = starting(() => {
-    if (taskId && taskTitle) startTask(player.id, { ...game, id: taskId, title: taskTitle });
-    else if (game.format === 'review') startReplay(player.id, game.answers);
-    else startPractice(player.id, settings);
-  });
+  const nextPlayer = shared && (
+    <Button
+      grow={!fixable}
+      iconOnly={fixable}
+      hue="white"
+      icon="people"
+      label={t('results.nextPlayer')}
+      onPress={onNextPlayer}
+    />
+  );
 
   return (
     <ResultsLayout
-      mood={MOODS[tone]}
-      headline={
-        game.format === 'review' ? t('results.fixed', { correct, answered }) : t(`results.${tone}`)
+      player={player}
+      level={game.level}
+      mood={MOODS[toneOf(game)]}
+      triumph={record}
+      known={known}
+      focus={
+        hop
+          ? currentSkill(summary.recall, player.profile.startSkill).id
+          : game.skills?.find(isSkillId)
       }
-      rewards={rewards}
+      more={
+        <>
+          {hop && (
+            <Card>
+              <WeekRow week={hopWeek(summary, today)} today={today} />
+            </Card>
+          )}
+          {longer && (
+            <MenuRow
+              hue="gold"
+              lead={<Picture name="fire" size={30} />}
+              label={
+                longer === 'free'
+                  ? t('results.longerFree')
+                  : t('results.longer', { length: longer })
+              }
+              detail={t('results.longerWhy', { best: summary.bestStreak })}
+              onPress={starting(() =>
+                startPractice(player.id, { ...topicOf(game), timer, length: longer }),
+              )}
+            />
+          )}
+        </>
+      }
       actions={
         <>
-          <Button icon="refresh" label={t('results.again')} onPress={playAgain} />
+          <Row>
+            <Button
+              grow
+              icon="refresh"
+              label={t('results.again')}
+              onPress={starting(() => startAgain(player.id, outcome))}
+            />
+            {fixable && nextPlayer}
+          </Row>
           <Row wrap>
-            {mistakes.length > 0 && (
+            {fixable && (
               <Button
                 grow
                 hue="white"
                 picture={tight ? undefined : 'puzzle'}
                 label={t('results.fix')}
-                onPress={starting(() => startReplay(player.id, mistakes))}
+                onPress={starting(() => startReplay(player.id, missed))}
               />
             )}
-            <Button grow hue="white" icon="home" label={words('home')} onPress={onHome} />
+            <Button
+              grow
+              hue="white"
+              icon={tight && (fixable || shared) ? undefined : 'home'}
+              label={words('home')}
+              onPress={onHome}
+            />
+            {!fixable && nextPlayer}
           </Row>
         </>
       }
     >
-      <Card center gap="xs">
-        <Txt look="small" soft center>
-          {taskTitle ?? topicLabel(game)}
-        </Txt>
-        <Txt testID="score" look="giant" zoom={tablet ? 1.4 : height < 700 ? 0.7 : 1}>
-          {correct}/{answered}
-        </Txt>
-        <Row wrap style={styles.figures}>
-          <Figure label={t('results.accuracy')}>
-            <BandTag correct={correct} answered={answered} large />
-          </Figure>
-          <Figure label={t('results.longestStreak')}>
-            <Picture name="fire" size={26} />
-            <Txt testID="longest-streak" look="name">
-              {game.longestStreak}
-            </Txt>
-          </Figure>
-          {timed && (
-            <Figure label={t('results.time')}>
-              <Txt look="name">{clockText(Math.floor(game.durationMs / 1000))}</Txt>
-            </Figure>
-          )}
-        </Row>
-        {rewards.record && <Readout hue="gold" picture="star" text={t('game.record')} />}
-      </Card>
-      {longer && (
-        <MenuRow
-          hue="gold"
-          lead={<Picture name="fire" size={30} />}
-          label={
-            longer === 'free' ? t('results.longerFree') : t('results.longer', { length: longer })
-          }
-          detail={t('results.longerWhy', { best: bestStreak })}
-          onPress={starting(() => startPractice(player.id, { ...settings, length: longer }))}
-        />
-      )}
+      <ScoreCard {...wordsFor(player, outcome)} outcome={outcome} />
     </ResultsLayout>
   );
 }
-
-function Figure({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <Column center gap="xs">
-      <Txt look="small" soft>
-        {label}
-      </Txt>
-      <Row gap="xs" style={styles.figure}>
-        {children}
-      </Row>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  figures: { alignSelf: 'stretch', justifyContent: 'space-evenly', marginBottom: 6 },
-  figure: { minHeight: 34 },
-});

@@ -1,80 +1,58 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Rewards } from '@/core';
-import { badgeTitle } from '@/features/progress';
-import {
-  BadgePicture,
-  Column,
-  Motion,
-  moves,
-  RankPicture,
-  Row,
-  space,
-  surfaces,
-  Txt,
-  Well,
-  words,
-} from '@/ui';
+import { rewardKey, type Reward } from '@/core';
+import { players, type Player } from '@/services/players';
+import { Column, PillButton, Row, space, surfaces, Tag, Txt } from '@/ui';
 import { t } from '../strings';
+import { rewardName, RewardPicture } from './RewardPicture';
 
-export function RewardTiles({ rewards: { rank, badges } }: { rewards: Rewards }): ReactNode {
-  if (!rank && badges.length === 0) return null;
+const PICTURE = 52;
+
+export function RewardTiles({ player, rewards }: { player: Player; rewards: Reward[] }): ReactNode {
+  if (rewards.length === 0) return null;
   return (
     <Row wrap>
-      {rank && (
-        <Reward kind={t('results.newRank')} name={words(`rank.${rank}`)}>
-          <Well hue="blue" size={48}>
-            <RankPicture rank={rank} size={34} />
-          </Well>
-        </Reward>
-      )}
-      {badges.map((id) => (
-        <Reward key={id} kind={t('results.newBadge')} name={badgeTitle(id)}>
-          <BadgePicture id={id} size={48} locked={false} />
-        </Reward>
+      {rewards.map((reward) => (
+        <Tile key={rewardKey(reward)} player={player} reward={reward} />
       ))}
     </Row>
   );
 }
 
-function Reward({
-  kind,
-  name,
-  children,
-}: {
-  kind: string;
-  name: string;
-  children: ReactNode;
-}): ReactNode {
+function Tile({ player, reward }: { player: Player; reward: Reward }): ReactNode {
+  const kind = t(`results.new.${reward.kind}`);
+  const name = rewardName(reward);
   return (
-    <Motion
-      move={moves.pop}
-      accessible
-      role="img"
-      aria-label={`${kind}: ${name}`}
-      style={[surfaces.card, styles.reward]}
-    >
-      {children}
-      <Column gap="none" style={styles.words}>
-        <Txt look="small" soft>
-          {kind}
-        </Txt>
-        <Txt look="heading">{name}</Txt>
-      </Column>
-    </Motion>
+    <Row wrap style={[surfaces.card, styles.tile, reward.kind === 'outfit' && styles.whole]}>
+      <Row accessible role="img" aria-label={`${kind}: ${name}`} style={styles.what}>
+        <Column center style={styles.picture}>
+          <RewardPicture reward={reward} size={PICTURE} />
+        </Column>
+        <Column grow gap="none">
+          <Txt look="small" soft>
+            {kind}
+          </Txt>
+          <Txt look="heading">{name}</Txt>
+        </Column>
+      </Row>
+      {reward.kind === 'outfit' &&
+        (player.profile.outfitId === reward.id ? (
+          <Tag hue="green" icon="checkmark-circle" label={t('results.wearing')} />
+        ) : (
+          <PillButton
+            hue="gold"
+            label={t('moment.wear')}
+            spoken={`${t('moment.wear')}: ${name}`}
+            onPress={() => players.choose(player.id, { outfitId: reward.id })}
+          />
+        ))}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  reward: {
-    flexGrow: 1,
-    flexBasis: 165,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    padding: space.gap,
-  },
-  words: { flexShrink: 1 },
+  tile: { flexGrow: 1, flexBasis: 170, alignSelf: 'stretch', padding: space.sm + 2 },
+  whole: { flexBasis: '100%' },
+  what: { flexGrow: 1, flexBasis: 150 },
+  picture: { width: PICTURE, height: PICTURE },
 });

@@ -120,6 +120,8 @@ describe.each([
     expect(players.find(lia)).toEqual({
       ...before.find(lia),
       ...(name.endsWith('round') && { round: null }),
+      // A ledger that is built again can't tell what was shown, so it celebrates nothing twice.
+      ...(name.endsWith('ledger') && { ledger: { ...before.find(lia).ledger, unseen: [] } }),
     });
 
     finish(players, lia, '1111');

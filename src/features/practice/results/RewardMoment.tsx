@@ -1,0 +1,135 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { rewardKey, type Reward } from '@/core';
+import { players } from '@/services/players';
+import {
+  Button,
+  Column,
+  Confetti,
+  hues,
+  Motion,
+  moves,
+  palette,
+  radius,
+  Row,
+  shadow,
+  space,
+  Stars,
+  Sunburst,
+  Txt,
+  useViewport,
+  Wash,
+  type Hue,
+} from '@/ui';
+import { t } from '../strings';
+import { useVoice } from '../useVoice';
+import { rewardName, RewardPicture } from './RewardPicture';
+
+interface Props {
+  playerId: string;
+  rewards: Reward[];
+  onDone: () => void;
+}
+
+const HUES: Record<Reward['kind'], Hue> = {
+  star: 'blue',
+  friend: 'green',
+  badge: 'gold',
+  rank: 'purple',
+  outfit: 'pink',
+};
+
+/** The whole screen, for something just won. A tap anywhere moves on. */
+export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
+  const { width, height, low, tablet } = useViewport();
+  const { kind } = rewards.at(-1)!;
+  const alike = rewards.every((reward) => reward.kind === kind);
+  const title = alike ? t(`moment.${kind}`, { count: rewards.length }) : t('moment.several');
+  useVoice(playerId, `${title} ${rewards.map(rewardName).join(', ')}`);
+
+  // The last are the greatest. A hat needs the width of its button.
+  const shown = rewards.slice(kind === 'outfit' ? -2 : -3);
+  const cell = Math.min((width - space.xl) / shown.length, 420);
+  const size = Math.min(cell * 0.86, height * (low ? 0.36 : 0.38));
+  const zoom = tablet ? 1.5 : low ? 0.85 : Math.min(1.15, width / 330);
+
+  return (
+    <View testID="moment" role="alertdialog" aria-label={title} style={styles.moment}>
+      <Wash from={hues[HUES[kind]].tint} to={hues[HUES[kind]].face} />
+      <Motion move={moves.wheel} style={styles.behind}>
+        <Sunburst size={Math.hypot(width, height)} />
+      </Motion>
+      <Confetti drop={height * 0.8} />
+      <Pressable
+        role="button"
+        aria-label={t('moment.moveOn')}
+        style={StyleSheet.absoluteFill}
+        onPress={onDone}
+      />
+      <View style={styles.still}>
+        <Txt look="hero" center zoom={zoom}>
+          {title}
+        </Txt>
+      </View>
+      <Row gap="none" style={styles.prizes}>
+        {shown.map((reward) => (
+          <Column
+            key={rewardKey(reward)}
+            gap={low ? 'xs' : 'md'}
+            style={[styles.prize, { width: cell }]}
+          >
+            <Column center gap={low ? 'xs' : 'gap'} style={styles.still}>
+              <Motion move={moves.pop} style={[styles.disc, { width: size, height: size }]}>
+                <RewardPicture reward={reward} size={size} />
+              </Motion>
+              {reward.kind === 'star' && <Stars count={reward.stars} size={size / 5 + 6} />}
+              <Txt look="name" center zoom={zoom * Math.min(1.1, cell / 135)}>
+                {rewardName(reward)}
+              </Txt>
+            </Column>
+            {reward.kind === 'outfit' && (
+              <Button
+                label={t('moment.wear')}
+                style={{ width: Math.min(cell - space.sm, 220) }}
+                onPress={() => {
+                  players.choose(playerId, { outfitId: reward.id });
+                  onDone();
+                }}
+              />
+            )}
+          </Column>
+        ))}
+      </Row>
+      {rewards.length > shown.length && (
+        <View style={styles.still}>
+          <Txt look="heading" zoom={zoom}>
+            {t('results.more', { count: rewards.length - shown.length })}
+          </Txt>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  moment: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    overflow: 'hidden',
+    backgroundColor: palette.page,
+  },
+  behind: { position: 'absolute' },
+  still: { pointerEvents: 'none' },
+  prizes: { alignItems: 'flex-start', pointerEvents: 'box-none' },
+  prize: { alignItems: 'center', pointerEvents: 'box-none' },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: palette.card,
+    ...shadow.floating,
+  },
+});
