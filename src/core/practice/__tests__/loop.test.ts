@@ -5,13 +5,25 @@ import {
   FIRST_SETTINGS,
   justBeatRecord,
   openLoop,
+  planHop,
   planPractice,
   shownIndex,
   stepLoop,
 } from '..';
 import { toQuestion } from '../../arithmetic';
+import { NO_RECALL } from '../../recall';
 
-const KEYS = { '=': 'submit', '<': 'delete', '?': 'skip', '>': 'next', P: 'pause', R: 'resume' };
+const KEYS = {
+  '=': 'submit',
+  '<': 'delete',
+  '?': 'skip',
+  '>': 'next',
+  P: 'pause',
+  R: 'resume',
+  H: 'help',
+  '(': 'listen',
+  ')': 'think',
+};
 
 function roundOf(changes = {}) {
   const questions = Array(10).fill(toQuestion({ a: 12, op: 'sub', b: 5 }));
@@ -94,6 +106,36 @@ test('a record is announced once, on the answer that first beats it', () => {
     .filter((count) => justBeatRecord({ ...round, answers: round.answers.slice(0, count) }));
   expect(round.answers).toHaveLength(14);
   expect(announcedAt).toEqual([5]);
+});
+
+test('a first ever right answer is no record yet', () => {
+  expect(justBeatRecord(play('7=').round)).toBe(false);
+  expect(justBeatRecord(play('7=> 7=').round)).toBe(false);
+});
+
+test.each([
+  ['is left out', '. (...) . 7=', [2000]],
+  ['is left out when the answer cuts in', '. (... 7= ) > . 7=', [1000, 1000]],
+  ['ends with a pause', '(.. P ) .. R .. 7=', [2000]],
+  ['gives nothing to the next question', '8= (.. > .. 7=', [0, 2000]],
+])('time spent being read to %s', (_, script, times) => {
+  expect(play(script).round.answers.map(({ ms }) => ms)).toEqual(times);
+});
+
+test('"Show me" marks its own answer as helped, and only at levels 1 and 2', () => {
+  const helpedAt = (level) =>
+    play('H 7=> 7=', roundOf({ level })).round.answers.map(({ helped }) => helped);
+  expect(helpedAt(2)).toEqual([true, undefined]);
+  expect(helpedAt(3)).toEqual([undefined, undefined]);
+});
+
+test('a hop chooses its next question after the feedback, and the same one after a restart', () => {
+  const hop = roundOf(planHop(NO_RECALL, null, '2027-01-15', 7));
+  const { round } = play('?', hop);
+  expect(round.questions).toHaveLength(1);
+  expect(closeRound(round, 'abandoned').status).toBe('abandoned');
+  expect(openLoop(round, 0).round.questions).toHaveLength(2);
+  expect(openLoop(round, 0).round).toEqual(play('? . >', hop).round);
 });
 
 test('a paused game takes no keys, and keeps its entry', () => {
