@@ -12,7 +12,9 @@ import {
 } from '..';
 import stored from '../../../../test/fixtures/format-1/firestore.json';
 import { arrivalsOf, sampleHistory } from '../../../../test/support/histories';
+import { OPS } from '../../arithmetic';
 import { dealQuestions } from '../../dealing';
+import { markAnswer } from '../../practice';
 import { NO_RECALL, skillStars } from '../../recall';
 import { focusOn } from '../../topic';
 import { gameOf, hit, marks, miss, sampleGame, summaryOf } from './played';
@@ -71,6 +73,24 @@ test.each([200, 203, 209, 251, 502])(
     expect(refolded).toBeLessThanOrEqual(13);
   },
 );
+
+test('whatever the rules let a device send folds to a summary that reads back whole', () => {
+  const number = fc.oneof(fc.nat(12), fc.nat(9999));
+  const day = fc.constantFrom('0000-01-01', '1969-12-31', '2027-02-31', '2027-03-01', '9999-12-31');
+  const answer = fc
+    .tuple(number, fc.constantFrom(...OPS), number, fc.option(number), fc.nat(3_600_000), day)
+    .map(([a, op, b, ...rest]) => markAnswer({ a, op, b: op === 'div' ? b || 1 : b }, ...rest));
+  const game = fc
+    .tuple(fc.array(answer), fc.integer(), day)
+    .map(([answers, finishedAt, on]) => gameOf(answers, { finishedAt, day: on, format: 'hop' }));
+  fc.assert(
+    fc.property(fc.array(game), (games) => {
+      const summary = rebuildSummary(games);
+      expect(readSummary(JSON.parse(JSON.stringify(summary)))).toEqual(summary);
+    }),
+    { seed: 11, numRuns: 60 },
+  );
+});
 
 describe('what was earned before an earlier game arrived stays', () => {
   test('a rank', () => {
