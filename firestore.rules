@@ -111,12 +111,21 @@ service cloud.firestore {
         ];
       }
 
+      function isOutfit(value) {
+        return value in [
+          null, 'party', 'cap', 'shades', 'sunhat', 'specs', 'bow',
+          'tophat', 'goggles', 'wizard', 'pirate', 'graduate', 'crown'
+        ];
+      }
+
       allow get: if isMe(pupilId);
       allow read: if isAdultOf(resource.data)
         || (resource.data.online == true && isInClass(resource.data.classId));
       allow update: if isMe(pupilId)
-        && changed().hasOnly(['avatarId', 'online', 'lastActiveAt'])
+        && changed().hasOnly(['avatarId', 'outfitId', 'startSkill', 'online', 'lastActiveAt'])
         && isAvatar(request.resource.data.avatarId)
+        && isOutfit(request.resource.data.get('outfitId', null))
+        && request.resource.data.get('startSkill', null) in skillIds().concat([null])
         && request.resource.data.online is bool
         && request.resource.data.lastActiveAt in [resource.data.lastActiveAt, request.time];
     }

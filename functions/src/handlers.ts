@@ -10,3 +10,4 @@ export { deletePupil } from './pupils/deletion';
 export { joinClass } from './pupils/join';
 export { issuePasses } from './pupils/passes';
 export { addPupils, renamePupil } from './pupils/roster';
+export { setStartSkill } from './pupils/start';

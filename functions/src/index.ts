@@ -33,6 +33,7 @@ export const joinClass = callable('joinClass');
 export const addPupils = callable('addPupils');
 export const issuePasses = callable('issuePasses');
 export const renamePupil = callable('renamePupil');
+export const setStartSkill = callable('setStartSkill');
 export const removeFromClass = callable('removeFromClass');
 export const deletePupil = callable('deletePupil');
 export const checkPupils = callable('checkPupils');

@@ -1,5 +1,5 @@
 import { deleteField, serverTimestamp } from 'firebase/firestore';
-import { AVATAR_IDS, OPERATIONS } from '@/core';
+import { AVATAR_IDS, OPERATIONS, OUTFIT_IDS, pathFrom } from '@/core';
 import { sampleTask } from '../support/samples';
 import { accepted, allowed, openSchool, SCHOOL } from './school';
 
@@ -23,9 +23,13 @@ describe.each([
       { online: true, lastActiveAt: serverTimestamp() },
       { online: false },
       ...each('avatarId', ...AVATAR_IDS),
+      ...each('outfitId', ...OUTFIT_IDS, null),
+      ...each('startSkill', ...pathFrom('add-big'), null),
     ],
     bad: [
       ...each('avatarId', 'call me', 3),
+      ...each('outfitId', 'call me', 3),
+      ...each('startSkill', 'times-13', ['doubles']),
       ...each('online', 'yes', null),
       ...each('lastActiveAt', new Date(), Date.now()),
       { rank: 'Genius' },

@@ -65,9 +65,12 @@ export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...
     restart: () => close().then(() => openDevice({ name, disk, ...given })),
 
     /** Signs a pupil in, as a new profile or the given one, and gives the profile's id. */
-    async enrol({ token, summary, nickname, avatarId, ...enrolment }, id = null) {
+    async enrol(
+      { token, summary, nickname, avatarId, outfitId, startSkill, ...enrolment },
+      id = null,
+    ) {
       await server.asPupil(enrolment.pupilId).signIn(token);
-      id ??= players.add({ nickname, avatarId });
+      id ??= players.add({ nickname, avatarId, outfitId, startSkill });
       players.changeProfile(id, { enrolment });
       return id;
     },

@@ -13,10 +13,13 @@ export async function passFor(
 ): Promise<PupilPass> {
   const pupil = await read(pupils.doc(pupilId));
   if (!pupil || !isAllowed(pupil)) refuse('notAllowed');
-  const { nickname, avatarId, classId, guardianId, joinedAt } = pupil;
+  const { nickname, classId, guardianId, joinedAt } = pupil;
+  // A pupil made by 1.0 has no outfit or starting point until one is chosen.
+  const { avatarId, outfitId = null, startSkill = null } = pupil;
+  const choices = { avatarId, outfitId, startSkill };
   const summary = await wholeSummary(pupilId);
   const token = await auth.createCustomToken(pupilId);
-  return { pupilId, token, nickname, avatarId, classId, guardianId, joinedAt, summary };
+  return { pupilId, token, nickname, ...choices, classId, guardianId, joinedAt, summary };
 }
 
 export const issuePasses: Handler<'issuePasses'> = {

@@ -12,6 +12,8 @@ export function createPupil(
   writePupil(tx, pupilId, undefined, {
     ...NO_CLASS,
     ...totalsOf(EMPTY_SUMMARY),
+    outfitId: null,
+    startSkill: null,
     guardianId: null,
     online: false,
     lastActiveAt: null,

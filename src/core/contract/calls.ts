@@ -1,6 +1,8 @@
 import type { AvatarId } from '../avatars';
 import type { Summary } from '../progress';
 import type { Topic } from '../topic';
+import type { SkillId } from '../skills';
+import type { ChoiceName } from './choices';
 import type {
   AdultDoc,
   AdultRole,
@@ -15,7 +17,7 @@ export const FUNCTIONS_REGION = 'europe-west2';
 /** All that a device needs to set a pupil's profile up. */
 export interface PupilPass extends Pick<
   PupilDoc<never>,
-  'nickname' | 'avatarId' | 'classId' | 'guardianId' | 'joinedAt'
+  ChoiceName | 'nickname' | 'classId' | 'guardianId' | 'joinedAt'
 > {
   pupilId: string;
   /** For `signInWithCustomToken`, within the hour. */
@@ -77,6 +79,8 @@ export interface Calls {
   >;
   issuePasses: Call<{ pupilIds: string[] } | { classId: string }, { passes: PupilPass[] }>;
   renamePupil: Call<{ pupilId: string; nickname: string }, { nickname: string }>;
+  /** Sets where the Daily hop begins, for all of these pupils or for none. */
+  setStartSkill: Call<{ pupilIds: string[]; startSkill: SkillId }>;
   removeFromClass: Call<{ classId: string; pupilId: string }>;
   deletePupil: Call<{ pupilId: string }>;
   /** Rebuilds a summary that reads as `partial`. Any other is returned as it is. */

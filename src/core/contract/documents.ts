@@ -1,12 +1,12 @@
 // What Firestore holds. Times are epoch milliseconds, but for those that the rules compare with the
 // server's clock: they have the type `Time`, which is the Timestamp of whichever SDK reads them.
-import type { AvatarId } from '../avatars';
 import type { Challenge, ChallengeProgress } from '../challenge';
 import type { Task, TaskState } from '../classroom';
 import type { Answer, GameLine, Score } from '../practice';
 import type { BadgeId, Summary } from '../progress';
 
-/** The `v` of a document whose shape has changed since 1.0. One without `v` is in format 1. */
+/** The `v` of a document whose shape has changed since 1.0. One without `v` is in format 1. */ import type { Choices } from './choices';
+
 export const SERVER_FORMAT = 2;
 
 export const ADULT_ROLES = ['teacher', 'parent'] as const;
@@ -31,12 +31,9 @@ export interface ClassDoc {
 }
 
 /** `pupils/{uid}` */
-export interface PupilDoc<Time> extends Pick<
-  Summary,
-  'rank' | 'totalCorrect' | 'totalAnswered' | 'bestStreak'
-> {
+export interface PupilDoc<Time>
+  extends Choices, Pick<Summary, 'rank' | 'totalCorrect' | 'totalAnswered' | 'bestStreak'> {
   nickname: string;
-  avatarId: AvatarId;
   guardianId: string | null;
   /** These four are null outside a class. `seat` is which of the class's places the pupil holds. */
   classId: string | null;

@@ -20,13 +20,13 @@ export function needRoomFor(newcomers: number): void {
 
 /** Signs the pupil in here, as the given profile, the one that they have already, or a new one. */
 async function redeem(
-  { token, summary, nickname, avatarId, ...enrolment }: PupilPass,
+  { token, summary, nickname, avatarId, outfitId, startSkill, ...enrolment }: PupilPass,
   into?: Player,
 ): Promise<string> {
   await (await reachServer()).asPupil(enrolment.pupilId).signIn(token);
 
   const player = into ?? players.findPupil(enrolment.pupilId);
-  const id = player?.id ?? players.add({ nickname, avatarId, enrolment });
+  const id = player?.id ?? players.add({ nickname, avatarId, outfitId, startSkill, enrolment });
   if (!player?.profile.enrolment) players.changeLedger(id, () => NOTHING_SENT);
   players.changeProfile(id, { nickname, enrolment, requestId: randomId() });
   sync.signedOut.setState({ [id]: false });

@@ -8,8 +8,10 @@ import {
   GAME_ENDINGS,
   GAME_FORMATS,
   GAME_TYPES,
+  isSkillId,
   LEVELS,
   OPERATIONS,
+  OUTFIT_IDS,
   RANKS,
   readSummary,
   type CallName,
@@ -23,6 +25,11 @@ const text = v.string();
 const number = v.number();
 const avatarId = choiceOr(AVATAR_IDS[0], AVATAR_IDS);
 const topic = { operation: v.picklist(OPERATIONS), level: v.picklist(LEVELS) };
+const choices = {
+  avatarId,
+  outfitId: v.fallback(v.nullable(v.picklist(OUTFIT_IDS)), null),
+  startSkill: v.fallback(v.nullable(v.custom(isSkillId)), null),
+};
 const timestamp = v.pipe(
   v.object({ seconds: number, nanoseconds: number }),
   v.transform(({ seconds, nanoseconds }) => seconds * 1000 + Math.floor(nanoseconds / 1e6)),
@@ -41,7 +48,7 @@ const DOCUMENTS: Record<string, v.GenericSchema> = {
   classes: v.looseObject({ name: text }),
   pupils: v.looseObject({
     nickname: text,
-    avatarId,
+    ...choices,
     // A new rank would be a higher one.
     rank: choiceOr(RANKS.at(-1)!, RANKS),
     lastActiveAt: v.fallback(v.nullable(timestamp), null),
@@ -80,7 +87,7 @@ export function readDocument<Value>(found: {
   return null;
 }
 
-const pass = v.looseObject({ avatarId, summary });
+const pass = v.looseObject({ ...choices, summary });
 
 const REPLIES: Partial<Record<CallName, v.GenericSchema>> = {
   joinClass: pass,

@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import { isSkillId, MOST_CLASS_PUPILS, type SkillId } from '@/core';
+import { ADULTS, refuse, type Handler } from '../platform/call';
+import { id } from '../platform/fields';
+import { db, pupils, readAll } from '../platform/store';
+import { isAdultOf } from './records';
+
+export const setStartSkill: Handler<'setStartSkill'> = {
+  callers: ADULTS,
+  input: v.strictObject({
+    pupilIds: v.pipe(v.array(id), v.nonEmpty(), v.maxLength(MOST_CLASS_PUPILS)),
+    startSkill: v.custom<SkillId>(isSkillId),
+  }),
+  run({ pupilIds, startSkill }, { uid }) {
+    const refs = [...new Set(pupilIds)].map((pupilId) => pupils.doc(pupilId));
+    return db.runTransaction(async (tx) => {
+      const found = await readAll(tx, ...refs);
+      if (!found.every((pupil) => pupil && isAdultOf(pupil, uid))) refuse('notAllowed');
+      for (const ref of refs) tx.update(ref, { startSkill });
+      return null;
+    });
+  },
+};
