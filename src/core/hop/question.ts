@@ -1,25 +1,16 @@
 import { factKey, solve, toQuestion, type Fact, type Question } from '../arithmetic';
-import { isByHeart } from '../recall/facts';
+import { factState, isByHeart } from '../recall/facts';
 import { isQuick, stateOf } from '../recall/history';
-import { factState } from '../recall';
 import { skillsOf } from '../skills';
 import { situationOf, type HopSoFar, type Situation } from './situation';
-import {
-  again,
-  anyMethod,
-  dueFacts,
-  dueMethods,
-  easy,
-  longestAgo,
-  unmet,
-  type Source,
-} from './sources';
+import * as sources from './sources';
 
 export const HOP_LENGTH = 20;
 
 const RIGHT_SHARE = 0.75;
 const MOST_TRICKY = 4;
 const MOST_ASKS = 3;
+/** A question stays away for this many others. */
 const REST = 3;
 
 export function hopQuestion(hop: HopSoFar): Question {
@@ -27,26 +18,41 @@ export function hopQuestion(hop: HopSoFar): Question {
   return dress(situation, choose(situation));
 }
 
-function reasonsToAsk({ answers, met, before }: Situation): [Source | false, number][] {
+interface Rule {
+  source: sources.Source;
+  when?: boolean;
+  /** How often this rule lets a question come in one hop, if more than once. */
+  asks?: number;
+}
+
+/** The first rule that has a question to offer gives it. */
+function rulesFor({ answers, met, before }: Situation): Rule[] {
   const place = answers.length;
   const right = answers.filter(({ correct }) => correct).length;
-  const struggling = answers.at(-1)?.correct === false && right < RIGHT_SHARE * place;
+  const noMissToSpare = right < place && right < RIGHT_SHARE * (place + 1);
   const hasRoom = met.filter((entry) => stateOf(entry) === 'tricky').length < MOST_TRICKY;
   const nothingNew = answers.every((answer) => factState(before, answer) !== 'new');
-  const cruising = place % 5 === 0 && answers.every(isQuick);
   return [
-    [(struggling || cruising) && easy, 2],
-    [again, MOST_ASKS],
-    [(hasRoom ? place % 3 === 1 : nothingNew && place >= HOP_LENGTH / 2) && unmet, 1],
-    [place % 3 === 2 && dueMethods, 1],
-    [dueFacts, 1],
-    [hasRoom && unmet, 1],
-    [longestAgo, 1],
-    [hasRoom && anyMethod, 1],
-    [longestAgo, MOST_ASKS],
-    [unmet, MOST_ASKS],
-    [anyMethod, Infinity],
-    [longestAgo, Infinity],
+    // However hard the going, every hop has one new thing.
+    { source: sources.unmet, when: nothingNew && place >= HOP_LENGTH / 2 },
+    { source: sources.easy, when: noMissToSpare, asks: MOST_ASKS },
+    // A gentle start. It also lets a quick child see facts become known without a fortnight's wait.
+    { source: sources.easy, when: place % 5 === 0 && answers.every(isQuick) },
+    { source: sources.again, asks: MOST_ASKS },
+    { source: sources.dueAndShaky },
+    // Sound facts can wait their turn, so that a backlog of them doesn't hold the child up.
+    { source: sources.unmet, when: hasRoom && place % 2 === 1 },
+    { source: sources.dueMethods, when: place % 4 === 2 },
+    { source: sources.dueFacts },
+    { source: sources.unmet, when: hasRoom },
+    { source: sources.longestAgo },
+    { source: sources.anyMethod, when: hasRoom },
+    { source: sources.longestAgo, asks: MOST_ASKS },
+    { source: sources.dueAndShaky, asks: MOST_ASKS },
+    { source: sources.unmet, asks: MOST_ASKS },
+    // Only a path of one or two small skills gets this far.
+    { source: sources.anyMethod, asks: HOP_LENGTH },
+    { source: sources.longestAgo, asks: HOP_LENGTH },
   ];
 }
 
@@ -54,16 +60,18 @@ function choose(situation: Situation): Question {
   const { answers } = situation;
   const asked = answers.map(factKey);
   const resting = asked.slice(-REST);
-  for (const [source, mostAsks] of reasonsToAsk(situation)) {
-    if (!source) continue;
-    const free = source(situation).filter((question) => {
+  let giveaway: Question | undefined;
+  for (const { source, when = true, asks = 1 } of rulesFor(situation)) {
+    if (giveaway && asks > MOST_ASKS) break;
+    for (const question of when ? source(situation) : []) {
       const key = factKey(question);
-      return !resting.includes(key) && asked.filter((other) => other === key).length < mostAsks;
-    });
-    const chosen = free.find((question) => !followsOn(answers.at(-1), question)) ?? free[0];
-    if (chosen) return chosen;
+      if (resting.includes(key) || asked.filter((other) => other === key).length >= asks) continue;
+      if (!followsOn(answers.at(-1), question)) return question;
+      giveaway ??= question;
+    }
   }
-  throw new RangeError('A hop needs a path with more than three questions on it.');
+  // Every skill has more facts than can be resting.
+  return giveaway!;
 }
 
 /** Whether a question is one step along from the last, as 7 × 3 is from 7 × 2. */
@@ -77,6 +85,7 @@ function followsOn(last: Fact | undefined, next: Fact): boolean {
 const turns = ({ op }: Fact): boolean => op === 'add' || op === 'mul';
 const partsOf = (fact: Fact): [number, number] => [turns(fact) ? fact.a : solve(fact), fact.b];
 
+/** Number pairs get their gap, and a sum or product comes either way round. */
 function dress({ random }: Situation, question: Question): Question {
   const { a, op, b } = question;
   if (skillsOf(question).some(({ sample }) => sample.gap))

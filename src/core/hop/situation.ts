@@ -1,4 +1,4 @@
-import { factKey } from '../arithmetic';
+import type { Question } from '../arithmetic';
 import type { Day } from '../days';
 import { randomFrom, type Random } from '../dealing/random';
 import { isByHeart, keysOf, stretchOf } from '../recall/facts';
@@ -6,7 +6,7 @@ import { foldRecall } from '../recall/fold';
 import type { Attempt } from '../recall/history';
 import { dayNumber, unpack, type FactEntry, type Recall } from '../recall/record';
 import { isPassed } from '../recall/stars';
-import { skillById, SKILLS, type Skill, type SkillId } from '../skills';
+import { skillById, SKILLS, skillsOf, type Skill, type SkillId } from '../skills';
 
 /** What a hop is chosen from. It is fixed when the hop starts. */
 export interface HopStart {
@@ -50,13 +50,16 @@ export function situationOf({ recall: before, skills, day, seed, answers }: HopS
   const stretch = ahead[0]?.level ?? Math.max(...path.map(({ level }) => level));
   const reached = SKILLS.filter((skill) => skill.level <= stretch || open.includes(skill));
   const reachedKeys = new Set(reached.flatMap(({ id }) => keysOf(id)));
-  const met = [...unpack(recall).facts]
-    .filter(([key, { question }]) =>
-      isByHeart(key)
-        ? reachedKeys.has(key)
-        : stretchOf(question) <= stretch || answers.some((answer) => factKey(answer) === key),
-    )
-    .map(([, entry]) => entry);
+  const isReached = (question: Question): boolean =>
+    skillsOf(question).some((skill) => reached.includes(skill)) ||
+    (stretchOf(question) <= stretch && reached.some(({ operation }) => operation === question.op));
+  // Sorted, because a record read from the disk holds its facts in another order than one just folded.
+  const { facts } = unpack(recall);
+  const met = [...facts]
+    .filter(([key, { question }]) => (isByHeart(key) ? reachedKeys.has(key) : isReached(question)))
+    .map(([key]) => key)
+    .sort()
+    .map((key) => facts.get(key)!);
 
   const today = dayNumber(day);
   const random = randomFrom((seed + Math.imul(today * 64 + answers.length, 0x9e3779b1)) >>> 0);

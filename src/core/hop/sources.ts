@@ -2,7 +2,7 @@ import { factKey, type Question } from '../arithmetic';
 import { dealQuestions } from '../dealing';
 import { LAST_SEED } from '../dealing/random';
 import { factState, historyOf, isByHeart } from '../recall/facts';
-import { isQuick, lastSeen, stateOf, wasMissed, wasQuick } from '../recall/history';
+import { isQuick, lastSeen, stateOf, wasMissed, wasQuick, wasSure } from '../recall/history';
 import { NOT_BEGUN, unpack, type FactEntry } from '../recall/record';
 import { isPassed, MOST_STARS } from '../recall/stars';
 import { factsOf, skillsOf, type Skill } from '../skills';
@@ -12,6 +12,7 @@ import type { Situation } from './situation';
 /** One reason to ask, and the questions that it holds for, best first. */
 export type Source = (situation: Situation) => Question[];
 
+const LAST_SHAKY_BOX = 2;
 const METHOD_WAITS = { unsure: 2, sure: 14 };
 const METHOD_REVIEWS_A_HOP = 2;
 /** Enough that one is sure to differ from the last few questions. */
@@ -43,37 +44,46 @@ function examplesOf({ random }: Situation, skill: Skill | undefined): Question[]
 const metByHeart = ({ met }: Situation): FactEntry[] =>
   met.filter(({ question }) => isByHeart(factKey(question)));
 
-/** Facts that were quick last time. Those that one more quick day makes known come first. */
+const shakiestFirst = (situation: Situation, entries: FactEntry[]): Question[] =>
+  rankedFacts(situation, entries, (entry) => boxOf(entry) * situation.today + lastSeen(entry));
+
+/** Facts that were quick on their last day, those not yet known first, and then today's right answers. */
 export const easy: Source = (situation) => {
-  const sure = metByHeart(situation).filter(({ visits }) =>
-    visits.slice(-1).every((last) => wasQuick(last) && !wasMissed(last)),
-  );
-  return rankedFacts(situation, sure, (entry) => {
-    if (lastSeen(entry) >= situation.today) return Infinity;
-    return lastSeen(entry) - (stateOf(entry) === 'known' ? 0 : situation.today);
-  });
+  const facts = metByHeart(situation);
+  const today = facts.filter((entry) => lastSeen(entry) >= situation.today);
+  const sure = facts.filter((entry) => !today.includes(entry) && wasSure(entry.visits.at(-1)!));
+  const right = today.filter(({ visits }) => !visits.at(-1)!.tries.endsWith('x'));
+  return [
+    ...shakiestFirst(situation, sure.filter((entry) => stateOf(entry) !== 'known')),
+    ...shakiestFirst(situation, sure.filter((entry) => stateOf(entry) === 'known')),
+    ...longestAgoFirst(situation, right),
+  ];
 };
 
-/** What was missed or slow in this hop, longest waiting first. A method's question returns only once. */
-export const again: Source = ({ answers, recall }) =>
+/**
+ * What was missed or slow in this hop, longest waiting first. A child who always counts is not asked
+ * everything twice: a slow fact returns once, and only if it wasn't slow on its last day too.
+ */
+export const again: Source = ({ answers, before }) =>
   answers.filter((answer) => {
     const tries = answers.filter((other) => factKey(other) === factKey(answer));
     if (answer !== tries.at(-1)) return false;
-    if (!isByHeart(factKey(answer))) return !answer.correct && tries.length === 1;
-    return !isQuick(answer) || factState(recall, answer) === 'tricky';
+    const byHeart = isByHeart(factKey(answer));
+    if (!answer.correct) return byHeart || tries.length === 1;
+    const slowBefore = !historyOf(before, answer).visits.slice(-1).every(wasQuick);
+    return byHeart && tries.length === 1 && !isQuick(answer) && !slowBefore;
   });
 
-/** The shakiest first. */
-export const dueFacts: Source = (situation) => {
-  const { met, answers, today } = situation;
-  const asked = new Set(answers.map(factKey));
-  const due = met.filter((entry) => {
-    const key = factKey(entry.question);
-    if (asked.has(key)) return false;
-    return stateOf(entry) === 'tricky' || (isByHeart(key) && isDue(entry, today));
-  });
-  return rankedFacts(situation, due, (entry) => boxOf(entry) * today + lastSeen(entry));
-};
+function dueEntries({ met, today }: Situation): FactEntry[] {
+  return met.filter(
+    (entry) => stateOf(entry) === 'tricky' || (isByHeart(factKey(entry.question)) && isDue(entry, today)),
+  );
+}
+
+export const dueFacts: Source = (situation) => shakiestFirst(situation, dueEntries(situation));
+
+export const dueAndShaky: Source = (situation) =>
+  shakiestFirst(situation, dueEntries(situation).filter((entry) => boxOf(entry) <= LAST_SHAKY_BOX));
 
 function passedMethods({ reached, recall }: Situation): Skill[] {
   return reached.filter(({ id, kind }) => kind === 'method' && isPassed(recall, id));
@@ -109,14 +119,12 @@ export const unmet: Source = (situation) => {
   return [];
 };
 
-export const longestAgo: Source = (situation) => {
+function longestAgoFirst(situation: Situation, entries: FactEntry[]): Question[] {
   const asked = situation.answers.map(factKey);
-  return rankedFacts(
-    situation,
-    metByHeart(situation),
-    (entry) => lastSeen(entry) + asked.lastIndexOf(factKey(entry.question)),
-  );
-};
+  return rankedFacts(situation, entries, (entry) => Math.min(lastSeen(entry), situation.today) + asked.lastIndexOf(factKey(entry.question)));
+}
+
+export const longestAgo: Source = (situation) => longestAgoFirst(situation, metByHeart(situation));
 
 export const anyMethod: Source = (situation) => {
   const methods = situation.open.filter(({ kind }) => kind === 'method');

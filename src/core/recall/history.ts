@@ -62,6 +62,7 @@ export function isQuick({ expected, correct, ms, helped }: Attempt): boolean {
 
 export const wasQuick = ({ tries }: Visit): boolean => tries.startsWith('q');
 export const wasMissed = ({ tries }: Visit): boolean => tries.includes('x');
+export const wasSure = (visit: Visit): boolean => wasQuick(visit) && !wasMissed(visit);
 
 export function withTry({ visits, credit }: History, day: number, attempt: Attempt): History {
   const soFar = visits.find((visit) => visit.day === day)?.tries;
@@ -78,12 +79,16 @@ export function withVisit(visits: readonly Visit[], added: Visit): Visit[] {
   ];
 }
 
-/** Keeps the five days that the rules can need: the last two, the last two quick, and the last miss. */
+/**
+ * Keeps the days that the rules can need, which come to five at most: the last two, the last two that
+ * were quick, the last that wasn't, and the last miss.
+ */
 export function trimmed({ visits, credit }: History): History {
   const needed = [
     ...visits.slice(-RIGHT_TO_FIX),
     ...visits.filter(wasQuick).slice(-QUICK_DAYS_TO_KNOW),
     visits.findLast(wasMissed),
+    visits.findLast((visit) => !wasQuick(visit)),
   ];
   return {
     visits: visits.filter((visit) => needed.includes(visit)),

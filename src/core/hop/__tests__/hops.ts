@@ -1,4 +1,4 @@
-import { foldRecall, HOP_LENGTH, hopQuestion, NO_RECALL, pathFrom } from '../..';
+import { factKey, foldRecall, HOP_LENGTH, hopQuestion, isPassed, NO_RECALL, pathFrom, SKILLS } from '../..';
 import { dayAt } from '../../recall/__tests__/answers';
 
 /**
@@ -20,3 +20,7 @@ export function playHops(
     return { answers, recall };
   });
 }
+
+export const factsMet = (hops) => new Set(hops.flatMap(({ answers }) => answers.map(factKey))).size;
+
+export const skillsPassed = (hops) => SKILLS.filter(({ id }) => isPassed(hops.at(-1).recall, id)).length;
