@@ -17,20 +17,37 @@ test('a device-only profile never reaches for the server', async () => {
   const sync = createSync({ players, clock, reachServer });
   const id = players.add(LIA);
   play(id);
-  players.changeAvatar(id, 'fox');
+  players.choose(id, { avatarId: 'fox' });
   await sync.run();
   await sync.forget(id);
   expect(reachServer).not.toHaveBeenCalled();
 });
 
-test('an avatar changed offline is sent later', async () => {
+test('choices made offline are sent later, and leave the others alone', async () => {
   const lia = await newPupil();
   lia.network.cut();
-  lia.players.changeAvatar(lia.id, 'robot');
+  lia.players.choose(lia.id, { avatarId: 'robot' });
+  lia.players.choose(lia.id, { outfitId: 'party' });
   await lia.sync.run();
+  await school.teacher.call('setStartSkill', { pupilIds: [lia.pupilId], startSkill: 'times-8' });
   lia.network.mend();
-  await until(() => !lia.players.find(lia.id).profile.avatarUnsent);
-  expect((await seen(lia.own.watchPupil)).avatarId).toBe('robot');
+  await until(() => lia.players.find(lia.id).profile.unsent.length === 0);
+  expect(await seen(lia.own.watchPupil)).toMatchObject({
+    avatarId: 'robot',
+    outfitId: 'party',
+    startSkill: 'times-8',
+  });
+});
+
+test('an adult sets the starting point of all the pupils named, or of none', async () => {
+  const pupilIds = [newPass().pupilId, newPass().pupilId];
+  const { call } = school.teacher;
+  await call('setStartSkill', { pupilIds, startSkill: 'doubles' });
+  await expect(
+    call('setStartSkill', { pupilIds: [...pupilIds, 'stranger'], startSkill: 'add-big' }),
+  ).rejects.toMatchObject({ reason: 'notAllowed' });
+  const { passes } = await call('issuePasses', { pupilIds });
+  expect(passes.map(({ startSkill }) => startSkill)).toEqual(['doubles', 'doubles']);
 });
 
 describe('a deleted pupil', () => {

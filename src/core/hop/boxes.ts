@@ -1,4 +1,12 @@
-import { isSecure, lastSeen, wasMissed, wasQuick, wasSure, type History, type Visit } from '../recall/history';
+import {
+  isSecure,
+  lastSeen,
+  wasMissed,
+  wasQuick,
+  wasSure,
+  type History,
+  type Visit,
+} from '../recall/history';
 
 /** The days that a fact waits in each box. */
 const WAITS = [0, 1, 2, 5, 14, 40];

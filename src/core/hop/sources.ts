@@ -1,7 +1,7 @@
 import { factKey, type Question } from '../arithmetic';
 import { dealQuestions } from '../dealing';
 import { LAST_SEED } from '../dealing/random';
-import { factState, historyOf, isByHeart } from '../recall/facts';
+import { historyOf, isByHeart } from '../recall/facts';
 import { isQuick, lastSeen, stateOf, wasMissed, wasQuick, wasSure } from '../recall/history';
 import { NOT_BEGUN, unpack, type FactEntry } from '../recall/record';
 import { isPassed, MOST_STARS } from '../recall/stars';
@@ -54,8 +54,14 @@ export const easy: Source = (situation) => {
   const sure = facts.filter((entry) => !today.includes(entry) && wasSure(entry.visits.at(-1)!));
   const right = today.filter(({ visits }) => !visits.at(-1)!.tries.endsWith('x'));
   return [
-    ...shakiestFirst(situation, sure.filter((entry) => stateOf(entry) !== 'known')),
-    ...shakiestFirst(situation, sure.filter((entry) => stateOf(entry) === 'known')),
+    ...shakiestFirst(
+      situation,
+      sure.filter((entry) => stateOf(entry) !== 'known'),
+    ),
+    ...shakiestFirst(
+      situation,
+      sure.filter((entry) => stateOf(entry) === 'known'),
+    ),
     ...longestAgoFirst(situation, right),
   ];
 };
@@ -76,14 +82,18 @@ export const again: Source = ({ answers, before }) =>
 
 function dueEntries({ met, today }: Situation): FactEntry[] {
   return met.filter(
-    (entry) => stateOf(entry) === 'tricky' || (isByHeart(factKey(entry.question)) && isDue(entry, today)),
+    (entry) =>
+      stateOf(entry) === 'tricky' || (isByHeart(factKey(entry.question)) && isDue(entry, today)),
   );
 }
 
 export const dueFacts: Source = (situation) => shakiestFirst(situation, dueEntries(situation));
 
 export const dueAndShaky: Source = (situation) =>
-  shakiestFirst(situation, dueEntries(situation).filter((entry) => boxOf(entry) <= LAST_SHAKY_BOX));
+  shakiestFirst(
+    situation,
+    dueEntries(situation).filter((entry) => boxOf(entry) <= LAST_SHAKY_BOX),
+  );
 
 function passedMethods({ reached, recall }: Situation): Skill[] {
   return reached.filter(({ id, kind }) => kind === 'method' && isPassed(recall, id));
@@ -121,7 +131,12 @@ export const unmet: Source = (situation) => {
 
 function longestAgoFirst(situation: Situation, entries: FactEntry[]): Question[] {
   const asked = situation.answers.map(factKey);
-  return rankedFacts(situation, entries, (entry) => Math.min(lastSeen(entry), situation.today) + asked.lastIndexOf(factKey(entry.question)));
+  return rankedFacts(
+    situation,
+    entries,
+    (entry) =>
+      Math.min(lastSeen(entry), situation.today) + asked.lastIndexOf(factKey(entry.question)),
+  );
 }
 
 export const longestAgo: Source = (situation) => longestAgoFirst(situation, metByHeart(situation));

@@ -1,5 +1,6 @@
 import type { Calls, JoinInput, PupilPass } from '@/core';
 import { Failure, reasonOf } from '../errors';
+import { takeChoices } from '../players/choices';
 import { players } from '../players/devicePlayers';
 import { NOTHING_SENT } from '../players/ledger';
 import { MOST_PLAYERS, type Player } from '../players/player';
@@ -19,16 +20,17 @@ export function needRoomFor(newcomers: number): void {
 }
 
 /** Signs the pupil in here, as the given profile, the one that they have already, or a new one. */
-async function redeem(
-  { token, summary, nickname, avatarId, outfitId, startSkill, ...enrolment }: PupilPass,
-  into?: Player,
-): Promise<string> {
+async function redeem(pass: PupilPass, into?: Player): Promise<string> {
+  const { token, summary, nickname, avatarId, pupilId, classId, guardianId, joinedAt } = pass;
+  const enrolment = { pupilId, classId, guardianId, joinedAt };
   await (await reachServer()).asPupil(enrolment.pupilId).signIn(token);
 
   const player = into ?? players.findPupil(enrolment.pupilId);
-  const id = player?.id ?? players.add({ nickname, avatarId, outfitId, startSkill, enrolment });
+  const id = player?.id ?? players.add({ nickname, avatarId, enrolment });
   if (!player?.profile.enrolment) players.changeLedger(id, () => NOTHING_SENT);
-  players.changeProfile(id, { nickname, enrolment, requestId: randomId() });
+  const profile = players.find(id)?.profile;
+  const choices = profile && takeChoices(profile, pass);
+  players.changeProfile(id, { ...choices, nickname, enrolment, requestId: randomId() });
   sync.signedOut.setState({ [id]: false });
   await takeSummary(players, id, summary);
   void sync.run();
@@ -64,7 +66,7 @@ export async function joinWithProfile(
   const server = await reachServer();
   const call = enrolment ? server.asPupil(enrolment.pupilId).call : server.callSignedOut;
   const pass = await join(call, { ...identity, code, requestId });
-  players.changeAvatar(player.id, identity.avatarId);
+  players.choose(player.id, { avatarId: identity.avatarId });
   return redeem(pass, player);
 }
 

@@ -11,6 +11,7 @@ import {
 import type { Clock } from '../clock';
 import { logAs } from '../errors';
 import type { RecordStore } from '../storage/recordStore';
+import { withChoices } from './choices';
 import { roundFormat } from './gameRecords';
 import { createGameStore, PAGE_GAMES } from './gameStore';
 import { hopFormat } from './hopRecord';
@@ -29,7 +30,6 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   add(profile: Identity & Partial<Profile>): string;
   remove(id: string): void;
   changeProfile(id: string, changes: Partial<Profile>): void;
-  changeAvatar(id: string, avatarId: Profile['avatarId']): void;
   choose(id: string, choices: Partial<Choices>): void;
   changeLedger(id: string, change: (ledger: Ledger) => Partial<Ledger>): void;
   /** Abandons any game in progress. */
@@ -140,13 +140,9 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     readGame: async (id, slot) => (await games.read(id, slot)).value,
     changeProfile: (id, changes) =>
       update(id, ({ profile }) => ({ profile: { ...profile, ...changes } })),
-    changeAvatar: (id, avatarId) =>
-      update(id, ({ profile }) => ({
-        profile: { ...profile, avatarId, avatarUnsent: profile.enrolment !== null },
-      })),
     choose: (id, choices) =>
       update(id, ({ profile }) => ({
-        profile: { ...profile, ...choices, avatarUnsent: profile.enrolment !== null },
+        profile: withChoices(profile, choices),
       })),
     changeLedger: (id, change) =>
       update(id, ({ ledger }) => ({ ledger: { ...ledger, ...change(ledger) } })),

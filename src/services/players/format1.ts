@@ -35,6 +35,7 @@ type Round = [
 
 interface Profile {
   link: unknown;
+  avatarUnsent: boolean;
   lastSettings: { operation: string; table: number | null } | null;
 }
 
@@ -67,9 +68,14 @@ export function roundFrom1(row: Round): object {
   };
 }
 
-export function profileFrom1({ link, lastSettings: last, ...profile }: Profile): object {
+export function profileFrom1({
+  link,
+  avatarUnsent,
+  lastSettings: last,
+  ...profile
+}: Profile): object {
   const lastSettings = last && { ...last, ...tableFocus(last.operation, last.table) };
-  return { ...profile, lastSettings, enrolment: link };
+  return { ...profile, lastSettings, enrolment: link, unsent: avatarUnsent ? ['avatarId'] : [] };
 }
 
 export function ledgerFrom1(ledger: object): object {

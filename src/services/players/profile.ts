@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {
   AVATAR_IDS,
+  CHOICE_NAMES,
   isSkillId,
   OUTFIT_IDS,
   ROUND_LENGTHS,
@@ -25,8 +26,8 @@ const profileSchema = v.object({
   startSkill: v.nullish(v.custom<SkillId>(isSkillId), null),
   /** Every question and correction is spoken. */
   readAloud: v.optional(v.boolean(), false),
-  /** The avatar was changed here, and the server has yet to hear of it. */
-  avatarUnsent: v.boolean(),
+  /** The choices made here that the server has yet to hear of. */
+  unsent: v.array(v.picklist(CHOICE_NAMES)),
   /** Sent when this profile joins a class or is adopted, so that a retry makes no second pupil. */
   requestId: v.string(),
   /** The pupil on the server, or null for a device-only profile. */
@@ -56,7 +57,7 @@ export function newProfile({ nickname, avatarId }: Identity, requestId: string):
     outfitId: null,
     startSkill: null,
     readAloud: false,
-    avatarUnsent: false,
+    unsent: [],
     requestId,
     enrolment: null,
     lastSettings: null,

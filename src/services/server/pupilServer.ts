@@ -1,6 +1,6 @@
 import type {
   Answer,
-  AvatarId,
+  Choices,
   ChallengeProgress,
   Game,
   Summary,
@@ -29,7 +29,7 @@ export interface PupilServer extends PupilRecords {
   /** The summary revision that counted a sent game, or null while it waits to be counted. */
   readStamp(gameId: string): Promise<number | null>;
   readSummary(): Promise<Summary | undefined>;
-  saveAvatar(avatarId: AvatarId): Promise<void>;
+  saveChoices(choices: Partial<Choices>): Promise<void>;
 
   /** Every open task, and the `pastCount` whose due dates passed last. */
   watchTasks(classId: string, pastCount: number): Watch<ClassTask[]>;

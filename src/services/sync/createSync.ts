@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { adoptSummary } from '@/core';
+import { adoptSummary, pickChoices } from '@/core';
 import type { CorrectedClock } from '../clock';
 import { logAs, logError, reasonOf } from '../errors';
+import { unsentAfter } from '../players/choices';
 import type { Players } from '../players/createPlayers';
 import type { Player } from '../players/player';
 import { keepTrying } from '../retry';
@@ -33,7 +34,7 @@ export function waitingGames({ profile, ledger }: Player): number {
 }
 
 function hasWork({ profile, ledger }: Player): boolean {
-  return profile.enrolment !== null && (ledger.stamped < ledger.games || profile.avatarUnsent);
+  return profile.enrolment !== null && (ledger.stamped < ledger.games || profile.unsent.length > 0);
 }
 
 export function createSync({ players, clock, reachServer }: Needs): Sync {
@@ -92,10 +93,11 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
       offered.add(`${playerId}/${slot}`);
     }
     await sendGames(channel);
-    if (profile.avatarUnsent) {
-      await server.saveAvatar(profile.avatarId);
-      const changedAgain = players.find(playerId)?.profile.avatarId !== profile.avatarId;
-      players.changeProfile(playerId, { avatarUnsent: changedAgain });
+    if (profile.unsent.length > 0) {
+      const sent = pickChoices(profile, profile.unsent);
+      await server.saveChoices(sent);
+      const since = players.find(playerId)?.profile ?? profile;
+      players.changeProfile(playerId, { unsent: unsentAfter(since, sent) });
     }
     if (!(await readStamps(channel))) return;
     const summary = await server.readSummary();

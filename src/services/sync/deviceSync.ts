@@ -47,10 +47,7 @@ function catchUp(): void {
 /** Sends games at start, on reconnecting, on returning to the foreground and after each game. */
 export function startSync(): void {
   const unsent = (all = players.getState()): number =>
-    all.reduce(
-      (sum, player) => sum + waitingGames(player) + Number(player.profile.avatarUnsent),
-      0,
-    );
+    all.reduce((sum, player) => sum + waitingGames(player) + player.profile.unsent.length, 0);
 
   followNetwork();
   useOnline.subscribe((online) => online && catchUp());

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { TaskProgressDoc } from '@/core';
 import { Failure } from '../errors';
+import { takeChoices } from '../players/choices';
 import { classTasks } from '../players/classTasks';
 import { players } from '../players/devicePlayers';
 import type { TaskResult } from '../players/ledger';
@@ -70,16 +71,14 @@ export function followPupil(
   return () => stops.forEach((stop) => stop());
 }
 
-function notePupil(
-  playerId: string,
-  { id, nickname, avatarId, classId, guardianId, joinedAt }: Pupil,
-): void {
+function notePupil(playerId: string, pupil: Pupil): void {
+  const { id, nickname, classId, guardianId, joinedAt } = pupil;
   const profile = players.find(playerId)?.profile;
   if (!profile) return;
   const next = {
     ...profile,
     nickname,
-    avatarId: profile.avatarUnsent ? profile.avatarId : avatarId,
+    ...takeChoices(profile, pupil),
     enrolment: { pupilId: id, classId, guardianId, joinedAt },
   };
   // Most changes to the document are heartbeats, which are not worth a write.

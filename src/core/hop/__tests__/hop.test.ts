@@ -31,15 +31,20 @@ describe.each([1, 2])('with seed %i', (seed) => {
       const met = factsMet(hops.slice(0, day + 7)) - factsMet(hops.slice(0, day));
       expect(met).toBeGreaterThanOrEqual(3);
     }
-    const numbers = hops.flatMap(({ answers }) => answers.flatMap(({ a, expected }) => [a, expected]));
+    const numbers = hops.flatMap(({ answers }) =>
+      answers.flatMap(({ a, expected }) => [a, expected]),
+    );
     expect(Math.max(...numbers)).toBeLessThanOrEqual(20);
   });
 
-  test.each([null, 'times-8', 'add-big'])('always wrong from %s passes nothing, and meets few facts', (start) => {
-    const hops = playHops(miss, { days: 10, skills: pathFrom(start), seed });
-    expect(skillsPassed(hops)).toBe(0);
-    expect(factsMet(hops)).toBeLessThanOrEqual(40);
-  });
+  test.each([null, 'times-8', 'add-big'])(
+    'always wrong from %s passes nothing, and meets few facts',
+    (start) => {
+      const hops = playHops(miss, { days: 10, skills: pathFrom(start), seed });
+      expect(skillsPassed(hops)).toBe(0);
+      expect(factsMet(hops)).toBeLessThanOrEqual(40);
+    },
+  );
 });
 
 test('any child on any path gets full hops, with no question too soon or too often', () => {
@@ -50,11 +55,20 @@ test('any child on any path gets full hops, with no question too soon or too oft
       const answer = (asked, _, place) => pattern[place % pattern.length](asked);
       for (const { answers } of playHops(answer, { days: 3, skills: pathFrom(from), seed })) {
         const keys = answers.map(factKey);
-        expect(keys.filter((key, place) => keys.slice(place + 1, place + 4).includes(key))).toEqual([]);
+        expect(keys.filter((key, place) => keys.slice(place + 1, place + 4).includes(key))).toEqual(
+          [],
+        );
         expect(keys.filter((key) => keys.filter((other) => other === key).length > 3)).toEqual([]);
       }
     }),
-    { seed: 13, numRuns: 30, examples: [['divide-toughest', [quick], 1], ['add-to-5', [miss], 1]] },
+    {
+      seed: 13,
+      numRuns: 30,
+      examples: [
+        ['divide-toughest', [quick], 1],
+        ['add-to-5', [miss], 1],
+      ],
+    },
   );
 });
 
@@ -88,7 +102,13 @@ test.each([miss, slow])('a fact that is missed or slow returns, and soon becomes
 test('an early miss is followed by an easy fact', () => {
   const recall = recallOf(factsOf('doubles').map(quick));
   const answers = [miss(fact(7, 'mul', 8))];
-  const next = core.hopQuestion({ recall, skills: pathFrom('times-8'), day: dayAt(1), seed: 1, answers });
+  const next = core.hopQuestion({
+    recall,
+    skills: pathFrom('times-8'),
+    day: dayAt(1),
+    seed: 1,
+    answers,
+  });
   expect(next).toMatchObject({ op: 'add', a: next.b });
 });
 
@@ -102,7 +122,9 @@ test('a table is never met in counting order', () => {
   for (let seed = 0; seed < 20; seed += 1) {
     const [{ answers }] = playHops(quick, { days: 1, skills: pathFrom('times-7'), seed });
     const products = answers.map(({ op, expected }) => (op === 'mul' ? expected : NaN));
-    expect(products.filter((product, place) => Math.abs(product - products[place - 1]) === 7)).toEqual([]);
+    expect(
+      products.filter((product, place) => Math.abs(product - products[place - 1]) === 7),
+    ).toEqual([]);
   }
 });
 

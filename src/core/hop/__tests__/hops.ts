@@ -1,4 +1,13 @@
-import { factKey, foldRecall, HOP_LENGTH, hopQuestion, isPassed, NO_RECALL, pathFrom, SKILLS } from '../..';
+import {
+  factKey,
+  foldRecall,
+  HOP_LENGTH,
+  hopQuestion,
+  isPassed,
+  NO_RECALL,
+  pathFrom,
+  SKILLS,
+} from '../..';
 import { dayAt } from '../../recall/__tests__/answers';
 
 /**
@@ -23,4 +32,5 @@ export function playHops(
 
 export const factsMet = (hops) => new Set(hops.flatMap(({ answers }) => answers.map(factKey))).size;
 
-export const skillsPassed = (hops) => SKILLS.filter(({ id }) => isPassed(hops.at(-1).recall, id)).length;
+export const skillsPassed = (hops) =>
+  SKILLS.filter(({ id }) => isPassed(hops.at(-1).recall, id)).length;

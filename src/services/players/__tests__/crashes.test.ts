@@ -146,7 +146,7 @@ test('removal leaves nothing, even with writes waiting before it and changes arr
   const { round } = players.find(id);
   players.remove(id);
   players.saveRound(id, round);
-  players.changeAvatar(id, 'cat');
+  players.choose(id, { avatarId: 'cat' });
   players.changeLedger(id, () => ({ sent: 1 }));
   expect(players.endRound(id, 'finished')).toBeNull();
   await players.tidy();

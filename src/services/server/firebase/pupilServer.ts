@@ -57,7 +57,7 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
       }),
     readStamp: async (gameId) => (await read<GameDoc>(`games/${gameId}`))?.stamp?.revision ?? null,
     readSummary: async () => (await read<Summary>(`summaries/${pupilId}`)) ?? undefined,
-    saveAvatar: (avatarId) => changeOwn({ avatarId }),
+    saveChoices: changeOwn,
 
     watchTasks: (classId, pastCount) =>
       watchByDue('tasks', [where('classId', '==', classId)], pastCount),
