@@ -111,6 +111,19 @@ for (const [shift, format] of Object.keys(PAPER_HEIGHTS).entries()) {
   });
 }
 
+test('gap questions are printed with their box in the middle, which the key fills', async ({ page }) => {
+  const skills = ['make-20', 'make-100'];
+  await page.emulateMedia({ media: 'print' });
+  const pages = await print(page, { ...WIDEST, skills }, { format: 'A4' });
+  const filled = [...pages[0].text.matchAll(/(\d+) (\d+) \+ = (20|100)/g)].map(
+    ([, number, start, total]) => `${number}) ${start} + ${total - start} = ${total}`,
+  );
+  expect(filled).toHaveLength(20);
+  expect(pages[0].text).toContain('Pairs that make 20, pairs that make 100');
+  expect(pages[10].text).toContain(`Sheet 1 ${filled.join(' ')}`);
+  expect([...pages.flatMap(overlapsOn), ...(await spills(page))]).toEqual([]);
+});
+
 test.describe('the booklet on a screen', () => {
   // As in a frame, where the width is the frame's own and not the one the page asks a phone for.
   test.use({ isMobile: false });

@@ -23,7 +23,7 @@ export function topicLabel(topic: Topic): string {
   const skills = focusSkills(topic.skills);
   for (let named = skills.length; ; named--) {
     const more = skills.length - named;
-    const label = phrasesFor(skills.slice(0, named)).join(', ') + (more ? ` + ${more} more` : '');
+    const label = phrasesFor(skills.slice(0, named)).join(', ') + (more ? ` and ${more} more` : '');
     if (label.length <= LONGEST_LABEL || named === 1) return label;
   }
 }

@@ -88,6 +88,7 @@ describe('a booklet', () => {
     ['seed', 2 ** 32],
     ['level', 7],
     ['operation', 'pow'],
+    ['skills', 'times-7'],
   ])('refuses a %s of %p by name', (name, value) => {
     const build = () => bookletHtml({ ...booklet, [name]: value });
     expect(build).toThrow(RangeError);
