@@ -29,6 +29,9 @@ export interface PickerProps {
   stars?: (id: SkillId) => number;
 }
 
+/** As long as "× 12", which fits the narrowest tile at full size. */
+const SHORT_HEADING = 4;
+
 /** "Everything", then the skills that the topic's operation and level can be narrowed to. */
 export function FocusPicker(props: PickerProps): ReactNode {
   const { tight, largeText } = useViewport();
@@ -84,10 +87,12 @@ function OptionTile({
   onChange,
   stars,
 }: PickerProps & { option: FocusOption }): ReactNode {
-  const { tight } = useViewport();
+  const { tight, tablet } = useViewport();
   const [{ table, sample }] = option;
   const ids = option.map(({ id }) => id);
   const name = topicLabel(focusOn(ids));
+  const signs = option.map(({ operation }) => SIGNS[operation]).join(words('and'));
+  const heading = table ? `${signs} ${table}` : name;
   const earned = stars ? Math.min(...ids.map(stars)) : null;
   const said = [name, factText(sample), ...(earned === null ? [] : [starsText(earned)])];
 
@@ -100,14 +105,14 @@ function OptionTile({
       onChoose={() => onChange(toggleOption(topic, option))}
       style={!table && styles.named}
     >
-      <Txt look={tight && !table ? 'tag' : 'strong'}>
-        {table ? [...option.map(({ operation }) => SIGNS[operation]), table].join(' ') : name}
+      <Txt look={tight && heading.length > SHORT_HEADING ? 'tag' : 'strong'}>
+        {heading}
       </Txt>
       <Row wrap gap="none" style={table ? styles.underTable : styles.underName}>
         <Txt look={table ? 'fine' : 'small'} soft>
           {factText(sample)}
         </Txt>
-        {earned !== null && <Stars count={earned} size={12} />}
+        {earned !== null && <Stars count={earned} size={tablet ? 17 : 13} />}
       </Row>
     </Choice>
   );

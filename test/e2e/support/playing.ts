@@ -31,8 +31,9 @@ export async function readQuestion(page) {
     );
   });
   const sum = await asked.jsonValue();
-  const [left, sign, right] = sum.split(' ');
+  const [left, sign, right, , total] = sum.split(' ');
   const [a, b] = [Number(left), Number(right)];
+  if (right === '?') return { sum, a, sign, result: total - a };
   return { sum, a, b, sign, result: { '+': a + b, '−': a - b, '×': a * b, '÷': a / b }[sign] };
 }
 
