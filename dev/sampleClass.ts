@@ -41,7 +41,12 @@ const HOME_PUPIL: Child = { nickname: 'Emre', level: 1, percentRight: 74, days: 
 
 const TASKS = [
   { title: 'Sums to 100', operation: 'add', level: 3, questionCount: 15, dueInDays: -4 },
-  { title: 'Times tables check', operation: 'mul', level: 3, questionCount: 10, dueInDays: 0 },
+  {
+    title: 'Times tables check',
+    ...core.focusOn(['times-3', 'times-4', 'times-8']),
+    questionCount: 10,
+    dueInDays: 0,
+  },
   { title: 'Sharing equally', operation: 'div', level: 3, questionCount: 12, dueInDays: 5 },
 ] as const;
 

@@ -111,7 +111,9 @@ for (const [shift, format] of Object.keys(PAPER_HEIGHTS).entries()) {
   });
 }
 
-test('gap questions are printed with their box in the middle, which the key fills', async ({ page }) => {
+test('gap questions are printed with their box in the middle, which the key fills', async ({
+  page,
+}) => {
   const skills = ['make-20', 'make-100'];
   await page.emulateMedia({ media: 'print' });
   const pages = await print(page, { ...WIDEST, skills }, { format: 'A4' });

@@ -1,4 +1,4 @@
-import { button, expect, field, openTab, part, sees, tap, test } from './support/device';
+import { button, expect, field, openTab, part, tap, test } from './support/device';
 import { look } from './support/look';
 import { answer, chooseTopic, makeProfile, quit, right } from './support/playing';
 import { joinClass, makeClass } from './support/school';
@@ -7,7 +7,10 @@ const skill = (page, name) => page.getByRole('checkbox', { name: new RegExp(`^${
 const outsideTables = (questions, tables) =>
   questions.filter(({ a, sign, b }) => sign !== '×' || !(tables.includes(a) || tables.includes(b)));
 
-test('the 3, 4 and 8 times tables are set, played, raced and printed', async ({ page, newDevice }) => {
+test('the 3, 4 and 8 times tables are set, played, raced and printed', async ({
+  page,
+  newDevice,
+}) => {
   const [tables, label] = [[3, 4, 8], '3, 4 and 8 times tables'];
   async function chooseTables(device) {
     await chooseTopic(device, 'Multiply', 4);

@@ -14,6 +14,8 @@ export type Deck = (pile: Pile) => Fact;
 
 /** A fact stays away for at least this many questions, also when its deck starts again. */
 const FACT_REST = 3;
+/** The sparsest grid that is sampled takes about 50 tries for a fact. */
+const MOST_TRIES = 100_000;
 
 export function emptyPile(): Pile {
   return { size: 0, places: new Map() };
@@ -46,12 +48,15 @@ export function listedDeck(facts: readonly Fact[], random: Random, rest = FACT_R
 /** For a grid with more facts than the longest deal can use up, so it never repeats. */
 export function sampledDeck(op: Op, grid: Grid, random: Random): Deck {
   return (pile) => {
-    for (;;) {
+    for (let tries = 0; tries < MOST_TRIES; tries++) {
       const x = random(grid.x[0], grid.x[1]);
       const y = random(grid.y[0], grid.y[1]);
       if (grid.holds && !grid.holds(x, y)) continue;
       const fact = factAt(op, x, y);
       if (!pile.places.has(factKey(fact))) return fact;
     }
+    throw new RangeError(
+      'A sampled grid has run out of facts. Narrow its spans, to have it listed.',
+    );
   };
 }

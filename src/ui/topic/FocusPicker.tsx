@@ -5,7 +5,7 @@ import {
   focusOn,
   focusOptions,
   hasOption,
-  SIGNS,
+  skillPadText,
   toggleOption,
   topicLabel,
   type FocusOption,
@@ -28,9 +28,6 @@ export interface PickerProps {
   /** The stars of the pupil who is choosing. */
   stars?: (id: SkillId) => number;
 }
-
-/** As long as "× 12", which fits the narrowest tile at full size. */
-const SHORT_HEADING = 4;
 
 /** "Everything", then the skills that the topic's operation and level can be narrowed to. */
 export function FocusPicker(props: PickerProps): ReactNode {
@@ -88,11 +85,10 @@ function OptionTile({
   stars,
 }: PickerProps & { option: FocusOption }): ReactNode {
   const { tight, tablet } = useViewport();
-  const [{ table, sample }] = option;
-  const ids = option.map(({ id }) => id);
+  const [{ id, table, sample }] = option;
+  const ids = option.map((skill) => skill.id);
   const name = topicLabel(focusOn(ids));
-  const signs = option.map(({ operation }) => SIGNS[operation]).join(words('and'));
-  const heading = table ? `${signs} ${table}` : name;
+  const short = table !== undefined && option.length === 1;
   const earned = stars ? Math.min(...ids.map(stars)) : null;
   const said = [name, factText(sample), ...(earned === null ? [] : [starsText(earned)])];
 
@@ -105,8 +101,8 @@ function OptionTile({
       onChoose={() => onChange(toggleOption(topic, option))}
       style={!table && styles.named}
     >
-      <Txt look={tight && heading.length > SHORT_HEADING ? 'tag' : 'strong'}>
-        {heading}
+      <Txt look={tight && !short ? 'tag' : 'strong'} center={Boolean(table)}>
+        {short ? skillPadText(id) : name}
       </Txt>
       <Row wrap gap="none" style={table ? styles.underTable : styles.underName}>
         <Txt look={table ? 'fine' : 'small'} soft>

@@ -35,7 +35,11 @@ describe('a stored topic', () => {
 
   it('keeps a skill from a later release, and still has a label and a sign', () => {
     const later = { operation: 'mul', level: 5, skills: ['times-7', 'squares'] };
-    expect([topicOf(later), topicLabel(later), shownOperation(later)]).toEqual([later, 'New skills', 'mul']);
+    expect([topicOf(later), topicLabel(later), shownOperation(later)]).toEqual([
+      later,
+      'New skills',
+      'mul',
+    ]);
   });
 
   it('may name just the skills that the rules allow', () => {
@@ -62,7 +66,10 @@ describe('the label', () => {
 
   it('always fits as the title of a task', () => {
     fc.assert(
-      fc.property(fc.subarray(IDS, { minLength: 1 }), (ids) => readTaskTitle(topicLabel(focusOn(ids))).ok),
+      fc.property(
+        fc.subarray(IDS, { minLength: 1 }),
+        (ids) => readTaskTitle(topicLabel(focusOn(ids))).ok,
+      ),
       { seed: 7 },
     );
   });

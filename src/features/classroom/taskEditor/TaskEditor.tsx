@@ -141,6 +141,9 @@ export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
     >
       <Spread short>
         <Column>
+          <TopicPicker topic={form} onChange={change} />
+        </Column>
+        <Column>
           <Field
             label={t('task.title')}
             problem={problems.title}
@@ -148,9 +151,6 @@ export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
             onChangeText={(text) => change({ title: text })}
             selectTextOnFocus={form.title === null}
           />
-          <TopicPicker topic={form} onChange={change} />
-        </Column>
-        <Column>
           <Field
             inputMode="numeric"
             label={t('task.count')}
