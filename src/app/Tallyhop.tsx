@@ -9,6 +9,7 @@ import { startSync } from '@/services/sync';
 import { loadMotion, EmptyState, Screen, TapShield, ToastHost } from '@/ui';
 import { CrashGuard } from './CrashGuard';
 import { AppNavigator } from './navigation/AppNavigator';
+import { SlowStart } from './SlowStart';
 import { t } from './strings';
 import { useStartup } from './useStartup';
 
@@ -31,7 +32,7 @@ function Screens(): ReactNode {
   const startup = useStartup();
   const notSaving = useStore(storage.failing);
 
-  if (startup === 'loading') return null;
+  if (startup === 'loading') return <SlowStart />;
   if (startup === 'openElsewhere') {
     return (
       <Screen>

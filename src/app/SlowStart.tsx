@@ -1,0 +1,20 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Loading, Screen } from '@/ui';
+
+const PATIENCE_MS = 1500;
+
+/** Blank for an ordinary start. The first one after an upgrade may have a whole class to recount. */
+export function SlowStart(): ReactNode {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    slow && (
+      <Screen>
+        <Loading />
+      </Screen>
+    )
+  );
+}
