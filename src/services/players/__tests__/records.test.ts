@@ -90,8 +90,8 @@ test('a start reads as many records, and an answer writes as much, after 200 gam
     return { reads: read.mock.calls.length, lengths, keys: disk.entries.size };
   }
   const empty = await costsAfter(0);
-  // Ten pages and a ledger.
-  expect(await costsAfter(200)).toEqual({ ...empty, keys: empty.keys + 11 });
+  // Ten pages, four checkpoints and a ledger.
+  expect(await costsAfter(200)).toEqual({ ...empty, keys: empty.keys + 15 });
 });
 
 const cutShort = (text) => text.slice(0, -7);
