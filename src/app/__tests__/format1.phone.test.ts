@@ -34,7 +34,10 @@ test('a phone opens every setting, task and booklet that 1.0 stored, and its PIN
 test('its booklets, and a seed at any operation and level, deal the same questions', () => {
   const printed = booklets
     .getState()
-    .recent.map((booklet) => [booklet.id, digest(dealSheets(booklet).flatMap((sheet) => sheet.questions))]);
+    .recent.map((booklet) => [
+      booklet.id,
+      digest(dealSheets(booklet).flatMap((sheet) => sheet.questions)),
+    ]);
   expect(Object.fromEntries(printed)).toEqual(questions.booklets);
 
   // A game with a times table stored its questions, and never its seed.
