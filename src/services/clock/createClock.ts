@@ -32,6 +32,7 @@ interface Sources extends Pick<CorrectedClock, 'monotonic' | 'sleep'> {
 
 /** The two clocks of one device drift apart by less than this between readings. */
 const LEAP_MS = 2000;
+const STALE_MS = 60_000;
 
 export function createClock({ wall, monotonic, sleep }: Sources): CorrectedClock {
   const correction = createStore<Correction>(() => ({ aheadMs: 0, heardAt: null }));
@@ -75,12 +76,16 @@ export function createClock({ wall, monotonic, sleep }: Sources): CorrectedClock
       return sure;
     },
     async setBy(request) {
-      const sentAt = monotonic();
+      const sent = { wall: wall(), monotonic: monotonic() };
       const reply = await request;
+      const tookMs = monotonic() - sent.monotonic;
+      // A reply that waited while the app was suspended tells a time long past.
+      if (tookMs > STALE_MS || Math.abs(wall() - sent.wall - tookMs) > LEAP_MS) return reply;
+
       // The server read its clock between the request and the reply. A time that still fits
       // between the two stands, since it may have come from a quicker reply.
       const lead = now() - reply.now;
-      const fits = lead >= 0 && lead <= monotonic() - sentAt;
+      const fits = lead >= 0 && lead <= tookMs;
       sure = true;
       correction.setState({ aheadMs: current.aheadMs - (fits ? 0 : lead), heardAt: reply.now });
       return reply;

@@ -29,6 +29,7 @@ function checkIfDue(): void {
     (checking ??= sync
       .checkPupils()
       .then(() => (checkedAt = deviceClock.now()))
+      .then(deviceClock.isSure)
       .finally(() => (checking = null)));
   void keepTrying(check, {
     during: 'checking pupils',

@@ -63,3 +63,11 @@ test('a slow reply does not spoil the time from a quick one', async () => {
   await hear(9000);
   expect(clock.now()).toBe(state.real - 20);
 });
+
+test('a reply that arrives after a night asleep does not bring yesterday back', async () => {
+  const { clock, state, hear } = device(0);
+  const heard = hear();
+  state.real += DAY_MS;
+  await heard;
+  expect([clock.now(), clock.isSure()]).toEqual([state.real, false]);
+});

@@ -3,6 +3,7 @@
 // Firestore Lite gives a 500 the code of a request that got no reply. So such replies are turned
 // into failed requests before the SDK sees them, with a message that `serverFaultIn` knows again.
 import type { FirebaseError } from 'firebase/app';
+import { logError } from '../../errors';
 
 const SIGN_IN_CHECK = /\.googleapis\.com\/v1\/(accounts:lookup|token)\?/;
 const SIGN_IN_ENDED = /TOKEN_EXPIRED|INVALID_REFRESH_TOKEN|USER_NOT_FOUND|USER_DISABLED/;
@@ -23,8 +24,12 @@ export function interceptServerFaults(): void {
   globalThis.fetch = new Proxy(fetch, {
     async apply(send, _, request: Parameters<typeof fetch>) {
       const reply = await send(...request);
-      if (await isFault(String(request[0]), reply)) throw new Error(`${FAULT} ${reply.status}`);
-      return reply;
+      const url = String(request[0]);
+      if (!(await isFault(url, reply))) return reply;
+      const fault = `${FAULT} ${reply.status}`;
+      // Auth drops this error at start, so nothing else would record it.
+      if (SIGN_IN_CHECK.test(url)) logError('checking a sign-in', fault);
+      throw new Error(fault);
     },
   });
 }
