@@ -1,6 +1,6 @@
 import { factKey, solve, toQuestion, type Fact, type Question } from '../arithmetic';
 import { factState, isByHeart } from '../recall/facts';
-import { isQuick, stateOf } from '../recall/history';
+import { isQuick } from '../recall/history';
 import { skillsOf } from '../skills';
 import { situationOf, type HopSoFar, type Situation } from './situation';
 import * as sources from './sources';
@@ -26,11 +26,11 @@ interface Rule {
 }
 
 /** The first rule that has a question to offer gives it. */
-function rulesFor({ answers, met, before }: Situation): Rule[] {
+function rulesFor({ answers, tricky, before }: Situation): Rule[] {
   const place = answers.length;
   const right = answers.filter(({ correct }) => correct).length;
   const noMissToSpare = right < place && right < RIGHT_SHARE * (place + 1);
-  const hasRoom = met.filter((entry) => stateOf(entry) === 'tricky').length < MOST_TRICKY;
+  const hasRoom = tricky.length < MOST_TRICKY;
   const nothingNew = answers.every((answer) => factState(before, answer) !== 'new');
   return [
     // However hard the going, every hop has one new thing.
@@ -38,7 +38,8 @@ function rulesFor({ answers, met, before }: Situation): Rule[] {
     { source: sources.easy, when: noMissToSpare, asks: MOST_ASKS },
     // A gentle start. It also lets a quick child see facts become known without a fortnight's wait.
     { source: sources.easy, when: place % 5 === 0 && answers.every(isQuick) },
-    { source: sources.again, asks: MOST_ASKS },
+    { source: sources.missed, asks: MOST_ASKS },
+{ source: sources.newlySlow, when: place % 2 === 0, asks: 2 },
     { source: sources.dueAndShaky },
     // Sound facts can wait their turn, so that a backlog of them doesn't hold the child up.
     { source: sources.unmet, when: hasRoom && place % 2 === 1 },
@@ -48,7 +49,7 @@ function rulesFor({ answers, met, before }: Situation): Rule[] {
     { source: sources.longestAgo },
     { source: sources.anyMethod, when: hasRoom },
     { source: sources.longestAgo, asks: MOST_ASKS },
-    { source: sources.dueAndShaky, asks: MOST_ASKS },
+    { source: sources.dueAndShaky, asks: 2 },
     { source: sources.unmet, asks: MOST_ASKS },
     // Only a path of one or two small skills gets this far.
     { source: sources.anyMethod, asks: HOP_LENGTH },
@@ -74,9 +75,10 @@ function choose(situation: Situation): Question {
   return giveaway!;
 }
 
-/** Whether a question is one step along from the last, as 7 × 3 is from 7 × 2. */
+/** Whether a question is one step along from the last, as 7 × 3 is from 7 × 2, or 9 − 5 from 9 − 4. */
 function followsOn(last: Fact | undefined, next: Fact): boolean {
   if (last?.op !== next.op) return false;
+  if (last.a === next.a && Math.abs(last.b - next.b) === 1) return true;
   const [x, y] = partsOf(last);
   const [p, q] = partsOf(next);
   return Math.abs(x - p) + Math.abs(y - q) === 1 || Math.abs(x - q) + Math.abs(y - p) === 1;

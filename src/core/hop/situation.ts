@@ -2,10 +2,17 @@ import type { Question } from '../arithmetic';
 import type { Day } from '../days';
 import { randomFrom, type Random } from '../dealing/random';
 import { isByHeart, keysOf, stretchOf } from '../recall/facts';
-import { foldRecall } from '../recall/fold';
-import type { Attempt } from '../recall/history';
-import { dayNumber, unpack, type FactEntry, type Recall } from '../recall/record';
-import { isPassed } from '../recall/stars';
+import { remember } from '../recall/fold';
+import { isTricky, type Attempt } from '../recall/history';
+import {
+  byKey,
+  dayNumber,
+  unpack,
+  type FactEntry,
+  type Memory,
+  type Recall,
+} from '../recall/record';
+import { STARS_TO_PASS } from '../recall/stars';
 import { skillById, SKILLS, skillsOf, type Skill, type SkillId } from '../skills';
 
 /** What a hop is chosen from. It is fixed when the hop starts. */
@@ -25,7 +32,8 @@ export interface HopSoFar extends HopStart {
 export interface Situation {
   before: Recall;
   /** The record with this hop's answers in it. */
-  recall: Recall;
+  memory: Memory;
+  isPassed(skill: Skill): boolean;
   answers: readonly Attempt[];
   today: number;
   random: Random;
@@ -33,35 +41,42 @@ export interface Situation {
   open: Skill[];
   /** The skills that may be reviewed. */
   reached: Skill[];
-  /** The questions met so far that may be reviewed. */
+  /** Their facts to learn by heart that have been met. */
   met: FactEntry[];
+  /** Their tricky questions, of methods too. */
+  tricky: FactEntry[];
 }
 
 /** A skill can take days to pass, so the next few give something new meanwhile. */
 const MOST_OPEN_SKILLS = 3;
 
 export function situationOf({ recall: before, skills, day, seed, answers }: HopSoFar): Situation {
-  const recall = foldRecall(before, { day, answers });
+  const memory = remember(unpack(before), { day, answers });
+  const isPassed = ({ id }: Skill): boolean => (memory.skills.get(id)?.stars ?? 0) >= STARS_TO_PASS;
   const path = skills.length > 0 ? skills.map(skillById) : SKILLS;
-  const ahead = path.filter(({ id }) => !isPassed(recall, id));
+  const ahead = path.filter((skill) => !isPassed(skill));
   const beyond = ahead[MOST_OPEN_SKILLS];
   const open = path.slice(0, beyond && path.indexOf(beyond));
 
   const stretch = ahead[0]?.level ?? Math.max(...path.map(({ level }) => level));
   const reached = SKILLS.filter((skill) => skill.level <= stretch || open.includes(skill));
   const reachedKeys = new Set(reached.flatMap(({ id }) => keysOf(id)));
-  const isReached = (question: Question): boolean =>
-    skillsOf(question).some((skill) => reached.includes(skill)) ||
-    (stretchOf(question) <= stretch && reached.some(({ operation }) => operation === question.op));
+  const isReached = (question: Question): boolean => {
+    const teaching = skillsOf(question);
+    if (teaching.length > 0) return teaching.some((skill) => reached.includes(skill));
+    return (
+      stretchOf(question) <= stretch && reached.some(({ operation }) => operation === question.op)
+    );
+  };
   // Sorted, because a record read from the disk holds its facts in another order than one just folded.
-  const { facts } = unpack(recall);
-  const met = [...facts]
-    .filter(([key, { question }]) => (isByHeart(key) ? reachedKeys.has(key) : isReached(question)))
-    .map(([key]) => key)
-    .sort()
-    .map((key) => facts.get(key)!);
+  const entries = [...memory.facts.values()];
+  const met = entries.filter(({ key }) => reachedKeys.has(key)).sort(byKey);
+  const tricky = entries
+    .filter(isTricky)
+    .filter(({ key, question }) => (isByHeart(key) ? reachedKeys.has(key) : isReached(question)))
+    .sort(byKey);
 
   const today = dayNumber(day);
   const random = randomFrom((seed + Math.imul(today * 64 + answers.length, 0x9e3779b1)) >>> 0);
-  return { before, recall, answers, today, random, open, reached, met };
+  return { before, memory, isPassed, answers, today, random, open, reached, met, tricky };
 }

@@ -4,7 +4,7 @@ import { LAST_SEED } from '../dealing/random';
 import { historyOf, isByHeart } from '../recall/facts';
 import { isQuick, lastSeen, stateOf, wasMissed, wasQuick, wasSure } from '../recall/history';
 import { NOT_BEGUN, unpack, type FactEntry } from '../recall/record';
-import { isPassed, MOST_STARS } from '../recall/stars';
+import { MOST_STARS } from '../recall/stars';
 import { factsOf, skillsOf, type Skill } from '../skills';
 import { boxOf, isDue } from './boxes';
 import type { Situation } from './situation';
@@ -26,6 +26,8 @@ function ranked<Item>({ random }: Situation, items: readonly Item[], rank: (item
     .map(({ item }) => item);
 }
 
+const shuffled = <Item>(situation: Situation, items: readonly Item[]): Item[] => ranked(situation, items, () => 0);
+
 function rankedFacts(
   situation: Situation,
   entries: FactEntry[],
@@ -41,15 +43,12 @@ function examplesOf({ random }: Situation, skill: Skill | undefined): Question[]
   return dealQuestions({ operation, level, skills: [id], count: METHOD_CHOICES, seed });
 }
 
-const metByHeart = ({ met }: Situation): FactEntry[] =>
-  met.filter(({ question }) => isByHeart(factKey(question)));
-
 const shakiestFirst = (situation: Situation, entries: FactEntry[]): Question[] =>
   rankedFacts(situation, entries, (entry) => boxOf(entry) * situation.today + lastSeen(entry));
 
 /** Facts that were quick on their last day, those not yet known first, and then today's right answers. */
 export const easy: Source = (situation) => {
-  const facts = metByHeart(situation);
+  const facts = situation.met;
   const today = facts.filter((entry) => lastSeen(entry) >= situation.today);
   const sure = facts.filter((entry) => !today.includes(entry) && wasSure(entry.visits.at(-1)!));
   const right = today.filter(({ visits }) => !visits.at(-1)!.tries.endsWith('x'));
@@ -66,25 +65,28 @@ export const easy: Source = (situation) => {
   ];
 };
 
-/**
- * What was missed or slow in this hop, longest waiting first. A child who always counts is not asked
- * everything twice: a slow fact returns once, and only if it wasn't slow on its last day too.
- */
-export const again: Source = ({ answers, before }) =>
+/** What this hop's last try at it missed, longest waiting first. A method's question returns once. */
+export const missed: Source = ({ answers }) =>
   answers.filter((answer) => {
     const tries = answers.filter((other) => factKey(other) === factKey(answer));
-    if (answer !== tries.at(-1)) return false;
-    const byHeart = isByHeart(factKey(answer));
-    if (!answer.correct) return byHeart || tries.length === 1;
-    const slowBefore = !historyOf(before, answer).visits.slice(-1).every(wasQuick);
-    return byHeart && tries.length === 1 && !isQuick(answer) && !slowBefore;
+    const returns = isByHeart(factKey(answer)) || tries.length === 1;
+    return returns && answer === tries.at(-1) && !answer.correct;
   });
 
-function dueEntries({ met, today }: Situation): FactEntry[] {
-  return met.filter(
-    (entry) =>
-      stateOf(entry) === 'tricky' || (isByHeart(factKey(entry.question)) && isDue(entry, today)),
+/** Facts that were slow in this hop but not on their last day, so a child who counts isn't asked everything twice. */
+export const newlySlow: Source = (situation) => {
+  const slow = situation.answers.filter(
+    (answer) =>
+      answer.correct &&
+      !isQuick(answer) &&
+      isByHeart(factKey(answer)) &&
+      historyOf(situation.before, answer).visits.slice(-1).every(wasQuick),
   );
+  return shuffled(situation, slow);
+};
+
+function dueEntries({ met, tricky, today }: Situation): FactEntry[] {
+  return [...new Set([...tricky, ...met.filter((entry) => isDue(entry, today))])];
 }
 
 export const dueFacts: Source = (situation) => shakiestFirst(situation, dueEntries(situation));
@@ -95,20 +97,18 @@ export const dueAndShaky: Source = (situation) =>
     dueEntries(situation).filter((entry) => boxOf(entry) <= LAST_SHAKY_BOX),
   );
 
-function passedMethods({ reached, recall }: Situation): Skill[] {
-  return reached.filter(({ id, kind }) => kind === 'method' && isPassed(recall, id));
-}
-
 export const dueMethods: Source = (situation) => {
-  const { before, today } = situation;
+  const { before, today, reached, isPassed } = situation;
   const asked = situation.answers.flatMap(skillsOf);
   const daysToWait = ({ id }: Skill): number => {
     const { stars, answers } = unpack(before).skills.get(id) ?? NOT_BEGUN;
     const sure = stars === MOST_STARS && !answers.slice(-METHOD_REVIEWS_A_HOP).some(wasMissed);
     return (answers.at(-1)?.day ?? 0) + METHOD_WAITS[sure ? 'sure' : 'unsure'] - today;
   };
-  const due = passedMethods(situation).filter(
+  const due = reached.filter(
     (skill) =>
+      skill.kind === 'method' &&
+      isPassed(skill) &&
       daysToWait(skill) <= 0 &&
       asked.filter((other) => other === skill).length < METHOD_REVIEWS_A_HOP,
   );
@@ -117,14 +117,14 @@ export const dueMethods: Source = (situation) => {
 
 /** From the first open skill that has something left to meet. Passing leaves none of its facts out. */
 export const unmet: Source = (situation) => {
-  const { open, recall } = situation;
+  const { open, memory, isPassed } = situation;
   for (const skill of open) {
     if (skill.kind === 'method') {
-      if (!isPassed(recall, skill.id)) return examplesOf(situation, skill);
+      if (!isPassed(skill)) return examplesOf(situation, skill);
       continue;
     }
-    const left = factsOf(skill.id).filter((fact) => historyOf(recall, fact).visits.length === 0);
-    if (left.length > 0) return ranked(situation, left, () => 0);
+    const left = factsOf(skill.id).filter((fact) => !memory.facts.has(factKey(fact)));
+    if (left.length > 0) return shuffled(situation, left);
   }
   return [];
 };
@@ -139,9 +139,9 @@ function longestAgoFirst(situation: Situation, entries: FactEntry[]): Question[]
   );
 }
 
-export const longestAgo: Source = (situation) => longestAgoFirst(situation, metByHeart(situation));
+export const longestAgo: Source = (situation) => longestAgoFirst(situation, situation.met);
 
 export const anyMethod: Source = (situation) => {
   const methods = situation.open.filter(({ kind }) => kind === 'method');
-  return examplesOf(situation, ranked(situation, methods, () => 0)[0]);
+  return examplesOf(situation, shuffled(situation, methods)[0]);
 };

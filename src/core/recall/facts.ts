@@ -1,7 +1,7 @@
 import { factKey, solve, type Fact, type Level, type Op, type Question } from '../arithmetic';
 import { factsOf, SKILLS, skillsOf, type SkillId } from '../skills';
-import { lastMissed, NO_HISTORY, stateOf, type FactState, type History } from './history';
-import { unpack, type Recall } from './record';
+import { isTricky, lastMissed, NO_HISTORY, stateOf, type FactState, type History } from './history';
+import { byKey, unpack, type Recall } from './record';
 
 let listed: { keys: Map<SkillId, string[]>; ops: Map<string, Op> } | undefined;
 
@@ -47,13 +47,10 @@ export function factState(recall: Recall, fact: Fact): FactState {
 /** Every tricky question, or those among some facts, with the latest misses first. */
 export function trickyFacts(recall: Recall, among?: readonly Fact[]): Question[] {
   const wanted = among && new Set(among.map(factKey));
-  return [...unpack(recall).facts]
-    .filter(([key, entry]) => stateOf(entry) === 'tricky' && (wanted?.has(key) ?? true))
-    .sort(
-      ([oneKey, one], [otherKey, other]) =>
-        lastMissed(other) - lastMissed(one) || (oneKey < otherKey ? -1 : 1),
-    )
-    .map(([, { question }]) => question);
+  return [...unpack(recall).facts.values()]
+    .filter((entry) => isTricky(entry) && (wanted?.has(entry.key) ?? true))
+    .sort((one, other) => lastMissed(other) - lastMissed(one) || byKey(one, other))
+    .map(({ question }) => question);
 }
 
 /** The facts known, of those that are learnt by heart. */

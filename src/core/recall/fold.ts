@@ -3,15 +3,24 @@ import type { Day } from '../days';
 import { skillsOf, type Skill } from '../skills';
 import { isByHeart } from './facts';
 import {
+  isTricky,
   lastMissed,
   NO_HISTORY,
-  stateOf,
   trimmed,
   withTry,
   withVisit,
   type Attempt,
 } from './history';
-import { dayNumber, NOT_BEGUN, pack, unpack, type FactEntry, type Recall } from './record';
+import {
+  byKey,
+  dayNumber,
+  NOT_BEGUN,
+  pack,
+  unpack,
+  type FactEntry,
+  type Memory,
+  type Recall,
+} from './record';
 import { METHOD_ANSWERS, MOST_STARS, shortfalls } from './stars';
 
 /** Answers in the order given. One that names its own day, as in a game carried on, keeps it. */
@@ -31,16 +40,30 @@ export function foldRecall(recall: Recall, play: Play): Recall {
 /** Also counts the times that a tricky fact was fixed. */
 export function foldPlay(recall: Recall, play: Play): { recall: Recall; fixed: number } {
   if (play.answers.length === 0) return { recall, fixed: 0 };
-  const before = unpack(recall);
-  const memory = { facts: new Map(before.facts), skills: new Map(before.skills) };
-  const { facts, skills } = memory;
+  const { facts, skills, fixed } = remember(unpack(recall), play);
+  for (const key of new Set(play.answers.map(factKey).filter(isByHeart))) {
+    const entry = facts.get(key)!;
+    facts.set(key, { ...entry, ...trimmed(entry) });
+  }
+  trimOthers(facts);
+  return { recall: pack({ facts, skills }), fixed };
+}
+
+/** The fold itself, before anything is trimmed or packed. */
+export function remember(
+  before: Memory,
+  play: Play,
+): Memory & { facts: Map<string, FactEntry>; fixed: number } {
+  const facts = new Map(before.facts);
+  const skills = new Map(before.skills);
   let fixed = 0;
 
   for (const { answer, day, practised } of lessonsOf(play)) {
-    const history = facts.get(factKey(answer)) ?? NO_HISTORY;
-    const entry = { question: smallerFirst(answer), ...withTry(history, day, answer) };
-    facts.set(factKey(answer), entry);
-    if (stateOf(history) === 'tricky' && stateOf(entry) !== 'tricky') fixed += 1;
+    const key = factKey(answer);
+    const history = facts.get(key) ?? NO_HISTORY;
+    const entry = { key, question: smallerFirst(answer), ...withTry(history, day, answer) };
+    facts.set(key, entry);
+    if (isTricky(history) && !isTricky(entry)) fixed += 1;
 
     for (const { id, kind } of practised) {
       const skill = { ...(skills.get(id) ?? NOT_BEGUN) };
@@ -50,16 +73,10 @@ export function foldPlay(recall: Recall, play: Play): { recall: Recall; fixed: n
         skill.answers = withVisit(skill.answers, { day, tries }).slice(-METHOD_ANSWERS);
       }
       if (skill.stars === MOST_STARS) continue;
-      skill.stars = Math.max(skill.stars, shortfalls(memory, id).lastIndexOf(0) + 1);
+      skill.stars = Math.max(skill.stars, shortfalls({ facts, skills }, id).lastIndexOf(0) + 1);
     }
   }
-
-  for (const key of new Set(play.answers.map(factKey).filter(isByHeart))) {
-    const entry = facts.get(key)!;
-    facts.set(key, { ...entry, ...trimmed(entry) });
-  }
-  trimOthers(facts);
-  return { recall: pack(memory), fixed };
+  return { facts, skills, fixed };
 }
 
 /**
@@ -84,28 +101,21 @@ function smallerFirst({ a, op, b }: Fact): Question {
 
 /** Of the questions not learnt by heart, keeps the latest visits, and whatever keeps one tricky. */
 function trimOthers(facts: Map<string, FactEntry>): void {
-  const others = [...facts]
-    .filter(([key]) => !isByHeart(key))
-    .sort(([one], [other]) => (one < other ? -1 : 1));
-  const entries = others.map(([, entry]) => entry);
-  const tricky = latest(
-    entries.filter((entry) => stateOf(entry) === 'tricky'),
-    MOST_OTHER_TRICKY,
-    lastMissed,
-  );
+  const others = [...facts.values()].filter(({ key }) => !isByHeart(key)).sort(byKey);
+  const tricky = latest(others.filter(isTricky), MOST_OTHER_TRICKY, lastMissed);
   const recent = latest(
-    entries.flatMap(({ visits }) => visits),
+    others.flatMap(({ visits }) => visits),
     MOST_OTHER_VISITS,
     ({ day }) => day,
   );
 
-  for (const [key, entry] of others) {
+  for (const entry of others) {
     const visits = entry.visits.filter(
       (visit) => recent.has(visit) || (tricky.has(entry) && visit.day >= lastMissed(entry)),
     );
-    if (visits.length === 0) facts.delete(key);
+    if (visits.length === 0) facts.delete(entry.key);
     else if (visits.length < entry.visits.length || entry.credit > 0)
-      facts.set(key, { ...entry, visits, credit: 0 });
+      facts.set(entry.key, { ...entry, visits, credit: 0 });
   }
 }
 

@@ -111,20 +111,22 @@ export const isSecure = (history: History): boolean => creditOf(history) === SEC
 
 /** How many right answers a fact still needs after its last miss. */
 export function rightToFix({ visits }: History): number {
-  const tries = visits.reduce((all, visit) => all + visit.tries, '');
+  const tries = (visits.at(-2)?.tries ?? '') + (visits.at(-1)?.tries ?? '');
   const lastMiss = tries.lastIndexOf('x');
   return lastMiss < 0 ? 0 : Math.max(0, RIGHT_TO_FIX - (tries.length - 1 - lastMiss));
 }
 
+export const isTricky = (history: History): boolean => rightToFix(history) > 0;
+
 /** On how many more days a fact must be quick. A first try on the day of a miss came before it. */
-export function quickDaysToKnow({ visits }: History): number {
+function quickDaysToKnow({ visits }: History): number {
   const sinceMiss = visits.slice(visits.findLastIndex(wasMissed) + 1);
   return Math.max(0, QUICK_DAYS_TO_KNOW - sinceMiss.filter(wasQuick).length);
 }
 
 export function stateOf(history: History): FactState {
   if (history.visits.length === 0) return 'new';
-  if (rightToFix(history) > 0) return 'tricky';
+  if (isTricky(history)) return 'tricky';
   return quickDaysToKnow(history) === 0 ? 'known' : 'growing';
 }
 

@@ -19,15 +19,19 @@ export type Recall = v.InferOutput<typeof recallSchema>;
 export const NO_RECALL: Recall = { facts: '', skills: {} };
 
 export interface FactEntry extends History {
+  /** Its `factKey`. */
+  key: string;
   question: Question;
 }
+
+export const byKey = (one: FactEntry, other: FactEntry): number => (one.key < other.key ? -1 : 1);
 
 export interface SkillEntry {
   stars: number;
   answers: readonly Visit[];
 }
 
-/** A recall record, unpacked. Facts are under their `factKey`. */
+/** A recall record, unpacked. */
 export interface Memory {
   facts: ReadonlyMap<string, FactEntry>;
   skills: ReadonlyMap<string, SkillEntry>;
@@ -80,8 +84,8 @@ const entryTexts = new WeakMap<FactEntry, string>();
 function packFact(entry: FactEntry): string {
   let text = entryTexts.get(entry);
   if (!text) {
-    const { question, credit, visits } = entry;
-    const name = factKey(question).replace(question.op, SIGNS[question.op]);
+    const { key, question, credit, visits } = entry;
+    const name = key.replace(question.op, SIGNS[question.op]);
     text = `${name}:${credit}${packVisits(visits)}`;
     entryTexts.set(entry, text);
   }
@@ -109,8 +113,13 @@ export function unpack(recall: Recall): Memory {
   for (const [text, a, sign, b, credit, visits = ''] of recall.facts.matchAll(FACT_ENTRY)) {
     const op = OPS.find((each) => SIGNS[each] === sign)!;
     const question = toQuestion({ a: Number(a), op, b: Number(b) });
-    const entry = { question, credit: Number(credit), visits: unpackVisits(visits) };
-    facts.set(factKey(question), entry);
+    const entry = {
+      key: factKey(question),
+      question,
+      credit: Number(credit),
+      visits: unpackVisits(visits),
+    };
+    facts.set(entry.key, entry);
     entryTexts.set(entry, text);
   }
   const skills = new Map(

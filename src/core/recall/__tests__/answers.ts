@@ -1,7 +1,22 @@
-import { addDays, foldRecall, NO_RECALL, toQuestion } from '../..';
+import {
+  addDays,
+  dealQuestions,
+  factsOf,
+  focusOn,
+  foldRecall,
+  NO_RECALL,
+  SKILLS,
+  toQuestion,
+} from '../..';
 
 export const dayAt = (place) => addDays('2026-09-07', place);
 export const fact = (a, op, b) => toQuestion({ a, op, b });
+export const deal = (skills, count, seed = 1) =>
+  dealQuestions({ ...focusOn([skills].flat()), count, seed });
+
+/** Every fact, and ten questions of every method. */
+export const everything = () =>
+  SKILLS.flatMap(({ id, kind }) => (kind === 'fact' ? factsOf(id) : deal(id, 10)));
 
 export const quick = (question) => ({
   ...question,
@@ -26,3 +41,17 @@ export function recallOf(...days) {
 
 /** As it comes back from the disk or the server. */
 export const stored = (recall) => JSON.parse(JSON.stringify(recall));
+
+/** Eleven years of play that leave five days for each fact, and the longest tricky questions there are. */
+export function fullestRecall() {
+  const longest = deal('add-big-regroup', 400);
+  return [
+    ...[miss, quick, quick, slow, slow, slow].map((mark, year) => [
+      year * 365,
+      everything().map(mark),
+    ]),
+    [4000, longest.map(miss)],
+    [4001, longest.map(slow)],
+    [4002, deal('sub-big', 400).map(slow)],
+  ].reduce((recall, [day, answers]) => foldRecall(recall, { day: dayAt(day), answers }), NO_RECALL);
+}

@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import * as core from '../..';
-import { dayAt, fact, miss, quick, slow, stored } from './answers';
+import { dayAt, deal, fact, fullestRecall, miss, quick, slow, stored } from './answers';
 
-const { factKey, factsOf, foldRecall, NO_RECALL, SKILLS, skillStars } = core;
-const deal = (skill, count, seed = 1) =>
-  core.dealQuestions({ operation: 'add', level: 1, count, seed, skills: [skill] });
+const { factKey, factsOf, foldRecall, NO_RECALL, skillStars } = core;
 
 const ASKED = [...factsOf('add-to-5'), ...deal('add-big', 2), fact(7, 'add', 0)];
 const answer = fc
@@ -87,20 +85,7 @@ test('a day gives the same record as one game or as many', () => {
 });
 
 test('the fullest record stays under 12 kB', () => {
-  const everything = SKILLS.flatMap(({ id, kind }) =>
-    kind === 'fact' ? factsOf(id) : deal(id, 10),
-  );
-  const longest = deal('add-big-regroup', 400);
-  const recall = fold([
-    { day: dayAt(0), answers: everything.map(miss) },
-    ...[quick, quick, slow, slow, slow, slow, slow, slow].map((mark, year) => ({
-      day: dayAt(1 + year * 365),
-      answers: everything.map(mark),
-    })),
-    { day: dayAt(4000), answers: longest.map(miss) },
-    { day: dayAt(4001), answers: longest.map(slow) },
-    { day: dayAt(4002), answers: deal('sub-big', 400).map(slow) },
-  ]);
+  const recall = fullestRecall();
   expect([core.knownCount(recall), core.trickyFacts(recall).length]).toEqual([342, 100]);
   expect(Buffer.byteLength(JSON.stringify(recall))).toBeLessThan(12_000);
   expect(v.is(core.recallSchema, recall)).toBe(true);

@@ -1,11 +1,9 @@
 import * as v from 'valibot';
 import * as core from '../..';
-import { dayAt, fact, miss, quick, recallOf, slow, stored } from './answers';
+import { dayAt, deal, fact, miss, quick, recallOf, slow, stored } from './answers';
 
 const { factsOf, factState, skillStars, toNextStar } = core;
 const sixEights = fact(6, 'mul', 8);
-const deal = (skill, count) =>
-  core.dealQuestions({ operation: 'add', level: 1, count, seed: 1, skills: [skill] });
 
 test('quick is right within 3 s and 1 s a digit, without "Show me"', () => {
   const within = (question, ms) => core.isQuick({ ...quick(question), ms });
