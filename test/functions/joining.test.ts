@@ -33,6 +33,8 @@ describe('a new pupil', () => {
       pupilId: expect.any(String),
       token: expect.any(String),
       nickname: 'Zoë',
+      outfitId: null,
+      startSkill: null,
       avatarId: 'fox',
       classId: oak.classId,
       guardianId: null,

@@ -39,7 +39,7 @@ function rulesFor({ answers, tricky, before }: Situation): Rule[] {
     // A gentle start. It also lets a quick child see facts become known without a fortnight's wait.
     { source: sources.easy, when: place % 5 === 0 && answers.every(isQuick) },
     { source: sources.missed, asks: MOST_ASKS },
-{ source: sources.newlySlow, when: place % 2 === 0, asks: 2 },
+    { source: sources.newlySlow, when: place % 2 === 0, asks: 2 },
     { source: sources.dueAndShaky },
     // Sound facts can wait their turn, so that a backlog of them doesn't hold the child up.
     { source: sources.unmet, when: hasRoom && place % 2 === 1 },

@@ -26,7 +26,8 @@ function ranked<Item>({ random }: Situation, items: readonly Item[], rank: (item
     .map(({ item }) => item);
 }
 
-const shuffled = <Item>(situation: Situation, items: readonly Item[]): Item[] => ranked(situation, items, () => 0);
+const shuffled = <Item>(situation: Situation, items: readonly Item[]): Item[] =>
+  ranked(situation, items, () => 0);
 
 function rankedFacts(
   situation: Situation,

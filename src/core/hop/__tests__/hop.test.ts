@@ -16,7 +16,7 @@ import { historyOf } from '../../recall/facts';
 import { boxOf } from '../boxes';
 import { factsMet, playHops, skillsPassed } from './hops';
 
-const { factKey, factsOf, pathFrom, SKILLS } = core;
+const { factKey, factsOf, pathFrom } = core;
 
 describe('over many days', () => {
   test('a fluent child has a hat after one hop, known facts after two, and level 1 within ten', () => {
