@@ -29,7 +29,7 @@ export const PondScenery = memo(function PondScenery({ level, horizon = '55%', z
         <Wash from={sky[0]} to={sky[1]} />
         {put(overhead, 62, { left: '19%', top: '5%' })}
         {put(overhead, 48, { right: '21%', top: '3%' })}
-        {put(overhead, 40, { right: '3%', top: '27%' })}
+        {put(overhead, 40, { right: '7%', top: '27%' })}
         {put(behindHills, 92, { right: '9%', bottom: 16 * zoom })}
         <View style={[styles.hills, { height: 60 * zoom }]}>
           <Svg width="100%" height="100%" viewBox="0 0 390 60" preserveAspectRatio="none">

@@ -44,7 +44,7 @@ const OVERLAP = 44;
 /** The end of any game: a moment for each reward, then the score, what grew, and where to go next. */
 export function ResultsLayout(props: Props): ReactNode {
   const { player, level, mood, triumph, known, focus, more, actions, children } = props;
-  const { wide, sideways, tablet, height } = useViewport();
+  const { wide, sideways, tablet, width, height } = useViewport();
   const { top } = useSafeAreaInsets();
   const { won, moment, moveOn } = useRewards(player.id);
 
@@ -78,7 +78,7 @@ export function ResultsLayout(props: Props): ReactNode {
         >
           <Column grow gap="lg" style={styles.sideways}>
             <Column grow gap={tablet ? 'xl' : 'sm'} style={styles.middle}>
-              {frog(Math.min(height * 0.46 - 52, 250))}
+              {frog(Math.min(height * 0.46 - 52, width * 0.19, 220))}
               {buttons}
             </Column>
             <Column grow>

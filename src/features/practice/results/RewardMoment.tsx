@@ -50,7 +50,7 @@ export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
   // The last are the greatest. A hat needs the width of its button.
   const shown = rewards.slice(kind === 'outfit' ? -2 : -3);
   const cell = Math.min((width - space.xl) / shown.length, 420);
-  const size = Math.min(cell * 0.86, height * (low ? 0.36 : 0.38));
+  const size = Math.min(cell * 0.86, low ? height - 196 : height * 0.38);
   const zoom = tablet ? 1.5 : low ? 0.85 : Math.min(1.15, width / 330);
 
   return (
