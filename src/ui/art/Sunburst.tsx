@@ -13,5 +13,6 @@ const SUNBURST: Artwork = {
 };
 
 export const Sunburst = memo(function Sunburst({ size }: { size: number }) {
-  return <Drawing artwork={SUNBURST} width={size} />;
+  // Android keeps a bitmap of each drawing, which at this size would be tens of megabytes.
+  return <Drawing artwork={SUNBURST} width={size / 3} style={{ transform: [{ scale: 3 }] }} />;
 });

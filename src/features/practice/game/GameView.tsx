@@ -12,6 +12,7 @@ import {
   Readout,
   Row,
   Screen,
+  space,
   TapGuard,
   useViewport,
 } from '@/ui';
@@ -49,6 +50,7 @@ export function GameView({
   const { cramped, gap, keypad, pond, horizon, sceneryZoom } = useGameLayout();
   const streak = currentStreak(loop.round.answers);
   const explaining = teaches && loop.stage !== 'asking' && streak === 0;
+  const overPond = explaining && cramped;
   const acrossTheTop = sideways && tablet;
 
   const status = (
@@ -72,12 +74,12 @@ export function GameView({
           {!acrossTheTop && status}
           <QuestionCard game={game} teaches={teaches} />
           <View
-            style={[styles.pond, { minHeight: pond.height }, explaining && cramped && styles.away]}
+            style={[styles.pond, { minHeight: pond.height }, overPond && styles.away]}
           >
             {progress}
           </View>
         </Column>
-        <Column gap={gap} style={[keypad, acrossTheTop && styles.underThumb]}>
+        <Column gap={gap} style={[keypad, overPond && { height: (keypad.height ?? 0) + pond.height + space[gap] }, acrossTheTop && styles.underThumb]}>
           {/* It stays mounted behind a correction, since twelve keys are slow to build again. */}
           <Column grow style={explaining && styles.away}>
             <Keypad onKey={send} />

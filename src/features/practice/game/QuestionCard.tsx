@@ -69,8 +69,8 @@ export function QuestionCard({
                 answer={answer}
                 store={store}
                 hue={hue}
-                width={width - space.xl}
-                height={counting ? room * 0.5 : room}
+                width={width * 0.9}
+                height={counting ? room * 0.42 : room}
               />
               {counting && <Counters question={question} solved={false} zoom={zoom} />}
             </Column>
