@@ -1,6 +1,6 @@
 import { momentsFor } from '../results/moments';
 
-const KINDS = ['star', 'friend', 'badge', 'rank', 'outfit'];
+const KINDS = ['star', 'badge', 'rank', 'friend', 'outfit'];
 const twoOf = (kinds) => kinds.flatMap((kind) => [1, 2].map((id) => ({ kind, id })));
 const EVERY_MIX = Array.from({ length: 2 ** KINDS.length }, (_, mix) =>
   KINDS.filter((kind, place) => mix & (1 << place)),

@@ -73,13 +73,18 @@ export function GameView({
         <Column grow gap={gap}>
           {!acrossTheTop && status}
           <QuestionCard game={game} teaches={teaches} />
-          <View
-            style={[styles.pond, { minHeight: pond.height }, overPond && styles.away]}
-          >
+          <View style={[styles.pond, { minHeight: pond.height }, overPond && styles.away]}>
             {progress}
           </View>
         </Column>
-        <Column gap={gap} style={[keypad, overPond && { height: (keypad.height ?? 0) + pond.height + space[gap] }, acrossTheTop && styles.underThumb]}>
+        <Column
+          gap={gap}
+          style={[
+            keypad,
+            overPond && { height: (keypad.height ?? 0) + pond.height + space[gap] },
+            acrossTheTop && styles.underThumb,
+          ]}
+        >
           {/* It stays mounted behind a correction, since twelve keys are slow to build again. */}
           <Column grow style={explaining && styles.away}>
             <Keypad onKey={send} />

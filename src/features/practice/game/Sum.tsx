@@ -20,8 +20,8 @@ const LINE = textLooks.giant.lineHeight;
 /** The box is as wide as this whatever the answer, so that it gives nothing away. */
 const BOX = '000 ';
 const BOX_WIDTH = 1 / fitFigures(BOX, 'giant', 1);
-/** A line reads better than a stack, until it is this much smaller. */
-const SMALLEST_LINE = 0.62;
+/** Anything longer goes above its box, where there is the height for it. */
+const LONGEST_LINE = '000 + 00'.length;
 
 /** The question with its answer box: after it, in its gap, or under a sum too long for one line. */
 export function Sum({ question, answer, store, hue, width, height }: Props): ReactNode {
@@ -30,7 +30,7 @@ export function Sum({ question, answer, store, hue, width, height }: Props): Rea
   const fit = (line: string, lines: number): number =>
     Math.min(largest, fitFigures(line, 'giant', width), height / (LINE * lines * 1.08));
   const lined = fit(equationText(question, BOX), 1);
-  const inLine = question.gap || lined > fit(text, 2) * SMALLEST_LINE;
+  const inLine = question.gap || text.length <= LONGEST_LINE || lined > fit(text, 2);
   const zoom = inLine ? lined : fit(text, 2);
 
   const missed = answer?.correct === false;

@@ -41,7 +41,7 @@ const HUES: Record<Reward['kind'], Hue> = {
 
 /** The whole screen, for something just won. A tap anywhere moves on. */
 export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
-  const { width, height, low, tablet } = useViewport();
+  const { width, height, low, sideways, tablet } = useViewport();
   const { kind } = rewards.at(-1)!;
   const alike = rewards.every((reward) => reward.kind === kind);
   const title = alike ? t(`moment.${kind}`, { count: rewards.length }) : t('moment.several');
@@ -49,8 +49,10 @@ export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
 
   // The last are the greatest. A hat needs the width of its button.
   const shown = rewards.slice(kind === 'outfit' ? -2 : -3);
-  const cell = Math.min((width - space.xl) / shown.length, 420);
-  const size = Math.min(cell * 0.86, low ? height - 196 : height * 0.38);
+  // Upright, three make a podium, with the greatest on top.
+  const podium = !sideways && shown.length === 3;
+  const cell = Math.min((width - space.xxl) / (podium ? 2 : shown.length), 340);
+  const tallest = low ? height * 0.75 - 130 : height * (podium ? 0.16 : 0.38);
   const zoom = tablet ? 1.5 : low ? 0.85 : Math.min(1.15, width / 330);
 
   return (
@@ -72,25 +74,21 @@ export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
         </Txt>
       </View>
       <Row gap="none" style={styles.prizes}>
-        {shown.map((reward) => (
+        {shown.map((reward, place) => (
           <Column
             key={rewardKey(reward)}
             gap={low ? 'xs' : 'md'}
-            style={[styles.prize, { width: cell }]}
+            style={[styles.prize, { width: podium && place === 2 ? 2 * cell : cell }]}
           >
-            <Column center gap={low ? 'xs' : 'gap'} style={styles.still}>
-              <Motion move={moves.pop} style={[styles.disc, { width: size, height: size }]}>
-                <RewardPicture reward={reward} size={size} />
-              </Motion>
-              {reward.kind === 'star' && <Stars count={reward.stars} size={size / 5 + 6} />}
-              <Txt look="name" center zoom={zoom * Math.min(1.1, cell / 135)}>
-                {rewardName(reward)}
-              </Txt>
-            </Column>
+            <Prize
+              reward={reward}
+              size={Math.min(cell * 0.9, tallest) * (podium && place === 2 ? 1.4 : 1)}
+              zoom={zoom * Math.min(1.1, cell / 190)}
+            />
             {reward.kind === 'outfit' && (
               <Button
                 label={t('moment.wear')}
-                style={{ width: Math.min(cell - space.sm, 220) }}
+                style={styles.wear}
                 onPress={() => {
                   players.choose(playerId, { outfitId: reward.id });
                   onDone();
@@ -111,6 +109,20 @@ export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
   );
 }
 
+function Prize({ reward, size, zoom }: { reward: Reward; size: number; zoom: number }): ReactNode {
+  return (
+    <Column center style={[styles.still, { gap: size / 24 }]}>
+      <Motion move={moves.pop} style={[styles.disc, { width: size, height: size }]}>
+        <RewardPicture reward={reward} size={size} />
+      </Motion>
+      {reward.kind === 'star' && <Stars count={reward.stars} size={size / 5 + 6} />}
+      <Txt look="name" center zoom={zoom}>
+        {rewardName(reward)}
+      </Txt>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   moment: {
     position: 'absolute',
@@ -123,8 +135,15 @@ const styles = StyleSheet.create({
   },
   behind: { position: 'absolute' },
   still: { pointerEvents: 'none' },
-  prizes: { alignItems: 'flex-start', pointerEvents: 'box-none' },
-  prize: { alignItems: 'center', pointerEvents: 'box-none' },
+  prizes: {
+    flexWrap: 'wrap-reverse',
+    alignItems: 'stretch',
+    justifyContent: 'center',
+    rowGap: space.gap,
+    pointerEvents: 'box-none',
+  },
+  prize: { alignItems: 'center', paddingHorizontal: space.xs, pointerEvents: 'box-none' },
+  wear: { width: '100%', maxWidth: 220 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

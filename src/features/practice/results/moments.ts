@@ -16,9 +16,9 @@ const HAT_SHARE = 1.7;
 
 // Each kind has a moment of its own, until there would be too many to take in.
 const GROUPINGS: Kind[][][] = [
-  [['star'], ['friend'], ['badge'], ['rank'], ['outfit']],
-  [['star'], ['friend'], ['badge', 'rank'], ['outfit']],
-  [['star', 'friend'], ['badge', 'rank'], ['outfit']],
+  [['star'], ['badge'], ['rank'], ['friend'], ['outfit']],
+  [['star'], ['badge', 'rank'], ['friend'], ['outfit']],
+  [['star', 'badge', 'rank'], ['friend'], ['outfit']],
 ];
 
 export function momentsFor(rewards: readonly Reward[]): Moment[] {
