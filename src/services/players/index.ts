@@ -2,7 +2,7 @@ export * from './classTasks';
 export * from './devicePlayers';
 export * from './history';
 export { createPlayers, type Players } from './createPlayers';
-export { NOTHING_SENT, type Ledger, type TaskResult } from './ledger';
+export { NOTHING_SENT, type Ledger } from './ledger';
 export type { Outcome } from './outcome';
 export { MOST_PLAYERS, type Player } from './player';
 export type { Identity, Enrolment } from './profile';

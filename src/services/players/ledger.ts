@@ -48,7 +48,6 @@ const ledgerSchema = v.object({
   refused: v.array(count),
 });
 
-export type TaskResult = v.InferOutput<typeof taskResultSchema>;
 export type Ledger = v.InferOutput<typeof ledgerSchema>;
 
 export const ledgerFormat: RecordFormat<Ledger> = { steps: [ledgerFrom1], schema: ledgerSchema };

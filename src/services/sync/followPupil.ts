@@ -1,10 +1,9 @@
 import { create } from 'zustand';
-import type { TaskProgressDoc } from '@/core';
+import type { TaskProgressDoc, TaskResult } from '@/core';
 import { Failure } from '../errors';
 import { takeChoices } from '../players/choices';
 import { classTasks } from '../players/classTasks';
 import { players } from '../players/devicePlayers';
-import type { TaskResult } from '../players/ledger';
 import type { Enrolment } from '../players/profile';
 import type { PupilServer } from '../server/pupilServer';
 import { reachAsPupil, watchWhenReady } from '../server/setup';
