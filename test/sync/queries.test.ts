@@ -98,10 +98,18 @@ describe('the rules allow, and an index serves,', () => {
 test.each([
   ['answers', { pupilId: 'EQUAL' }],
   ['games', { pupilId: 'EQUAL', startedAt: 'DESCENDING' }],
-  ['games', { pupilId: 'EQUAL', finishedAt: 'ASCENDING' }],
+  ['challenges', { players: 'CONTAINS', createdAt: 'ASCENDING' }],
 ])('the index check turns down %s by %j', (collection, kinds) => {
   const fields = Object.entries(kinds).map(([field, kind]) => ({ field, kind }));
   expect(isServed({ collection, fields })).toBe(false);
+});
+
+test('an index serves a rebuild, which reads games oldest first', () => {
+  const fields = [
+    { field: 'pupilId', kind: 'EQUAL' },
+    { field: 'finishedAt', kind: 'ASCENDING' },
+  ];
+  expect(isServed({ collection: 'games', fields })).toBe(true);
 });
 
 test('each failure has its reason', async () => {
