@@ -6,6 +6,8 @@ export function whenOpenedElsewhere(stop: () => void): void {
   channel.postMessage('opened');
 }
 
+/** A hidden tab can be ended without another word, so hiding counts as closing. */
 export function whenClosing(save: () => void): void {
   addEventListener('pagehide', save);
+  addEventListener('visibilitychange', save);
 }
