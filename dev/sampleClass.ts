@@ -3,41 +3,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inMemoryPersistence } from 'firebase/auth';
 import * as core from '@/core';
-import { randomFrom } from '@/core/dealing/random';
 import type { AdultServer } from '@/services/server/adultServer';
 import { createServer } from '@/services/server/firebase/server';
 import type { ClassTask } from '@/services/server/types';
 import { emulatorSettings } from './emulatorSettings';
+import { CLASS, gamesOf, HOME_PUPIL, type Child } from './samplePupils';
 import { SAMPLE_PARENT, SAMPLE_TEACHER, testIdToken } from './testLogins';
 
-interface Child {
-  nickname: string;
-  level: core.Level;
-  percentRight: number;
-  /** Two weeks, ending today: `p` is practice, `f` is free play, and a digit is that task. */
-  days: string;
-}
-
-const CLASS: Child[] = [
-  { nickname: 'Amara', level: 4, percentRight: 95, days: 'ff.fff.ff0fff1' },
-  { nickname: 'Ben', level: 3, percentRight: 72, days: '.p...p..0..p.1' },
-  { nickname: 'Chloé', level: 4, percentRight: 91, days: 'f...f...0.f..1' },
-  { nickname: 'Dev', level: 2, percentRight: 42, days: '..p....p....0.' },
-  { nickname: 'Elif', level: 3, percentRight: 84, days: 'pp.fp..f.0pp.1' },
-  { nickname: 'Finn', level: 3, percentRight: 64, days: '.p..p..p......' },
-  { nickname: 'Grace', level: 4, percentRight: 91, days: '...p.....0..21' },
-  { nickname: 'Hugo', level: 2, percentRight: 38, days: '.....p.....p..' },
-  { nickname: 'Isla', level: 3, percentRight: 76, days: '..p.....0..p..' },
-  { nickname: 'Jun', level: 5, percentRight: 90, days: '.f...f...0.f.1' },
-  { nickname: 'Kofi', level: 3, percentRight: 68, days: '....p......0.1' },
-  { nickname: 'Łucja', level: 4, percentRight: 85, days: 'p......p.0..1.' },
-  { nickname: 'Mateo', level: 2, percentRight: 58, days: '......p..0....' },
-  { nickname: 'Noor', level: 3, percentRight: 82, days: '...p....0...p1' },
-  { nickname: 'Oscar', level: 1, percentRight: 0, days: '..............' },
-  { nickname: 'Zoë', level: 3, percentRight: 61, days: '.....p......0.' },
-];
 const LINKED_CHILD = 'Elif';
-const HOME_PUPIL: Child = { nickname: 'Emre', level: 1, percentRight: 74, days: '.p..pp...p.pp.' };
 
 const TASKS = [
   { title: 'Sums to 100', operation: 'add', level: 3, questionCount: 15, dueInDays: -4 },
@@ -51,7 +24,6 @@ const TASKS = [
 ] as const;
 
 const REQUEST_ID = '00000000-0000-4000-a000-000000000001';
-const MINUTE_MS = 60_000;
 
 type SetTask = Omit<ClassTask, 'ownerId'>;
 
@@ -64,45 +36,12 @@ async function signIn(name: string): Promise<AdultServer & { role: core.AdultRol
   return { ...server.asAdult(uid), role };
 }
 
-function gamesOf(child: Child, pupilId: string, tasks: SetTask[], madeAt: number): core.Game[] {
-  const random = randomFrom([...CLASS, HOME_PUPIL].indexOf(child));
-
-  function plan(mark: string): core.RoundPlan {
-    const task = tasks[Number(mark)];
-    if (task) return core.planTask(task, random(0, 9999));
-    const operation = core.OPERATIONS[random(0, core.OPERATIONS.length - 1)]!;
-    const length = mark === 'f' ? 'free' : random(0, 1) ? 20 : 30;
-    const settings = { ...core.FIRST_SETTINGS, operation, level: child.level, length } as const;
-    return core.planPractice(settings, random(0, 9999));
-  }
-
-  function answer(question: core.Question, daysAgo: number): core.Answer {
-    const ease = { add: 7, sub: 2, mul: 3, div: -2 }[question.op];
-    const right = random(1, 100) <= child.percentRight + ease - daysAgo / 2;
-    const given = question.expected + (right ? 0 : [1, 2, 10][random(0, 2)]!);
-    const day = core.addDays(core.localDay(madeAt), -daysAgo);
-    return core.markAnswer(question, given, random(1500, 7000), day);
-  }
-
-  return [...child.days].flatMap((mark, place) => {
-    if (mark === '.') return [];
-    const daysAgo = child.days.length - 1 - place;
-    const dayEnd = core.endOfLocalDay(core.addDays(core.localDay(madeAt), -daysAgo));
-    const playedAt = Math.min(dayEnd - random(8 * 60, 14 * 60) * MINUTE_MS, madeAt);
-    const planned = plan(mark);
-    const answers = planned.questions
-      .slice(0, random(105, 120))
-      .map((question) => answer(question, daysAgo));
-    const startedAt = playedAt - core.scoreAnswers(answers).durationMs;
-    const round = { id: `${pupilId}-${place}`, recordToBeat: 0, startedAt, playedAt, answers };
-    return core.closeRound({ ...planned, ...round }, 'finished');
-  });
-}
-
 /** Sends the games that the server lacks, and waits until it has counted them. */
-async function send({ pupilId, token }: core.PupilPass, games: core.Game[]): Promise<void> {
+async function send({ pupilId, token }: core.PupilPass, { start }: Child, games: core.Game[]): Promise<void> {
   const pupil = device(pupilId).asPupil(pupilId);
   await pupil.signIn(token);
+  const outfitId = core.openOutfits(games.reduce(core.foldRecall, core.NO_RECALL)).at(-1) ?? null;
+  await pupil.saveChoices({ startSkill: start, outfitId });
   const stored = (await pupil.readGames(100)).map(({ id }) => id);
   for (const game of games) if (!stored.includes(game.id)) await pupil.sendGame(game);
 
@@ -143,7 +82,7 @@ async function makeSamples(): Promise<void> {
   await Promise.all(tasks.map(teacher.saveTask));
 
   const play = (pass: core.PupilPass, child: Child) =>
-    send(pass, gamesOf(child, pass.pupilId, tasks, madeAt));
+    send(pass, child, gamesOf(child, pass.pupilId, tasks, madeAt));
 
   async function makeFamily(): Promise<void> {
     const { nickname } = HOME_PUPIL;
