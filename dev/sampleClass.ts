@@ -37,7 +37,11 @@ async function signIn(name: string): Promise<AdultServer & { role: core.AdultRol
 }
 
 /** Sends the games that the server lacks, and waits until it has counted them. */
-async function send({ pupilId, token }: core.PupilPass, { start }: Child, games: core.Game[]): Promise<void> {
+async function send(
+  { pupilId, token }: core.PupilPass,
+  { start }: Child,
+  games: core.Game[],
+): Promise<void> {
   const pupil = device(pupilId).asPupil(pupilId);
   await pupil.signIn(token);
   const outfitId = core.openOutfits(games.reduce(core.foldRecall, core.NO_RECALL)).at(-1) ?? null;

@@ -12,7 +12,13 @@ export interface Child {
   days: string;
 }
 
-function child(nickname: string, start: Child['start'], percentRight: number, percentQuick: number, days: string): Child {
+function child(
+  nickname: string,
+  start: Child['start'],
+  percentRight: number,
+  percentQuick: number,
+  days: string,
+): Child {
   return { nickname, start, percentRight, percentQuick, days };
 }
 
@@ -38,7 +44,13 @@ export const CLASS = [
 export const HOME_PUPIL = child('Emre', 'add-to-5', 78, 55, '..h.hh..h.hh...h..hp..hh.hh.');
 
 /** A child is surer of what they have met, and everyone finds the same few facts hard. */
-function answer(who: Child, asked: core.Question, met: core.FactState, day: core.Day, random: Random): core.Answer {
+function answer(
+  who: Child,
+  asked: core.Question,
+  met: core.FactState,
+  day: core.Day,
+  random: Random,
+): core.Answer {
   const hard = [asked.a, asked.b].filter((number) => [6, 7, 8, 12].includes(number)).length;
   const ease = { new: 2, tricky: 0, growing: 8, known: 16 }[met] - 9 * hard;
   const right = random(1, 100) <= who.percentRight + ease;
@@ -47,7 +59,12 @@ function answer(who: Child, asked: core.Question, met: core.FactState, day: core
   return core.markAnswer(asked, given, quick ? random(1500, 3900) : random(6500, 14_000), day);
 }
 
-export function gamesOf(who: Child, pupilId: string, tasks: Parameters<typeof core.planTask>[0][], madeAt: number): core.Game[] {
+export function gamesOf(
+  who: Child,
+  pupilId: string,
+  tasks: Parameters<typeof core.planTask>[0][],
+  madeAt: number,
+): core.Game[] {
   const random = randomFrom([...CLASS, HOME_PUPIL].indexOf(who));
   let recall = core.NO_RECALL;
 
@@ -56,7 +73,10 @@ export function gamesOf(who: Child, pupilId: string, tasks: Parameters<typeof co
     if (task) return core.planTask(task, seed);
     if (mark === 'h') return core.planHop(recall, who.start, day, seed);
     const { level } = core.currentSkill(recall, who.start);
-    const settings = mark === 'f' ? ({ operation: 'mixed', length: 'free' } as const) : ({ operation: level < 3 ? 'add' : 'mul', length: 20 } as const);
+    const settings =
+      mark === 'f'
+        ? ({ operation: 'mixed', length: 'free' } as const)
+        : ({ operation: level < 3 ? 'add' : 'mul', length: 20 } as const);
     return core.planPractice({ ...settings, level, timer: false }, seed);
   }
 
@@ -65,12 +85,19 @@ export function gamesOf(who: Child, pupilId: string, tasks: Parameters<typeof co
     const day = core.addDays(core.localDay(madeAt), place + 1 - who.days.length);
     const playedAt = Math.min(core.endOfLocalDay(day) - random(8 * 60, 14 * 60) * 60_000, madeAt);
     const id = `${pupilId}-${place}`;
-    let round: core.Round = { ...plan(mark, day), id, recordToBeat: 0, startedAt: playedAt, playedAt, answers: [] };
+    let round: core.Round = {
+      ...plan(mark, day),
+      id,
+      recordToBeat: 0,
+      startedAt: playedAt,
+      playedAt,
+      answers: [],
+    };
     const length = Math.min(core.roundLength(round), random(105, 120));
     while (round.answers.length < length) {
       const asked = round.questions[round.answers.length]!;
       const given = answer(who, asked, core.factState(recall, asked), day, random);
-round = core.withNextQuestion({ ...round, answers: [...round.answers, given] });
+      round = core.withNextQuestion({ ...round, answers: [...round.answers, given] });
     }
     const startedAt = playedAt - core.scoreAnswers(round.answers).durationMs;
     const game = core.closeRound({ ...round, startedAt }, 'finished');

@@ -26,7 +26,7 @@ function ranked<Item>({ random }: Situation, items: readonly Item[], rank: (item
     .map(({ item }) => item);
 }
 
-const shuffled = <Item>(situation: Situation, items: readonly Item[]): Item[] =>
+const inAnyOrder = <Item>(situation: Situation, items: readonly Item[]): Item[] =>
   ranked(situation, items, () => 0);
 
 function rankedFacts(
@@ -83,7 +83,7 @@ export const newlySlow: Source = (situation) => {
       isByHeart(factKey(answer)) &&
       historyOf(situation.before, answer).visits.slice(-1).every(wasQuick),
   );
-  return shuffled(situation, slow);
+  return inAnyOrder(situation, slow);
 };
 
 function dueEntries({ met, tricky, today }: Situation): FactEntry[] {
@@ -125,7 +125,7 @@ export const unmet: Source = (situation) => {
       continue;
     }
     const left = factsOf(skill.id).filter((fact) => !memory.facts.has(factKey(fact)));
-    if (left.length > 0) return shuffled(situation, left);
+    if (left.length > 0) return inAnyOrder(situation, left);
   }
   return [];
 };
@@ -144,5 +144,5 @@ export const longestAgo: Source = (situation) => longestAgoFirst(situation, situ
 
 export const anyMethod: Source = (situation) => {
   const methods = situation.open.filter(({ kind }) => kind === 'method');
-  return examplesOf(situation, shuffled(situation, methods)[0]);
+  return examplesOf(situation, inAnyOrder(situation, methods)[0]);
 };
