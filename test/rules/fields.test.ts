@@ -1,11 +1,12 @@
 import { deleteField, serverTimestamp } from 'firebase/firestore';
-import { AVATAR_IDS, OPERATIONS, OUTFIT_IDS, pathFrom } from '@/core';
+import { AVATAR_IDS, MOST_FOCUS_SKILLS, OPERATIONS, OUTFIT_IDS, pathFrom, SKILLS } from '@/core';
 import { sampleTask } from '../support/samples';
 import { accepted, allowed, openSchool, SCHOOL } from './school';
 
 const { as } = openSchool();
 
 const each = (field, ...values) => values.map((value) => ({ [field]: value }));
+const firstSkills = (count) => SKILLS.slice(0, count).map(({ id }) => id);
 const UNKNOWN = [{ premium: true }, { email: 'someone@example.com' }];
 
 // A field that no `good` edit names is the server's alone.
@@ -42,12 +43,15 @@ describe.each([
     good: [
       { title: '🦊'.repeat(60), level: 6, dueDate: '2030-12-31', dueAt: 1924991999999 },
       ...each('operation', ...OPERATIONS),
+      ...each('skills', firstSkills(MOST_FOCUS_SKILLS), ['times-3', 'divide-toughest']),
       ...each('questionCount', 5, 50),
       ...each('assignees', ['pupil', 'rival'], 'all'),
     ],
     bad: [
       ...each('title', '', 1, 'x'.repeat(61)),
       ...each('operation', 'pow'),
+      ...each('skills', [], null, 'doubles', ['times-13'], ['doubles', 'doubles'], [7]),
+      { skills: firstSkills(MOST_FOCUS_SKILLS + 1) },
       ...each('level', 0, 7, '1'),
       ...each('questionCount', 4, 51, 7.5, NaN, '10'),
       ...each('dueDate', 'soon', '2030-13-01', 5),

@@ -62,7 +62,7 @@ export function FocusPicker(props: PickerProps): ReactNode {
     <Section title={words('focusHeading')} aside={options.length > 1 ? words('focusHint') : ''}>
       <Column gap="sm" role="group" aria-label={words('focusHeading')}>
         {amongTables && (
-          <Tiles columns={largeText ? 2 : 3} gap="sm">
+          <Tiles columns={largeText || (tight && operation === 'mixed') ? 2 : 3} gap="sm">
             {everything}
             {tables}
           </Tiles>

@@ -4,6 +4,7 @@ import released from '../../../../test/fixtures/format-1/questions.json';
 import tablet from '../../../../test/fixtures/format-1/tablet.json';
 import { dealSheets } from '../../booklet/sheets';
 import { SKILLS } from '../../skills';
+import skillDeals from './skillDeals.json';
 
 const digestOf = (questions) =>
   createHash('sha256')
@@ -29,13 +30,13 @@ test('the booklets that 1.0 stored have the same questions', () => {
 test('each skill deals what it dealt when it was released', () => {
   const digests = SKILLS.map(({ id, operation, level }) => {
     const questions = dealQuestions({ operation, level, skills: [id], count: 400, seed: 2027 });
-    return `${id} ${digestOf(questions)}`;
+    return [id, digestOf(questions)];
   });
-  expect(digests).toMatchSnapshot();
+  expect(Object.fromEntries(digests)).toEqual(skillDeals);
 });
 
 test('several skills take the same turns in every release', () => {
   const skills = ['make-10', 'times-3', 'times-8', 'add-big'];
   const questions = dealQuestions({ operation: 'mixed', level: 6, skills, count: 400, seed: 2027 });
-  expect(digestOf(questions)).toMatchSnapshot();
+  expect(digestOf(questions)).toBe('6f7709ed990b175e');
 });

@@ -82,3 +82,15 @@ test.each([
     expect(parsed((await crashesDuring(disk)).at(-1))).toEqual(parsed(crashes.at(-1)));
   }
 });
+
+test('a times table becomes a focus, in the last settings and in a game in progress', async () => {
+  const { players } = await switchOn(memoryDisk(Object.entries(tablet)));
+  const focuses = players
+    .getState()
+    .map(({ profile, round }) => [profile.nickname, [profile.lastSettings.skills, round?.skills]]);
+  expect(Object.fromEntries(focuses)).toEqual({
+    Mia: [undefined, undefined],
+    Lia: [undefined, undefined],
+    Zoë: [['times-7'], ['times-7']],
+  });
+});

@@ -9,11 +9,11 @@ import {
   GAME_FORMATS,
   GAME_TYPES,
   isSkillId,
-  LEVELS,
   OPERATIONS,
   OUTFIT_IDS,
   RANKS,
   readSummary,
+  topicFields,
   type CallName,
 } from '@/core';
 import { logError } from '../../errors';
@@ -24,7 +24,6 @@ const choiceOr = <Choice extends string>(fallback: Choice, choices: readonly Cho
 const text = v.string();
 const number = v.number();
 const avatarId = choiceOr(AVATAR_IDS[0], AVATAR_IDS);
-const topic = { operation: v.picklist(OPERATIONS), level: v.picklist(LEVELS) };
 const choices = {
   avatarId,
   outfitId: v.fallback(v.nullable(v.picklist(OUTFIT_IDS)), null),
@@ -37,7 +36,7 @@ const timestamp = v.pipe(
 
 const summary = v.pipe(v.unknown(), v.transform(readSummary));
 const challenge = v.looseObject({
-  ...topic,
+  ...topicFields,
   faces: v.record(text, v.looseObject({ nickname: text, avatarId })),
   state: choiceOr('cancelled', ['invited', 'declined', 'expired', 'live', 'finished']),
 });
@@ -61,7 +60,7 @@ const DOCUMENTS: Record<string, v.GenericSchema> = {
     operation: choiceOr('mixed', OPERATIONS),
   }),
   tasks: v.looseObject({
-    ...topic,
+    ...topicFields,
     title: text,
     questionCount: number,
     dueDate: v.pipe(text, v.isoDate()),
