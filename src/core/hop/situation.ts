@@ -3,7 +3,7 @@ import type { Day } from '../days';
 import { randomFrom, type Random } from '../dealing/random';
 import { isByHeart, keysOf, stretchOf } from '../recall/facts';
 import { remember } from '../recall/fold';
-import { isTricky, type Attempt } from '../recall/history';
+import { isTricky, lastMissed, type Attempt } from '../recall/history';
 import {
   byKey,
   dayNumber,
@@ -51,7 +51,12 @@ export interface Situation {
 const MOST_OPEN_SKILLS = 3;
 
 export function situationOf({ recall: before, skills, day, seed, answers }: HopSoFar): Situation {
-  const memory = remember(unpack(before), { day, answers });
+  // All on the hop's own day, so that one carried on tomorrow goes on the same.
+  const memory = remember(unpack(before), {
+    day,
+    answers: answers.map((answer) => ({ ...answer, day })),
+  });
+  const today = dayNumber(day);
   const isPassed = ({ id }: Skill): boolean => (memory.skills.get(id)?.stars ?? 0) >= STARS_TO_PASS;
   const path = skills.length > 0 ? skills.map(skillById) : SKILLS;
   const ahead = path.filter((skill) => !isPassed(skill));
@@ -68,15 +73,15 @@ export function situationOf({ recall: before, skills, day, seed, answers }: HopS
       stretchOf(question) <= stretch && reached.some(({ operation }) => operation === question.op)
     );
   };
-  // Sorted, because a record read from the disk holds its facts in another order than one just folded.
   const entries = [...memory.facts.values()];
+  // Sorted, because a record read from the disk holds its facts in another order than one just folded.
   const met = entries.filter(({ key }) => reachedKeys.has(key)).sort(byKey);
+  // No answer of today can fix a miss that a fast clock dated later, so it mustn't hold the hop up.
   const tricky = entries
-    .filter(isTricky)
+    .filter((entry) => isTricky(entry) && lastMissed(entry) <= today)
     .filter(({ key, question }) => (isByHeart(key) ? reachedKeys.has(key) : isReached(question)))
     .sort(byKey);
 
-  const today = dayNumber(day);
   const random = randomFrom((seed + Math.imul(today * 64 + answers.length, 0x9e3779b1)) >>> 0);
   return { before, memory, isPassed, answers, today, random, open, reached, met, tricky };
 }

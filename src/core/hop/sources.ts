@@ -2,7 +2,15 @@ import { factKey, type Question } from '../arithmetic';
 import { dealQuestions } from '../dealing';
 import { LAST_SEED } from '../dealing/random';
 import { historyOf, isByHeart } from '../recall/facts';
-import { isQuick, lastSeen, stateOf, wasMissed, wasQuick, wasSure } from '../recall/history';
+import {
+  isQuick,
+  lastSeen,
+  stateOf,
+  wasMissed,
+  wasQuick,
+  wasSure,
+  type Visit,
+} from '../recall/history';
 import { NOT_BEGUN, unpack, type FactEntry } from '../recall/record';
 import { MOST_STARS } from '../recall/stars';
 import { factsOf, skillsOf, type Skill } from '../skills';
@@ -49,24 +57,20 @@ const shakiestFirst = (situation: Situation, entries: FactEntry[]): Question[] =
 
 /** Facts that were quick on their last day, those not yet known first, and then today's right answers. */
 export const easy: Source = (situation) => {
-  const facts = situation.met;
-  const today = facts.filter((entry) => lastSeen(entry) >= situation.today);
-  const sure = facts.filter((entry) => !today.includes(entry) && wasSure(entry.visits.at(-1)!));
-  const right = today.filter(({ visits }) => !visits.at(-1)!.tries.endsWith('x'));
+  const { met, today } = situation;
+  const lastDay = (holds: (visit: Visit) => boolean): FactEntry[] =>
+    met.filter(({ visits }) => visits.slice(-1).every(holds));
+  const sure = lastDay((visit) => visit.day < today && wasSure(visit));
+  const growing = sure.filter((entry) => stateOf(entry) === 'growing');
+  const right = lastDay(({ day, tries }) => day >= today && !tries.endsWith('x'));
   return [
-    ...shakiestFirst(
-      situation,
-      sure.filter((entry) => stateOf(entry) !== 'known'),
-    ),
-    ...shakiestFirst(
-      situation,
-      sure.filter((entry) => stateOf(entry) === 'known'),
-    ),
+    ...shakiestFirst(situation, growing),
+    ...shakiestFirst(situation, sure),
     ...longestAgoFirst(situation, right),
   ];
 };
 
-/** What this hop's last try at it missed, longest waiting first. A method's question returns once. */
+/** This hop's misses not yet put right, longest waiting first. A method's question returns once. */
 export const missed: Source = ({ answers }) =>
   answers.filter((answer) => {
     const tries = answers.filter((other) => factKey(other) === factKey(answer));
@@ -74,7 +78,7 @@ export const missed: Source = ({ answers }) =>
     return returns && answer === tries.at(-1) && !answer.correct;
   });
 
-/** Facts that were slow in this hop but not on their last day, so a child who counts isn't asked everything twice. */
+/** Slow in this hop but not on their last day, so that a child who counts isn't asked all twice. */
 export const newlySlow: Source = (situation) => {
   const slow = situation.answers.filter(
     (answer) =>

@@ -126,6 +126,22 @@ test("one wild game doesn't flood the hop", () => {
   expect(answers.filter(({ op }) => op === 'mul')).toEqual([]);
 });
 
+test("misses that a fast clock dated next year don't hold the hop up", () => {
+  const answers = factsOf('doubles').map(miss);
+  const recall = core.foldRecall(core.NO_RECALL, { day: dayAt(365), answers });
+  expect(skillsPassed(playHops(quick, { days: 2, recall }))).toBeGreaterThanOrEqual(3);
+});
+
+test('a hop whose answers come on a later day asks the same', () => {
+  const answer = (asked, _, place) => [quick, slow, miss][place % 3](asked);
+  const { recall } = playHops(answer, { days: 3 }).at(-1);
+  const [sameDay, later] = [3, 9].map((day) => {
+    const dated = (...turn) => ({ ...answer(...turn), day: dayAt(day) });
+    return playHops(dated, { days: 1, recall, firstDay: 3 })[0].answers.map(core.factText);
+  });
+  expect(later).toEqual(sameDay);
+});
+
 test('a table is never met in counting order', () => {
   for (let seed = 0; seed < 20; seed += 1) {
     const [{ answers }] = playHops(quick, { days: 1, skills: pathFrom('times-7'), seed });
