@@ -1,5 +1,5 @@
 /** The frog's hats and glasses, and the stars that open each. The last stretch alone opens seven. */
-export const OUTFITS = [
+export const FROG_OUTFITS = [
   { id: 'party', stars: 1 },
   { id: 'cap', stars: 3 },
   { id: 'shades', stars: 6 },
@@ -14,6 +14,6 @@ export const OUTFITS = [
   { id: 'crown', stars: 90 },
 ] as const;
 
-export type OutfitId = (typeof OUTFITS)[number]['id'];
+export type FrogOutfitId = (typeof FROG_OUTFITS)[number]['id'];
 
-export const OUTFIT_IDS = OUTFITS.map(({ id }) => id);
+export const OUTFIT_IDS = FROG_OUTFITS.map(({ id }) => id);

@@ -1,12 +1,12 @@
 import type { AvatarId } from '../avatars';
-import type { OutfitId } from '../outfits';
+import type { FrogOutfitId } from '../outfits';
 import type { SkillId } from '../skills';
 
 /** What a pupil picks for themselves, and finds the same on every device. */
 export interface Choices {
   avatarId: AvatarId;
   /** What the frog wears, if anything. */
-  outfitId: OutfitId | null;
+  outfitId: FrogOutfitId | null;
   /** Where the Daily hop's path begins. Null until the pupil or their adult has said. */
   startSkill: SkillId | null;
 }

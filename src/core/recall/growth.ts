@@ -1,5 +1,5 @@
 import type { Level, Question } from '../arithmetic';
-import type { OutfitId } from '../outfits';
+import type { FrogOutfitId } from '../outfits';
 import { SKILLS, type SkillId } from '../skills';
 import { factState, knownFacts } from './facts';
 import type { Recall } from './record';
@@ -10,7 +10,7 @@ export interface Growth {
   known: Question[];
   stars: { skill: SkillId; from: number; to: number }[];
   friends: Level[];
-  outfits: OutfitId[];
+  outfits: FrogOutfitId[];
 }
 
 export function growthBetween(before: Recall, after: Recall): Growth {

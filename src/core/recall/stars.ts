@@ -1,5 +1,5 @@
 import { LEVELS, type Level } from '../arithmetic';
-import { OUTFITS, type OutfitId } from '../outfits';
+import { FROG_OUTFITS, type FrogOutfitId } from '../outfits';
 import { SKILLS, type Skill, type SkillId } from '../skills';
 import { keysOf } from './facts';
 import { isSecure, NO_HISTORY, stateOf, wasMissed } from './history';
@@ -80,9 +80,9 @@ export function friendsOf(recall: Recall): Level[] {
   );
 }
 
-export function openOutfits(recall: Recall): OutfitId[] {
+export function openOutfits(recall: Recall): FrogOutfitId[] {
   const earned = totalStars(recall);
-  return OUTFITS.filter(({ stars }) => stars <= earned).map(({ id }) => id);
+  return FROG_OUTFITS.filter(({ stars }) => stars <= earned).map(({ id }) => id);
 }
 
 /** The path from a child's starting point, or from the first skill when none is chosen. */

@@ -1,4 +1,4 @@
-import type { OutfitId } from '@/core';
+import type { FrogOutfitId } from '@/core';
 import { hues, palette } from '../tokens';
 import { line, moved, sparkle, type Artwork } from './artwork';
 import { HEADROOM, OUTFIT_SHAPES } from './outfitArtwork';
@@ -114,7 +114,7 @@ const RIVAL_COLORS: Record<string, string> = {
 
 export interface FrogLook {
   mood?: FrogMood;
-  outfit?: OutfitId | null;
+  outfit?: FrogOutfitId | null;
   /** Orange, for the other frog in a race. */
   rival?: boolean;
 }

@@ -1,4 +1,4 @@
-import type { OutfitId } from '@/core';
+import type { FrogOutfitId } from '@/core';
 import { hues } from '../tokens';
 import { dot, line, moved, shape, sparkle } from './artwork';
 
@@ -30,7 +30,7 @@ function daisy(x: number, y: number): string {
   return moved(`translate(${x} ${y})`, petals.join('') + dot(0, 0, 3.2, orange.face));
 }
 
-export const OUTFIT_SHAPES: Record<OutfitId, string> = {
+export const OUTFIT_SHAPES: Record<FrogOutfitId, string> = {
   party: hat(
     7,
     shape('M60-28L79 10Q60 19 41 10z', pink.face) +

@@ -4,7 +4,7 @@ import {
   OPERATION_NAMES,
   STRETCHES,
   type Level,
-  type OutfitId,
+  type FrogOutfitId,
 } from '@/core';
 import { addStrings } from './strings';
 
@@ -105,7 +105,7 @@ export function friendName(level: Level): string {
   return words(`friend.${STRETCHES[level].friend}`);
 }
 
-export function outfitName(id: OutfitId): string {
+export function outfitName(id: FrogOutfitId): string {
   return words(`outfit.${id}`);
 }
 

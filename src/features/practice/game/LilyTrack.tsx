@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Answer, Level, OutfitId } from '@/core';
+import type { Answer, Level, FrogOutfitId } from '@/core';
 import { Friend, Frog, LilyPad, Motion, moves, Picture, useViewport } from '@/ui';
 import { useGameLayout } from './useGameLayout';
 
@@ -10,7 +10,7 @@ interface Props {
   /** The question whose pad the frog is on. The pad after the last has the flag. */
   frogAt: number;
   hopping: boolean;
-  outfit: OutfitId | null;
+  outfit: FrogOutfitId | null;
   /** The stretch whose friend has come to watch. */
   friend: Level | undefined;
 }

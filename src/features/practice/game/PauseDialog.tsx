@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { OutfitId } from '@/core';
+import type { FrogOutfitId } from '@/core';
 import { Button, Column, Dialog, FrogOnPad, Txt, useViewport } from '@/ui';
 import { t } from '../strings';
 
@@ -8,7 +8,7 @@ export function PauseDialog({
   onResume,
   onQuit,
 }: {
-  outfit: OutfitId | null;
+  outfit: FrogOutfitId | null;
   onResume: () => void;
   onQuit: () => void;
 }): ReactNode {

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { OutfitId } from '@/core';
+import type { FrogOutfitId } from '@/core';
 import { Frog, HAT_ROOM, Lily, LilyPad, Motion, moves, type FrogMood } from '@/ui';
 
 interface Props {
   mood: FrogMood;
-  outfit: OutfitId | null;
+  outfit: FrogOutfitId | null;
   size: number;
 }
 
