@@ -30,9 +30,6 @@ export const t = addStrings('progress', {
     trend: 'Last 14 days',
     trendDay: '{{day}}: {{percent}}%',
     trendEmpty: 'No games in the last 14 days',
-    tricky: 'Tricky facts',
-    trickyDetail: 'Missed, and not yet answered right twice since. The latest come first.',
-    noTricky: 'Nothing is tricky at the moment.',
   },
   history: {
     title: 'History',

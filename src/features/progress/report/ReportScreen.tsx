@@ -1,25 +1,20 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { factKey, factText, type Summary, trickyFacts } from '@/core';
-import { reachAsAdult, useAdultLive } from '@/services/accounts';
+import type { Summary } from '@/core';
+import { callAsAdult, reachAsAdult, useAdultLive } from '@/services/accounts';
 import { serverGames } from '@/services/players';
 import type { Pupil } from '@/services/server';
 import {
   Avatar,
-  Card,
   EmptyState,
-  OPERATION_HUES,
   RoundButton,
-  Row,
   Screen,
-  Section,
-  Tag,
   TitleBar,
-  Txt,
   useToday,
   useViewport,
   Waiting,
   words,
 } from '@/ui';
+import { StartingPointButton } from '../recall/StartingPoint';
 import { StatisticsView } from '../statistics/StatisticsView';
 import { t } from '../strings';
 import { lastActiveText } from './lastActive';
@@ -68,9 +63,11 @@ export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode
           mood="asleep"
           title={t('report.empty')}
           detail={t('report.emptyDetail', { name: pupil.nickname })}
-        />
+        >
+<StartingPoint pupil={pupil} />
+</EmptyState>
       ) : (
-        <Report pupilId={pupilId} summary={summary} />
+        <Report pupil={pupil} summary={summary} />
       )}
       {managing && (
         <PupilMenu
@@ -84,9 +81,9 @@ export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode
   );
 }
 
-function Report({ pupilId, summary }: { pupilId: string; summary: Summary }): ReactNode {
+function Report({ pupil, summary }: { pupil: Pupil; summary: Summary }): ReactNode {
   const { revision } = summary;
-  const tricky = trickyFacts(summary.recall);
+  const pupilId = pupil.id;
   // A new revision means a new game, so the history is read again.
   const { sources, records } = useMemo(() => {
     const reach = async () => (await reachAsAdult()).recordsOf(pupilId);
@@ -94,19 +91,14 @@ function Report({ pupilId, summary }: { pupilId: string; summary: Summary }): Re
   }, [pupilId, revision]);
 
   return (
-    <StatisticsView summary={summary} sources={sources} records={records}>
-      <Card>
-        <Section title={t('statistics.tricky')}>
-          <Txt look="small" soft>
-            {t(tricky.length > 0 ? 'statistics.trickyDetail' : 'statistics.noTricky')}
-          </Txt>
-          <Row wrap>
-            {tricky.map((fact) => (
-              <Tag key={factKey(fact)} large hue={OPERATION_HUES[fact.op]} label={factText(fact)} />
-            ))}
-          </Row>
-        </Section>
-      </Card>
+    <StatisticsView summary={summary} learner={pupil} sources={sources} records={records}>
+      <StartingPoint pupil={pupil} />
     </StatisticsView>
+  );
+}
+
+function StartingPoint({ pupil }: { pupil: Pupil }): ReactNode {
+  return (
+    <StartingPointButton learner={pupil} save={(startSkill) => callAsAdult('setStartSkill', { pupilIds: [pupil.id], startSkill })} />
   );
 }

@@ -26,7 +26,7 @@ export function StatisticsScreen({
       {summary.totalAnswered === 0 ? (
         <EmptyState mood="asleep" title={t('statistics.empty')} />
       ) : (
-        <StatisticsView summary={summary} {...history} />
+        <StatisticsView summary={summary} learner={player.profile} {...history} />
       )}
     </Screen>
   );

@@ -16,18 +16,24 @@ import {
   Txt,
   words,
 } from '@/ui';
+import { FactMapCard } from '../recall/FactMapCard';
+import { HelpCard } from '../recall/HelpCard';
+import { KnownCard } from '../recall/KnownCard';
+import type { Learner } from '../recall/learner';
 import { t } from '../strings';
 import { HistoryCard, type HistoryProps } from './HistoryCard';
 import { TrendCard } from './TrendCard';
 
 interface Props extends HistoryProps {
   summary: Summary;
-  /** More cards, above the history. */
+  learner: Learner;
+  /** What an adult can do about the place on the path. */
   children?: ReactNode;
 }
 
 /** A pupil's progress, for the pupil and for their adults. */
-export function StatisticsView({ summary, children, ...history }: Props): ReactNode {
+export function StatisticsView({ summary, learner, children, ...history }: Props): ReactNode {
+  const { recall } = summary;
   const totals = {
     right: summary.totalCorrect,
     overall: `${accuracyPercent(summary.totalCorrect, summary.totalAnswered)}%`,
@@ -35,6 +41,11 @@ export function StatisticsView({ summary, children, ...history }: Props): ReactN
   };
   return (
     <Spread>
+      <Column>
+        <KnownCard recall={recall} learner={learner}>{children}</KnownCard>
+        <HelpCard recall={recall} learner={learner} />
+        <FactMapCard recall={recall} learner={learner} />
+      </Column>
       <Column>
         <Tiles columns={3} gap="sm">
           {(['right', 'overall', 'bestStreak'] as const).map((name) => (
@@ -56,9 +67,6 @@ export function StatisticsView({ summary, children, ...history }: Props): ReactN
           </Section>
         </Card>
         <TrendCard summary={summary} />
-      </Column>
-      <Column>
-        {children}
         <HistoryCard {...history} />
       </Column>
     </Spread>

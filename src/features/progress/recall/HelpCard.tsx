@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { factText, helpWith, skillById, type Fact, type Help, type Recall } from '@/core';
+import { Card, Column, Picture, Row, Txt } from '@/ui';
+import type { Learner } from './learner';
+import { t } from './strings';
+
+/** A line never breaks inside a sum. */
+export const unbroken = (fact: Fact): string => factText(fact).replaceAll(' ', '\u00A0');
+
+function helpText(help: Help, name: string): string {
+  if (help.kind === 'done') return t('help.done', { name });
+  if (help.kind === 'method' || help.kind === 'next') {
+    return t(`help.${help.kind}`, { ...help, name, sample: unbroken(skillById(help.skill).sample) });
+  }
+  const most = help.facts.map(unbroken);
+  const last = most.pop()!;
+  const facts = most.length > 0 ? t('help.and', { most: most.join(', '), last }) : last;
+  return t(`help.${help.kind}`, { name, facts, count: help.facts.length });
+}
+
+/** One plain sentence that tells an adult what to help with. */
+export function HelpCard({ recall, learner }: { recall: Recall; learner: Learner }): ReactNode {
+  return (
+    <Card hue="gold">
+      <Row gap="gap">
+        <Picture name="bulb" size={36} />
+        <Column grow gap="none">
+          <Txt look="small" soft>
+            {t('help.title')}
+          </Txt>
+          <Txt testID="help">{helpText(helpWith(recall, learner.startSkill), learner.nickname)}</Txt>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { currentSkill, factCount, knownCount, SKILLS, skillStars, stretchName, type Recall } from '@/core';
+import { Card, Column, Frog, Meter, PictureWell, Row, Stars, STRETCH_LOOKS, Txt, Well } from '@/ui';
+import type { Learner } from './learner';
+import { t } from './strings';
+
+const WELL = 56;
+
+/** How many facts a pupil knows, and how far along the path they are. */
+export function KnownCard({ recall, learner, children }: { recall: Recall; learner: Learner; children?: ReactNode }): ReactNode {
+  const [count, all] = [knownCount(recall), factCount()];
+  const skill = currentSkill(recall, learner.startSkill);
+  return (
+    <Card>
+      <Row gap="gap">
+        <PictureWell name="lily" hue="pink" size={WELL} />
+        <Column grow gap="xs">
+          <Txt testID="facts-known" look="name">
+            {t('known', { count })}{' '}
+            <Txt look="small" soft>
+              {t('outOf', { count: all })}
+            </Txt>
+          </Txt>
+          <Meter hue="green" label={t('known', { count })} value={count} most={all} />
+        </Column>
+      </Row>
+      <Row testID="place" gap="gap">
+        <Well hue={STRETCH_LOOKS[skill.level].hue} size={WELL}>
+          <Frog size={WELL * 0.66} outfit={learner.outfitId} />
+        </Well>
+        <Column grow gap="none">
+          <Row>
+            <Txt look="strong" grow>
+              {skill.name}
+            </Txt>
+            <Stars count={skillStars(recall, skill.id)} size={20} />
+          </Row>
+          <Txt look="small" soft>
+            {t('place', { stretch: stretchName(skill.level), place: SKILLS.indexOf(skill) + 1, pads: SKILLS.length })}
+          </Txt>
+        </Column>
+      </Row>
+      {children}
+    </Card>
+  );
+}
