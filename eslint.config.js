@@ -7,7 +7,7 @@ const layers = [['app'], ['features'], ['ui'], ['services'], ['core']];
 const features = [
   ['home', 'settings'],
   ['classroom', 'family'],
-  ['tasks', 'challenge', 'worksheets'],
+  ['tasks', 'challenge', 'worksheets', 'pond'],
   ['practice'],
   ['progress'],
   ['profiles'],

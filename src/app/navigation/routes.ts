@@ -20,6 +20,8 @@ export type Routes = {
 
   Home: OfPlayer<{ tab?: HomeTab }>;
   Setup: OfPlayer<{ operation: Operation }>;
+  FirstHop: OfPlayer;
+  Pond: OfPlayer;
   Game: OfPlayer;
   Results: OfPlayer<{ outcome: Outcome }>;
   Statistics: OfPlayer;

@@ -1,25 +1,34 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { Column, hues, radius, space, Txt } from '@/ui';
+import { hues, Picture, radius, Row, space, Txt, type PictureName } from '@/ui';
+
+interface Props {
+  count: number;
+  /** What is counted, where the control does not say. */
+  picture?: PictureName;
+  style: ViewStyle;
+}
 
 /** How many things wait behind a control. `style` places it. */
-export function CountDot({ count, style }: { count: number; style: ViewStyle }): ReactNode {
+export function CountDot({ count, picture, style }: Props): ReactNode {
   if (count === 0) return null;
   return (
-    <Column center style={[styles.dot, style]}>
+    <Row center gap="none" style={[styles.dot, style]}>
+{picture && <Picture name={picture} size={15} />}
       <Txt look="tag" zoom={1}>
         {count}
       </Txt>
-    </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   dot: {
     position: 'absolute',
+    columnGap: 2,
     minWidth: 22,
     height: 22,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xs + 2,
     borderRadius: radius.round,
     backgroundColor: hues.gold.face,
   },

@@ -15,11 +15,7 @@ export function PlayTab({
 }: PlayActions & { due: PupilTask[]; onTasks: () => void }): ReactNode {
   const { wide, sideways } = useViewport();
   const upNext = (
-    <UpNextCard
-      player={actions.player}
-      task={due.find(isKnownTopic) ?? null}
-      onStarted={actions.onStarted}
-    />
+    <UpNextCard task={due.find(isKnownTopic) ?? null} {...actions} />
   );
   const tasks = due.length > 0 && (
     <MenuRow
@@ -58,5 +54,5 @@ export function PlayTab({
 const styles = StyleSheet.create({
   beside: { flexGrow: 1, flexDirection: 'row' },
   heading: { marginTop: space.xs, marginBottom: -space.xs },
-  lead: { width: '36%' },
+  lead: { width: '44%' },
 });

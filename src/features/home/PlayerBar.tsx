@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Player } from '@/services/players';
+import { progressOf, type Player } from '@/services/players';
 import {
   Avatar,
   Column,
@@ -26,13 +26,14 @@ interface Props {
 }
 
 export function PlayerBar({
-  player: { profile, ledger },
+  player,
   onSwitch,
   onSettings,
   children,
 }: Props): ReactNode {
   const { width, tablet, largeText } = useViewport();
-  const { rank, bestStreak: best } = ledger.summary;
+  const { profile } = player;
+  const { rank, bestStreak: best } = progressOf(player);
   const spoken = t('bestSpoken', { best });
   // Where the name needs the room, the streak moves out of its pill and in beside the rank.
   const tucked =

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { OPERATIONS, trickyFacts } from '@/core';
-import { startReplay } from '@/features/practice';
+import { progressOf } from '@/services/players';
 import {
   Column,
   hues,
@@ -9,7 +9,6 @@ import {
   OperationSign,
   Picture,
   radius,
-  showToast,
   space,
   surfaces,
   Tappable,
@@ -24,16 +23,10 @@ import type { PlayActions } from './playActions';
 import { t } from './strings';
 
 /** The tiles grow into whatever height is left. */
-export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): ReactNode {
+export function PracticeTiles({ player, onSetup, onPond }: PlayActions): ReactNode {
   const { tablet, wide, tight, largeText } = useViewport();
-  const tricky = trickyFacts(player.ledger.summary.recall).length;
-  const signSize = tablet ? 104 : tight ? 52 : 64;
-
-  function practiseTricky(): void {
-    if (tricky === 0) return showToast(t('noTricky'), 'news');
-    startReplay(player.id);
-    onStarted();
-  }
+  const tricky = trickyFacts(progressOf(player).recall).length;
+  const signSize = tablet ? 96 : tight ? 46 : 54;
 
   const tile = (
     label: string,
@@ -42,7 +35,7 @@ export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): Reac
     onPress: () => void,
     count = 0,
   ): ReactNode => (
-    <Tappable key={label} aria-label={label} onPress={onPress} style={[surfaces.card, styles.tile]}>
+    <Tappable key={label} aria-label={label} accessibilityHint={count > 0 ? t('tricky', { count }) : undefined} onPress={onPress} style={[surfaces.card, styles.tile]}>
       <Column
         center
         style={[styles.well, { minHeight: signSize * 1.2, backgroundColor: hues[hue].tint }]}
@@ -52,7 +45,7 @@ export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): Reac
       <Txt look={tablet ? 'title' : 'heading'} center style={styles.label}>
         {label}
       </Txt>
-      <CountDot count={count} style={styles.count} />
+      <CountDot picture="puzzle" count={count} style={styles.count} />
     </Tappable>
   );
 
@@ -67,10 +60,10 @@ export function PracticeTiles({ player, onSetup, onStarted }: PlayActions): Reac
         ),
       )}
       {tile(
-        t('tricky'),
+        t('pond'),
         'green',
-        <Picture name="puzzle" size={signSize * 0.9} />,
-        practiseTricky,
+        <Picture name="lily" size={signSize * 0.9} />,
+        onPond,
         tricky || undefined,
       )}
     </Tiles>

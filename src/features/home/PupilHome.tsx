@@ -40,6 +40,8 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
           player={player}
           due={due}
           onSetup={go.onSetup}
+          onPond={go.onPond}
+          onFirstHop={go.onFirstHop}
           onStarted={go.onStarted}
           onTasks={() => onTab('tasks')}
         />

@@ -1,121 +1,78 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { topicLabel, upNext, type Operation, type Suggestion } from '@/core';
-import { startHop, startTask } from '@/features/practice';
+import { roundLength, shownOperation, upNext, type Topic } from '@/core';
+import { FrogAtHome } from '@/features/pond';
+import { startTask } from '@/features/practice';
+import { gameName } from '@/features/progress';
 import type { PupilTask } from '@/features/tasks';
-import type { Player } from '@/services/players';
-import {
-  Button,
-  Card,
-  Column,
-  OperationWell,
-  PictureWell,
-  PondScene,
-  Row,
-  Txt,
-  useToday,
-  useViewport,
-  words,
-} from '@/ui';
+import { progressOf } from '@/services/players';
+import { Button, Card, Column, OperationWell, Row, space, Txt, useToday, useViewport, words } from '@/ui';
+import { HopOffer } from './HopOffer';
+import type { PlayActions } from './playActions';
 import { t } from './strings';
 
-interface Props {
-  player: Player;
-  task: PupilTask | null;
-  onStarted: () => void;
-}
-
-interface Offer {
-  operation?: Operation;
-  title: string;
-  why: string;
-  start?: () => void;
-}
-
-function toOffer(playerId: string, next: Suggestion<PupilTask>): Offer {
-  switch (next.kind) {
-    case 'resume': {
-      const { operation, taskTitle, answers, questions } = next.round;
-      const number = Math.min(answers.length + 1, questions.length);
-      return {
-        operation,
-        title: taskTitle ?? topicLabel(next.round),
-        why: t('upNext.resume', { number }),
-      };
-    }
-    case 'task': {
-      const { operation, title, due } = next.task;
-      return {
-        operation,
-        title,
-        why: t('upNext.task', { due }),
-        start: () => startTask(playerId, next.task),
-      };
-    }
-    case 'hop':
-      return {
-        operation: next.skill.operation,
-        title: t('upNext.hop'),
-        why: next.skill.name,
-        start: () => startHop(playerId),
-      };
-  }
-}
-
-export function UpNextCard({
-  player: { id, round, profile, ledger },
-  task,
-  onStarted,
-}: Props): ReactNode {
-  const { tablet, sideways, tight, height } = useViewport();
-  const today = useToday();
+/** A saved game comes first here, so nothing that this card starts can end one. */
+export function UpNextCard({ task, ...actions }: PlayActions & { task: PupilTask | null }): ReactNode {
+  const { player, onStarted } = actions;
+  const { tablet, low, height } = useViewport();
   const insets = useSafeAreaInsets();
-  // The frog shows where the tiles, and any row of tasks due, still fit below.
-  const withScene = tablet || height - insets.top - insets.bottom >= (task ? 810 : 740);
-  const wellSize = tight ? 56 : 72;
-  const { operation, title, why, start } = toOffer(
-    id,
-    upNext({ round, task, startSkill: profile.startSkill, today, summary: ledger.summary }),
-  );
+  const next = upNext({
+    round: player.round,
+    task,
+    summary: progressOf(player),
+    startSkill: player.profile.startSkill,
+    today: useToday(),
+  });
+  // The pond shows where a row of tiles still fits below.
+  const withScene = tablet || height - insets.top - insets.bottom >= 640;
 
   return (
-    <Card testID="up-next" style={(withScene || sideways) && styles.tall}>
-      {withScene && (
-        <PondScene
-          mood="happy"
-          frogSize={tablet ? (sideways ? 210 : 140) : 84}
-          style={[styles.tall, { minHeight: tablet ? 160 : 96 }]}
-        />
+    <Card testID="up-next" gap={tablet ? 'md' : 'sm'} style={[styles.tall, !tablet && styles.snug, !withScene && !low && styles.short]}>
+      {withScene && <FrogAtHome player={player} minHeight={tablet ? 190 : 108} />}
+      {next.kind === 'hop' && <HopOffer {...next} {...actions} withFrog={!withScene} />}
+      {next.kind === 'resume' && (
+        <>
+          <Heading
+            topic={next.round}
+            title={next.round.taskTitle ?? gameName(next.round)}
+            why={t('upNext.resume', { number: Math.min(next.round.answers.length + 1, roundLength(next.round)) })}
+          />
+          <Button icon="play" label={t('upNext.carryOn')} onPress={onStarted} />
+        </>
       )}
-      <Row gap="gap" style={!withScene && styles.tall}>
-        {operation ? (
-          <OperationWell operation={operation} size={wellSize} />
-        ) : (
-          <PictureWell name="puzzle" hue="green" size={wellSize} />
-        )}
-        <Column grow gap="none">
-          <Txt look="small" soft>
-            {t('upNext.title')}
-          </Txt>
-          <Txt look="name" numberOfLines={2}>
-            {title}
-          </Txt>
-          <Txt look="small" soft>
-            {why}
-          </Txt>
-        </Column>
-      </Row>
-      <Button
-        icon="play"
-        label={start ? words('start') : t('upNext.carryOn')}
-        onPress={() => {
-          start?.();
-          onStarted();
-        }}
-      />
+      {next.kind === 'task' && (
+        <>
+          <Heading topic={next.task} title={next.task.title} why={t('upNext.task', { due: next.task.due })} />
+          <Button icon="play" label={words('start')} onPress={() => { startTask(player.id, next.task); onStarted(); }} />
+        </>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ tall: { flexGrow: 1 } });
+function Heading({ topic, title, why }: { topic: Topic; title: string; why: string }): ReactNode {
+  const { tight, low } = useViewport();
+  return (
+    <Row gap="gap" style={low && styles.tall}>
+      <OperationWell operation={shownOperation(topic)} size={tight ? 56 : 72} />
+      <Column grow gap="none">
+        <Txt look="small" soft>
+          {t('upNext.title')}
+        </Txt>
+        <Txt look="name" numberOfLines={2}>
+          {title}
+        </Txt>
+        <Txt look="small" soft>
+          {why}
+        </Txt>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tall: { flexGrow: 1 },
+  short: { flexGrow: 0 },
+  snug: { padding: space.gap },
+});

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { DeleteClass } from '@/features/classroom';
+import { StartingPointRows } from '@/features/progress';
 import { WorksheetsRow } from '@/features/worksheets';
 import { useAdult, useAdultLive } from '@/services/accounts';
 import { usePlayers } from '@/services/players';
@@ -47,6 +48,7 @@ export function GrownUpSettings({
           <Section title={t('account.title')}>
             <AccountRows onAdultHome={onAdultHome} onSignedOut={onSignedOut} />
           </Section>
+          <StartingPointRows everyone={everyone} />
         </Column>
         <Column>
           <Section title={t('device')}>

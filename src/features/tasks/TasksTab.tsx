@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isKnownTopic, shownOperation } from '@/core';
-import { startTask } from '@/features/practice';
+import { startTask, useStart } from '@/features/practice';
 import type { Player } from '@/services/players';
 import { useOnline } from '@/services/server';
 import {
@@ -34,11 +34,7 @@ interface Props {
 export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
   const { wide } = useViewport();
   const online = useOnline();
-
-  function start(task: PupilTask): void {
-    startTask(player.id, task);
-    onStarted();
-  }
+  const { start, question } = useStart(player, onStarted);
 
   return (
     <>
@@ -54,13 +50,14 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
                 task={task}
                 first={index === 0}
                 begun={player.round?.taskId === task.id}
-                onStart={() => start(task)}
+                onStart={() => start(() => startTask(player.id, task), task.id)}
               />
             ))}
           </Tiles>
         </Section>
       )}
       {online && <OlderTasks player={player} />}
+      {question}
     </>
   );
 }

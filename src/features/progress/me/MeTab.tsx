@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Player } from '@/services/players';
+import { progressOf, type Player } from '@/services/players';
 import { hasBackend } from '@/services/server';
 import { sync, waitingGames } from '@/services/sync';
 import { Column, MenuRow, InfoCard, Picture, Problem, Spread } from '@/ui';
@@ -37,7 +37,7 @@ export function MeTab({ player, onStatistics, onJoinClass }: Props): ReactNode {
         {waiting > 0 && <InfoCard icon="cloud-upload" text={t('me.waiting', { count: waiting })} />}
         <Problem text={signedOut ? t('me.signedOut') : null} />
       </Column>
-      <BadgeGrid summary={player.ledger.summary} />
+      <BadgeGrid summary={progressOf(player)} />
     </Spread>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nextRankGoal } from '@/core';
 import { AvatarGrid, twinProblem } from '@/features/profiles';
-import { players, type Player } from '@/services/players';
+import { players, progressOf, type Player } from '@/services/players';
 import {
   Avatar,
   Card,
@@ -18,9 +18,10 @@ import {
 } from '@/ui';
 import { t } from '../strings';
 
-export function RankCard({ player: { id, profile, ledger } }: { player: Player }): ReactNode {
+export function RankCard({ player }: { player: Player }): ReactNode {
   const [editing, setEditing] = useState(false);
-  const { rank, totalCorrect, totalAnswered } = ledger.summary;
+  const { id, profile } = player;
+  const { rank, totalCorrect, totalAnswered } = progressOf(player);
   const goal = nextRankGoal(rank, totalCorrect, totalAnswered);
   const next = { rank: words(`rank.${goal?.rank ?? rank}`) };
 

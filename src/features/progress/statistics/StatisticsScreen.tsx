@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { deviceGames, players, serverGames, type Player } from '@/services/players';
+import { deviceGames, players, progressOf, serverGames, type Player } from '@/services/players';
 import { reachAsPupil } from '@/services/server';
 import { EmptyState, Screen, TitleBar } from '@/ui';
 import { t } from '../strings';
@@ -12,7 +12,7 @@ export function StatisticsScreen({
   player: Player;
   onBack: () => void;
 }): ReactNode {
-  const { summary } = player.ledger;
+  const summary = progressOf(player);
   const pupilId = player.profile.enrolment?.pupilId;
   const history = useMemo(() => {
     const onDevice = deviceGames(players, player.id);

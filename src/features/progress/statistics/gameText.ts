@@ -1,12 +1,12 @@
-import { topicLabel, type Day } from '@/core';
+import { topicLabel, type Day, type GameBasics } from '@/core';
 import type { HistoryLine } from '@/services/server';
 import { dayText } from '@/ui';
 import { t } from '../strings';
 
 /** A hop or a replay asks whatever the pupil needs, so no topic describes it. */
-export function gameName(line: HistoryLine): string {
-  const { format } = line;
-  return format === 'hop' || format === 'review' ? t(`history.${format}`) : topicLabel(line);
+export function gameName(game: GameBasics): string {
+  const { format } = game;
+  return format === 'hop' || format === 'review' ? t(`history.${format}`) : topicLabel(game);
 }
 
 export function aboutGame(line: HistoryLine, today: Day): string {

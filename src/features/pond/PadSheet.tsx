@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { factsOf, factState, factText, focusOn, lastAnswers, METHOD_ANSWERS, shownOperation, skillStars, toNextStar, type Recall, type Skill } from '@/core';
+import { Button, Card, Column, Dialog, FactChips, hues, Icon, OPERATION_HUES, OperationWell, palette, radius, Row, Section, Stars, StateLegend, Txt, useViewport } from '@/ui';
+import { t } from './strings';
+
+interface Props {
+  skill: Skill;
+  recall: Recall;
+}
+
+interface Actions {
+  onPractise: () => void;
+  onHop: () => void;
+  onClose: () => void;
+  /** A dialog to show over this one. iOS can present it only from inside. */
+  children: ReactNode;
+}
+
+/** What one pad asks, how it is going, and two ways to play it. */
+export function PadSheet({ skill, recall, onPractise, onHop, onClose, children }: Props & Actions): ReactNode {
+  const { low } = useViewport();
+  const count = toNextStar(recall, skill.id);
+  const Buttons = low ? Row : Column;
+  return (
+    <Dialog
+      title={skill.name}
+      onClose={onClose}
+      footer={
+        <Buttons gap="sm">
+          <Button grow={low} icon="play" label={t('pad.practise')} onPress={onPractise} />
+          <Button grow={low} hue="white" label={t('pad.hop')} onPress={onHop} />
+        </Buttons>
+      }
+    >
+      <Row gap="gap">
+        <OperationWell operation={shownOperation(focusOn([skill.id]))} size={48} />
+        <Txt look="small" soft grow>
+          {count === null ? t('pad.full') : t(`pad.${skill.kind}`, { count })}
+        </Txt>
+        <Stars count={skillStars(recall, skill.id)} size={26} />
+      </Row>
+      {skill.kind === 'fact' ? (
+        <>
+          <FactChips facts={factsOf(skill.id)} stateOf={(fact) => factState(recall, fact)} />
+          <StateLegend />
+        </>
+      ) : (
+        <Method skill={skill} recall={recall} />
+      )}
+      {children}
+    </Dialog>
+  );
+}
+
+function Method({ skill, recall }: Props): ReactNode {
+  const answers = lastAnswers(recall, skill.id);
+  const score = { right: answers.filter(Boolean).length, answered: answers.length };
+  return (
+    <>
+      <Card center gap="none" hue={OPERATION_HUES[shownOperation(focusOn([skill.id]))]}>
+        <Txt look="small" soft>
+          {t('pad.sample')}
+        </Txt>
+        <Txt look="figure">{factText(skill.sample)}</Txt>
+      </Card>
+      <Section title={t('pad.lastTen')} aside={answers.length > 0 ? t('pad.score', score) : t('pad.untried')}>
+        <Row aria-hidden gap="xs">
+          {Array.from({ length: METHOD_ANSWERS }, (_, place) => {
+            const right = answers[place];
+            return (
+              <Column key={place} grow center style={[styles.answer, right !== undefined && (right ? styles.right : styles.missed)]}>
+                {right !== undefined && <Icon name={right ? 'checkmark' : 'close'} size={18} />}
+              </Column>
+            );
+          })}
+        </Row>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { aspectRatio: 1, borderRadius: radius.round, backgroundColor: palette.groove },
+  right: { backgroundColor: hues.green.face },
+  missed: { backgroundColor: hues.coral.face },
+});

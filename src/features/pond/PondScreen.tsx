@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { currentSkill, skillsAt, totalStars, trickyFacts, type Level, type Skill } from '@/core';
+import { startReplay, startSkill, useStart } from '@/features/practice';
+import { progressOf, type Player } from '@/services/players';
+import { Button, Column, Dialog, palette, radius, Readout, RoundButton, Row, shadow, space, Txt, useViewport, words } from '@/ui';
+import { DressingPanel, DressingRoom, PANEL_WIDTH } from './DressingRoom';
+import { hopFrom } from './hopFrom';
+import { PadSheet } from './PadSheet';
+import { PondPath } from './PondPath';
+import { StretchCard, StretchChoices } from './StretchCard';
+import { t } from './strings';
+
+interface Props {
+  player: Player;
+  onStarted: () => void;
+  onBack: () => void;
+}
+
+export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
+  const { width, height, tablet, wide, low } = useViewport();
+  const insets = useSafeAreaInsets();
+  const { recall } = progressOf(player);
+  const current = currentSkill(recall, player.profile.startSkill);
+  const [sight, setSight] = useState({ skill: current });
+  const [level, setLevel] = useState(current.level);
+  const [open, setOpen] = useState<Skill | 'stretches' | 'wardrobe' | null>(null);
+  const { start, question } = useStart(player, onStarted);
+  const close = (): void => setOpen(null);
+
+  const [stars, tricky] = [totalStars(recall), trickyFacts(recall).length];
+  const withPanel = tablet && wide;
+  const top = Math.max(insets.top + space.xs, space.gap);
+  const bottom = Math.max(insets.bottom, space.gap);
+  const sides = { left: insets.left + space.gap, right: insets.right + space.gap };
+
+  function visit(chosen: Level): void {
+    setSight({ skill: chosen === current.level ? current : skillsAt(chosen)[0]! });
+    close();
+  }
+
+  const stretchCard = <StretchCard level={level} recall={recall} onPress={() => setOpen('stretches')} />;
+  return (
+    <View role="main" style={styles.page}>
+      <View style={styles.water}>
+        <Column gap="sm" style={[styles.controls, sides, { top }]}>
+          <Row style={styles.bar}>
+            <RoundButton icon="chevron-back" label={words('back')} onPress={onBack} />
+            <View style={styles.title}>
+              <Txt role="heading" look="title" maxFontSizeMultiplier={1.2}>
+                {t('title')}
+              </Txt>
+            </View>
+            {low && <Column grow>{stretchCard}</Column>}
+            <Readout picture="plainStar" text={String(stars)} spoken={t('stars', { count: stars })} />
+          </Row>
+          {!low && stretchCard}
+        </Column>
+        <Row style={[styles.controls, styles.bar, sides, { bottom }]}>
+          {!withPanel && <Button hue="white" picture="crown" label={t('wardrobe.title')} onPress={() => setOpen('wardrobe')} style={styles.action} />}
+          {tricky > 0 && (
+            <Button
+              hue="gold"
+              picture="puzzle"
+              grow={withPanel}
+              label={t(withPanel ? 'fix' : 'fixShort', { count: tricky })}
+              spoken={t('fix', { count: tricky })}
+              onPress={() => start(() => startReplay(player.id))}
+              style={styles.action}
+            />
+          )}
+        </Row>
+        <PondPath
+          width={withPanel ? width - PANEL_WIDTH : width}
+          height={height}
+          coverTop={top + (low ? 56 : 112)}
+          coverBottom={bottom + 60}
+          recall={recall}
+          current={current}
+          outfit={player.profile.outfitId}
+          sight={sight}
+          onOpen={setOpen}
+          onReach={setLevel}
+        />
+      </View>
+      {withPanel && <DressingPanel player={player} />}
+      {open === 'wardrobe' && (
+        <Dialog title={t('wardrobe.title')} onClose={close}>
+          <DressingRoom player={player} />
+        </Dialog>
+      )}
+      {open === 'stretches' && (
+        <Dialog title={t('stretch.all')} onClose={close}>
+          <StretchChoices level={level} recall={recall} onChoose={visit} />
+        </Dialog>
+      )}
+      {open && typeof open === 'object' ? (
+        <PadSheet
+          skill={open}
+          recall={recall}
+          onPractise={() => start(() => startSkill(player.id, open.id))}
+          onHop={() => start(() => hopFrom(player.id, open.id))}
+          onClose={close}
+        >{question}</PadSheet>
+      ) : question}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
+  water: { flex: 1 },
+  // The controls come first for a screen reader, and lie over the path for the eye.
+  controls: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
+  bar: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  action: { flexShrink: 1 },
+  title: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: palette.card,
+    ...shadow.card,
+  },
+});

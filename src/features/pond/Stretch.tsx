@@ -1,0 +1,82 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { friendsOf, LEVELS, skillStars, STRETCHES, type OutfitId, type Recall, type Skill } from '@/core';
+import { Flotsam, Friend, Frog, Motion, moves, palette, radius, River, space, Txt } from '@/ui';
+import { Pad } from './Pad';
+import { trailThrough, type PathLayout, type StretchLayout } from './pathLayout';
+import { t } from './strings';
+
+export interface PathProps {
+  recall: Recall;
+  /** The skill that the frog sits on. */
+  current: Skill;
+  outfit: OutfitId | null;
+  onOpen: (skill: Skill) => void;
+}
+
+interface Props extends PathProps {
+  path: PathLayout;
+  stretch: StretchLayout;
+}
+
+const FROG = 84;
+const FRIEND = 84;
+const FLOTSAM = 64;
+const DOT = 7;
+
+/** One stretch of the path: its name, its pads and, at the top, its friend. */
+export const Stretch = memo(function Stretch({ path, stretch, recall, current, outfit, onOpen }: Props): ReactNode {
+  const { level, top, height, sign, pads, friend, clearings } = stretch;
+  const { width, bankWidth } = path;
+  const { name, friend: animal } = STRETCHES[level];
+  const met = friendsOf(recall).includes(level);
+  const seat = pads.find(({ skill }) => skill === current);
+  return (
+    <View style={[styles.across, { top, height }]}>
+      <River level={level} above={LEVELS.find((other) => other > level)} width={width} height={height} bankWidth={bankWidth} />
+      {trailThrough([sign, ...pads, friend]).map(({ x, y }) => (
+        <View key={y} style={[styles.dot, { left: x - DOT / 2, top: y - DOT / 2 }]} />
+      ))}
+      {clearings.map(({ x, y }) => (
+        <View key={y} style={[styles.art, { left: x - FLOTSAM / 2, top: y - 10 }]}>
+          <Flotsam level={level} width={FLOTSAM} />
+        </View>
+      ))}
+      <View style={[styles.across, { top: sign.y - 18 }]}>
+        <View style={styles.sign}>
+          <Txt role="heading" aria-level={2} look="heading" maxFontSizeMultiplier={1.3}>
+            {name}
+          </Txt>
+        </View>
+      </View>
+      {pads.map((pad) => (
+        <Pad key={pad.skill.id} {...pad} stars={skillStars(recall, pad.skill.id)} current={pad === seat} onOpen={onOpen} />
+      ))}
+      <View style={[styles.across, { top: friend.y - FRIEND }]}>
+        <Friend level={level} size={FRIEND} shadow={!met} />
+        <View style={styles.sign}>
+          <Txt look="small" center maxFontSizeMultiplier={1.15}>
+            {t(met ? 'stretch.come' : 'stretch.waiting', { friend: animal })}
+          </Txt>
+        </View>
+      </View>
+      {seat && (
+        <Motion move={moves.hop} style={[styles.art, { left: seat.x - FROG / 2, top: seat.y - FROG - 8 }]}>
+          <Frog size={FROG} outfit={outfit} />
+        </Motion>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  across: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
+  art: { position: 'absolute', pointerEvents: 'none' },
+  dot: { position: 'absolute', width: DOT, height: DOT, borderRadius: DOT, backgroundColor: palette.card },
+  sign: {
+    paddingHorizontal: space.gap + 2,
+    paddingVertical: 6,
+    borderRadius: radius.md,
+    backgroundColor: palette.card,
+  },
+});
