@@ -156,7 +156,7 @@ test('a class profile comes off a device only once its games are sent', async ({
   const school = await makeClass();
   await joinClass(page, school.code, 'Lia');
   await context.setOffline(true);
-  await tap(page, 'Start', 'Skip', 'Pause', 'Quit', 'Yes, quit', 'Home', 'Switch player');
+  await tap(page, 'Add', 'Start', 'Skip', 'Pause', 'Quit', 'Yes, quit', 'Home', 'Switch player');
   await hold(page, 'Lia');
   await tap(page, ...'1985');
   await sees(page, '1 game has not been sent yet.');

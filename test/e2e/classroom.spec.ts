@@ -79,7 +79,7 @@ test('28 names pasted from a spreadsheet become pupils who all play offline', as
 
   await context.setOffline(true);
   for (const name of names) {
-    await tap(page, name, 'Start');
+    await tap(page, name, 'Add', 'Start');
     await answer(page, '1');
     await quit(page);
     await tap(page, 'Home', 'Switch player');

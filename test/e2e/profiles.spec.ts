@@ -48,7 +48,7 @@ test('the picker returns after five minutes in the background, and the game wait
   await openWith(page, { Lia: [], Omar: [], Zoë: [] });
   await expect(heading(page, 'Who is playing?')).toBeVisible();
   await look(page, 'picker');
-  await tap(page, 'Omar', 'Start');
+  await tap(page, 'Omar', 'Start', /Tadpole Shallows/);
   await answer(page, '1');
 
   for (const [away, shown] of [

@@ -94,7 +94,7 @@ test('a slow join that was left does not interrupt the next child', async ({ pag
   const held = new Promise((resolve) => page.route('**/joinClass', resolve));
   await tap(page, 'Switch player', 'Add a player', "I'm a pupil");
   await fillJoin(page, school.code, 'Omar');
-  await tap(page, "Let's go", 'Back', 'Back', 'Lia', 'Start');
+  await tap(page, "Let's go", 'Back', 'Back', 'Lia', 'Add', 'Start');
 
   await (await held).continue();
   await expect.poll(() => storedText(page)).toContain('Omar');

@@ -32,8 +32,8 @@ export async function openApp(...nicknames) {
   await wait(200);
 }
 
-export async function startGame(button = 'Start') {
-  await tap(button);
+export async function startGame(buttons = ['Add', 'Start']) {
+  await tap(...buttons);
   // Nothing is laid out in Jest, and the question waits to hear how much room it has.
   const layout = { width: 340, height: 260 };
   fireEvent(screen.UNSAFE_getByProps({ 'aria-live': 'polite' }), 'layout', {

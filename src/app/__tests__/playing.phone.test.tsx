@@ -19,7 +19,7 @@ test('a child makes a profile, sets up a round, plays it and sees their progress
   expect(screen.getByText('Łucja')).toBeOnTheScreen();
 
   await tap('Add', /^Level 2/, 'Show timer');
-  await startGame();
+  await startGame(['Start']);
   for (let number = 1; number <= 10; number++) await answer({ wrongly: number % 5 === 0 });
   expect(screen.getByTestId('score')).toHaveTextContent('8/10');
   expect(screen.getByText('High')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('a failed save is shown until it works, and the game resumes after a restar
   expect(screen.queryByText(/can't save/)).toBeNull();
 
   await openApp();
-  await startGame('Carry on');
+  await startGame(['Carry on']);
   expect(screen.getByLabelText('Question 3 of 10')).toBeOnTheScreen();
   expect(screen.getByLabelText('Streak 0')).toBeOnTheScreen();
 });
@@ -116,6 +116,6 @@ if (ANDROID) {
     await answer();
     await tap('Pause', 'Quit', 'Yes, quit');
     await pressBack();
-    expect(screen.getByText('Up next')).toBeOnTheScreen();
+    expect(screen.getByText('Daily hop')).toBeOnTheScreen();
   });
 }

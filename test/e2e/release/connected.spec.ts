@@ -21,7 +21,7 @@ test('a device-only profile makes no network request, and never loads Firebase',
   );
 
   await makeProfile(page);
-  await tap(page, 'Start');
+  await tap(page, 'Start', /Tadpole Shallows/);
   await answer(page, '101');
   await quit(page);
   await tap(page, 'Home');

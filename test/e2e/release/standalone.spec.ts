@@ -16,7 +16,7 @@ test('a build with no backend says that classes are not set up, and still practi
   await openTab(page, 'Tasks');
   await sees(page, 'Classes and accounts are not set up');
   await openTab(page, 'Play');
-  await tap(page, 'Start');
+  await tap(page, 'Add', 'Start');
   await answer(page, right(10));
   await expect(part(page, 'score')).toHaveText('10/10');
 });
