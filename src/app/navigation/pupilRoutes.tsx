@@ -1,11 +1,22 @@
 import { ChallengeScreen } from '@/features/challenge';
 import { PupilHome } from '@/features/home';
+import { FirstHopScreen, PondScreen } from '@/features/pond';
 import { GameScreen, ResultsScreen, SetupScreen } from '@/features/practice';
 import { HomePlayerScreen, JoinScreen, PickerScreen, WelcomeScreen } from '@/features/profiles';
 import { StatisticsScreen } from '@/features/progress';
 import { SettingsScreen } from '@/features/settings';
+import type { Player } from '@/services/players';
 import { forChildren, withPlayer } from './guards';
-import { backFrom, homeOf, playerIn, startAt } from './routes';
+import { backFrom, homeOf, playerIn, startAt, type RouteProps } from './routes';
+
+/** For a screen that starts a game. The game takes its place, so that Results leads back to Home. */
+function beforeGame({ navigation, player }: { navigation: RouteProps<'Setup' | 'FirstHop' | 'Pond'>['navigation']; player: Player }) {
+  return {
+    player,
+    onStarted: () => navigation.replace('Game', { playerId: player.id }),
+    onBack: backFrom(navigation),
+  };
+}
 
 export const pupilRoutes = {
   Welcome: forChildren<'Welcome'>(({ navigation }) => (
@@ -59,6 +70,8 @@ export const pupilRoutes = {
           onTab={(next) => navigation.setParams({ tab: next })}
           onSetup={(operation) => navigation.navigate('Setup', { playerId, operation })}
           onStarted={() => navigation.navigate('Game', { playerId })}
+          onFirstHop={() => navigation.navigate('FirstHop', { playerId })}
+          onPond={() => navigation.navigate('Pond', { playerId })}
           onChallenge={() => navigation.navigate('Challenge', { playerId })}
           onStatistics={() => navigation.navigate('Statistics', { playerId })}
           onJoinClass={() => navigation.navigate('Join', { playerId })}
@@ -69,15 +82,10 @@ export const pupilRoutes = {
     }),
   ),
   Setup: forChildren<'Setup'>(
-    withPlayer(({ navigation, route, player }) => (
-      <SetupScreen
-        player={player}
-        operation={route.params.operation}
-        onStarted={() => navigation.replace('Game', { playerId: player.id })}
-        onBack={backFrom(navigation)}
-      />
-    )),
+    withPlayer((props) => <SetupScreen operation={props.route.params.operation} {...beforeGame(props)} />),
   ),
+  FirstHop: forChildren<'FirstHop'>(withPlayer((props) => <FirstHopScreen {...beforeGame(props)} />)),
+  Pond: forChildren<'Pond'>(withPlayer((props) => <PondScreen {...beforeGame(props)} />)),
   Game: forChildren<'Game'>(
     withPlayer(({ navigation, player: { id: playerId } }) => (
       <GameScreen

@@ -14,7 +14,8 @@ import { memoryDisk } from '../../support/memoryDisk';
 
 /**
  * What a device stores once these children have played these games, each
- * `{ marks, operation?, level?, daysAgo? }`. The app's own storage code writes them.
+ * `{ marks, operation?, level?, daysAgo?, format?, startSkill? }`. The app's own storage code
+ * writes them.
  */
 export async function recordsOf(gamesByNickname) {
   const disk = memoryDisk();
@@ -23,10 +24,11 @@ export async function recordsOf(gamesByNickname) {
 
   for (const [place, [nickname, games]] of Object.entries(gamesByNickname).entries()) {
     const id = players.add({ nickname, avatarId: AVATAR_IDS[place % AVATAR_IDS.length] });
-    for (const [seed, { marks, daysAgo = 0, ...topic }] of games.entries()) {
+    for (const [seed, { marks, daysAgo = 0, format = 'set', startSkill, ...topic }] of games.entries()) {
       const lastSettings = { ...FIRST_SETTINGS, ...topic };
       players.changeProfile(id, { lastSettings });
-      players.startRound(id, planPractice({ ...lastSettings, length: marks.length }, seed));
+      if (startSkill) players.choose(id, { startSkill });
+      players.startRound(id, { ...planPractice({ ...lastSettings, length: marks.length }, seed), format });
       const { round } = players.find(id);
       const playedAt = Date.now() - daysAgo * DAY_MS;
       const answers = round.questions.map((asked, at) =>
