@@ -1,10 +1,11 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currentSkill, skillsAt, totalStars, trickyFacts, type Level, type Skill } from '@/core';
 import { startReplay, startSkill, useStart } from '@/features/practice';
 import { progressOf, type Player } from '@/services/players';
-import { Button, Column, Dialog, palette, radius, Readout, RoundButton, Row, shadow, space, Txt, useViewport, words } from '@/ui';
+import { Button, Column, Dialog, palette, radius, Readout, RoundButton, Row, shadow, space, STRETCH_LOOKS, Txt, useViewport, words } from '@/ui';
 import { DressingPanel, DressingRoom, PANEL_WIDTH } from './DressingRoom';
 import { hopFrom } from './hopFrom';
 import { PadSheet } from './PadSheet';
@@ -84,6 +85,7 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
           onReach={setLevel}
         />
       </View>
+      {STRETCH_LOOKS[level].night && !withPanel && <StatusBar style="light" />}
       {withPanel && <DressingPanel player={player} />}
       {open === 'wardrobe' && (
         <Dialog title={t('wardrobe.title')} onClose={close}>
