@@ -70,10 +70,15 @@ test('a missed fact comes back, and leaves after two right answers', async ({ pa
   await expect(button(page, /tricky/)).toHaveCount(0);
 });
 
-test('Home offers a step back after two hard hops, and a leap ahead after an easy one', async ({ page }) => {
+test('Home offers a step back after two hard hops, and a leap ahead after an easy one', async ({
+  page,
+}) => {
   const hop = { format: 'hop', startSkill: 'times-10', operation: 'mul', level: 4 };
   const hard = { ...hop, marks: '10010010010010010010' };
-  await openWith(page, { Lia: [{ ...hard, daysAgo: 1 }, hard], Omar: [{ ...hop, marks: right(20) }] });
+  await openWith(page, {
+    Lia: [{ ...hard, daysAgo: 1 }, hard],
+    Omar: [{ ...hop, marks: right(20) }],
+  });
   await tap(page, 'Omar');
   await look(page, 'home-leap-ahead');
   await tap(page, 'Too easy? Leap ahead!, Hop on to Otter Creek');

@@ -1,5 +1,17 @@
 import { focusOn, SKILLS } from '../../src/core';
-import { button, expect, field, figure, heading, openTab, part, radio, sees, tap, test } from './support/device';
+import {
+  button,
+  expect,
+  field,
+  figure,
+  heading,
+  openTab,
+  part,
+  radio,
+  sees,
+  tap,
+  test,
+} from './support/device';
 import { look } from './support/look';
 import { answer, makeProfile, moveOn, readQuestion, right } from './support/playing';
 import { freshName, signIn } from './support/school';
@@ -26,15 +38,26 @@ async function typeAnswers(page, marks) {
 }
 
 async function readMap(page) {
-  const rows = [await part(page, 'facts-known').textContent(), await part(page, 'place').textContent(), await part(page, 'help').textContent()];
+  const rows = [
+    await part(page, 'facts-known').textContent(),
+    await part(page, 'place').textContent(),
+    await part(page, 'help').textContent(),
+  ];
   for (const operation of ['Add', 'Subtract', 'Multiply', 'Divide']) {
     await radio(page, `${operation} facts`).check();
-    rows.push(...(await part(page, 'fact-map').getByRole('img').evaluateAll((all) => all.map((row) => row.ariaLabel))));
+    rows.push(
+      ...(await part(page, 'fact-map')
+        .getByRole('img')
+        .evaluateAll((all) => all.map((row) => row.ariaLabel))),
+    );
   }
   return rows;
 }
 
-test("over several days a missed fact becomes known, and the parent's report agrees", async ({ page, newDevice }) => {
+test("over several days a missed fact becomes known, and the parent's report agrees", async ({
+  page,
+  newDevice,
+}) => {
   const parent = freshName('Parent');
   const phone = await newDevice();
   await page.goto('/');
@@ -136,16 +159,20 @@ test('My pond opens at the frog, shows each pad, and dresses the frog', async ({
   await look(page, 'pond-falls');
 
   await tap(page, /^Dividing by 7/, 'Practise this');
-  expect(await answer(page, '11')).toMatchObject([{ sign: '÷', b: 7 }, { sign: '÷', b: 7 }]);
+  expect(await answer(page, '11')).toMatchObject([
+    { sign: '÷', b: 7 },
+    { sign: '÷', b: 7 },
+  ]);
   await readQuestion(page);
   await page.reload();
   await expect(figure(page, /^Your frog. Party hat/)).toBeVisible();
   await look(page, 'home-carry-on');
 
   // A saved game is never ended without a word.
-  await tap(page, 'My pond', /^9 times table/, 'Hop on from here');
+  await tap(page, 'My pond', /^9 times table/);
+  await sees(page, /saved game/);
   await look(page, 'pad-saved-game');
-  await tap(page, 'Start new game');
+  await tap(page, 'Hop on from here');
   await sees(page, `1 of ${HOP}`);
 });
 

@@ -10,7 +10,13 @@ import { forChildren, withPlayer } from './guards';
 import { backFrom, homeOf, playerIn, startAt, type RouteProps } from './routes';
 
 /** For a screen that starts a game. The game takes its place, so that Results leads back to Home. */
-function beforeGame({ navigation, player }: { navigation: RouteProps<'Setup' | 'FirstHop' | 'Pond'>['navigation']; player: Player }) {
+function beforeGame({
+  navigation,
+  player,
+}: {
+  navigation: RouteProps<'Setup' | 'FirstHop' | 'Pond'>['navigation'];
+  player: Player;
+}) {
   return {
     player,
     onStarted: () => navigation.replace('Game', { playerId: player.id }),
@@ -82,9 +88,13 @@ export const pupilRoutes = {
     }),
   ),
   Setup: forChildren<'Setup'>(
-    withPlayer((props) => <SetupScreen operation={props.route.params.operation} {...beforeGame(props)} />),
+    withPlayer((props) => (
+      <SetupScreen operation={props.route.params.operation} {...beforeGame(props)} />
+    )),
   ),
-  FirstHop: forChildren<'FirstHop'>(withPlayer((props) => <FirstHopScreen {...beforeGame(props)} />)),
+  FirstHop: forChildren<'FirstHop'>(
+    withPlayer((props) => <FirstHopScreen {...beforeGame(props)} />),
+  ),
   Pond: forChildren<'Pond'>(withPlayer((props) => <PondScreen {...beforeGame(props)} />)),
   Game: forChildren<'Game'>(
     withPlayer(({ navigation, player: { id: playerId } }) => (

@@ -14,7 +14,7 @@ export function CountDot({ count, picture, style }: Props): ReactNode {
   if (count === 0) return null;
   return (
     <Row center gap="none" style={[styles.dot, style]}>
-{picture && <Picture name={picture} size={15} />}
+      {picture && <Picture name={picture} size={15} />}
       <Txt look="tag" zoom={1}>
         {count}
       </Txt>

@@ -1,10 +1,37 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { focusOn, hopWeek, shownOperation, skillById, skillStars, stretchName, type HopAdvice, type Skill, type SkillId } from '@/core';
+import {
+  focusOn,
+  hopWeek,
+  shownOperation,
+  skillById,
+  skillStars,
+  stretchName,
+  type HopAdvice,
+  type Skill,
+  type SkillId,
+} from '@/core';
 import { hopFrom } from '@/features/pond';
 import { startHop } from '@/features/practice';
 import { progressOf } from '@/services/players';
-import { Button, Column, Friend, Frog, MenuRow, OperationWell, PictureWell, Row, Stars, STRETCH_LOOKS, Txt, useToday, useViewport, WeekRow, Well, words } from '@/ui';
+import {
+  Button,
+  Column,
+  Friend,
+  Frog,
+  MenuRow,
+  OperationWell,
+  PictureWell,
+  Row,
+  Stars,
+  STRETCH_LOOKS,
+  Txt,
+  useToday,
+  useViewport,
+  WeekRow,
+  Well,
+  words,
+} from '@/ui';
 import type { PlayActions } from './playActions';
 import { t } from './strings';
 
@@ -18,7 +45,15 @@ interface Props extends PlayActions {
 }
 
 /** The Daily hop, as Up next offers it. */
-export function HopOffer({ player, skill, done, advice, withFrog, onStarted, onFirstHop }: Props): ReactNode {
+export function HopOffer({
+  player,
+  skill,
+  done,
+  advice,
+  withFrog,
+  onStarted,
+  onFirstHop,
+}: Props): ReactNode {
   const { tablet, tight, low } = useViewport();
   const today = useToday();
   const { startSkill, outfitId } = player.profile;
@@ -54,7 +89,9 @@ export function HopOffer({ player, skill, done, advice, withFrog, onStarted, onF
             <Txt look="small" soft>
               {done ? t('hop.another', { skill: about }) : about}
             </Txt>
-            {startSkill && <Stars count={skillStars(summary.recall, skill.id)} size={tablet ? 26 : 20} />}
+            {startSkill && (
+              <Stars count={skillStars(summary.recall, skill.id)} size={tablet ? 26 : 20} />
+            )}
           </Row>
         </Column>
       </Row>

@@ -14,9 +14,7 @@ export function PlayTab({
   ...actions
 }: PlayActions & { due: PupilTask[]; onTasks: () => void }): ReactNode {
   const { wide, sideways } = useViewport();
-  const upNext = (
-    <UpNextCard task={due.find(isKnownTopic) ?? null} {...actions} />
-  );
+  const upNext = <UpNextCard task={due.find(isKnownTopic) ?? null} {...actions} />;
   const tasks = due.length > 0 && (
     <MenuRow
       hue="gold"

@@ -25,12 +25,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function PlayerBar({
-  player,
-  onSwitch,
-  onSettings,
-  children,
-}: Props): ReactNode {
+export function PlayerBar({ player, onSwitch, onSettings, children }: Props): ReactNode {
   const { width, tablet, largeText } = useViewport();
   const { profile } = player;
   const { rank, bestStreak: best } = progressOf(player);

@@ -35,7 +35,13 @@ export function PracticeTiles({ player, onSetup, onPond }: PlayActions): ReactNo
     onPress: () => void,
     count = 0,
   ): ReactNode => (
-    <Tappable key={label} aria-label={label} accessibilityHint={count > 0 ? t('tricky', { count }) : undefined} onPress={onPress} style={[surfaces.card, styles.tile]}>
+    <Tappable
+      key={label}
+      aria-label={label}
+      accessibilityHint={count > 0 ? t('tricky', { count }) : undefined}
+      onPress={onPress}
+      style={[surfaces.card, styles.tile]}
+    >
       <Column
         center
         style={[styles.well, { minHeight: signSize * 1.2, backgroundColor: hues[hue].tint }]}

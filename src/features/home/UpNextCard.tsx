@@ -7,13 +7,27 @@ import { startTask } from '@/features/practice';
 import { gameName } from '@/features/progress';
 import type { PupilTask } from '@/features/tasks';
 import { progressOf } from '@/services/players';
-import { Button, Card, Column, OperationWell, Row, space, Txt, useToday, useViewport, words } from '@/ui';
+import {
+  Button,
+  Card,
+  Column,
+  OperationWell,
+  Row,
+  space,
+  Txt,
+  useToday,
+  useViewport,
+  words,
+} from '@/ui';
 import { HopOffer } from './HopOffer';
 import type { PlayActions } from './playActions';
 import { t } from './strings';
 
 /** A saved game comes first here, so nothing that this card starts can end one. */
-export function UpNextCard({ task, ...actions }: PlayActions & { task: PupilTask | null }): ReactNode {
+export function UpNextCard({
+  task,
+  ...actions
+}: PlayActions & { task: PupilTask | null }): ReactNode {
   const { player, onStarted } = actions;
   const { tablet, low, height } = useViewport();
   const insets = useSafeAreaInsets();
@@ -28,7 +42,11 @@ export function UpNextCard({ task, ...actions }: PlayActions & { task: PupilTask
   const withScene = tablet || height - insets.top - insets.bottom >= 640;
 
   return (
-    <Card testID="up-next" gap={tablet ? 'md' : 'sm'} style={[styles.tall, !tablet && styles.snug, !withScene && !low && styles.short]}>
+    <Card
+      testID="up-next"
+      gap={tablet ? 'md' : 'sm'}
+      style={[styles.tall, !tablet && styles.snug, !withScene && !low && styles.short]}
+    >
       {withScene && <FrogAtHome player={player} minHeight={tablet ? 190 : 108} />}
       {next.kind === 'hop' && <HopOffer {...next} {...actions} withFrog={!withScene} />}
       {next.kind === 'resume' && (
@@ -36,15 +54,28 @@ export function UpNextCard({ task, ...actions }: PlayActions & { task: PupilTask
           <Heading
             topic={next.round}
             title={next.round.taskTitle ?? gameName(next.round)}
-            why={t('upNext.resume', { number: Math.min(next.round.answers.length + 1, roundLength(next.round)) })}
+            why={t('upNext.resume', {
+              number: Math.min(next.round.answers.length + 1, roundLength(next.round)),
+            })}
           />
           <Button icon="play" label={t('upNext.carryOn')} onPress={onStarted} />
         </>
       )}
       {next.kind === 'task' && (
         <>
-          <Heading topic={next.task} title={next.task.title} why={t('upNext.task', { due: next.task.due })} />
-          <Button icon="play" label={words('start')} onPress={() => { startTask(player.id, next.task); onStarted(); }} />
+          <Heading
+            topic={next.task}
+            title={next.task.title}
+            why={t('upNext.task', { due: next.task.due })}
+          />
+          <Button
+            icon="play"
+            label={words('start')}
+            onPress={() => {
+              startTask(player.id, next.task);
+              onStarted();
+            }}
+          />
         </>
       )}
     </Card>

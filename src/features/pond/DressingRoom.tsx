@@ -26,10 +26,18 @@ export function DressingRoom({ player }: { player: Player }): ReactNode {
 }
 
 /** A tablet has room to keep the dressing room open beside the path. */
-export const DressingPanel = memo(function DressingPanel({ player }: { player: Player }): ReactNode {
+export const DressingPanel = memo(function DressingPanel({
+  player,
+}: {
+  player: Player;
+}): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <ScrollView tabIndex={0} style={[styles.panel, { marginTop: top, marginBottom: bottom }]} contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={0}
+      style={[styles.panel, { marginTop: top, marginBottom: bottom }]}
+      contentContainerStyle={styles.content}
+    >
       <Txt role="heading" aria-level={2} look="title" center style={styles.title}>
         {t('wardrobe.title')}
       </Txt>

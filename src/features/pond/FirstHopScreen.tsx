@@ -1,9 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { factText, LEVELS, skillById, skillsAt, stretchName, type Level, type SkillId } from '@/core';
+import {
+  factText,
+  LEVELS,
+  skillById,
+  skillsAt,
+  stretchName,
+  type Level,
+  type SkillId,
+} from '@/core';
 import { useStart } from '@/features/practice';
 import type { Player } from '@/services/players';
-import { Column, Friend, Frog, PondScenery, radius, Screen, space, surfaces, Tappable, Tiles, TitleBar, Txt, Row, useViewport } from '@/ui';
+import {
+  Column,
+  Friend,
+  Frog,
+  PondScenery,
+  radius,
+  Screen,
+  space,
+  surfaces,
+  Tappable,
+  Tiles,
+  TitleBar,
+  Txt,
+  Row,
+  useViewport,
+} from '@/ui';
 import { hopFrom } from './hopFrom';
 import { t } from './strings';
 
@@ -43,7 +66,12 @@ export function FirstHopScreen({ player, onStarted, onBack }: Props): ReactNode 
         {LEVELS.map((level) => {
           const [sum, name] = [factText(skillById(TYPICAL[level]).sample), stretchName(level)];
           return (
-            <Tappable key={level} aria-label={`${sum}, ${name}`} onPress={() => start(() => hopFrom(player.id, skillsAt(level)[0]!.id))} style={[surfaces.card, styles.tile]}>
+            <Tappable
+              key={level}
+              aria-label={`${sum}, ${name}`}
+              onPress={() => start(() => hopFrom(player.id, skillsAt(level)[0]!.id))}
+              style={[surfaces.card, styles.tile]}
+            >
               <Column style={[styles.scene, { minHeight: friendSize + space.xs }]}>
                 <PondScenery level={level} horizon="62%" zoom={friendSize / 130} />
                 <Friend level={level} size={friendSize} />

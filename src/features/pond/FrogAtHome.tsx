@@ -2,7 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { currentSkill, friendsOf } from '@/core';
 import { progressOf, type Player } from '@/services/players';
-import { Friend, friendName, FrogOnPad, Motion, moves, outfitName, PondScenery, radius, useBox } from '@/ui';
+import {
+  Friend,
+  friendName,
+  FrogOnPad,
+  Motion,
+  moves,
+  outfitName,
+  PondScenery,
+  radius,
+  useBox,
+} from '@/ui';
 import { t } from './strings';
 
 /** Where each friend sits, in the order that they come: how far out from the frog, and how high. */
@@ -16,7 +26,13 @@ const SEATS = [
 ];
 
 /** A child's frog in its outfit, in its stretch, with the friends who have come. It fills the room given. */
-export function FrogAtHome({ player, minHeight }: { player: Player; minHeight: number }): ReactNode {
+export function FrogAtHome({
+  player,
+  minHeight,
+}: {
+  player: Player;
+  minHeight: number;
+}): ReactNode {
   const [box, onLayout] = useBox();
   const { width, height } = box ?? { width: 320, height: minHeight };
   const { profile } = player;
@@ -33,14 +49,31 @@ export function FrogAtHome({ player, minHeight }: { player: Player; minHeight: n
   const floor = Math.max(0, (height - frog * 1.2) * 0.3);
 
   return (
-    <View accessible role="img" aria-label={spoken.filter(Boolean).join('. ')} onLayout={onLayout} style={[styles.scene, { minHeight }]}>
-      <PondScenery level={currentSkill(recall, profile.startSkill).level} horizon="60%" zoom={Math.min(1.1, height / 170)} />
+    <View
+      accessible
+      role="img"
+      aria-label={spoken.filter(Boolean).join('. ')}
+      onLayout={onLayout}
+      style={[styles.scene, { minHeight }]}
+    >
+      <PondScenery
+        level={currentSkill(recall, profile.startSkill).level}
+        horizon="60%"
+        zoom={Math.min(1.1, height / 170)}
+      />
       {friends.map((level, place) => {
         const { out, up } = SEATS[place]!;
         const left = width / 2 + Math.sign(out) * frog * 0.4 + out * beside - friend / 2;
         // The pictures face left, so those on the left are turned towards the frog.
         return (
-          <View key={level} style={[styles.placed, { left, bottom: floor + up * friend * 2 }, out < 0 && styles.turned]}>
+          <View
+            key={level}
+            style={[
+              styles.placed,
+              { left, bottom: floor + up * friend * 2 },
+              out < 0 && styles.turned,
+            ]}
+          >
             <Friend level={level} size={friend} />
           </View>
         );

@@ -43,8 +43,22 @@ export const Pad = memo(function Pad({ skill, x, y, stars, current, onOpen }: Pr
 
 const styles = StyleSheet.create({
   pad: { position: 'absolute', width: PAD.width, height: PAD.height, alignItems: 'center' },
-  face: { position: 'absolute', top: 0, left: 0, right: 6, height: 44, alignItems: 'center', justifyContent: 'center' },
-  lily: { position: 'absolute', right: 0, bottom: PAD.height - 22, width: 44, alignItems: 'center' },
+  face: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 6,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  lily: {
+    position: 'absolute',
+    right: 0,
+    bottom: PAD.height - 22,
+    width: 44,
+    alignItems: 'center',
+  },
   stars: {
     marginTop: -2,
     paddingHorizontal: 7,

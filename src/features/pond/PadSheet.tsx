@@ -1,36 +1,79 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { factsOf, factState, factText, focusOn, lastAnswers, METHOD_ANSWERS, shownOperation, skillStars, toNextStar, type Recall, type Skill } from '@/core';
-import { Button, Card, Column, Dialog, FactChips, hues, Icon, OPERATION_HUES, OperationWell, palette, radius, Row, Section, Stars, StateLegend, Txt, useViewport } from '@/ui';
+import {
+  factsOf,
+  factState,
+  factText,
+  focusOn,
+  lastAnswers,
+  METHOD_ANSWERS,
+  shownOperation,
+  skillStars,
+  toNextStar,
+  type Recall,
+  type Skill,
+  type SkillId,
+} from '@/core';
+import { SavedGameNotice, startSkill } from '@/features/practice';
+import { progressOf, type Player } from '@/services/players';
+import {
+  Button,
+  Card,
+  Column,
+  Dialog,
+  FactChips,
+  hues,
+  Icon,
+  OPERATION_HUES,
+  OperationWell,
+  palette,
+  radius,
+  Row,
+  Section,
+  Stars,
+  StateLegend,
+  Txt,
+  useViewport,
+} from '@/ui';
+import { hopFrom } from './hopFrom';
 import { t } from './strings';
 
 interface Props {
+  player: Player;
   skill: Skill;
-  recall: Recall;
-}
-
-interface Actions {
-  onPractise: () => void;
-  onHop: () => void;
+  onStarted: () => void;
   onClose: () => void;
-  /** A dialog to show over this one. iOS can present it only from inside. */
-  children: ReactNode;
 }
 
 /** What one pad asks, how it is going, and two ways to play it. */
-export function PadSheet({ skill, recall, onPractise, onHop, onClose, children }: Props & Actions): ReactNode {
+export function PadSheet({ player, skill, onStarted, onClose }: Props): ReactNode {
   const { low } = useViewport();
+  const { recall } = progressOf(player);
   const count = toNextStar(recall, skill.id);
   const Buttons = low ? Row : Column;
+
+  function play(start: (playerId: string, skill: SkillId) => void): void {
+    start(player.id, skill.id);
+    onStarted();
+  }
+
   return (
     <Dialog
       title={skill.name}
       onClose={onClose}
       footer={
-        <Buttons gap="sm">
-          <Button grow={low} icon="play" label={t('pad.practise')} onPress={onPractise} />
-          <Button grow={low} hue="white" label={t('pad.hop')} onPress={onHop} />
-        </Buttons>
+        <>
+          <SavedGameNotice player={player} />
+          <Buttons gap="sm">
+            <Button
+              grow={low}
+              icon="play"
+              label={t('pad.practise')}
+              onPress={() => play(startSkill)}
+            />
+            <Button grow={low} hue="white" label={t('pad.hop')} onPress={() => play(hopFrom)} />
+          </Buttons>
+        </>
       }
     >
       <Row gap="gap">
@@ -48,12 +91,11 @@ export function PadSheet({ skill, recall, onPractise, onHop, onClose, children }
       ) : (
         <Method skill={skill} recall={recall} />
       )}
-      {children}
     </Dialog>
   );
 }
 
-function Method({ skill, recall }: Props): ReactNode {
+function Method({ skill, recall }: { skill: Skill; recall: Recall }): ReactNode {
   const answers = lastAnswers(recall, skill.id);
   const score = { right: answers.filter(Boolean).length, answered: answers.length };
   return (
@@ -64,12 +106,23 @@ function Method({ skill, recall }: Props): ReactNode {
         </Txt>
         <Txt look="figure">{factText(skill.sample)}</Txt>
       </Card>
-      <Section title={t('pad.lastTen')} aside={answers.length > 0 ? t('pad.score', score) : t('pad.untried')}>
+      <Section
+        title={t('pad.lastTen')}
+        aside={answers.length > 0 ? t('pad.score', score) : t('pad.untried')}
+      >
         <Row aria-hidden gap="xs">
           {Array.from({ length: METHOD_ANSWERS }, (_, place) => {
             const right = answers[place];
             return (
-              <Column key={place} grow center style={[styles.answer, right !== undefined && (right ? styles.right : styles.missed)]}>
+              <Column
+                key={place}
+                grow
+                center
+                style={[
+                  styles.answer,
+                  right !== undefined && (right ? styles.right : styles.missed),
+                ]}
+              >
                 {right !== undefined && <Icon name={right ? 'checkmark' : 'close'} size={18} />}
               </Column>
             );

@@ -15,7 +15,15 @@ interface Props extends PathProps, Box {
 }
 
 /** The whole path. It is drawn once, so that scrolling has nothing to do but move it. */
-export const PondPath = memo(function PondPath({ width, height, coverTop, coverBottom, sight, onReach, ...shared }: Props): ReactNode {
+export const PondPath = memo(function PondPath({
+  width,
+  height,
+  coverTop,
+  coverBottom,
+  sight,
+  onReach,
+  ...shared
+}: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const path = useMemo(
     () => layOutPath(width, { top: coverTop, bottom: coverBottom }),
@@ -40,7 +48,9 @@ export const PondPath = memo(function PondPath({ width, height, coverTop, coverB
       onScroll={({ nativeEvent }) => onReach(levelAt(path, nativeEvent.contentOffset.y + eyeLine))}
     >
       {path.stretches
-        .filter((stretch) => whole || (stretch.top < y + height && stretch.top + stretch.height > y))
+        .filter(
+          (stretch) => whole || (stretch.top < y + height && stretch.top + stretch.height > y),
+        )
         .map((stretch) => (
           <Stretch key={stretch.level} path={path} stretch={stretch} {...shared} />
         ))}

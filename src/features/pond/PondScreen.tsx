@@ -3,11 +3,25 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currentSkill, skillsAt, totalStars, trickyFacts, type Level, type Skill } from '@/core';
-import { startReplay, startSkill, useStart } from '@/features/practice';
+import { startReplay, useStart } from '@/features/practice';
 import { progressOf, type Player } from '@/services/players';
-import { Button, Column, Dialog, palette, radius, Readout, RoundButton, Row, shadow, space, STRETCH_LOOKS, Txt, useViewport, words } from '@/ui';
+import {
+  Button,
+  Column,
+  Dialog,
+  palette,
+  radius,
+  Readout,
+  RoundButton,
+  Row,
+  shadow,
+  space,
+  STRETCH_LOOKS,
+  Txt,
+  useViewport,
+  words,
+} from '@/ui';
 import { DressingPanel, DressingRoom, PANEL_WIDTH } from './DressingRoom';
-import { hopFrom } from './hopFrom';
 import { PadSheet } from './PadSheet';
 import { PondPath } from './PondPath';
 import { StretchCard, StretchChoices } from './StretchCard';
@@ -41,7 +55,9 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
     close();
   }
 
-  const stretchCard = <StretchCard level={level} recall={recall} onPress={() => setOpen('stretches')} />;
+  const stretchCard = (
+    <StretchCard level={level} recall={recall} onPress={() => setOpen('stretches')} />
+  );
   return (
     <View role="main" style={styles.page}>
       <View style={styles.water}>
@@ -54,12 +70,24 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
               </Txt>
             </View>
             {low && <Column grow>{stretchCard}</Column>}
-            <Readout picture="plainStar" text={String(stars)} spoken={t('stars', { count: stars })} />
+            <Readout
+              picture="plainStar"
+              text={String(stars)}
+              spoken={t('stars', { count: stars })}
+            />
           </Row>
           {!low && stretchCard}
         </Column>
         <Row style={[styles.controls, styles.bar, sides, { bottom }]}>
-          {!withPanel && <Button hue="white" picture="crown" label={t('wardrobe.title')} onPress={() => setOpen('wardrobe')} style={styles.action} />}
+          {!withPanel && (
+            <Button
+              hue="white"
+              picture="crown"
+              label={t('wardrobe.title')}
+              onPress={() => setOpen('wardrobe')}
+              style={styles.action}
+            />
+          )}
           {tricky > 0 && (
             <Button
               hue="gold"
@@ -97,15 +125,10 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
           <StretchChoices level={level} recall={recall} onChoose={visit} />
         </Dialog>
       )}
-      {open && typeof open === 'object' ? (
-        <PadSheet
-          skill={open}
-          recall={recall}
-          onPractise={() => start(() => startSkill(player.id, open.id))}
-          onHop={() => start(() => hopFrom(player.id, open.id))}
-          onClose={close}
-        >{question}</PadSheet>
-      ) : question}
+      {open && typeof open === 'object' && (
+        <PadSheet player={player} skill={open} onStarted={onStarted} onClose={close} />
+      )}
+      {question}
     </View>
   );
 }

@@ -1,6 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { friendsOf, LEVELS, skillStars, STRETCHES, type OutfitId, type Recall, type Skill } from '@/core';
+import {
+  friendsOf,
+  LEVELS,
+  skillStars,
+  STRETCHES,
+  type OutfitId,
+  type Recall,
+  type Skill,
+} from '@/core';
 import { Flotsam, Friend, Frog, Motion, moves, palette, radius, River, space, Txt } from '@/ui';
 import { Pad } from './Pad';
 import { trailThrough, type PathLayout, type StretchLayout } from './pathLayout';
@@ -25,7 +33,14 @@ const FLOTSAM = 64;
 const DOT = 7;
 
 /** One stretch of the path: its name, its pads and, at the top, its friend. */
-export const Stretch = memo(function Stretch({ path, stretch, recall, current, outfit, onOpen }: Props): ReactNode {
+export const Stretch = memo(function Stretch({
+  path,
+  stretch,
+  recall,
+  current,
+  outfit,
+  onOpen,
+}: Props): ReactNode {
   const { level, top, height, sign, pads, friend, clearings } = stretch;
   const { width, bankWidth } = path;
   const { name, friend: animal } = STRETCHES[level];
@@ -33,7 +48,13 @@ export const Stretch = memo(function Stretch({ path, stretch, recall, current, o
   const seat = pads.find(({ skill }) => skill === current);
   return (
     <View style={[styles.across, { top, height }]}>
-      <River level={level} above={LEVELS.find((other) => other > level)} width={width} height={height} bankWidth={bankWidth} />
+      <River
+        level={level}
+        above={LEVELS.find((other) => other > level)}
+        width={width}
+        height={height}
+        bankWidth={bankWidth}
+      />
       {trailThrough([sign, ...pads, friend]).map(({ x, y }) => (
         <View key={y} style={[styles.dot, { left: x - DOT / 2, top: y - DOT / 2 }]} />
       ))}
@@ -50,7 +71,13 @@ export const Stretch = memo(function Stretch({ path, stretch, recall, current, o
         </View>
       </View>
       {pads.map((pad) => (
-        <Pad key={pad.skill.id} {...pad} stars={skillStars(recall, pad.skill.id)} current={pad === seat} onOpen={onOpen} />
+        <Pad
+          key={pad.skill.id}
+          {...pad}
+          stars={skillStars(recall, pad.skill.id)}
+          current={pad === seat}
+          onOpen={onOpen}
+        />
       ))}
       <View style={[styles.across, { top: friend.y - FRIEND }]}>
         <Friend level={level} size={FRIEND} shadow={!met} />
@@ -61,7 +88,10 @@ export const Stretch = memo(function Stretch({ path, stretch, recall, current, o
         </View>
       </View>
       {seat && (
-        <Motion move={moves.hop} style={[styles.art, { left: seat.x - FROG / 2, top: seat.y - FROG - 8 }]}>
+        <Motion
+          move={moves.hop}
+          style={[styles.art, { left: seat.x - FROG / 2, top: seat.y - FROG - 8 }]}
+        >
           <Frog size={FROG} outfit={outfit} />
         </Motion>
       )}
@@ -72,7 +102,13 @@ export const Stretch = memo(function Stretch({ path, stretch, recall, current, o
 const styles = StyleSheet.create({
   across: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
   art: { position: 'absolute', pointerEvents: 'none' },
-  dot: { position: 'absolute', width: DOT, height: DOT, borderRadius: DOT, backgroundColor: palette.card },
+  dot: {
+    position: 'absolute',
+    width: DOT,
+    height: DOT,
+    borderRadius: DOT,
+    backgroundColor: palette.card,
+  },
   sign: {
     paddingHorizontal: space.gap + 2,
     paddingVertical: 6,

@@ -1,7 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isPassed, LEVELS, skillsAt, stretchName, type Level, type Recall } from '@/core';
-import { Choice, Column, Friend, Meter, radius, space, STRETCH_LOOKS, surfaces, Tappable, Tiles, Txt, Well } from '@/ui';
+import {
+  Choice,
+  Column,
+  Friend,
+  Meter,
+  radius,
+  space,
+  STRETCH_LOOKS,
+  surfaces,
+  Tappable,
+  Tiles,
+  Txt,
+  Well,
+} from '@/ui';
 import { t } from './strings';
 
 interface Props {
@@ -15,11 +28,19 @@ function progressAt(recall: Recall, level: Level): { passed: number; pads: numbe
 }
 
 /** The stretch that is in view, and how much of it is passed. */
-export function StretchCard({ level, recall, onPress }: Props & { onPress: () => void }): ReactNode {
+export function StretchCard({
+  level,
+  recall,
+  onPress,
+}: Props & { onPress: () => void }): ReactNode {
   const progress = progressAt(recall, level);
   const [name, passed] = [stretchName(level), t('stretch.passed', progress)];
   return (
-    <Tappable aria-label={`${name}, ${passed}. ${t('stretch.all')}`} onPress={onPress} style={[surfaces.card, styles.card]}>
+    <Tappable
+      aria-label={`${name}, ${passed}. ${t('stretch.all')}`}
+      onPress={onPress}
+      style={[surfaces.card, styles.card]}
+    >
       <Well hue={STRETCH_LOOKS[level].hue} size={40}>
         <Txt look="name" zoom={1}>
           {level}
@@ -41,14 +62,24 @@ export function StretchCard({ level, recall, onPress }: Props & { onPress: () =>
 }
 
 /** All six, to jump along the path. */
-export function StretchChoices({ level, recall, onChoose }: Props & { onChoose: (level: Level) => void }): ReactNode {
+export function StretchChoices({
+  level,
+  recall,
+  onChoose,
+}: Props & { onChoose: (level: Level) => void }): ReactNode {
   return (
     <Tiles columns={2} gap="sm" role="radiogroup" aria-label={t('stretch.all')}>
       {LEVELS.map((each) => {
         const progress = progressAt(recall, each);
         const passed = t('stretch.passed', progress);
         return (
-          <Choice key={each} label={`${stretchName(each)}, ${passed}`} hue={STRETCH_LOOKS[each].hue} chosen={each === level} onChoose={() => onChoose(each)}>
+          <Choice
+            key={each}
+            label={`${stretchName(each)}, ${passed}`}
+            hue={STRETCH_LOOKS[each].hue}
+            chosen={each === level}
+            onChoose={() => onChoose(each)}
+          >
             <Friend level={each} size={52} shadow={progress.passed < progress.pads} />
             <Txt look="heading" center>
               {stretchName(each)}

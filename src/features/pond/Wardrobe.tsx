@@ -1,7 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OUTFITS, type OutfitId } from '@/core';
-import { Choice, Column, Frog, HAT_ROOM, Icon, outfitName, palette, radius, Row, space, Star, Tiles, Txt, useViewport } from '@/ui';
+import {
+  Choice,
+  Column,
+  Frog,
+  HAT_ROOM,
+  Icon,
+  outfitName,
+  palette,
+  radius,
+  Row,
+  space,
+  Star,
+  Tiles,
+  Txt,
+  useViewport,
+} from '@/ui';
 import { t } from './strings';
 
 interface Props {
@@ -21,11 +36,26 @@ export function Wardrobe({ stars, worn, onWear }: Props): ReactNode {
       <Tiles columns={4} gap="sm" role="group" aria-label={t('wardrobe.title')}>
         {OUTFITS.map(({ id, stars: count }) =>
           count <= stars ? (
-            <Choice key={id} role="checkbox" label={outfitName(id)} chosen={id === worn} onChoose={() => onWear(id === worn ? null : id)} style={room}>
+            <Choice
+              key={id}
+              role="checkbox"
+              label={outfitName(id)}
+              chosen={id === worn}
+              onChoose={() => onWear(id === worn ? null : id)}
+              style={room}
+            >
               <Frog size={size} outfit={id} />
             </Choice>
           ) : (
-            <Column key={id} accessible role="img" aria-label={t('wardrobe.locked', { outfit: outfitName(id), count })} gap="none" center style={[styles.locked, room]}>
+            <Column
+              key={id}
+              accessible
+              role="img"
+              aria-label={t('wardrobe.locked', { outfit: outfitName(id), count })}
+              gap="none"
+              center
+              style={[styles.locked, room]}
+            >
               <View style={styles.faint}>
                 <Frog size={size} outfit={id} />
               </View>
@@ -51,6 +81,12 @@ export function Wardrobe({ stars, worn, onWear }: Props): ReactNode {
 const styles = StyleSheet.create({
   locked: { flexGrow: 1, paddingBottom: 6, borderRadius: radius.md, backgroundColor: palette.sand },
   faint: { opacity: 0.5 },
-  price: { marginTop: -12, paddingHorizontal: 5, paddingVertical: 1, borderRadius: radius.round, backgroundColor: palette.card },
+  price: {
+    marginTop: -12,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radius.round,
+    backgroundColor: palette.card,
+  },
   count: { marginHorizontal: 2 },
 });

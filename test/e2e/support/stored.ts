@@ -24,11 +24,17 @@ export async function recordsOf(gamesByNickname) {
 
   for (const [place, [nickname, games]] of Object.entries(gamesByNickname).entries()) {
     const id = players.add({ nickname, avatarId: AVATAR_IDS[place % AVATAR_IDS.length] });
-    for (const [seed, { marks, daysAgo = 0, format = 'set', startSkill, ...topic }] of games.entries()) {
+    for (const [
+      seed,
+      { marks, daysAgo = 0, format = 'set', startSkill, ...topic },
+    ] of games.entries()) {
       const lastSettings = { ...FIRST_SETTINGS, ...topic };
       players.changeProfile(id, { lastSettings });
       if (startSkill) players.choose(id, { startSkill });
-      players.startRound(id, { ...planPractice({ ...lastSettings, length: marks.length }, seed), format });
+      players.startRound(id, {
+        ...planPractice({ ...lastSettings, length: marks.length }, seed),
+        format,
+      });
       const { round } = players.find(id);
       const playedAt = Date.now() - daysAgo * DAY_MS;
       const answers = round.questions.map((asked, at) =>

@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { currentSkill, factCount, factState, knownCount, trickyFacts, type Op, type Recall } from '@/core';
+import {
+  currentSkill,
+  factCount,
+  factState,
+  knownCount,
+  trickyFacts,
+  type Op,
+  type Recall,
+} from '@/core';
 import { Card, FactMap, hues, radius, Section, space, Txt } from '@/ui';
 import { unbroken } from './HelpCard';
 import type { Learner } from './learner';
@@ -13,7 +21,10 @@ export function FactMapCard({ recall, learner }: { recall: Recall; learner: Lear
   return (
     <Card>
       <Section title={t('map.title')}>
-        <FactMap opening={currentSkill(recall, learner.startSkill).operation} stateOf={(fact) => factState(recall, fact)}>
+        <FactMap
+          opening={currentSkill(recall, learner.startSkill).operation}
+          stateOf={(fact) => factState(recall, fact)}
+        >
           {(op) => <Notes recall={recall} op={op} />}
         </FactMap>
       </Section>
@@ -32,7 +43,8 @@ function Notes({ recall, op }: { recall: Recall; op: Op }): ReactNode {
       </Txt>
       {tricky.length > 0 && (
         <Txt testID="tricky-facts" style={styles.tricky}>
-          <Txt look="heading">{t('map.tricky')}</Txt> {count > 0 ? t('map.more', { facts, count }) : facts}
+          <Txt look="heading">{t('map.tricky')}</Txt>{' '}
+          {count > 0 ? t('map.more', { facts, count }) : facts}
         </Txt>
       )}
     </>
@@ -40,5 +52,10 @@ function Notes({ recall, op }: { recall: Recall; op: Op }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tricky: { padding: space.gap, borderRadius: radius.sm, overflow: 'hidden', backgroundColor: hues.coral.tint },
+  tricky: {
+    padding: space.gap,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: hues.coral.tint,
+  },
 });

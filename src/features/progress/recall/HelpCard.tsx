@@ -10,7 +10,11 @@ export const unbroken = (fact: Fact): string => factText(fact).replaceAll(' ', '
 function helpText(help: Help, name: string): string {
   if (help.kind === 'done') return t('help.done', { name });
   if (help.kind === 'method' || help.kind === 'next') {
-    return t(`help.${help.kind}`, { ...help, name, sample: unbroken(skillById(help.skill).sample) });
+    return t(`help.${help.kind}`, {
+      ...help,
+      name,
+      sample: unbroken(skillById(help.skill).sample),
+    });
   }
   const most = help.facts.map(unbroken);
   const last = most.pop()!;
@@ -28,7 +32,9 @@ export function HelpCard({ recall, learner }: { recall: Recall; learner: Learner
           <Txt look="small" soft>
             {t('help.title')}
           </Txt>
-          <Txt testID="help">{helpText(helpWith(recall, learner.startSkill), learner.nickname)}</Txt>
+          <Txt testID="help">
+            {helpText(helpWith(recall, learner.startSkill), learner.nickname)}
+          </Txt>
         </Column>
       </Row>
     </Card>

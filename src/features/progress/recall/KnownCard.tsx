@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
-import { currentSkill, factCount, knownCount, SKILLS, skillStars, stretchName, type Recall } from '@/core';
+import {
+  currentSkill,
+  factCount,
+  knownCount,
+  SKILLS,
+  skillStars,
+  stretchName,
+  type Recall,
+} from '@/core';
 import { Card, Column, Frog, Meter, PictureWell, Row, Stars, STRETCH_LOOKS, Txt, Well } from '@/ui';
 import type { Learner } from './learner';
 import { t } from './strings';
@@ -7,7 +15,15 @@ import { t } from './strings';
 const WELL = 56;
 
 /** How many facts a pupil knows, and how far along the path they are. */
-export function KnownCard({ recall, learner, children }: { recall: Recall; learner: Learner; children?: ReactNode }): ReactNode {
+export function KnownCard({
+  recall,
+  learner,
+  children,
+}: {
+  recall: Recall;
+  learner: Learner;
+  children?: ReactNode;
+}): ReactNode {
   const [count, all] = [knownCount(recall), factCount()];
   const skill = currentSkill(recall, learner.startSkill);
   return (
@@ -36,7 +52,11 @@ export function KnownCard({ recall, learner, children }: { recall: Recall; learn
             <Stars count={skillStars(recall, skill.id)} size={20} />
           </Row>
           <Txt look="small" soft>
-            {t('place', { stretch: stretchName(skill.level), place: SKILLS.indexOf(skill) + 1, pads: SKILLS.length })}
+            {t('place', {
+              stretch: stretchName(skill.level),
+              place: SKILLS.indexOf(skill) + 1,
+              pads: SKILLS.length,
+            })}
           </Txt>
         </Column>
       </Row>

@@ -2,7 +2,24 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { factText, LEVELS, skillById, SKILLS, skillsAt, stretchName, type SkillId } from '@/core';
 import { players, type Player } from '@/services/players';
-import { Avatar, Button, Choice, Column, Dialog, MenuRow, PillButton, Problem, Section, showToast, space, STRETCH_LOOKS, Tiles, Txt, useAction, words } from '@/ui';
+import {
+  Avatar,
+  Button,
+  Choice,
+  Column,
+  Dialog,
+  MenuRow,
+  PillButton,
+  Problem,
+  Section,
+  showToast,
+  space,
+  STRETCH_LOOKS,
+  Tiles,
+  Txt,
+  useAction,
+  words,
+} from '@/ui';
 import type { Learner } from './learner';
 import { t } from './strings';
 
@@ -41,12 +58,22 @@ export function StartingPointRows({ everyone }: { everyone: readonly Player[] })
           />
         );
       })}
-      {open && <Chooser learner={open.profile} save={async (startSkill) => players.choose(open.id, { startSkill })} onClose={() => setOpen(null)} />}
+      {open && (
+        <Chooser
+          learner={open.profile}
+          save={async (startSkill) => players.choose(open.id, { startSkill })}
+          onClose={() => setOpen(null)}
+        />
+      )}
     </Section>
   );
 }
 
-function Chooser({ learner: { nickname: name, startSkill }, save, onClose }: Props & { onClose: () => void }): ReactNode {
+function Chooser({
+  learner: { nickname: name, startSkill },
+  save,
+  onClose,
+}: Props & { onClose: () => void }): ReactNode {
   const [chosen, setChosen] = useState(startSkill ? skillById(startSkill) : SKILLS[0]!);
   const action = useAction();
 
@@ -72,15 +99,29 @@ function Chooser({ learner: { nickname: name, startSkill }, save, onClose }: Pro
       </Txt>
       <Tiles columns={3} gap="sm" role="radiogroup" aria-label={words('levelHeading')}>
         {LEVELS.map((level) => (
-          <Choice key={level} label={`${words('level', { level })}, ${stretchName(level)}`} hue={STRETCH_LOOKS[level].hue} chosen={level === chosen.level} onChoose={() => setChosen(skillsAt(level)[0]!)}>
-            <Txt look="strong" center>{words('level', { level })}</Txt>
+          <Choice
+            key={level}
+            label={`${words('level', { level })}, ${stretchName(level)}`}
+            hue={STRETCH_LOOKS[level].hue}
+            chosen={level === chosen.level}
+            onChoose={() => setChosen(skillsAt(level)[0]!)}
+          >
+            <Txt look="strong" center>
+              {words('level', { level })}
+            </Txt>
           </Choice>
         ))}
       </Tiles>
       <Section title={stretchName(chosen.level)}>
         <Column gap="sm" role="radiogroup" aria-label={stretchName(chosen.level)}>
           {skillsAt(chosen.level).map((skill) => (
-            <Choice key={skill.id} label={skill.name} chosen={skill === chosen} onChoose={() => setChosen(skill)} style={styles.skill}>
+            <Choice
+              key={skill.id}
+              label={skill.name}
+              chosen={skill === chosen}
+              onChoose={() => setChosen(skill)}
+              style={styles.skill}
+            >
               <Txt look="strong" grow>
                 {skill.name}
               </Txt>

@@ -64,8 +64,8 @@ export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode
           title={t('report.empty')}
           detail={t('report.emptyDetail', { name: pupil.nickname })}
         >
-<StartingPoint pupil={pupil} />
-</EmptyState>
+          <StartingPoint pupil={pupil} />
+        </EmptyState>
       ) : (
         <Report pupil={pupil} summary={summary} />
       )}
@@ -99,6 +99,9 @@ function Report({ pupil, summary }: { pupil: Pupil; summary: Summary }): ReactNo
 
 function StartingPoint({ pupil }: { pupil: Pupil }): ReactNode {
   return (
-    <StartingPointButton learner={pupil} save={(startSkill) => callAsAdult('setStartSkill', { pupilIds: [pupil.id], startSkill })} />
+    <StartingPointButton
+      learner={pupil}
+      save={(startSkill) => callAsAdult('setStartSkill', { pupilIds: [pupil.id], startSkill })}
+    />
   );
 }

@@ -42,7 +42,9 @@ export function StatisticsView({ summary, learner, children, ...history }: Props
   return (
     <Spread>
       <Column>
-        <KnownCard recall={recall} learner={learner}>{children}</KnownCard>
+        <KnownCard recall={recall} learner={learner}>
+          {children}
+        </KnownCard>
         <HelpCard recall={recall} learner={learner} />
         <FactMapCard recall={recall} learner={learner} />
       </Column>
