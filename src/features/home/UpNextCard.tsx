@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { roundLength, shownOperation, upNext, type Topic } from '@/core';
 import { FrogAtHome } from '@/features/pond';
 import { startTask } from '@/features/practice';
-import { gameName } from '@/features/progress';
+import { gameHeading } from '@/features/progress';
 import type { PupilTask } from '@/features/tasks';
 import { progressOf } from '@/services/players';
 import {
@@ -53,7 +53,7 @@ export function UpNextCard({
         <>
           <Heading
             topic={next.round}
-            title={next.round.taskTitle ?? gameName(next.round)}
+            title={next.round.taskTitle ?? gameHeading(next.round)}
             why={t('upNext.resume', {
               number: Math.min(next.round.answers.length + 1, roundLength(next.round)),
             })}

@@ -5,7 +5,7 @@ import {
   LEVELS,
   skillStars,
   STRETCHES,
-  type OutfitId,
+  type FrogOutfitId,
   type Recall,
   type Skill,
 } from '@/core';
@@ -18,7 +18,7 @@ export interface PathProps {
   recall: Recall;
   /** The skill that the frog sits on. */
   current: Skill;
-  outfit: OutfitId | null;
+  outfit: FrogOutfitId | null;
   onOpen: (skill: Skill) => void;
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OUTFITS, type OutfitId } from '@/core';
+import { FROG_OUTFITS, type FrogOutfitId } from '@/core';
 import {
   Choice,
   Column,
@@ -12,7 +12,7 @@ import {
   radius,
   Row,
   space,
-  Star,
+  GoldStar,
   Tiles,
   Txt,
   useViewport,
@@ -21,20 +21,20 @@ import { t } from './strings';
 
 interface Props {
   stars: number;
-  worn: OutfitId | null;
-  onWear: (outfit: OutfitId | null) => void;
+  worn: FrogOutfitId | null;
+  onWear: (outfit: FrogOutfitId | null) => void;
 }
 
 /** Every hat and pair of glasses. Stars open them, and are never spent. */
 export function Wardrobe({ stars, worn, onWear }: Props): ReactNode {
   const { width } = useViewport();
   const size = width < 360 ? 46 : 54;
-  const next = OUTFITS.find((outfit) => outfit.stars > stars);
+  const next = FROG_OUTFITS.find((outfit) => outfit.stars > stars);
   const room = { paddingTop: size * HAT_ROOM + space.xs };
   return (
     <>
       <Tiles columns={4} gap="sm" role="group" aria-label={t('wardrobe.title')}>
-        {OUTFITS.map(({ id, stars: count }) =>
+        {FROG_OUTFITS.map(({ id, stars: count }) =>
           count <= stars ? (
             <Choice
               key={id}
@@ -64,7 +64,7 @@ export function Wardrobe({ stars, worn, onWear }: Props): ReactNode {
                 <Txt look="tag" zoom={1} style={styles.count}>
                   {count}
                 </Txt>
-                <Star size={14} />
+                <GoldStar size={14} />
               </Row>
             </Column>
           ),

@@ -24,7 +24,7 @@ export function starsText(count: number): string {
 }
 
 /** One gold star, to stand beside a count. */
-export function Star({ size }: { size: number }): ReactNode {
+export function GoldStar({ size }: { size: number }): ReactNode {
   return <Drawing artwork={starRow(1, 1)} width={size} />;
 }
 

@@ -3,7 +3,7 @@ import { equationText, type Answer } from '@/core';
 import { once, useLive, type HistoryLine, type PupilRecords } from '@/services/server';
 import { Card, Dialog, Row, Tag, Txt, Waiting } from '@/ui';
 import { t } from '../strings';
-import { gameName } from './gameText';
+import { gameHeading } from './gameText';
 
 interface Props {
   line: HistoryLine;
@@ -19,7 +19,7 @@ export function AnswersDialog({ line, about, records, onClose }: Props): ReactNo
   const answers = line.answers ?? fetched.value;
 
   return (
-    <Dialog title={gameName(line)} onClose={onClose}>
+    <Dialog title={gameHeading(line)} onClose={onClose}>
       <Row>
         <Txt look="small" soft grow>
           {about}

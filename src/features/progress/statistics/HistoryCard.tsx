@@ -19,7 +19,7 @@ import {
 } from '@/ui';
 import { t } from '../strings';
 import { AnswersDialog } from './AnswersDialog';
-import { aboutGame, gameName } from './gameText';
+import { aboutGame, gameHeading } from './gameText';
 
 export interface HistoryProps {
   /** A new array reads the history afresh. */
@@ -87,7 +87,7 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
 }
 
 function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void }): ReactNode {
-  const [topic, about] = [gameName(line), aboutGame(line, useToday())];
+  const [topic, about] = [gameHeading(line), aboutGame(line, useToday())];
   const score = words('outOf', { part: line.correct, whole: line.answered });
   return (
     <Tappable

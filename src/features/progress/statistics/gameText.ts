@@ -4,7 +4,7 @@ import { dayText } from '@/ui';
 import { t } from '../strings';
 
 /** A hop or a replay asks whatever the pupil needs, so no topic describes it. */
-export function gameName(game: GameBasics): string {
+export function gameHeading(game: GameBasics): string {
   const { format } = game;
   return format === 'hop' || format === 'review' ? t(`history.${format}`) : topicLabel(game);
 }
