@@ -10,7 +10,7 @@ import {
   HAT_ROOM,
   outfitName,
   RankPicture,
-  Star,
+  GoldStar,
   words,
 } from '@/ui';
 
@@ -34,7 +34,7 @@ export function RewardPicture({ reward, size }: { reward: Reward; size: number }
   const inner = size * 0.68;
   switch (reward.kind) {
     case 'star':
-      return <Star size={size * 0.8} />;
+      return <GoldStar size={size * 0.8} />;
     case 'friend':
       return <Friend level={reward.id} size={inner} />;
     case 'badge':
