@@ -36,7 +36,8 @@ export async function recordsOf(gamesByNickname) {
         format,
       });
       const { round } = players.find(id);
-      const playedAt = Date.now() - daysAgo * DAY_MS;
+      // Games that end in the same millisecond would be counted in the order of their random ids.
+      const playedAt = Date.now() - daysAgo * DAY_MS - (games.length - seed);
       const answers = round.questions.map((asked, at) =>
         markAnswer(asked, asked.expected + 1 - Number(marks[at]), 2500, localDay(playedAt)),
       );
