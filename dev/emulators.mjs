@@ -120,11 +120,14 @@ function askHub() {
 }
 
 function functionsAnswer() {
-  return fetchJson(`http://${env.FUNCTIONS_EMULATOR_HOST}/${PROJECT}/europe-west2/serverTime`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: '{"data":null}',
-  });
+  return fetchJson(
+    `http://${env.FUNCTIONS_EMULATOR_HOST}/${PROJECT}/europe-west2/pupils/serverTime`,
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: '{"data":null}',
+    },
+  );
 }
 
 function fetchJson(url, request) {

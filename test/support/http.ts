@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FUNCTIONS_REGION, type CallName, type Calls } from '../../src/core/contract';
+import { callPath, FUNCTIONS_REGION, type CallName, type Calls } from '../../src/core/contract';
 import { AUTH_HOST, FUNCTIONS_HOST, PROJECT_ID } from './emulators';
 
 export interface SignedIn {
@@ -48,7 +48,7 @@ export async function callAs<Name extends CallName>(
   name: Name,
   data: Calls[Name]['input'],
 ): Promise<Calls[Name]['output']> {
-  const url = `http://${FUNCTIONS_HOST}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
+  const url = `http://${FUNCTIONS_HOST}/${PROJECT_ID}/${FUNCTIONS_REGION}/${callPath(name)}`;
   const headers = caller ? { authorization: `Bearer ${caller.idToken}` } : {};
   return (await post(url, { data }, headers)).result;
 }

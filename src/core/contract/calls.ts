@@ -61,7 +61,7 @@ export const MOST_CHECKED_PUPILS = 100;
 type Call<Input, Output = null> = { input: Input; output: Output };
 type ChallengeCall = Call<{ challengeId: string }, ChallengeReply>;
 
-/** Every callable function. Each can be sent again after a lost reply. */
+/** Every call that the server takes. Each can be sent again after a lost reply. */
 export interface Calls {
   /** Creates the adult, or makes a parent a teacher. A teacher stays one. */
   setRole: Call<{ role: AdultRole }, AdultDoc>;

@@ -1,4 +1,5 @@
 export * from './authority';
+export * from './callGroups';
 export * from './calls';
 export * from './choices';
 export * from './documents';

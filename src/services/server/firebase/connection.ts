@@ -2,7 +2,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '@/core';
+import { callPath, FUNCTIONS_REGION } from '@/core';
 import { Failure, logError } from '../../errors';
 import type { Call } from '../types';
 import { readReply } from './documents';
@@ -68,7 +68,8 @@ export function connect(
   }
 
   const invoke: Call = async (callName, input) => {
-    const reply = await httpsCallable(getFunctions(app, FUNCTIONS_REGION), callName)(input);
+    const functions = getFunctions(app, FUNCTIONS_REGION);
+    const reply = await httpsCallable(functions, callPath(callName))(input);
     return readReply(callName, reply.data) as never;
   };
 
