@@ -8,6 +8,7 @@ import { PROJECT_ID } from '../support/emulators';
 import { callAs, signInAdult, signInPupil } from '../support/http';
 import { gameWrites, sampleGame, sampleTask, writeTogether } from '../support/samples';
 import { goOnline, handlers, invite, newClass, newTask, stored, time } from './server';
+import { CALL_GROUPS } from '@/core/contract';
 import * as deployed from '../../functions/src';
 
 async function eventually(path, isReady) {
@@ -65,8 +66,9 @@ test('a class, a task and a game, from sign-in to deletion', async () => {
   await expect(adminAuth.getUser(lia.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });
 
-test('every handler is deployed', () => {
-  expect(Object.keys(deployed)).toEqual(expect.arrayContaining(Object.keys(handlers)));
+test('every handler is served by a deployed function', () => {
+  const needed = Object.keys(handlers).map((name) => CALL_GROUPS[name]);
+  expect(Object.keys(deployed)).toEqual(expect.arrayContaining(needed));
 });
 
 test('the schedules run on the real clock', async () => {
