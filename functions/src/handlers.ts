@@ -1,5 +1,6 @@
 export { deleteAccount, setRole } from './adults/account';
 export { answerLink, dismissLink, requestLink } from './adults/links';
+export { readSchoolwork } from './adults/schoolwork';
 export { sendInvite } from './challenges/invite';
 export * from './challenges/moves';
 export { createClass, deleteClass, endCode, renewCode } from './classes/classes';

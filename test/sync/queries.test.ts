@@ -57,6 +57,9 @@ describe('the rules allow, and an index serves,', () => {
     const asParent = parent.recordsOf(lia.pupilId);
     await expect(asParent.readGames(1)).rejects.toMatchObject({ reason: 'denied' });
     await expect(seen(asParent.watchSummary)).rejects.toMatchObject({ reason: 'denied' });
+    await expect(seen(parent.watchUnfinished(lia.pupilId))).rejects.toMatchObject({
+      reason: 'denied',
+    });
 
     const { nickname } = lia.players.find(lia.id).profile;
     const { linkId } = await parent.call('requestLink', { code, nickname });
@@ -64,6 +67,8 @@ describe('the rules allow, and an index serves,', () => {
     expect(ids(await seen(teacher.watchPendingRequests(classId)))).toEqual([linkId]);
     await teacher.call('answerLink', { linkId, approve: true });
     expect(ids(await seen(parent.watchChildren))).toEqual([lia.pupilId]);
+    const task = await school.setTask();
+    await seen(parent.watchUnfinished(lia.pupilId), (owed) => owed[0]?.taskId === task.id);
 
     for (const records of [lia.own, asParent, teacher.recordsOf(lia.pupilId)]) {
       expect((await seen(records.watchPupil)).nickname).toBe(nickname);

@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './owed';
 export * from './roster';
 export * from './task';
 export * from './taskDraft';

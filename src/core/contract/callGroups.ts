@@ -22,6 +22,7 @@ export const CALL_GROUPS = {
   requestLink: 'adults',
   answerLink: 'adults',
   dismissLink: 'adults',
+  readSchoolwork: 'adults',
 
   checkPupils: 'pupils',
   repairSummary: 'pupils',

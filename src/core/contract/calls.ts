@@ -1,4 +1,5 @@
 import type { AvatarId } from '../avatars';
+import type { OwedTask } from '../classroom';
 import type { Summary } from '../progress';
 import type { Topic } from '../topic';
 import type { SkillId } from '../skills';
@@ -95,6 +96,11 @@ export interface Calls {
   answerLink: Call<{ linkId: string; approve: boolean }>;
   /** The parent withdraws a pending request, or clears an answered one away. */
   dismissLink: Call<{ linkId: string }>;
+  /** For a parent: their child's class by name, and those of these tasks that are the child's. */
+  readSchoolwork: Call<
+    { pupilId: string; taskIds: string[] },
+    { className: string; tasks: OwedTask[] } | null
+  >;
 
   serverTime: Call<null, { now: number }>;
   /** If the two already share an active challenge, whoever sent it, the reply is that one. */

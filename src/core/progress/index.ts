@@ -9,3 +9,4 @@ export * from './rewards';
 export * from './summary';
 export * from './trend';
 export * from './upNext';
+export * from './week';

@@ -10,6 +10,8 @@ export interface AdultServer {
 
   watchChildren: Watch<Pupil[]>;
   watchOwnRequests: Watch<LinkRequest[]>;
+  /** A child's unfinished tasks, up to `MOST_OWED_TASKS`. */
+  watchUnfinished(pupilId: string): Watch<TaskProgressDoc[]>;
 
   watchClasses: Watch<SchoolClass[]>;
   watchClass(classId: string): Watch<SchoolClass | null>;

@@ -9,6 +9,7 @@ import {
   updateDoc,
   where as whereOnce,
 } from 'firebase/firestore/lite';
+import { MOST_OWED_TASKS } from '@/core';
 import { reasonOf } from '../../errors';
 import type { AdultServer } from '../adultServer';
 import type { Connection } from './connection';
@@ -17,7 +18,7 @@ import { pupilRecords } from './records';
 // Rules are not filters: each query has to name the field that its rule tests.
 export function adultServer(connection: Connection, uid: string): AdultServer {
   const { call, request, watchDocument, watchList } = connection;
-  const matching = (fields: Record<string, string>) =>
+  const matching = (fields: Record<string, string | null>) =>
     Object.entries(fields).map(([name, value]) => where(name, '==', value));
   const countTaught = (path: string, ...filters: ReturnType<typeof whereOnce>[]) =>
     request(async (db) => {
@@ -32,6 +33,12 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
 
     watchChildren: watchList('pupils', matching({ guardianId: uid })),
     watchOwnRequests: watchList('linkRequests', matching({ parentId: uid })),
+    watchUnfinished: (pupilId) =>
+      watchList('taskProgress', [
+        ...matching({ pupilId, finishedAt: null }),
+        orderBy('dueAt', 'desc'),
+        limit(MOST_OWED_TASKS),
+      ]),
 
     watchClasses: watchList('classes', matching({ ownerId: uid })),
     watchClass: (classId) => watchDocument(`classes/${classId}`),
