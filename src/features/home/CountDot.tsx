@@ -13,7 +13,7 @@ interface Props {
 export function CountDot({ count, picture, style }: Props): ReactNode {
   if (count === 0) return null;
   return (
-    <Row center gap="none" style={[styles.dot, style]}>
+    <Row center gap="none" style={[styles.dot, picture && styles.plain, style]}>
       {picture && <Picture name={picture} size={15} />}
       <Txt look="tag" zoom={1}>
         {count}
@@ -32,4 +32,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: hues.gold.face,
   },
+  plain: { backgroundColor: hues.white.face },
 });

@@ -82,7 +82,7 @@ export function HopOffer({
   return (
     <>
       <Row gap={tight ? 'sm' : 'gap'} style={low && styles.tall}>
-        {picture()}
+        {!(low && tight) && picture()}
         <Column grow gap="none">
           <Txt look={tight && done ? 'strong' : 'name'}>{t(done ? 'hop.done' : 'hop.title')}</Txt>
           <Row wrap gap="none" style={styles.apart}>

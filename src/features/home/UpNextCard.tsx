@@ -29,7 +29,7 @@ export function UpNextCard({
   ...actions
 }: PlayActions & { task: PupilTask | null }): ReactNode {
   const { player, onStarted } = actions;
-  const { tablet, low, height } = useViewport();
+  const { tablet, sideways, low, height } = useViewport();
   const insets = useSafeAreaInsets();
   const next = upNext({
     round: player.round,
@@ -38,46 +38,59 @@ export function UpNextCard({
     startSkill: player.profile.startSkill,
     today: useToday(),
   });
-  // The pond shows where a row of tiles still fits below.
-  const withScene = tablet || height - insets.top - insets.bottom >= 640;
+  // The pond shows where it leaves room for the rest of the card, and for a row of tiles below.
+  const crowded = task !== null || (next.kind === 'hop' && next.advice !== null);
+  const room = height - insets.top - insets.bottom;
+  const withScene = tablet || (low ? room >= 360 && !crowded : room >= 640);
+  const beside = tablet && !sideways;
 
   return (
     <Card
       testID="up-next"
       gap={tablet ? 'md' : 'sm'}
-      style={[styles.tall, !tablet && styles.snug, !withScene && !low && styles.short]}
+      style={[(withScene || low) && styles.tall, !tablet && styles.snug, beside && styles.beside]}
     >
-      {withScene && <FrogAtHome player={player} minHeight={tablet ? 190 : 108} />}
-      {next.kind === 'hop' && <HopOffer {...next} {...actions} withFrog={!withScene} />}
-      {next.kind === 'resume' && (
-        <>
-          <Heading
-            topic={next.round}
-            title={next.round.taskTitle ?? gameHeading(next.round)}
-            why={t('upNext.resume', {
-              number: Math.min(next.round.answers.length + 1, roundLength(next.round)),
-            })}
-          />
-          <Button icon="play" label={t('upNext.carryOn')} onPress={onStarted} />
-        </>
+      {withScene && (
+        <Column grow={beside} style={styles.tall}>
+          <FrogAtHome player={player} minHeight={tablet ? 190 : low ? 72 : 108} />
+        </Column>
       )}
-      {next.kind === 'task' && (
-        <>
-          <Heading
-            topic={next.task}
-            title={next.task.title}
-            why={t('upNext.task', { due: next.task.due })}
-          />
-          <Button
-            icon="play"
-            label={words('start')}
-            onPress={() => {
-              startTask(player.id, next.task);
-              onStarted();
-            }}
-          />
-        </>
-      )}
+      <Column
+        grow={beside}
+        gap={tablet ? 'md' : 'sm'}
+        style={[styles.offer, !withScene && styles.tall]}
+      >
+        {next.kind === 'hop' && <HopOffer {...next} {...actions} withFrog={!withScene} />}
+        {next.kind === 'resume' && (
+          <>
+            <Heading
+              topic={next.round}
+              title={next.round.taskTitle ?? gameHeading(next.round)}
+              why={t('upNext.resume', {
+                number: Math.min(next.round.answers.length + 1, roundLength(next.round)),
+              })}
+            />
+            <Button icon="play" label={t('upNext.carryOn')} onPress={onStarted} />
+          </>
+        )}
+        {next.kind === 'task' && (
+          <>
+            <Heading
+              topic={next.task}
+              title={next.task.title}
+              why={t('upNext.task', { due: next.task.due })}
+            />
+            <Button
+              icon="play"
+              label={words('start')}
+              onPress={() => {
+                startTask(player.id, next.task);
+                onStarted();
+              }}
+            />
+          </>
+        )}
+      </Column>
     </Card>
   );
 }
@@ -104,6 +117,7 @@ function Heading({ topic, title, why }: { topic: Topic; title: string; why: stri
 
 const styles = StyleSheet.create({
   tall: { flexGrow: 1 },
-  short: { flexGrow: 0 },
+  beside: { flexDirection: 'row' },
+  offer: { justifyContent: 'space-around' },
   snug: { padding: space.gap },
 });

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,9 +13,7 @@ import {
   Readout,
   RoundButton,
   Row,
-  shadow,
   space,
-  STRETCH_LOOKS,
   Txt,
   useViewport,
   words,
@@ -34,7 +31,7 @@ interface Props {
 }
 
 export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
-  const { width, height, tablet, wide, low } = useViewport();
+  const { width, height, tablet, wide, low, tight } = useViewport();
   const insets = useSafeAreaInsets();
   const { recall } = progressOf(player);
   const current = currentSkill(recall, player.profile.startSkill);
@@ -48,7 +45,7 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
   const withPanel = tablet && wide;
   const top = Math.max(insets.top + space.xs, space.gap);
   const bottom = Math.max(insets.bottom, space.gap);
-  const sides = { left: insets.left + space.gap, right: insets.right + space.gap };
+  const sides = { paddingLeft: insets.left + space.gap, paddingRight: insets.right + space.gap };
 
   function visit(chosen: Level): void {
     setSight({ skill: chosen === current.level ? current : skillsAt(chosen)[0]! });
@@ -61,14 +58,21 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
   return (
     <View role="main" style={styles.page}>
       <View style={styles.water}>
-        <Column gap="sm" style={[styles.controls, sides, { top }]}>
+        <Column
+          gap="sm"
+          style={[
+            styles.controls,
+            styles.header,
+            withPanel && styles.joined,
+            sides,
+            { paddingTop: top },
+          ]}
+        >
           <Row style={styles.bar}>
             <RoundButton icon="chevron-back" label={words('back')} onPress={onBack} />
-            <View style={styles.title}>
-              <Txt role="heading" look="title" maxFontSizeMultiplier={1.2}>
-                {t('title')}
-              </Txt>
-            </View>
+            <Txt role="heading" look="title" maxFontSizeMultiplier={1.2}>
+              {t('title')}
+            </Txt>
             {low && <Column grow>{stretchCard}</Column>}
             <Readout
               picture="plainStar"
@@ -78,7 +82,7 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
           </Row>
           {!low && stretchCard}
         </Column>
-        <Row style={[styles.controls, styles.bar, sides, { bottom }]}>
+        <Row style={[styles.controls, styles.bar, styles.footer, sides, { bottom }]}>
           {!withPanel && (
             <Button
               hue="white"
@@ -90,10 +94,9 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
           )}
           {tricky > 0 && (
             <Button
-              hue="gold"
+              hue="white"
               picture="puzzle"
-              grow={withPanel}
-              label={t(withPanel ? 'fix' : 'fixShort', { count: tricky })}
+              label={t(withPanel ? 'fix' : tight ? 'fixShortest' : 'fixShort', { count: tricky })}
               spoken={t('fix', { count: tricky })}
               onPress={() => start(() => startReplay(player.id))}
               style={styles.action}
@@ -103,7 +106,7 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
         <PondPath
           width={withPanel ? width - PANEL_WIDTH : width}
           height={height}
-          coverTop={top + (low ? 56 : 112)}
+          coverTop={top + (low ? 58 : 122)}
           coverBottom={bottom + 60}
           recall={recall}
           current={current}
@@ -113,9 +116,8 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
           onReach={setLevel}
         />
       </View>
-      {STRETCH_LOOKS[level].night && !withPanel && <StatusBar style="light" />}
       {withPanel && <DressingPanel player={player} />}
-      {open === 'wardrobe' && (
+      {open === 'wardrobe' && !withPanel && (
         <Dialog title={t('wardrobe.title')} onClose={close}>
           <DressingRoom player={player} />
         </Dialog>
@@ -137,14 +139,16 @@ const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
   water: { flex: 1 },
   // The controls come first for a screen reader, and lie over the path for the eye.
-  controls: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
-  bar: { justifyContent: 'space-between', pointerEvents: 'box-none' },
-  action: { flexShrink: 1 },
-  title: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.round,
-    backgroundColor: palette.card,
-    ...shadow.card,
+  controls: { position: 'absolute', zIndex: 1, left: 0, right: 0 },
+  header: {
+    top: 0,
+    paddingBottom: space.sm + 2,
+    borderBottomLeftRadius: radius.xl,
+    borderBottomRightRadius: radius.xl,
+    backgroundColor: palette.page,
   },
+  joined: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  footer: { pointerEvents: 'box-none' },
+  bar: { justifyContent: 'space-between' },
+  action: { flexShrink: 1 },
 });

@@ -9,7 +9,19 @@ import {
   type Recall,
   type Skill,
 } from '@/core';
-import { Flotsam, Friend, Frog, Motion, moves, palette, radius, River, space, Txt } from '@/ui';
+import {
+  Flotsam,
+  Friend,
+  Frog,
+  hues,
+  Motion,
+  moves,
+  palette,
+  radius,
+  River,
+  space,
+  Txt,
+} from '@/ui';
 import { Pad } from './Pad';
 import { trailThrough, type PathLayout, type StretchLayout } from './pathLayout';
 import { t } from './strings';
@@ -79,8 +91,10 @@ export const Stretch = memo(function Stretch({
           onOpen={onOpen}
         />
       ))}
-      <View style={[styles.across, { top: friend.y - FRIEND }]}>
-        <Friend level={level} size={FRIEND} shadow={!met} />
+      <View style={[styles.across, { top: friend.y - FRIEND - 2 * space.gap }]}>
+        <View style={styles.pool}>
+          <Friend level={level} size={FRIEND} shadow={!met} />
+        </View>
         <View style={styles.sign}>
           <Txt look="small" center maxFontSizeMultiplier={1.15}>
             {t(met ? 'stretch.come' : 'stretch.waiting', { friend: animal })}
@@ -108,6 +122,12 @@ const styles = StyleSheet.create({
     height: DOT,
     borderRadius: DOT,
     backgroundColor: palette.card,
+  },
+  pool: {
+    padding: space.md,
+    marginBottom: -space.sm,
+    borderRadius: radius.round,
+    backgroundColor: hues.blue.tint,
   },
   sign: {
     paddingHorizontal: space.gap + 2,

@@ -27,13 +27,14 @@ interface Props {
 
 /** Every hat and pair of glasses. Stars open them, and are never spent. */
 export function Wardrobe({ stars, worn, onWear }: Props): ReactNode {
-  const { width } = useViewport();
-  const size = width < 360 ? 46 : 54;
+  const { width, tablet, sideways } = useViewport();
+  const tall = tablet && !sideways;
+  const size = tall ? 76 : width < 360 ? 46 : 54;
   const next = FROG_OUTFITS.find((outfit) => outfit.stars > stars);
   const room = { paddingTop: size * HAT_ROOM + space.xs };
   return (
     <>
-      <Tiles columns={4} gap="sm" role="group" aria-label={t('wardrobe.title')}>
+      <Tiles columns={tall ? 3 : 4} gap="sm" role="group" aria-label={t('wardrobe.title')}>
         {FROG_OUTFITS.map(({ id, stars: count }) =>
           count <= stars ? (
             <Choice

@@ -31,7 +31,7 @@ const STEP = 92;
 const LANE = 150;
 const MOST_LANES = 4;
 const UNDER_PADS = 160;
-const OVER_PADS = 280;
+const OVER_PADS = 310;
 
 /**
  * Lays the path out from the bottom up, swinging from bank to bank. `cover` is how much of each end
@@ -64,9 +64,11 @@ export function layOutPath(width: number, cover: { top: number; bottom: number }
       height,
       sign: { x: width / 2, y: lowest + 112 },
       pads,
-      friend: { x: width / 2, y: head + 118 },
+      friend: { x: width / 2, y: head + 148 },
       clearings: pads.flatMap(({ x, y }, place) =>
-        place % 3 === 0 ? [{ x: across(x < width / 2 ? lanes - 0.9 : -0.1), y }] : [],
+        place % (lanes > 2 ? 2 : 3) === 0
+          ? [{ x: across(x < width / 2 ? lanes - 0.9 : -0.1), y }]
+          : [],
       ),
     });
     top += height;

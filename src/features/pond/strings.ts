@@ -7,7 +7,9 @@ export const t = addStrings('pond', {
   frog: { yours: 'Your frog', here: 'Your frog is here', friends: 'Friends: {{friends}}' },
   fix_one: 'Fix {{count}} tricky fact',
   fix_other: 'Fix {{count}} tricky facts',
-  fixShort: 'Fix {{count}}',
+  fixShort_one: 'Fix {{count}} fact',
+  fixShort_other: 'Fix {{count}} facts',
+  fixShortest: 'Fix {{count}}',
   stretch: {
     all: 'The six stretches',
     passed: '{{passed}} of {{pads}} passed',

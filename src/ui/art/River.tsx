@@ -36,7 +36,7 @@ interface Props {
 export const River = memo(function River({ level, above, width, height, bankWidth }: Props) {
   const [shallows, grass] = STRETCH_LOOKS[level].hills;
   const bends = Math.round(height / BEND);
-  const length = height / bends;
+  const length = Math.ceil(height / bends);
   const waves = `M0 8q${WAVE / 4} 12 ${WAVE / 2} 0${`t${WAVE / 2} 0`.repeat(Math.ceil((2 * width) / WAVE))}`;
   return (
     <View aria-hidden style={[styles.river, { backgroundColor: waterOf(level) }]}>
@@ -49,7 +49,7 @@ export const River = memo(function River({ level, above, width, height, bankWidt
       {(['left', 'right'] as const).map((side) => (
         <View key={side} style={[styles[side], { width: bankWidth * 1.4 }]}>
           {Array.from({ length: bends }, (_, bend) => (
-            <View key={bend} style={{ height: length }}>
+            <View key={bend} style={{ position: 'absolute', top: bend * length }}>
               <Svg
                 width={bankWidth}
                 height={length + 1}

@@ -4,7 +4,7 @@ export const t = addStrings('recall', {
   known_one: '{{count}} fact known',
   known_other: '{{count}} facts known',
   outOf: 'of {{count}}',
-  place: '{{stretch}} · pad {{place}} of {{pads}}',
+  place: '{{stretch}} · pad\u00A0{{place}}\u00A0of\u00A0{{pads}}',
   map: {
     title: 'Fact map',
     known: '{{known}} of these {{all}} known: quick on two different days.',
