@@ -36,6 +36,7 @@ test('a failed save is shown until it works, and the game resumes after a restar
   await answer();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
   await tap('Skip');
+  await wait(50);
   expect(screen.getByText(/can't save/)).toBeOnTheScreen();
   await wait(1000);
   expect(screen.queryByText(/can't save/)).toBeNull();

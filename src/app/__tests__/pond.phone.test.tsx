@@ -9,7 +9,7 @@ test("a first hop earns a hat, and a pad's sheet warns before it ends the saved 
   for (let asked = 0; asked < 4; asked++) await answer();
 
   await openApp();
-  await tap('My pond', 'Dress up', 'Party hat', 'Close');
+  await tap('My pond', 'Party hat');
   expect(screen.getByTestId('frog-pad')).toHaveAccessibleName(/^Sums to 5, 1 of 3 stars/);
   expect(screen.getByTestId('pond-path').props.contentOffset.y).toBeGreaterThan(5000);
 
