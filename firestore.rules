@@ -17,18 +17,31 @@ service cloud.firestore {
       return isMe(id) && exists(at('pupils', id));
     }
 
+    // A sign-in that an adult issued lasts until the pupil parts from that adult. After that it can
+    // only send games. `grantHolds` in src/core/contract is the same.
+    function signInHolds(pupil) {
+      return !('grant' in request.auth.token) || request.auth.token.grant.term
+        == pupil.get('terms', {}).get(request.auth.token.grant.by, 0);
+    }
+
+    function isPupil(id) {
+      return isMe(id)
+        && (!('grant' in request.auth.token) || signInHolds(get(at('pupils', id)).data));
+    }
+
     function isAdultOf(pupil) {
       return isMe(pupil.guardianId) || isMe(pupil.teacherId);
     }
 
     function isPupilOrTheirAdult(id) {
-      return request.auth != null && (isMe(id) || isAdultOf(get(at('pupils', id)).data));
+      return request.auth != null && (isPupil(id) || isAdultOf(get(at('pupils', id)).data));
     }
 
     // From the pupil's document, because a claim in a token would outlive removal from the class.
     function isInClass(classId) {
       return request.auth != null && classId != null
-        && get(at('pupils', request.auth.uid)).data.classId == classId;
+        && get(at('pupils', request.auth.uid)).data.classId == classId
+        && isPupil(request.auth.uid);
     }
 
     function changed() {
@@ -91,6 +104,14 @@ service cloud.firestore {
         && (!('skills' in data) || isFocus(data.skills));
     }
 
+    function isAvatar(value) {
+      return value in [
+        'fox', 'panda', 'unicorn', 'koala', 'lion', 'owl', 'penguin', 'octopus',
+        'turtle', 'tiger', 'rabbit', 'cat', 'dog', 'monkey', 'bear', 'pig',
+        'hamster', 'chick', 'whale', 'butterfly', 'ladybird', 'dinosaur', 'dragon', 'robot'
+      ];
+    }
+
     match /adults/{adultId} {
       allow get: if isMe(adultId);
     }
@@ -103,14 +124,6 @@ service cloud.firestore {
     }
 
     match /pupils/{pupilId} {
-      function isAvatar(value) {
-        return value in [
-          'fox', 'panda', 'unicorn', 'koala', 'lion', 'owl', 'penguin', 'octopus',
-          'turtle', 'tiger', 'rabbit', 'cat', 'dog', 'monkey', 'bear', 'pig',
-          'hamster', 'chick', 'whale', 'butterfly', 'ladybird', 'dinosaur', 'dragon', 'robot'
-        ];
-      }
-
       function isOutfit(value) {
         return value in [
           null, 'party', 'cap', 'shades', 'sunhat', 'specs', 'bow',
@@ -118,16 +131,28 @@ service cloud.firestore {
         ];
       }
 
-      allow get: if isMe(pupilId);
-      allow read: if isAdultOf(resource.data)
-        || (resource.data.online == true && isInClass(resource.data.classId));
-      allow update: if isMe(pupilId)
-        && changed().hasOnly(['avatarId', 'outfitId', 'startSkill', 'online', 'lastActiveAt'])
+      // A missing document can be read, which is how a listener hears of a deletion.
+      allow get: if isMe(pupilId) && (resource == null || signInHolds(resource.data));
+      allow read: if isAdultOf(resource.data);
+      allow update: if isMe(pupilId) && signInHolds(resource.data)
+        && changed().hasOnly(['avatarId', 'outfitId', 'startSkill'])
         && isAvatar(request.resource.data.avatarId)
         && isOutfit(request.resource.data.get('outfitId', null))
-        && request.resource.data.get('startSkill', null) in skillIds().concat([null])
-        && request.resource.data.online is bool
-        && request.resource.data.lastActiveAt in [resource.data.lastActiveAt, request.time];
+        && request.resource.data.get('startSkill', null) in skillIds().concat([null]);
+    }
+
+    match /lobby/{pupilId} {
+      function isShowing(entry) {
+        return entry.keys().hasOnly(['classId', 'nickname', 'avatarId', 'seenAt'])
+          && isInClass(entry.classId)
+          && entry.nickname == get(at('pupils', pupilId)).data.nickname
+          && isAvatar(entry.avatarId)
+          && entry.seenAt == request.time;
+      }
+
+      allow read: if isInClass(resource.data.classId);
+      allow create, update: if isMe(pupilId) && isShowing(request.resource.data);
+      allow delete: if isPupil(pupilId);
     }
 
     match /summaries/{pupilId} {
@@ -255,7 +280,8 @@ service cloud.firestore {
 
     match /challenges/{challengeId} {
       function isPlayer(challenge) {
-        return request.auth != null && request.auth.uid in challenge.players;
+        return request.auth != null && request.auth.uid in challenge.players
+          && isPupil(request.auth.uid);
       }
 
       allow read: if isPlayer(resource.data);
@@ -277,7 +303,7 @@ service cloud.firestore {
         allow read: if isPlayer(get(at('challenges', challengeId)).data);
         allow update: if changed().hasOnly(['answered', 'correct', 'heartbeatAt', 'doneAt'])
           && isStep(resource.data, request.resource.data)
-          && isLivingPupil(pupilId)
+          && isMe(pupilId) && signInHolds(get(at('pupils', pupilId)).data)
           && isRunning(get(at('challenges', challengeId)).data);
       }
     }

@@ -1,12 +1,12 @@
 export { deleteAccount, setRole } from './adults/account';
-export { answerLink, dismissLink, requestLink } from './adults/links';
+export { addToFamily, answerLink, dismissLink, requestLink, undoLink } from './adults/links';
 export { readSchoolwork } from './adults/schoolwork';
 export { sendInvite } from './challenges/invite';
 export * from './challenges/moves';
 export { createClass, deleteClass, endCode, renewCode } from './classes/classes';
 export { removeFromClass } from './classes/leaving';
 export { repairSummary } from './games/repair';
-export { checkPupils } from './pupils/changes';
+export { checkGame, checkPupils, checkSignIn } from './pupils/changes';
 export { deletePupil } from './pupils/deletion';
 export { joinClass } from './pupils/join';
 export { issuePasses } from './pupils/passes';

@@ -17,7 +17,9 @@ function callable(group: CallGroup) {
   return onCall(options, ({ data, auth, rawRequest }) => {
     const name = callAt(group, rawRequest.path) ?? refuse('badInput');
     return runCall(handlers[name] as Handler<CallName>, data, {
-      signIn: auth ? { uid: auth.uid, provider: auth.token.firebase.sign_in_provider } : null,
+      signIn: auth
+        ? { uid: auth.uid, provider: auth.token.firebase.sign_in_provider, grant: auth.token.grant }
+        : null,
       address: callerAddress(rawRequest.header('x-forwarded-for')),
       clock: Date.now,
     });

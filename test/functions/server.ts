@@ -92,8 +92,8 @@ export async function newTask({ teacher, classId }, changes) {
 }
 
 export function goOnline(...pupils) {
-  const presence = { online: true, lastActiveAt: Timestamp.fromMillis(time.now) };
-  return Promise.all(pupils.map(({ uid }) => db.doc(`pupils/${uid}`).update(presence)));
+  const presence = { seenAt: Timestamp.fromMillis(time.now) };
+  return Promise.all(pupils.map(({ uid }) => db.doc(`lobby/${uid}`).set(presence)));
 }
 
 export function invite(from, to) {

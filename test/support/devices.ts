@@ -125,8 +125,9 @@ export async function openClass(teacher, nicknames) {
 /** A device with one pupil on it. `own` is the server as that pupil sees it. */
 export async function openPupil(pass, options = {}) {
   const device = await openDevice(options);
-  const { pupilId } = pass;
-  return { ...device, id: await device.enrol(pass), pupilId, own: device.server.asPupil(pupilId) };
+  const { pupilId, classId, nickname, avatarId } = pass;
+  const [own, face] = [device.server.asPupil(pupilId), { classId, nickname, avatarId }];
+  return { ...device, id: await device.enrol(pass), pupilId, own, face };
 }
 
 /** A watch's first value that passes the test. */

@@ -17,7 +17,7 @@ afterAll(() => adminDb.terminate());
 async function liveChallenge(anaClock = {}, benClock = {}) {
   const ana = withClient(await newPupil({ clock: anaClock }));
   const ben = withClient(await newPupil({ clock: benClock }));
-  await ben.own.setOnline(true);
+  await ben.own.showInLobby(ben.face);
   const { id } = await startChallenge(ana, ben);
   return { ana, ben, id, stored: adminDb.doc(`challenges/${id}`) };
 }
@@ -150,24 +150,27 @@ describe('a challenge that is erased with the opponent ends as cancelled', () =>
 
 describe('presence', () => {
   test('leaving and coming straight back leaves the pupil online, however slow the leaving', async () => {
-    const { server, own, pupilId, clock } = await newPupil();
-    const { setOnline } = own;
+    const { server, own, pupilId, clock, face } = await newPupil();
+    const { showInLobby } = own;
     const written = [];
-    jest.spyOn(own, 'setOnline').mockImplementation(async (online) => {
-      await sleep(online ? 0 : 200);
-      await setOnline(online);
-      written.push(online);
+    jest.spyOn(own, 'showInLobby').mockImplementation(async (shown) => {
+      await sleep(shown ? 0 : 200);
+      await showInLobby(shown);
+      written.push(shown !== null);
     });
-    stayOnline(server.asPupil(pupilId), clock)();
-    stayOnline(server.asPupil(pupilId), clock);
+    stayOnline(server.asPupil(pupilId), face, clock)();
+    stayOnline(server.asPupil(pupilId), face, clock);
     await until(() => written.length === 3);
     expect(written).toEqual([true, false, true]);
   });
 
   test('a lost heartbeat is sent again long before the next is due', async () => {
-    const { own, network } = await newPupil();
+    const { own, network, face, pupilId } = await newPupil();
     void network.lose('request', 'commit');
-    stayOnline(own, { sleep: (ms) => new Promise((wake) => ms <= 5000 && wake()) });
-    expect(await seen(own.watchPupil, ({ online }) => online)).toMatchObject({ online: true });
+    stayOnline(own, face, { sleep: (ms) => new Promise((wake) => ms <= 5000 && wake()) });
+    const isShown = (lobby) => lobby.some(({ id }) => id === pupilId);
+    expect(await seen(own.watchClassmates(face.classId), isShown)).toContainEqual(
+      expect.objectContaining(face),
+    );
   });
 });

@@ -82,9 +82,9 @@ describe('the rules allow, and an index serves,', () => {
 
   test('the lobby and a challenge', async () => {
     const [ana, ben] = [await newPupil(), await newPupil()];
-    await ben.own.setOnline(true);
-    expect(await seen(ana.own.watchClassmates(school.classId))).toMatchObject([
-      { id: ben.pupilId, lastActiveAt: expect.any(Number) },
+    await ben.own.showInLobby(ben.face);
+    expect(await seen(ana.own.watchClassmates(school.classId))).toEqual([
+      { ...ben.face, id: ben.pupilId, seenAt: expect.any(Number) },
     ]);
 
     const invite = { toPupil: ben.pupilId, operation: 'add', level: 1 };
@@ -121,7 +121,7 @@ test('each failure has its reason', async () => {
   const { own, network } = await newPupil();
   const reasons = (...requests) =>
     Promise.all(requests.map((request) => request.catch(({ reason }) => reason)));
-  const tryAll = () => [own.readSummary(), own.setOnline(true), own.call('serverTime', null)];
+  const tryAll = () => [own.readSummary(), own.showInLobby(null), own.call('serverTime', null)];
 
   expect(await reasons(own.call('setRole', { role: 'teacher' }))).toEqual(['notAllowed']);
   network.cut();

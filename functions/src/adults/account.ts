@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ADULT_ROLES, tidyText, type AdultDoc } from '@/core';
 import { closeClass } from '../classes/leaving';
 import { ADULTS, refuse, type Handler } from '../platform/call';
+import { deleteStranded } from '../platform/fields';
 import { deleteSignIn, findSignIn } from '../platform/signIns';
 import {
   adults,
@@ -36,13 +37,14 @@ export const setRole: Handler<'setRole'> = {
 
 export const deleteAccount: Handler<'deleteAccount'> = {
   callers: ['newcomer', ...ADULTS],
-  input: v.null(),
-  async run(_, { uid, clock }) {
+  input: v.nullable(v.strictObject({ deleteStranded })),
+  async run(input, context) {
+    const { uid } = context;
     // Requests go first, so that none is approved meanwhile, and the account last, so that a
     // failure leaves it able to try again.
     await deleteAll(linkRequests.where('parentId', '==', uid));
     for (const { id } of (await classes.where('ownerId', '==', uid).get()).docs) {
-      await closeClass(id, uid, clock());
+      await closeClass(id, input?.deleteStranded ?? false, context);
     }
     for (const { id } of (await pupils.where('guardianId', '==', uid).get()).docs) {
       await erasePupil(id, uid);

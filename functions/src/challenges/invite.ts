@@ -12,7 +12,16 @@ import {
 } from '@/core';
 import { refuse, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
-import { challenges, db, lastChallenges, pupils, readAll, type Pupil } from '../platform/store';
+import {
+  challenges,
+  db,
+  lastChallenges,
+  lobby,
+  pupils,
+  read,
+  readAll,
+  type Pupil,
+} from '../platform/store';
 import { settleOverdue } from './settling';
 
 export const sendInvite: Handler<'sendInvite'> = {
@@ -25,6 +34,8 @@ export const sendInvite: Handler<'sendInvite'> = {
     // A challenge that everyone walked away from must not keep its players busy.
     await Promise.all([settleOverdue(clock, fromPupil), settleOverdue(clock, toPupil)]);
 
+    const seen = await read(lobby.doc(toPupil));
+
     return db.runTransaction(async (tx) => {
       const [from, to] = await readAll(tx, pupils.doc(fromPupil), pupils.doc(toPupil));
       if (!from?.classId || to?.classId !== from.classId) refuse('notClassmates');
@@ -34,8 +45,7 @@ export const sendInvite: Handler<'sendInvite'> = {
       if (mine?.challenge.players.includes(toPupil)) return { ...mine, now };
       if (mine) refuse('alreadyInChallenge');
       if (theirs) refuse('opponentBusy');
-      const lastActiveAt = to.lastActiveAt?.toMillis() ?? null;
-      if (!isInLobby({ online: to.online, lastActiveAt }, now)) refuse('opponentAway');
+      if (!seen || !isInLobby(seen.seenAt.toMillis(), now)) refuse('opponentAway');
 
       const challenge: ChallengeDoc = {
         classId: from.classId,

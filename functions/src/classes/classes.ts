@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { readClassName } from '@/core';
 import { refuse, type Handler } from '../platform/call';
 import { digest } from '../platform/digest';
-import { id, requestId, typed } from '../platform/fields';
+import { deleteStranded, id, requestId, typed } from '../platform/fields';
 import { classes, db, readAll, retryOnClash } from '../platform/store';
 import { claimCode, releaseCode, type Code } from './codes';
 import { closeClass } from './leaving';
@@ -54,9 +54,10 @@ export const renewCode = replacingCode(claimCode);
 export const endCode = replacingCode(() => ({ joinCode: null, codeExpiresAt: null }));
 
 export const deleteClass: Handler<'deleteClass'> = {
-  ...aboutClass,
-  async run({ classId }, { uid, clock }) {
-    await closeClass(classId, uid, clock());
+  callers: ['teacher'],
+  input: v.strictObject({ classId: id, deleteStranded }),
+  async run(input, context) {
+    await closeClass(input.classId, input.deleteStranded ?? false, context);
     return null;
   },
 };

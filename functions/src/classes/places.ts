@@ -2,10 +2,19 @@
 // limit and unique nicknames hold under any race, with no document that a whole class writes.
 import { randomInt } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
-import { MOST_CLASS_PUPILS, nicknameKey, readNickname, type ClassDoc } from '@/core';
+import { FIRST_TERMS, MOST_CLASS_PUPILS, nicknameKey, readNickname, type ClassDoc } from '@/core';
 import { refuse } from '../platform/call';
 import { digest } from '../platform/digest';
-import { claims, classes, pupils, readAll, type Pupil, type Reader } from '../platform/store';
+import {
+  claims,
+  classes,
+  lobby,
+  pupils,
+  readAll,
+  type Pupil,
+  type Reader,
+} from '../platform/store';
+import { nextVersion } from '../pupils/versions';
 
 type Roster = (Pupil & { id: string })[];
 
@@ -50,8 +59,8 @@ function claimIds(pupil: Pupil | undefined): string[] {
 }
 
 /**
- * Creates, changes or deletes a pupil together with their claims. The transaction fails if a new
- * claim is someone else's, so run it under `retryOnClash`.
+ * Creates, changes or deletes a pupil together with their claims, sign-ins and place in the lobby.
+ * The transaction fails if a new claim is someone else's, so run it under `retryOnClash`.
  */
 export function writePupil(
   tx: Transaction,
@@ -62,6 +71,19 @@ export function writePupil(
   const [held, wanted] = [claimIds(before), claimIds(after)];
   for (const id of held) if (!wanted.includes(id)) tx.delete(claims.doc(id));
   for (const id of wanted) if (!held.includes(id)) tx.create(claims.doc(id), { holderId: pupilId });
-  if (after) tx.set(pupils.doc(pupilId), after);
+  if (before?.classId && (before.classId !== after?.classId || before.nickname !== after.nickname))
+    tx.delete(lobby.doc(pupilId));
+  if (after) tx.set(pupils.doc(pupilId), before ? noteChanges(pupilId, before, after) : after);
   else tx.delete(pupils.doc(pupilId));
+}
+
+/** Ends the sign-ins of an adult whom the pupil has left, and lets devices know of any change. */
+function noteChanges(pupilId: string, before: Pupil, after: Pupil): Pupil {
+  const changed = (field: keyof Pupil) => before[field] !== after[field];
+  if (!changed('nickname') && !changed('classId') && !changed('guardianId')) return after;
+
+  const parted = (field: 'guardianId' | 'teacherId') => (before[field] && changed(field) ? 1 : 0);
+  const { parent, teacher } = before.terms ?? FIRST_TERMS;
+  const terms = { parent: parent + parted('guardianId'), teacher: teacher + parted('teacherId') };
+  return nextVersion(pupilId, { ...after, terms });
 }

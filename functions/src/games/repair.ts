@@ -2,10 +2,10 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { readSummary, SUMMARY_FORMAT, type Summary } from '@/core';
-import { ADULTS, refuse, type Handler } from '../platform/call';
+import { ADULTS, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { pupils, read, rebuilds, summaries, upgrades } from '../platform/store';
-import { isAdultOf } from '../pupils/records';
+import { permitted } from '../pupils/permission';
 import { rebuildPupil, resumeRebuild } from './rebuilding';
 
 const PUPILS_AT_ONCE = 10;
@@ -22,8 +22,7 @@ export const repairSummary: Handler<'repairSummary'> = {
   callers: ['pupil', ...ADULTS],
   input: v.strictObject({ pupilId: id }),
   async run({ pupilId }, { uid }) {
-    const pupil = await read(pupils.doc(pupilId));
-    if (!pupil || (uid !== pupilId && !isAdultOf(pupil, uid))) refuse('notAllowed');
+    permitted(uid, 'read', pupilId, await read(pupils.doc(pupilId)));
     return wholeSummary(pupilId);
   },
 };

@@ -1,20 +1,30 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 import * as v from 'valibot';
-import type { CallName, Calls, Refusal, RefusalDetails } from '@/core';
-import { adults, read } from './store';
+import {
+  grantHolds,
+  type CallName,
+  type Calls,
+  type Grant,
+  type Refusal,
+  type RefusalDetails,
+} from '@/core';
+import { adults, pupils, read } from './store';
 
 export type Clock = () => number;
 
-/** A `newcomer` has signed in with Google and has no role yet. */
-type CallerKind = 'nobody' | 'pupil' | 'newcomer' | 'parent' | 'teacher';
+/**
+ * A `newcomer` has signed in with Google and has no role yet. A `formerPupil` holds a sign-in from
+ * an adult who is no longer the pupil's.
+ */
+type CallerKind = 'nobody' | 'pupil' | 'formerPupil' | 'newcomer' | 'parent' | 'teacher';
 
 export const ADULTS = ['parent', 'teacher'] as const;
-export const ANYONE = ['nobody', 'pupil', 'newcomer', ...ADULTS] as const;
+export const ANYONE = ['nobody', 'pupil', 'formerPupil', 'newcomer', ...ADULTS] as const;
 
 /** What is known of a request besides its input. */
 interface Visit {
-  signIn: { uid: string; provider: string } | null;
+  signIn: { uid: string; provider: string; grant?: Grant } | null;
   address: string;
   clock: Clock;
 }
@@ -23,6 +33,7 @@ export interface Context extends Omit<Visit, 'signIn'> {
   /** Empty for nobody, so that it matches no document's owner. */
   uid: string;
   isPupil: boolean;
+  grant: Grant | undefined;
 }
 
 interface Handling<Input, Output> {
@@ -57,7 +68,7 @@ export async function runCall<Name extends CallName>(
   const { callers } = handler;
 
   if (callers !== ANYONE) {
-    const kind = !signIn ? 'nobody' : isPupil ? 'pupil' : await adultKind(signIn);
+    const kind = !signIn ? 'nobody' : await (isPupil ? pupilKind : adultKind)(signIn);
     if (!callers.includes(kind)) refuse(whyNot(kind, callers));
   }
   const input = v.safeParse(handler.input, data, { abortEarly: true });
@@ -67,7 +78,18 @@ export async function runCall<Name extends CallName>(
     warn('badInput', { field: path?.[0].key, type, expected });
     refuse('badInput');
   }
-  return handler.run(input.output, { ...visit, uid: signIn?.uid ?? '', isPupil });
+  return handler.run(input.output, {
+    ...visit,
+    uid: signIn?.uid ?? '',
+    isPupil,
+    grant: signIn?.grant,
+  });
+}
+
+async function pupilKind({ uid, grant }: NonNullable<Visit['signIn']>): Promise<CallerKind> {
+  if (!grant) return 'pupil';
+  const pupil = await read(pupils.doc(uid));
+  return pupil && grantHolds(grant, pupil.terms) ? 'pupil' : 'formerPupil';
 }
 
 async function adultKind({ uid, provider }: NonNullable<Visit['signIn']>): Promise<CallerKind> {
@@ -77,6 +99,7 @@ async function adultKind({ uid, provider }: NonNullable<Visit['signIn']>): Promi
 
 function whyNot(kind: CallerKind, callers: readonly CallerKind[]): Refusal {
   if (kind === 'nobody') return 'signInNeeded';
-  if (kind === 'pupil' || !callers.includes('teacher')) return 'notAllowed';
+  if (kind === 'pupil' || kind === 'formerPupil' || !callers.includes('teacher'))
+    return 'notAllowed';
   return kind === 'newcomer' ? 'roleNeeded' : 'teachersOnly';
 }

@@ -3,5 +3,6 @@ import * as v from 'valibot';
 /** The same pattern as `isId` in the rules. It keeps a slash out of document paths. */
 export const id = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
 export const requestId = v.pipe(v.string(), v.uuid());
+export const deleteStranded = v.nullish(v.boolean());
 /** Text as typed. Core's readers judge it; this only bounds their work. */
 export const typed = v.pipe(v.string(), v.maxLength(500));

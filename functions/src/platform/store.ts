@@ -27,6 +27,7 @@ const collection = <Doc>(path: string) => db.collection(path) as CollectionRefer
 export const adults = collection<core.AdultDoc>('adults');
 export const classes = collection<core.ClassDoc>('classes');
 export const pupils = collection<Pupil>('pupils');
+export const lobby = collection<core.LobbyDoc<Timestamp>>('lobby');
 export const summaries = collection<core.SummaryDoc>('summaries');
 export const games = collection<core.GameDoc>('games');
 export const pupilBadges = collection<core.PupilBadgeDoc>('pupilBadges');
@@ -46,6 +47,22 @@ export interface Rebuild {
   earned?: core.Summary;
 }
 
+/** What is left of a pupil who was erased, or merged into another. */
+export interface Tombstone {
+  /** Who asked for the erasure, until all of it is done. */
+  pendingFor: string | null;
+  /** They were erased for lack of use. */
+  expired?: true;
+  merged?: {
+    into: string;
+    /** A sign-in that holds by these terms is exchanged for one with this grant. */
+    terms: core.Terms;
+    grant: core.Grant;
+    /** All of their records have been moved. */
+    done: boolean;
+  };
+}
+
 // No client can read those below.
 /** By pupil id and slot. */
 export const checkpoints = collection<core.Summary>('checkpoints');
@@ -55,9 +72,9 @@ export const rebuilds = collection<Rebuild>('rebuilds');
 export const upgrades = collection<{ after: string | null; done: boolean }>('upgrades');
 /** One per class code, seat and nickname in use. Creating it twice fails, which keeps it unique. */
 export const claims = collection<{ holderId: string }>('claims');
-/** By pupil id. `pendingFor` is who asked for the deletion, until all of it is done. */
-export const tombstones = collection<{ pendingFor: string | null }>('tombstones');
-/** By pupil id. Kept apart from the pupil, whose every change the whole lobby reads. */
+/** By pupil id. */
+export const tombstones = collection<Tombstone>('tombstones');
+/** By pupil id. Kept apart from the pupil, whose every change their listeners read. */
 export const lastChallenges = collection<{ challengeId: string }>('lastChallenges');
 export const failedCodes = collection<{ hour: number; count: number }>('failedCodes');
 

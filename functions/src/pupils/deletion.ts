@@ -1,9 +1,7 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { whoMayDelete } from '@/core';
-import { cutClassTies } from '../classes/leaving';
-import { writePupil } from '../classes/places';
-import { checkpointsOf } from '../games/standing';
+import { may, strandedBy } from '@/core';
+import { cutClassTies } from '../classes/ties';
 import { ADULTS, refuse, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { deleteSignIn } from '../platform/signIns';
@@ -14,17 +12,17 @@ import {
   deleteAll,
   drain,
   games,
-  lastChallenges,
   linkRequests,
   playersOf,
   pupilBadges,
   pupils,
+  read,
   readAll,
-  rebuilds,
-  summaries,
   taskProgress,
   tombstones,
+  type Tombstone,
 } from '../platform/store';
+import { buryPupil } from './records';
 
 const BATCHES_AT_ONCE = 25;
 
@@ -37,26 +35,35 @@ export const deletePupil: Handler<'deletePupil'> = {
   },
 };
 
-/**
- * One transaction swaps the pupil for a tombstone, after which neither the rules nor a trigger
- * will add to their data. The rest is then swept up, again and again if need be.
- */
+/** One transaction buries the pupil. The rest is then swept up, again and again if need be. */
 export async function erasePupil(pupilId: string, uid: string): Promise<void> {
   const unswept = await db.runTransaction(async (tx) => {
     const [pupil, tombstone] = await readAll(tx, pupils.doc(pupilId), tombstones.doc(pupilId));
-    if (tombstone) return tombstone.pendingFor !== null;
+    if (tombstone && !tombstone.merged) return tombstone.pendingFor !== null;
     if (!pupil) refuse('notAllowed');
-    if (uid !== whoMayDelete({ ...pupil, id: pupilId })) {
+    if (!may(uid, 'delete', { ...pupil, id: pupilId })) {
       refuse(uid === pupil.teacherId ? 'hasGuardian' : 'notAllowed');
     }
 
     if (pupil.classId) await cutClassTies(tx, pupilId);
-    writePupil(tx, pupilId, pupil, undefined);
-    tx.delete(summaries.doc(pupilId));
-    tx.delete(rebuilds.doc(pupilId));
-    for (const checkpoint of checkpointsOf(pupilId)) tx.delete(checkpoint);
-    tx.delete(lastChallenges.doc(pupilId));
-    tx.create(tombstones.doc(pupilId), { pendingFor: uid });
+    buryPupil(tx, pupilId, pupil, { pendingFor: uid });
+    return true;
+  });
+  if (unswept) await sweep(pupilId);
+}
+
+/** Erases a pupil of this teacher's class, unless they have a parent by now. */
+export async function eraseIfStranded(
+  pupilId: string,
+  classId: string,
+  uid: string,
+): Promise<void> {
+  const unswept = await db.runTransaction(async (tx) => {
+    const [pupil, tombstone] = await readAll(tx, pupils.doc(pupilId), tombstones.doc(pupilId));
+    if (pupil?.classId !== classId) return tombstone?.pendingFor === uid;
+    if (strandedBy(uid, [{ ...pupil, id: pupilId }]).length === 0) return false;
+    await cutClassTies(tx, pupilId);
+    buryPupil(tx, pupilId, pupil, { pendingFor: uid });
     return true;
   });
   if (unswept) await sweep(pupilId);
@@ -66,7 +73,15 @@ export async function finishDeletions(pending: Query<unknown>): Promise<void> {
   for (const tombstone of (await pending.get()).docs) await sweep(tombstone.id);
 }
 
-async function sweep(pupilId: string): Promise<void> {
+export async function sweep(pupilId: string): Promise<void> {
+  const { expired } = (await read(tombstones.doc(pupilId))) ?? {};
+  await sweepUnder(pupilId, { pendingFor: null, ...(expired && { expired }) });
+}
+
+async function sweepUnder(pupilId: string, left: Tombstone): Promise<void> {
+  // A child who was merged into this pupil still has a sign-in, for devices that have yet to follow.
+  for (const former of (await tombstones.where('merged.into', '==', pupilId).get()).docs)
+    await sweepUnder(former.id, left);
   const theirs = <Doc>(query: Query<Doc>) => query.where('pupilId', '==', pupilId);
 
   await deleteSignIn(pupilId);
@@ -77,7 +92,8 @@ async function sweep(pupilId: string): Promise<void> {
   await deleteAll(theirs(pupilBadges));
   await deleteAll(theirs(taskProgress));
   await deleteAll(theirs(linkRequests));
-  await tombstones.doc(pupilId).set({ pendingFor: null });
+  await deleteAll(linkRequests.where('childId', '==', pupilId));
+  await tombstones.doc(pupilId).set(left);
 }
 
 /** Each goes in one batch with its children, so that a failure strands none of them. */

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { AVATAR_IDS, nicknameKey, readJoinCode, type JoinInput } from '@/core';
+import { AVATAR_IDS, may, nicknameKey, readJoinCode, type JoinInput } from '@/core';
 import { classIdForCode } from '../classes/codes';
-import { cutClassTies } from '../classes/leaving';
+import { cutClassTies } from '../classes/ties';
 import {
   cleanNickname,
   NO_CLASS,
@@ -19,13 +19,14 @@ import {
   classes,
   db,
   pupils,
+  read,
   readAll,
   retryOnClash,
   tombstones,
   type Pupil,
 } from '../platform/store';
 import { followArrivals } from '../tasks/following';
-import { passFor } from './passes';
+import { grantFrom, passFor } from './passes';
 import { createPupil } from './records';
 
 interface Join {
@@ -49,9 +50,14 @@ export const joinClass: Handler<'joinClass'> = {
   async run(input, context) {
     const join = readJoin(input, context);
     await retryOnClash(() => db.runTransaction((tx) => enrol(tx, join, context)));
+    const pupil = (await read(pupils.doc(join.pupilId))) ?? refuse('notAllowed');
     // An edited retry may have overtaken this request, and then the pupil is that one's alone.
-    const stillOurs = (pupil: Pupil) => !join.creates || pupil.joinDigest === join.joinDigest;
-    const pass = await passFor(join.pupilId, stillOurs);
+    if (join.creates && pupil.joinDigest !== join.joinDigest) refuse('notAllowed');
+    // A pupil's new sign-in lasts no longer than the one that they asked with.
+    const isAdult = context.uid !== '' && !context.isPupil;
+    if (isAdult && pupil.guardianId !== context.uid) refuse('notAllowed');
+    const grant = isAdult ? grantFrom('parent', pupil) : context.grant;
+    const pass = await passFor(join.pupilId, pupil, grant);
     if (pass.classId) await followArrivals(pass.classId, [pass.pupilId], context.clock());
     return pass;
   },
@@ -81,7 +87,7 @@ function readJoin(input: JoinInput, { uid, isPupil }: Context): Join {
 
 async function enrol(tx: Transaction, join: Join, context: Context): Promise<void> {
   const { pupilId, creates, code, joinDigest, face } = join;
-  const { uid, isPupil } = context;
+  const { uid } = context;
   const [known, tombstone] = await readAll(tx, pupils.doc(pupilId), tombstones.doc(pupilId));
   if (!creates && !(known && [pupilId, known.guardianId].includes(uid))) refuse('notAllowed');
   if (tombstone) refuse('requestUsed');
@@ -100,16 +106,24 @@ async function enrol(tx: Transaction, join: Join, context: Context): Promise<voi
   const { nickname, avatarId } = { ...known, ...face };
   if (!nickname || !avatarId) refuse('badInput');
   const classId = code === null ? null : await classIdForCode(code, context);
-  if (isPupil && known?.classId) {
-    // Only an adult can move a pupil, or rename one within their class.
-    if (known.classId !== classId) refuse('alreadyInClass');
-    return writePupil(tx, pupilId, known, { ...known, joinDigest });
+  if (known && !creates) {
+    const stays = known.classId === classId;
+    const action = stays ? 'rename' : known.classId ? 'move' : 'join';
+    if (!may(uid, action, { ...known, id: pupilId })) {
+      if (!stays) refuse('alreadyInClass');
+      return writePupil(tx, pupilId, known, { ...known, joinDigest });
+    }
   }
 
   const arrival = { pupilId, nickname, known, now: context.clock() };
   const place = classId === null ? NO_CLASS : await placeIn(tx, classId, arrival);
   const fields = { nickname, avatarId, joinDigest, ...place };
-  if (!known) return createPupil(tx, pupilId, { ...fields, guardianId });
+  if (!known)
+    return createPupil(tx, pupilId, {
+      ...fields,
+      guardianId,
+      madeBy: guardianId ? 'parent' : 'child',
+    });
   // A link request made under the name before an edit must not carry over either.
   if (known.classId && (creates || known.classId !== classId)) await cutClassTies(tx, pupilId);
   writePupil(tx, pupilId, known, { ...known, ...fields });

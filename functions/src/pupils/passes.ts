@@ -1,25 +1,41 @@
 import * as v from 'valibot';
-import { MOST_CLASS_PUPILS, type PupilPass } from '@/core';
+import {
+  FIRST_TERMS,
+  MOST_CLASS_PUPILS,
+  type Grant,
+  type PupilFacts,
+  type PupilPass,
+} from '@/core';
 import { ownClass, rosterOf } from '../classes/places';
 import { wholeSummary } from '../games/repair';
-import { ADULTS, refuse, type Handler } from '../platform/call';
+import { ADULTS, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { auth, db, pupils, read, type Pupil } from '../platform/store';
-import { isAdultOf } from './records';
+import { permitted } from './permission';
+
+export function grantFrom(by: Grant['by'], { terms = FIRST_TERMS }: Pupil): Grant {
+  return { by, term: terms[by] };
+}
+
+export function tokenFor(pupilId: string, grant: Grant | undefined): Promise<string> {
+  return auth.createCustomToken(pupilId, grant && { grant });
+}
+
+export function factsOf(pupilId: string, pupil: Pupil): PupilFacts {
+  const { nickname, classId, guardianId, joinedAt, pastVersions = [] } = pupil;
+  // A pupil made by 1.0 has no outfit or starting point until one is chosen.
+  const { avatarId, outfitId = null, startSkill = null } = pupil;
+  const ties = { classId, guardianId, joinedAt, version: pastVersions.length };
+  return { pupilId, nickname, avatarId, outfitId, startSkill, ...ties };
+}
 
 export async function passFor(
   pupilId: string,
-  isAllowed: (pupil: Pupil) => boolean,
+  pupil: Pupil,
+  grant: Grant | undefined,
 ): Promise<PupilPass> {
-  const pupil = await read(pupils.doc(pupilId));
-  if (!pupil || !isAllowed(pupil)) refuse('notAllowed');
-  const { nickname, classId, guardianId, joinedAt } = pupil;
-  // A pupil made by 1.0 has no outfit or starting point until one is chosen.
-  const { avatarId, outfitId = null, startSkill = null } = pupil;
-  const choices = { avatarId, outfitId, startSkill };
-  const summary = await wholeSummary(pupilId);
-  const token = await auth.createCustomToken(pupilId);
-  return { pupilId, token, nickname, ...choices, classId, guardianId, joinedAt, summary };
+  const [summary, token] = await Promise.all([wholeSummary(pupilId), tokenFor(pupilId, grant)]);
+  return { ...factsOf(pupilId, pupil), placedBy: grant?.by ?? 'child', summary, token };
 }
 
 export const issuePasses: Handler<'issuePasses'> = {
@@ -30,7 +46,12 @@ export const issuePasses: Handler<'issuePasses'> = {
   ]),
   async run(input, { uid }) {
     const ids = 'classId' in input ? await wholeClass(input.classId, uid) : input.pupilIds;
-    const issue = (pupilId: string) => passFor(pupilId, (pupil) => isAdultOf(pupil, uid));
+    async function issue(pupilId: string): Promise<PupilPass> {
+      const pupil = permitted(uid, 'putOnDevice', pupilId, await read(pupils.doc(pupilId)));
+      // With the whole class, even a teacher's own child is put on a class's device.
+      const asParent = pupil.guardianId === uid && 'pupilIds' in input;
+      return passFor(pupilId, pupil, grantFrom(asParent ? 'parent' : 'teacher', pupil));
+    }
     return { passes: await Promise.all([...new Set(ids)].map(issue)) };
   },
 };

@@ -2,7 +2,15 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { EMPTY_SUMMARY } from '@/core';
 import { NO_CLASS, writePupil } from '../classes/places';
 import { totalsOf } from '../games/rewards';
-import { summaries, type Pupil } from '../platform/store';
+import { checkpointsOf } from '../games/standing';
+import {
+  lastChallenges,
+  rebuilds,
+  summaries,
+  tombstones,
+  type Pupil,
+  type Tombstone,
+} from '../platform/store';
 
 export function createPupil(
   tx: Transaction,
@@ -15,7 +23,6 @@ export function createPupil(
     outfitId: null,
     startSkill: null,
     guardianId: null,
-    online: false,
     lastActiveAt: null,
     joinDigest: null,
     ...fields,
@@ -23,7 +30,17 @@ export function createPupil(
   tx.create(summaries.doc(pupilId), EMPTY_SUMMARY);
 }
 
-/** A pupil's adults are their guardian and the teacher of their current class. */
-export function isAdultOf({ guardianId, teacherId }: Pupil, uid: string): boolean {
-  return guardianId === uid || teacherId === uid;
+/** Swaps a pupil for a tombstone, after which neither the rules nor a trigger add to their data. */
+export function buryPupil(
+  tx: Transaction,
+  pupilId: string,
+  pupil: Pupil,
+  tombstone: Tombstone,
+): void {
+  writePupil(tx, pupilId, pupil, undefined);
+  tx.delete(summaries.doc(pupilId));
+  tx.delete(rebuilds.doc(pupilId));
+  for (const checkpoint of checkpointsOf(pupilId)) tx.delete(checkpoint);
+  tx.delete(lastChallenges.doc(pupilId));
+  tx.create(tombstones.doc(pupilId), tombstone);
 }

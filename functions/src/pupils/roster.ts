@@ -14,7 +14,8 @@ import { digest } from '../platform/digest';
 import { id, requestId, typed } from '../platform/fields';
 import { db, pupils, readAll, retryOnClash, tombstones } from '../platform/store';
 import { followArrivals } from '../tasks/following';
-import { createPupil, isAdultOf } from './records';
+import { permitted } from './permission';
+import { createPupil } from './records';
 
 export const addPupils: Handler<'addPupils'> = {
   callers: ['teacher'],
@@ -61,7 +62,13 @@ async function addListed(
   added.forEach(({ pupilId, nickname }, place) => {
     const avatarId = leastUsedAvatar(avatars);
     avatars.push(avatarId);
-    createPupil(tx, pupilId, { ...inClass, nickname, avatarId, seat: seats[place] });
+    createPupil(tx, pupilId, {
+      ...inClass,
+      nickname,
+      avatarId,
+      seat: seats[place],
+      madeBy: 'teacher',
+    });
   });
 }
 
@@ -72,8 +79,8 @@ export const renamePupil: Handler<'renamePupil'> = {
     const nickname = cleanNickname(input.nickname);
     return retryOnClash(() =>
       db.runTransaction(async (tx) => {
-        const [pupil] = await readAll(tx, pupils.doc(pupilId));
-        if (!pupil || !isAdultOf(pupil, uid)) refuse('notAllowed');
+        const [found] = await readAll(tx, pupils.doc(pupilId));
+        const pupil = permitted(uid, 'rename', pupilId, found);
         if (pupil.classId) requireFreeNicknames(await rosterOf(pupil.classId, pupilId), [nickname]);
         writePupil(tx, pupilId, pupil, { ...pupil, nickname });
         return { nickname };

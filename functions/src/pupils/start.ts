@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { isSkillId, MOST_CLASS_PUPILS, type SkillId } from '@/core';
-import { ADULTS, refuse, type Handler } from '../platform/call';
+import { ADULTS, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { db, pupils, readAll } from '../platform/store';
-import { isAdultOf } from './records';
+import { permitted } from './permission';
 
 export const setStartSkill: Handler<'setStartSkill'> = {
   callers: ADULTS,
@@ -15,7 +15,7 @@ export const setStartSkill: Handler<'setStartSkill'> = {
     const refs = [...new Set(pupilIds)].map((pupilId) => pupils.doc(pupilId));
     return db.runTransaction(async (tx) => {
       const found = await readAll(tx, ...refs);
-      if (!found.every((pupil) => pupil && isAdultOf(pupil, uid))) refuse('notAllowed');
+      refs.forEach((ref, place) => permitted(uid, 'setStart', ref.id, found[place]));
       for (const ref of refs) tx.update(ref, { startSkill });
       return null;
     });

@@ -9,10 +9,7 @@ export const CHALLENGE_SILENCE_MS = 15_000;
 export const LOBBY_HEARTBEAT_MS = 60_000;
 const LOBBY_SILENCE_MS = 150_000;
 
-/** A closed app can't clear `online`, so the heartbeat has to be recent too. */
-export function isInLobby(
-  { online, lastActiveAt }: { online: boolean; lastActiveAt: number | null },
-  now: number,
-): boolean {
-  return online && lastActiveAt !== null && now - lastActiveAt < LOBBY_SILENCE_MS;
+/** A closed app can't leave the lobby, so the heartbeat has to be recent. */
+export function isInLobby(seenAt: number, now: number): boolean {
+  return now - seenAt < LOBBY_SILENCE_MS;
 }

@@ -22,9 +22,13 @@ export const CALL_GROUPS = {
   requestLink: 'adults',
   answerLink: 'adults',
   dismissLink: 'adults',
+  undoLink: 'adults',
+  addToFamily: 'adults',
   readSchoolwork: 'adults',
 
   checkPupils: 'pupils',
+  checkSignIn: 'pupils',
+  checkGame: 'pupils',
   repairSummary: 'pupils',
   serverTime: 'pupils',
 

@@ -3,6 +3,7 @@ import type { OwedTask } from '../classroom';
 import type { Summary } from '../progress';
 import type { Topic } from '../topic';
 import type { SkillId } from '../skills';
+import type { Party } from './authority';
 import type { ChoiceName } from './choices';
 import type {
   AdultDoc,
@@ -15,12 +16,19 @@ import type {
 
 export const FUNCTIONS_REGION = 'europe-west2';
 
-/** All that a device needs to set a pupil's profile up. */
-export interface PupilPass extends Pick<
+/** What a profile on a device repeats from its pupil. */
+export interface PupilFacts extends Pick<
   PupilDoc<never>,
   ChoiceName | 'nickname' | 'classId' | 'guardianId' | 'joinedAt'
 > {
   pupilId: string;
+  /** Goes up with each change of nickname, class or parent. */
+  version: number;
+}
+
+/** All that a device needs to set a pupil's profile up. */
+export interface PupilPass extends PupilFacts {
+  placedBy: Party;
   /** For `signInWithCustomToken`, within the hour. */
   token: string;
   summary: Summary;
@@ -53,8 +61,21 @@ export interface ChallengeReply {
   now: number;
 }
 
-/** What has happened to a pupil that a device with their profile must act on. */
-export type PupilChange = { pupilId: string; kind: 'deleted' };
+/**
+ * What has happened to a pupil that a device with their profile must act on. An `expired` pupil was
+ * erased for lack of use. For one who has `changed`, `checkSignIn` tells how.
+ */
+export type PupilChange = { pupilId: string; kind: 'deleted' | 'expired' | 'changed' };
+
+export type SignInState =
+  | { kind: 'holds'; facts: PupilFacts }
+  /** It can still send games, and do nothing else. */
+  | { kind: 'ended' }
+  /** The device signs in as this pupil instead, and asks again. */
+  | { kind: 'merged'; pupilId: string; token: string };
+
+/** Whether to delete the pupils who would otherwise be left with no adult. */
+type Stranding = { deleteStranded?: boolean | null };
 
 /** More than a device can hold. */
 export const MOST_CHECKED_PUPILS = 100;
@@ -66,12 +87,12 @@ type ChallengeCall = Call<{ challengeId: string }, ChallengeReply>;
 export interface Calls {
   /** Creates the adult, or makes a parent a teacher. A teacher stays one. */
   setRole: Call<{ role: AdultRole }, AdultDoc>;
-  deleteAccount: Call<null>;
+  deleteAccount: Call<Stranding | null>;
 
   createClass: Call<{ requestId: string; name: string }, ClassReply>;
   renewCode: Call<{ classId: string }, ClassReply>;
   endCode: Call<{ classId: string }, ClassReply>;
-  deleteClass: Call<{ classId: string }>;
+  deleteClass: Call<{ classId: string } & Stranding>;
 
   joinClass: Call<JoinInput, PupilPass>;
   addPupils: Call<
@@ -82,20 +103,33 @@ export interface Calls {
   renamePupil: Call<{ pupilId: string; nickname: string }, { nickname: string }>;
   /** Sets where the Daily hop begins, for all of these pupils or for none. */
   setStartSkill: Call<{ pupilIds: string[]; startSkill: SkillId }>;
-  removeFromClass: Call<{ classId: string; pupilId: string }>;
+  removeFromClass: Call<{ classId: string; pupilId: string } & Stranding>;
   deletePupil: Call<{ pupilId: string }>;
   /** Rebuilds a summary that reads as `partial`. Any other is returned as it is. */
   repairSummary: Call<{ pupilId: string }, Summary>;
   /** One question for all of a device's pupils, which also tells it the server's time. */
-  checkPupils: Call<{ pupils: { pupilId: string }[] }, { changes: PupilChange[]; now: number }>;
+  checkPupils: Call<
+    { pupils: { pupilId: string; version?: number }[] },
+    { changes: PupilChange[]; now: number }
+  >;
+  checkSignIn: Call<null, SignInState>;
+  /** Why the rules denied one of the caller's games. */
+  checkGame: Call<{ gameId: string }, 'stored' | 'missing' | 'pupilGone'>;
 
+  /** On approval the caller's child, if one is named, is merged into the class pupil. */
   requestLink: Call<
-    { code: string; nickname: string; profileId?: string | null },
+    { code: string; nickname: string; childId?: string | null; profileId?: string | null },
     { linkId: string; link: LinkRequestDoc }
   >;
   answerLink: Call<{ linkId: string; approve: boolean }>;
   /** The parent withdraws a pending request, or clears an answered one away. */
   dismissLink: Call<{ linkId: string }>;
+  undoLink: Call<{ pupilId: string }>;
+  /**
+   * The pupil's ID token shows that the caller is at their device. For a pupil in a class, the
+   * teacher is `asked`.
+   */
+  addToFamily: Call<{ pupilToken: string }, 'added' | 'asked'>;
   /** For a parent: their child's class by name, and those of these tasks that are the child's. */
   readSchoolwork: Call<
     { pupilId: string; taskIds: string[] },

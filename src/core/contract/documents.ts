@@ -4,9 +4,11 @@ import type { Challenge, ChallengeProgress } from '../challenge';
 import type { Task, TaskState } from '../classroom';
 import type { Answer, GameLine, Score } from '../practice';
 import type { BadgeId, Summary } from '../progress';
+import type { Party } from './authority';
+import type { Choices } from './choices';
+import type { Terms } from './grants';
 
-/** The `v` of a document whose shape has changed since 1.0. One without `v` is in format 1. */ import type { Choices } from './choices';
-
+/** The `v` of a document whose shape has changed since 1.0. One without `v` is in format 1. */
 export const SERVER_FORMAT = 2;
 
 export const ADULT_ROLES = ['teacher', 'parent'] as const;
@@ -40,11 +42,21 @@ export interface PupilDoc<Time>
   teacherId: string | null;
   joinedAt: number | null;
   seat: number | null;
-  online: boolean;
-  /** Null until the first heartbeat or game. */
+  /** Null until the first game. */
   lastActiveAt: Time | null;
   /** How the server recognises a retry of the pupil's latest `joinClass`. */
   joinDigest: string | null;
+  /** Format 1 lacks these three. */
+  madeBy?: Party;
+  terms?: Terms;
+  /** A key for each version that is out of date, so that one query finds what a device has missed. */
+  pastVersions?: string[];
+}
+
+/** `lobby/{pupilId}`: all that classmates can read of a pupil, while the pupil has the app open. */
+export interface LobbyDoc<Time> extends Pick<PupilDoc<Time>, 'nickname' | 'avatarId'> {
+  classId: string;
+  seenAt: Time;
 }
 
 /** `summaries/{pupilId}`, which exists for as long as the pupil does. Read it with `readSummary`. */
@@ -113,8 +125,11 @@ export interface LinkRequestDoc {
   classId: string;
   pupilId: string;
   nickname: string;
-  /** The device-only profile that becomes this pupil on approval. */
-  profileId: string | null;
+  /** The parent's own child, who is merged into this pupil on approval. Format 1 lacks both. */
+  childId?: string | null;
+  childName?: string | null;
+  /** Format 1 only: the device-only profile that becomes this pupil on approval. */
+  profileId?: string | null;
   state: 'pending' | 'approved' | 'declined';
   createdAt: number;
 }

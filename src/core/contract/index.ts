@@ -4,4 +4,5 @@ export * from './calls';
 export * from './choices';
 export * from './documents';
 export * from './gameDocuments';
+export * from './grants';
 export * from './refusals';

@@ -76,13 +76,14 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
   const awake = useSyncExternalStore(followAppState, () => AppState.currentState !== 'background');
 
   const present = inFront && awake && online;
+  const { nickname, avatarId } = player.profile;
+  const classId = player.profile.enrolment?.classId;
   useEffect(() => {
-    if (!client || !present) return;
-    const goOffline = stayOnline(client.server, deviceClock);
-    return () => {
-      goOffline();
-      withdrawInvite(client);
-    };
+    if (client && present && classId)
+      return stayOnline(client.server, { classId, nickname, avatarId }, deviceClock);
+  }, [client, present, classId, nickname, avatarId]);
+  useEffect(() => {
+    if (client && present) return () => withdrawInvite(client);
   }, [client, present]);
 
   // A game whose challenge has been overtaken by another will never hear its verdict.

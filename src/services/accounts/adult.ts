@@ -1,5 +1,5 @@
 import type { AdultRole } from '@/core';
-import { Failure, reasonOf } from '../errors';
+import { Failure, isTemporary, logAs, reasonOf } from '../errors';
 import { players } from '../players/devicePlayers';
 import type { AdultServer } from '../server/adultServer';
 import { useOnline } from '../server/online';
@@ -51,13 +51,22 @@ export async function deletePupil(pupilId: string): Promise<void> {
   }
 }
 
-export async function deleteAccount(): Promise<void> {
+export async function deleteAccount(deleteStranded = false): Promise<void> {
   const uid = account.getState().adult?.uid;
-  await callAsAdult('deleteAccount', null);
+  const ask = () => callAsAdult('deleteAccount', { deleteStranded });
+  const catchUp = () => sync.checkPupils().catch(logAs('checking pupils'));
+  try {
+    // Only the reply may have been lost. Asking again is safe, and tells which it was.
+    await ask().catch((error) => (isTemporary(reasonOf(error)) ? ask() : Promise.reject(error)));
+  } catch (error) {
+    void catchUp();
+    throw error;
+  }
   if (account.getState().pinOwnerId === uid) account.change({ pinOwnerId: null });
   for (const { id, profile } of players.getState()) {
     if (profile.enrolment && profile.enrolment.guardianId === uid) await sync.forget(id);
   }
+  await catchUp();
   await signOutAdult();
 }
 

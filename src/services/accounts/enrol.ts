@@ -1,8 +1,6 @@
 import type { Calls, JoinInput, PupilPass } from '@/core';
 import { Failure, reasonOf } from '../errors';
-import { takeChoices } from '../players/choices';
 import { players } from '../players/devicePlayers';
-import { NOTHING_SENT } from '../players/ledger';
 import { MOST_PLAYERS, type Player } from '../players/player';
 import type { Identity } from '../players/profile';
 import { randomId } from '../random';
@@ -10,31 +8,12 @@ import type { Server } from '../server/server';
 import { reachServer } from '../server/setup';
 import type { LinkRequest } from '../server/types';
 import { sync } from '../sync/deviceSync';
-import { takeSummary } from '../sync/sendQueue';
 import { callAsAdult } from './adult';
 
 // The ways in which a pupil on the server comes to have a profile on this device.
 
 export function needRoomFor(newcomers: number): void {
   if (players.getState().length + newcomers > MOST_PLAYERS) throw new Failure('deviceFull');
-}
-
-/** Signs the pupil in here, as the given profile, the one that they have already, or a new one. */
-async function redeem(pass: PupilPass, into?: Player): Promise<string> {
-  const { token, summary, nickname, avatarId, pupilId, classId, guardianId, joinedAt } = pass;
-  const enrolment = { pupilId, classId, guardianId, joinedAt };
-  await (await reachServer()).asPupil(enrolment.pupilId).signIn(token);
-
-  const player = into ?? players.findPupil(enrolment.pupilId);
-  const id = player?.id ?? players.add({ nickname, avatarId, enrolment });
-  if (!player?.profile.enrolment) players.changeLedger(id, () => NOTHING_SENT);
-  const profile = players.find(id)?.profile;
-  const choices = profile && takeChoices(profile, pass);
-  players.changeProfile(id, { ...choices, nickname, enrolment, requestId: randomId() });
-  sync.signedOut.setState({ [id]: false });
-  await takeSummary(players, id, summary);
-  void sync.run();
-  return id;
 }
 
 async function join(call: Server['callSignedOut'], input: JoinInput): Promise<PupilPass> {
@@ -53,7 +32,9 @@ export async function joinAsNewPupil(
   requestId: string,
 ): Promise<string> {
   needRoomFor(1);
-  return redeem(await join((await reachServer()).callSignedOut, { ...identity, code, requestId }));
+  return sync.redeem(
+    await join((await reachServer()).callSignedOut, { ...identity, code, requestId }),
+  );
 }
 
 /** A profile on this device joins a class, and takes its history along. */
@@ -67,21 +48,23 @@ export async function joinWithProfile(
   const call = enrolment ? server.asPupil(enrolment.pupilId).call : server.callSignedOut;
   const pass = await join(call, { ...identity, code, requestId });
   players.choose(player.id, { avatarId: identity.avatarId });
-  return redeem(pass, player);
+  return sync.redeem(pass, player.id);
 }
 
 export async function addHomePupil(identity: Identity, requestId: string): Promise<string> {
   needRoomFor(1);
-  return redeem(await join(callAsAdult, { ...identity, requestId }));
+  return sync.redeem(await join(callAsAdult, { ...identity, requestId }));
 }
 
 /** A device-only profile becomes the adult's child, and perhaps a class's pupil in the same step. */
 export async function adoptProfile(
   player: Player,
   intoClass?: { code: string; nickname: string },
-): Promise<void> {
+): Promise<string> {
   const { nickname, avatarId, requestId } = player.profile;
-  await redeem(await join(callAsAdult, { nickname, avatarId, requestId, ...intoClass }), player);
+  const pass = await join(callAsAdult, { nickname, avatarId, requestId, ...intoClass });
+  await sync.redeem(pass, player.id);
+  return pass.pupilId;
 }
 
 export async function joinChildToClass(
@@ -90,7 +73,7 @@ export async function joinChildToClass(
   code: string,
 ): Promise<void> {
   const pass = await join(callAsAdult, { pupilId, nickname, code, requestId: randomId() });
-  if (players.findPupil(pupilId)) await redeem(pass);
+  if (players.findPupil(pupilId)) await sync.redeem(pass);
 }
 
 /** "Add to this device". Pupils who are here already keep their profile and get a new sign-in. */
@@ -101,14 +84,14 @@ export async function addToDevice(
   const { passes } = await callAsAdult('issuePasses', whom);
   needRoomFor(passes.filter(({ pupilId }) => !players.findPupil(pupilId)).length);
   for (const [index, pass] of passes.entries()) {
-    await redeem(pass);
+    await sync.redeem(pass);
     onProgress?.(index + 1, passes.length);
   }
 }
 
-/** The teacher has approved a link, so the device-only profile that asked becomes the class pupil. */
+/** A format 1 request names a device-only profile, which becomes the class pupil once approved. */
 export async function completeLink(request: LinkRequest, player: Player): Promise<void> {
   const { passes } = await callAsAdult('issuePasses', { pupilIds: [request.pupilId] });
-  for (const pass of passes) await redeem(pass, player);
+  for (const pass of passes) await sync.redeem(pass, player.id);
   await callAsAdult('dismissLink', { linkId: request.id });
 }

@@ -15,7 +15,14 @@ import { withChoices } from './choices';
 import { roundFormat } from './gameRecords';
 import { createGameStore, PAGE_GAMES } from './gameStore';
 import { hopFormat } from './hopRecord';
-import { EMPTY_LEDGER, enterGame, ledgerFormat, withRewards, type Ledger } from './ledger';
+import {
+  EMPTY_LEDGER,
+  enterGame,
+  ledgerFormat,
+  NOTHING_SENT,
+  withRewards,
+  type Ledger,
+} from './ledger';
 import { eraseFolders, listFormat, loadPlayers } from './loadPlayers';
 import { outcomeOf, type Outcome } from './outcome';
 import { keys, type Player } from './player';
@@ -30,6 +37,10 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   add(profile: Identity & Partial<Profile>): string;
   remove(id: string): void;
   changeProfile(id: string, changes: Partial<Profile>): void;
+  /** Changes a profile once a join has gone through, so that its next join is a new request. */
+  enrol(id: string, changes: Partial<Profile>): void;
+  /** Keeps a profile and its games here, with no pupil on the server. */
+  makeDeviceOnly(id: string): void;
   choose(id: string, choices: Partial<Choices>): void;
   changeLedger(id: string, change: (ledger: Ledger) => Partial<Ledger>): void;
   /** Abandons any game in progress. */
@@ -140,6 +151,13 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     readGame: async (id, slot) => (await games.read(id, slot)).value,
     changeProfile: (id, changes) =>
       update(id, ({ profile }) => ({ profile: { ...profile, ...changes } })),
+    enrol: (id, changes) =>
+      update(id, ({ profile }) => ({ profile: { ...profile, ...changes, requestId: newId() } })),
+    makeDeviceOnly: (id) =>
+      update(id, ({ profile, ledger }) => ({
+        profile: { ...profile, enrolment: null, unsent: [] },
+        ledger: { ...ledger, ...NOTHING_SENT },
+      })),
     choose: (id, choices) =>
       update(id, ({ profile }) => ({
         profile: withChoices(profile, choices),

@@ -4,6 +4,7 @@ import {
   CHOICE_NAMES,
   isSkillId,
   OUTFIT_IDS,
+  PARTIES,
   ROUND_LENGTHS,
   topicFields,
   type SkillId,
@@ -17,6 +18,12 @@ const enrolmentSchema = v.object({
   classId: field.textOrNull,
   guardianId: field.textOrNull,
   joinedAt: v.nullable(field.time),
+  /** Of the pupil, when this was last brought up to date. */
+  version: v.optional(field.count, 0),
+  /** Who put the profile on this device. Format 1 did not say. */
+  placedBy: v.nullish(v.picklist(PARTIES), null),
+  /** The sign-in has ended, and is kept only until the last games are sent. */
+  ended: v.optional(v.literal(true)),
 });
 
 const profileSchema = v.object({
@@ -49,6 +56,14 @@ export const profileFormat: RecordFormat<Profile> = {
 export type Enrolment = v.InferOutput<typeof enrolmentSchema>;
 export type Profile = v.InferOutput<typeof profileSchema>;
 export type Identity = Pick<Profile, 'nickname' | 'avatarId'>;
+
+/** A copy that an adult put here goes when its sign-in ends, and can't be opened meanwhile. */
+export function isLeaving({ enrolment }: Profile): boolean {
+  return (
+    enrolment?.ended === true &&
+    (enrolment.placedBy === 'teacher' || enrolment.placedBy === 'parent')
+  );
+}
 
 export function newProfile({ nickname, avatarId }: Identity, requestId: string): Profile {
   return {

@@ -7,7 +7,17 @@ import type {
   Tally,
   TaskProgressDoc,
 } from '@/core';
-import type { Call, ClassTask, ClassChallenge, HistoryLine, Pupil, Watch, WithId } from './types';
+import type {
+  Call,
+  ClassTask,
+  ClassChallenge,
+  Classmate,
+  HistoryLine,
+  LobbyFace,
+  Pupil,
+  Watch,
+  WithId,
+} from './types';
 
 /** What a pupil and their adults can all read about that pupil. */
 export interface PupilRecords {
@@ -23,9 +33,10 @@ export interface PupilServer extends PupilRecords {
   call: Call;
   signIn(token: string): Promise<unknown>;
   signOut(): Promise<void>;
+  /** Shows the server, in an adult's call, that this device holds the pupil's sign-in. */
+  idToken(): Promise<string>;
 
   sendGame(game: Game): Promise<void>;
-  hasGame(gameId: string): Promise<boolean>;
   /** The summary revision that counted a sent game, or null while it waits to be counted. */
   readStamp(gameId: string): Promise<number | null>;
   readSummary(): Promise<Summary | undefined>;
@@ -36,8 +47,9 @@ export interface PupilServer extends PupilRecords {
   /** The pupil's progress on at least those tasks. */
   watchTaskProgress(classId: string, pastCount: number): Watch<WithId<TaskProgressDoc>[]>;
 
-  setOnline(online: boolean): Promise<void>;
-  watchClassmates(classId: string): Watch<Pupil[]>;
+  /** Null leaves the lobby. */
+  showInLobby(face: LobbyFace | null): Promise<void>;
+  watchClassmates(classId: string): Watch<Classmate[]>;
   /** At most one: the pupil's latest challenge, in whatever state. */
   watchLatestChallenge: Watch<ClassChallenge[]>;
   watchChallenge(challengeId: string): Watch<ClassChallenge | null>;

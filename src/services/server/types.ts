@@ -6,6 +6,7 @@ import type {
   ClassDoc,
   GameLine,
   LinkRequestDoc,
+  LobbyDoc,
   PupilDoc,
   TaskDoc,
 } from '@/core';
@@ -25,6 +26,8 @@ export type Watch<Value> = (
 export type WithId<Fields> = Fields & { id: string };
 
 export type Pupil = WithId<PupilDoc<number>>;
+export type Classmate = WithId<LobbyDoc<number>>;
+export type LobbyFace = Omit<LobbyDoc<number>, 'seenAt'>;
 export type SchoolClass = WithId<ClassDoc>;
 export type ClassTask = WithId<TaskDoc>;
 export type LinkRequest = WithId<LinkRequestDoc>;

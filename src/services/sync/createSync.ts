@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { adoptSummary, pickChoices } from '@/core';
+import { adoptSummary, pickChoices, type PupilPass } from '@/core';
 import type { CorrectedClock } from '../clock';
 import { logAs, logError, reasonOf } from '../errors';
 import { unsentAfter } from '../players/choices';
 import type { Players } from '../players/createPlayers';
 import type { Player } from '../players/player';
+import { isLeaving } from '../players/profile';
 import { keepTrying } from '../retry';
 import type { Server } from '../server/server';
+import { createEnrolments, type Enrolments } from './enrolments';
 import { offerAgain, readStamps, sendGames, takeSummary } from './sendQueue';
 
 interface Needs {
@@ -15,13 +17,13 @@ interface Needs {
   reachServer: () => Promise<Server>;
 }
 
-export interface Sync {
+export interface Sync extends Pick<Enrolments, 'forget' | 'departures'> {
   /** Sends every profile's queue now, and keeps trying with backoff. Resolves after the one try. */
   run(): Promise<void>;
-  /** In one request, sets the clock and erases the profile of each pupil who was deleted. */
+  /** In one request, sets the clock and finds the pupils who have changed. Their profiles follow. */
   checkPupils(): Promise<void>;
-  /** Erases a profile and its sign-in from this device. */
-  forget(playerId: string): Promise<void>;
+  /** Signs the pupil in here, as the given profile, the one that they have already, or a new one. */
+  redeem(pass: PupilPass, playerId?: string): Promise<string>;
   /** Call when the server turns a profile away. */
   turnedAway(playerId: string, error: unknown): Promise<void>;
   /** The profiles whose sign-in is lost, though their pupil still exists. */
@@ -34,14 +36,14 @@ export function waitingGames({ profile, ledger }: Player): number {
 }
 
 function hasWork({ profile, ledger }: Player): boolean {
-  return profile.enrolment !== null && (ledger.stamped < ledger.games || profile.unsent.length > 0);
+  if (!profile.enrolment) return false;
+  return profile.enrolment.ended || ledger.stamped < ledger.games || profile.unsent.length > 0;
 }
 
 export function createSync({ players, clock, reachServer }: Needs): Sync {
   const signedOut = createStore<Record<string, boolean>>(() => ({}));
-  const pupilOf = (playerId: string) => players.find(playerId)?.profile.enrolment?.pupilId;
-  const profilesOf = (pupilId: string) =>
-    players.getState().filter(({ profile }) => profile.enrolment?.pupilId === pupilId);
+  const enrolments = createEnrolments(players, reachServer);
+  const { forget, departures, profilesOf } = enrolments;
   /** Profiles whose last try stopped short of reading the summary. */
   const unfinished = new Set<string>();
   /** A refused game gets one more try in each run of the app. */
@@ -53,22 +55,30 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
   let latestRun = 0;
   let lastCutOff: string | undefined;
 
-  async function forget(playerId: string): Promise<void> {
-    const pupilId = pupilOf(playerId);
-    players.remove(playerId);
-    if (pupilId && !players.findPupil(pupilId))
-      await (await reachServer()).asPupil(pupilId).signOut();
+  async function redeem(pass: PupilPass, playerId?: string): Promise<string> {
+    const id = await enrolments.redeem(pass, playerId);
+    signedOut.setState({ [id]: false });
+    await takeSummary(players, id, pass.summary);
+    void run();
+    return id;
   }
 
   async function checkPupils(): Promise<void> {
     const server = await reachServer();
     const pupils = players
       .getState()
-      .flatMap(({ profile }) => (profile.enrolment ? { pupilId: profile.enrolment.pupilId } : []));
+      .flatMap(({ profile }) => profile.enrolment ?? [])
+      .map(({ pupilId, version }) => ({ pupilId, version }));
     const { changes } = await clock.setBy(server.callSignedOut('checkPupils', { pupils }));
-    for (const { pupilId, kind } of changes) {
-      if (kind === 'deleted') for (const { id } of profilesOf(pupilId)) await forget(id);
-    }
+    // Whatever fails here is reported again by the next check.
+    await Promise.all(
+      changes.map(async (change) => {
+        const affected = profilesOf(change.pupilId);
+        const outcome = await enrolments.follow(change).catch(logAs('following a pupil'));
+        if (outcome === 'merged') for (const { id } of affected) unfinished.add(id);
+        if (outcome === 'merged' || outcome === 'ended') void run();
+      }),
+    );
   }
 
   async function turnedAway(playerId: string, error: unknown): Promise<void> {
@@ -85,14 +95,16 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
     if (!player || !profile?.enrolment) return;
     const { pupilId } = profile.enrolment;
     const server = (await reachServer()).asPupil(pupilId);
-    const channel = { players, playerId, pupilId, server };
+    const channel = { players, playerId, server };
 
     unfinished.add(playerId);
+    if (isLeaving(profile)) players.endRound(playerId, 'abandoned');
     for (const slot of toOffer(player)) {
       await offerAgain(channel, slot);
       offered.add(`${playerId}/${slot}`);
     }
     await sendGames(channel);
+    if (profile.enrolment.ended) return enrolments.release(playerId, pupilId);
     if (profile.unsent.length > 0) {
       const sent = pickChoices(profile, profile.unsent);
       await server.saveChoices(sent);
@@ -105,7 +117,7 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
     unfinished.delete(playerId);
   }
 
-  // An approved link can make a profile into a pupil whom this device holds already. Once the
+  // A merge can make a profile into a pupil whom this device holds already. Once the
   // server has the games of both, one that keeps nothing else goes.
   function dropDuplicates(): void {
     for (const { id, profile, ledger, round } of [...players.getState()].reverse()) {
@@ -120,6 +132,7 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
   }
 
   function isDue(player: Player): boolean {
+    if (!player.profile.enrolment) return false;
     return hasWork(player) || unfinished.has(player.id) || toOffer(player).length > 0;
   }
 
@@ -172,5 +185,5 @@ export function createSync({ players, clock, reachServer }: Needs): Sync {
     });
   }
 
-  return { run, checkPupils, forget, turnedAway, signedOut };
+  return { run, checkPupils, redeem, forget, turnedAway, signedOut, departures };
 }

@@ -10,6 +10,8 @@ import { createSync, waitingGames } from './createSync';
 export const sync = createSync({ players, clock: deviceClock, reachServer });
 
 const CHECK_EVERY_MS = 60 * 60_000;
+const POLL_EVERY_MS = 40_000;
+const RECENT_CHECK_MS = 10_000;
 let checkedAt = -Infinity;
 let latestCheck = 0;
 let checking: Promise<unknown> | null = null;
@@ -21,10 +23,9 @@ const usesServer = (): boolean =>
     players.getState().some(({ profile }) => profile.enrolment));
 
 // A device with nothing to send would otherwise never learn the time, or that a pupil was deleted.
-function checkIfDue(): void {
+function checkIfDue(everyMs = CHECK_EVERY_MS): void {
   const mine = ++latestCheck;
-  const isFresh = (): boolean =>
-    deviceClock.isSure() && deviceClock.now() - checkedAt < CHECK_EVERY_MS;
+  const isFresh = (): boolean => deviceClock.isSure() && deviceClock.now() - checkedAt < everyMs;
   const check = () =>
     (checking ??= sync
       .checkPupils()
@@ -37,6 +38,16 @@ function checkIfDue(): void {
     sleep: deviceClock.sleep,
     wanted: () => mine === latestCheck && useOnline.getState() && usesServer() && !isFresh(),
   });
+}
+
+/** Keeps every profile within a minute of the server, until the returned function is called. */
+export function pollPupils(): () => void {
+  const poll = (): void => {
+    if (AppState.currentState !== 'background') checkIfDue(RECENT_CHECK_MS);
+  };
+  const timer = setInterval(poll, POLL_EVERY_MS);
+  poll();
+  return () => clearInterval(timer);
 }
 
 function catchUp(): void {

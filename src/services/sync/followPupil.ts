@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import type { TaskProgressDoc, TaskResult } from '@/core';
 import { Failure } from '../errors';
-import { takeChoices } from '../players/choices';
 import { classTasks } from '../players/classTasks';
 import { players } from '../players/devicePlayers';
 import type { Enrolment } from '../players/profile';
@@ -10,6 +9,7 @@ import { reachAsPupil, watchWhenReady } from '../server/setup';
 import type { Pupil, Watch } from '../server/types';
 import { watchBoth } from '../server/watchBoth';
 import { sync } from './deviceSync';
+import { noteFacts } from './enrolments';
 import { takeSummary } from './sendQueue';
 
 const FIRST_PAST_TASKS = 10;
@@ -71,17 +71,8 @@ export function followPupil(
 }
 
 function notePupil(playerId: string, pupil: Pupil): void {
-  const { id, nickname, classId, guardianId, joinedAt } = pupil;
-  const profile = players.find(playerId)?.profile;
-  if (!profile) return;
-  const next = {
-    ...profile,
-    nickname,
-    ...takeChoices(profile, pupil),
-    enrolment: { pupilId: id, classId, guardianId, joinedAt },
-  };
-  // Most changes to the document are heartbeats, which are not worth a write.
-  if (JSON.stringify(next) !== JSON.stringify(profile)) players.changeProfile(playerId, next);
+  const version = pupil.pastVersions?.length ?? 0;
+  noteFacts(players, playerId, { ...pupil, pupilId: pupil.id, version });
 }
 
 function noteTaskProgress(playerId: string, progress: TaskProgressDoc[]): void {

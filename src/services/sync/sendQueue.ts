@@ -8,7 +8,6 @@ import type { PupilServer } from '../server/pupilServer';
 export interface Channel {
   players: Players;
   playerId: string;
-  pupilId: string;
   server: PupilServer;
 }
 
@@ -49,18 +48,17 @@ export async function offerAgain(channel: Channel, slot: number): Promise<void> 
   );
 }
 
-async function deliver({ server, pupilId }: Channel, game: Game): Promise<boolean> {
+async function deliver({ server }: Channel, game: Game): Promise<boolean> {
   try {
     await server.sendGame(game);
     return true;
   } catch (error) {
     if (reasonOf(error) !== 'denied') throw error;
   }
-  // A resend, a bad game and a deleted pupil all look alike, so the server is asked which it was.
-  if (await server.hasGame(game.id)) return true;
-  const { changes } = await server.call('checkPupils', { pupils: [{ pupilId }] });
-  if (changes.some(({ kind }) => kind === 'deleted')) throw new Failure('signedOut');
-  return false;
+  // A resend, a bad game and a pupil who has gone all look alike, so the server is asked which it was.
+  const found = await server.call('checkGame', { gameId: game.id });
+  if (found === 'pupilGone') throw new Failure('denied');
+  return found === 'stored';
 }
 
 /** True once the server has counted every game that it took. */

@@ -3,13 +3,13 @@ import { offeredTopic, type Topic } from '@/core';
 import { SavedGameNotice } from '@/features/practice';
 import type { ChallengeClient } from '@/services/challenge';
 import { players } from '@/services/players';
-import type { Pupil } from '@/services/server';
+import type { Classmate } from '@/services/server';
 import { Button, Dialog, Problem, TopicPicker, useAction } from '@/ui';
 import { t } from '../strings';
 
 interface Props {
   client: ChallengeClient;
-  mate: Pupil;
+  mate: Classmate;
   starting: Topic;
   onClose: () => void;
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { byNickname, FIRST_SETTINGS, isInLobby } from '@/core';
 import type { ChallengeClient } from '@/services/challenge';
 import type { Player } from '@/services/players';
-import { useLive, useOnline, type Pupil } from '@/services/server';
+import { useLive, useOnline, type Classmate } from '@/services/server';
 import {
   Avatar,
   Loading,
@@ -40,7 +40,7 @@ export function LobbyTab(props: Props): ReactNode {
 
 function Classmates({ player, classId, client }: Props & { client: ChallengeClient }): ReactNode {
   const { width } = useViewport();
-  const [chosen, setChosen] = useState<Pupil | null>(null);
+  const [chosen, setChosen] = useState<Classmate | null>(null);
   const live = useLive(classId, () =>
     client.setClock().then(() => client.server.watchClassmates(classId)),
   );
@@ -48,7 +48,7 @@ function Classmates({ player, classId, client }: Props & { client: ChallengeClie
   if (!live.value) return <Waiting on={[live]} />;
 
   const here = byNickname(live.value).filter(
-    (pupil) => pupil.id !== client.pupilId && isInLobby(pupil, now),
+    (pupil) => pupil.id !== client.pupilId && isInLobby(pupil.seenAt, now),
   );
 
   return (

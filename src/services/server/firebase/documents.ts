@@ -52,6 +52,7 @@ const DOCUMENTS: Record<string, v.GenericSchema> = {
     rank: choiceOr(RANKS.at(-1)!, RANKS),
     lastActiveAt: v.fallback(v.nullable(timestamp), null),
   }),
+  lobby: v.looseObject({ nickname: text, avatarId, seenAt: timestamp }),
   summaries: summary,
   games: v.looseObject({
     type: choiceOr('practice', GAME_TYPES),
@@ -90,6 +91,7 @@ const pass = v.looseObject({ ...choices, summary });
 
 const REPLIES: Partial<Record<CallName, v.GenericSchema>> = {
   joinClass: pass,
+  checkSignIn: v.looseObject({ facts: v.optional(v.looseObject(choices)) }),
   repairSummary: summary,
   issuePasses: v.looseObject({ passes: v.array(pass) }),
   ...v.entriesFromList(

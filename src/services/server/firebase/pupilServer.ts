@@ -1,9 +1,16 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { endAt, limit, orderBy, startAfter, where, type QueryConstraint } from 'firebase/firestore';
-import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
+import {
+  deleteDoc,
+  doc,
+  getDoc,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore/lite';
 import { CHALLENGE_QUESTIONS, gameDocument, type GameDoc, type Summary } from '@/core';
 import { deviceClock } from '../../clock';
-import { reasonOf } from '../../errors';
+import { Failure } from '../../errors';
 import type { PupilServer } from '../pupilServer';
 import type { Watch } from '../types';
 import { watchBoth } from '../watchBoth';
@@ -18,8 +25,6 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
   const { call, request, watchDocument, watchList, withAuth } = connection;
   const read = <Value>(path: string) =>
     request(async (db) => readDocument<Value>(await getDoc(doc(db, path))));
-  const changeOwn = (fields: object) =>
-    request((db) => updateDoc(doc(db, 'pupils', pupilId), fields));
 
   /** All that are not yet due, and the latest `pastCount` of the rest. */
   function watchByDue<Value extends { id: string }>(
@@ -46,18 +51,18 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
     call,
     signIn: (token) => withAuth((auth) => signInWithCustomToken(auth, token)),
     signOut: () => withAuth(signOut),
+    idToken: () =>
+      withAuth(async (auth) => {
+        await auth.authStateReady();
+        if (!auth.currentUser) throw new Failure('signedOut');
+        return auth.currentUser.getIdToken();
+      }),
 
     sendGame: (game) =>
       request((db) => setDoc(doc(db, 'games', game.id), gameDocument(game, pupilId))),
-    hasGame: (gameId) =>
-      read(`games/${gameId}`).then(Boolean, (error: unknown) => {
-        // A game that isn't there has no owner, so the rules deny the read.
-        if (reasonOf(error) !== 'denied') throw error;
-        return false;
-      }),
     readStamp: async (gameId) => (await read<GameDoc>(`games/${gameId}`))?.stamp?.revision ?? null,
     readSummary: async () => (await read<Summary>(`summaries/${pupilId}`)) ?? undefined,
-    saveChoices: changeOwn,
+    saveChoices: (choices) => request((db) => updateDoc(doc(db, 'pupils', pupilId), choices)),
 
     watchTasks: (classId, pastCount) =>
       watchByDue('tasks', [where('classId', '==', classId)], pastCount),
@@ -68,9 +73,12 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
         pastCount,
       ),
 
-    setOnline: (online) => changeOwn({ online, lastActiveAt: serverTimestamp() }),
-    watchClassmates: (classId) =>
-      watchList('pupils', [where('classId', '==', classId), where('online', '==', true)]),
+    showInLobby: (face) =>
+      request((db) => {
+        const entry = doc(db, 'lobby', pupilId);
+        return face ? setDoc(entry, { ...face, seenAt: serverTimestamp() }) : deleteDoc(entry);
+      }),
+    watchClassmates: (classId) => watchList('lobby', [where('classId', '==', classId)]),
     watchLatestChallenge: watchList('challenges', [
       where('players', 'array-contains', pupilId),
       orderBy('createdAt', 'desc'),

@@ -1,0 +1,30 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { DAY_MS } from '@/core';
+import { db, pupils } from '../platform/store';
+import { sweep } from './deletion';
+import { buryPupil } from './records';
+
+/** Twelve months, even with a leap day. */
+const KEPT_ALONE_MS = 366 * DAY_MS;
+
+/** Erases the pupils who have no adult and have stopped playing, since nobody else can. */
+export async function expirePupils(now: number): Promise<void> {
+  const cutoff = Timestamp.fromMillis(now - KEPT_ALONE_MS);
+  const alone = pupils.where('guardianId', '==', null).where('teacherId', '==', null).select();
+  const [idle, neverPlayed] = await Promise.all([
+    alone.where('lastActiveAt', '<', cutoff).get(),
+    alone.where('lastActiveAt', '==', null).get(),
+  ]);
+  const unused = neverPlayed.docs.filter((doc) => doc.createTime.toMillis() < cutoff.toMillis());
+
+  for (const { id, updateTime } of [...idle.docs, ...unused]) {
+    const buried = await db.runTransaction(async (tx) => {
+      const stored = await tx.get(pupils.doc(id));
+      // They may have played, or been given an adult, since the query.
+      if (!stored.updateTime?.isEqual(updateTime)) return false;
+      buryPupil(tx, id, stored.data()!, { pendingFor: id, expired: true });
+      return true;
+    });
+    if (buried) await sweep(id);
+  }
+}
