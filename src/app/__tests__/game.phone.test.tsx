@@ -43,11 +43,11 @@ test('a moment passes by itself, and one that a closed app cut off comes next ti
   }));
 
   await playOne();
-  expect(screen.getByTestId('moment')).toHaveTextContent('A new friend!Duck');
-  await playOne();
   expect(screen.getByTestId('moment')).toHaveTextContent('A new rank!Explorer');
+  await playOne();
+  expect(screen.getByTestId('moment')).toHaveTextContent('A new friend!Duck');
   await wait(2200);
   expect(screen.queryByTestId('moment')).toBeNull();
-  expect(screen.getByLabelText('New rank: Explorer')).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^New friend/)).toBeNull();
+  expect(screen.getByLabelText('New friend: Duck')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^New rank/)).toBeNull();
 });
