@@ -51,7 +51,7 @@ export function FirstHopScreen({ player, onStarted, onBack }: Props): ReactNode 
   const { tablet, sideways, low, height } = useViewport();
   const { start, question } = useStart(player, onStarted);
   const roomy = height >= 700;
-  const friendSize = tablet ? 116 : roomy ? 68 : 44;
+  const friendSize = tablet ? 116 : roomy || (low && height >= 380) ? 72 : 44;
   return (
     <Screen header={<TitleBar title={t('start.title')} onBack={onBack} />}>
       {!low && (

@@ -14,6 +14,8 @@ interface Props extends PathProps, Box {
   onReach: (level: Level) => void;
 }
 
+const FROG_ROOM = 124;
+
 /** The whole path. It is drawn once, so that scrolling has nothing to do but move it. */
 export const PondPath = memo(function PondPath({
   width,
@@ -30,7 +32,7 @@ export const PondPath = memo(function PondPath({
     [width, coverTop, coverBottom],
   );
   // A little below the middle, which leaves room for the frog and shows more of the way ahead.
-  const eyeLine = coverTop + (height - coverTop - coverBottom) * 0.6;
+  const eyeLine = coverTop + Math.max(FROG_ROOM, (height - coverTop - coverBottom) * 0.6);
   const y = Math.min(path.height - height, depthOf(path, sight.skill) - eyeLine);
   useLayoutEffect(() => scroller.current?.scrollTo({ y, animated: false }), [y, sight]);
   // What is in view paints first, and the other stretches follow.

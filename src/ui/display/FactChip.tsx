@@ -9,6 +9,7 @@ import { STATE_COLORS, StateMark, stateText } from './factMarks';
 
 /** A fact, with its state as a colour, a mark and a spoken word. */
 export function FactChip({ fact, state }: { fact: Fact; state: FactState }): ReactNode {
+  const { width } = useViewport();
   const text = factText(fact);
   return (
     <Row
@@ -19,7 +20,7 @@ export function FactChip({ fact, state }: { fact: Fact; state: FactState }): Rea
       center
       style={[styles.chip, { backgroundColor: STATE_COLORS[state] }]}
     >
-      <Txt look="strong" maxFontSizeMultiplier={1.3}>
+      <Txt look={width < 360 ? 'small' : 'strong'} maxFontSizeMultiplier={1.3}>
         {text}
       </Txt>
       {state !== 'new' && <StateMark state={state} size={22} />}

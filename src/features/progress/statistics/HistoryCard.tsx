@@ -8,6 +8,7 @@ import {
   Column,
   Loading,
   OperationWell,
+  PictureWell,
   PillButton,
   Section,
   size,
@@ -96,7 +97,7 @@ function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void 
       onPress={onPress}
       style={styles.row}
     >
-      <OperationWell operation={shownOperation(line)} size={44} />
+      <GameWell line={line} size={44} />
       <Column gap="none" grow>
         <Txt look="strong">{topic}</Txt>
         <Txt look="small" soft>
@@ -108,6 +109,12 @@ function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void 
       </Txt>
     </Tappable>
   );
+}
+
+function GameWell({ line, size }: { line: HistoryLine; size: number }): ReactNode {
+  if (line.format === 'hop') return <PictureWell name="lily" hue="pink" size={size} />;
+  if (line.format === 'review') return <PictureWell name="puzzle" hue="blue" size={size} />;
+  return <OperationWell operation={shownOperation(line)} size={size} />;
 }
 
 const styles = StyleSheet.create({
