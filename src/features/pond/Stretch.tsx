@@ -19,11 +19,10 @@ import {
   palette,
   radius,
   River,
-  space,
-  Txt,
+  space, Trail, Txt,
 } from '@/ui';
 import { Pad } from './Pad';
-import { trailThrough, type PathLayout, type StretchLayout } from './pathLayout';
+import type { PathLayout, StretchLayout } from './pathLayout';
 import { t } from './strings';
 
 export interface PathProps {
@@ -42,7 +41,6 @@ interface Props extends PathProps {
 const FROG = 84;
 const FRIEND = 84;
 const FLOTSAM = 64;
-const DOT = 7;
 
 /** One stretch of the path: its name, its pads and, at the top, its friend. */
 export const Stretch = memo(function Stretch({
@@ -67,9 +65,7 @@ export const Stretch = memo(function Stretch({
         height={height}
         bankWidth={bankWidth}
       />
-      {trailThrough([sign, ...pads, friend]).map(({ x, y }) => (
-        <View key={y} style={[styles.dot, { left: x - DOT / 2, top: y - DOT / 2 }]} />
-      ))}
+      {[...pads, friend].map((to, place) => <Trail key={to.y} from={pads[place - 1] ?? sign} to={to} />)}
       {clearings.map(({ x, y }) => (
         <View key={y} style={[styles.art, { left: x - FLOTSAM / 2, top: y - 10 }]}>
           <Flotsam level={level} width={FLOTSAM} />
@@ -116,13 +112,6 @@ export const Stretch = memo(function Stretch({
 const styles = StyleSheet.create({
   across: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
   art: { position: 'absolute', pointerEvents: 'none' },
-  dot: {
-    position: 'absolute',
-    width: DOT,
-    height: DOT,
-    borderRadius: DOT,
-    backgroundColor: palette.card,
-  },
   pool: {
     padding: space.md,
     marginBottom: -space.sm,

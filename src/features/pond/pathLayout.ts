@@ -85,18 +85,3 @@ export function depthOf({ stretches }: PathLayout, skill: Skill): number {
 export function levelAt({ stretches }: PathLayout, depth: number): Level {
   return (stretches.find(({ top }) => depth >= top) ?? stretches.at(-1)!).level;
 }
-
-const DOT_GAP = 21;
-
-/** Evenly spaced dots along a line through some points. */
-export function trailThrough(points: Point[]): Point[] {
-  return points.slice(1).flatMap((to, place) => {
-    const from = points[place]!;
-    const gaps = Math.round(Math.hypot(to.x - from.x, to.y - from.y) / DOT_GAP);
-    // The dots nearest each end would lie under a pad.
-    return Array.from({ length: gaps - 3 }, (_, dot) => ({
-      x: from.x + ((to.x - from.x) * (dot + 2)) / gaps,
-      y: from.y + ((to.y - from.y) * (dot + 2)) / gaps,
-    }));
-  });
-}

@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Level } from '@/core';
+import { line } from './artwork';
 import { Drawing } from './Drawing';
 import { REEDS, RIPPLES } from './pondArtwork';
 import { STRETCH_LOOKS } from './stretchLooks';
@@ -85,6 +86,24 @@ export const Flotsam = memo(function Flotsam({ level, width }: { level: Level; w
     </>
   );
 });
+
+const DOT_GAP = 21;
+
+/** A line of dots on the water, from one point of its parent to another. */
+export function Trail({ from, to }: Record<'from' | 'to', { x: number; y: number }>): ReactNode {
+  const [across, down] = [to.x - from.x, to.y - from.y];
+  // The dots nearest each end would lie under a pad.
+  const dots = Math.round(Math.hypot(across, down) / DOT_GAP) - 3;
+  const width = dots * DOT_GAP;
+  const body = line(`M${-DOT_GAP / 2} 4${`m${DOT_GAP} 0h0.1`.repeat(dots)}`, '#fff', 7);
+  return (
+    <Drawing
+      artwork={{ width, height: 8, body }}
+      width={width}
+      style={{ position: 'absolute', left: from.x + (across - width) / 2, top: from.y + down / 2 - 4, transform: [{ rotate: `${Math.atan2(down, across)}rad` }] }}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   river: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

@@ -10,7 +10,7 @@ export type { PictureName } from './pictures';
 export { Lily, LilyPad, Reeds } from './plants';
 export { Pond } from './Pond';
 export { PondScenery } from './PondScenery';
-export { Flotsam, River } from './River';
+export { Flotsam, River, Trail } from './River';
 export { STRETCH_LOOKS } from './stretchLooks';
 export { Sunburst } from './Sunburst';
 export { Wash } from './Wash';
