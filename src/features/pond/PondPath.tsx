@@ -1,4 +1,12 @@
-import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { ScrollView } from 'react-native';
 import type { Level, Skill } from '@/core';
 import type { Box } from '@/ui';
@@ -47,7 +55,9 @@ export const PondPath = memo(function PondPath({
       contentOffset={{ x: 0, y }}
       contentContainerStyle={{ height: path.height }}
       scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => onReach(levelAt(path, nativeEvent.contentOffset.y + eyeLine))}
+      onScroll={({ nativeEvent }) =>
+        startTransition(() => onReach(levelAt(path, nativeEvent.contentOffset.y + eyeLine)))
+      }
     >
       {path.stretches
         .filter(

@@ -19,7 +19,9 @@ import {
   palette,
   radius,
   River,
-  space, Trail, Txt,
+  space,
+  Trail,
+  Txt,
 } from '@/ui';
 import { Pad } from './Pad';
 import type { PathLayout, StretchLayout } from './pathLayout';
@@ -65,7 +67,9 @@ export const Stretch = memo(function Stretch({
         height={height}
         bankWidth={bankWidth}
       />
-      {[...pads, friend].map((to, place) => <Trail key={to.y} from={pads[place - 1] ?? sign} to={to} />)}
+      {[...pads, friend].map((to, place) => (
+        <Trail key={to.y} from={pads[place - 1] ?? sign} to={to} />
+      ))}
       {clearings.map(({ x, y }) => (
         <View key={y} style={[styles.art, { left: x - FLOTSAM / 2, top: y - 10 }]}>
           <Flotsam level={level} width={FLOTSAM} />

@@ -55,7 +55,13 @@ export function StretchCard({
         </Txt>
       </Column>
       <View aria-hidden style={styles.meter}>
-        <Meter hue="green" label={passed} value={progress.passed} most={progress.pads} />
+        <Meter
+          key={level}
+          hue="green"
+          label={passed}
+          value={progress.passed}
+          most={progress.pads}
+        />
       </View>
     </Tappable>
   );

@@ -100,7 +100,12 @@ export function Trail({ from, to }: Record<'from' | 'to', { x: number; y: number
     <Drawing
       artwork={{ width, height: 8, body }}
       width={width}
-      style={{ position: 'absolute', left: from.x + (across - width) / 2, top: from.y + down / 2 - 4, transform: [{ rotate: `${Math.atan2(down, across)}rad` }] }}
+      style={{
+        position: 'absolute',
+        left: from.x + (across - width) / 2,
+        top: from.y + down / 2 - 4,
+        transform: [{ rotate: `${Math.atan2(down, across)}rad` }],
+      }}
     />
   );
 }

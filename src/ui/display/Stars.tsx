@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MOST_STARS, STARS_TO_PASS } from '@/core';
-import { line, moved, type Artwork } from '../art/artwork';
+import { heightAt, line, moved, type Artwork } from '../art/artwork';
 import { Drawing } from '../art/Drawing';
 import { PICTURES } from '../art/pictures';
 import { GREEN_PAD, PALE_PAD } from '../art/pondArtwork';
@@ -45,14 +45,29 @@ const LILY_ROOM = 22;
  * A lily pad over its stars, with a flower once it is passed. It is one picture, because a path of
  * them scrolls more smoothly for each view that it saves.
  */
-export function StarredPad({ count, pale, width }: { count: number; pale: boolean; width: number }): ReactNode {
-  const bloom = count === MOST_STARS ? 1.3 : 0.9;
+export function StarredPad({
+  count,
+  pale,
+  width,
+}: {
+  count: number;
+  pale: boolean;
+  width: number;
+}): ReactNode {
+  const { lily } = PICTURES;
+  const bloom = count === MOST_STARS ? 40 : 28;
+  const place = `translate(${99 - bloom / 2} ${18 - heightAt(bloom, lily)}) scale(${bloom / lily.width!})`;
   const parts = [
     (pale ? PALE_PAD : GREEN_PAD).body,
-    count >= STARS_TO_PASS ? moved(`translate(99 17) scale(${bloom}) translate(-16 -30)`, PICTURES.lily.body) : '',
+    count >= STARS_TO_PASS ? moved(place, lily.body) : '',
     line('M38 65h44', palette.card, 24),
     moved('translate(33 56) scale(0.75)', starRow(count, MOST_STARS).body),
   ];
   const body = moved(`translate(0 ${LILY_ROOM})`, parts.join(''));
-  return <Drawing artwork={{ width: 120, height: 78 + LILY_ROOM, overhang: LILY_ROOM, body }} width={width} />;
+  return (
+    <Drawing
+      artwork={{ width: 120, height: 78 + LILY_ROOM, overhang: LILY_ROOM, body }}
+      width={width}
+    />
+  );
 }
