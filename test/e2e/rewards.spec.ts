@@ -29,7 +29,7 @@ test('what a saved game won has its moment at the next Results, once', async ({ 
   await answer(page, right(1));
   await page.reload();
   await tap(page, 'Lia');
-  await sees(page, 'You were on question 11');
+  await expect(figure(page, 'Best streak 10')).toBeVisible();
   await tap(page, 'Add');
   await sees(page, 'Your saved game will end');
   await look(page, 'setup-saved-game');

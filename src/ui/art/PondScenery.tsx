@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Level } from '@/core';
 import type { Artwork } from './artwork';
@@ -54,7 +54,14 @@ export const PondScenery = memo(function PondScenery({ level, horizon = '55%', z
 });
 
 const styles = StyleSheet.create({
-  scenery: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  scenery: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    // A layer of its own, so that a browser never paints it again for a key in front.
+    ...Platform.select({ web: { willChange: 'transform', contain: 'strict' } }),
+  },
   hills: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   // The overlap hides the seam where the hills end between two pixels.
   water: { flex: 1, marginTop: -1 },

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import {
   elapsedMs,
@@ -68,6 +68,11 @@ function SelfPacedGame({ player, round, onEnded }: GameProps): ReactNode {
     return () => watching.remove();
   }, [send]);
 
+  // The frog moves just after the card has shown its verdict.
+  const {
+    stage,
+    round: { answers },
+  } = useDeferredValue(loop);
   const free = round.format === 'free';
   const number = shownIndex(loop) + 1;
   const total = roundLength(round);
@@ -80,12 +85,12 @@ function SelfPacedGame({ player, round, onEnded }: GameProps): ReactNode {
         onEscape={pause}
         progress={
           <LilyTrack
-            answers={loop.round.answers}
+            answers={answers}
             total={total}
             outfit={outfitId}
             friend={friends.includes(round.level) ? round.level : friends.at(-1)}
-            hopping={loop.stage === 'right'}
-            frogAt={loop.round.answers.length - Number(loop.stage === 'correction')}
+            hopping={stage === 'right'}
+            frogAt={answers.length - Number(stage === 'correction')}
           />
         }
       >
