@@ -13,6 +13,7 @@ import {
   test,
   text,
 } from './support/device';
+import { makeFamily } from './support/family';
 import { look } from './support/look';
 import { answer, quit, startRound } from './support/playing';
 import { fillJoin, freshName, joinClass, makeClass, PIN, signIn } from './support/school';
@@ -27,13 +28,13 @@ async function parentWithChild(page, name = freshName('Parent')) {
   await tap(page, 'Add a child');
   await field(page, 'First name or nickname').fill('Lia');
   await tap(page, 'Add child');
-  await expect(button(page, 'Play as Lia')).toBeVisible();
+  await expect(button(page, 'Play here as Lia')).toBeVisible();
   return name;
 }
 
 test('acceptance 1: a signed-in parent adds a home pupil', async ({ page }) => {
   await parentWithChild(page);
-  await tap(page, 'Play as Lia');
+  await tap(page, 'Play here as Lia');
   await sees(page, 'Beginner');
   await expect(figure(page, 'Best streak 0')).toBeVisible();
   await openTab(page, 'Me');
@@ -47,7 +48,7 @@ test("an offline game reaches the parent's report, and a new phone gets it all",
   newDevice,
 }) => {
   const name = await parentWithChild(page);
-  await tap(page, 'Play as Lia');
+  await tap(page, 'Play here as Lia');
   await context.setOffline(true);
   await startRound(page);
   await answer(page, '1101');
@@ -71,7 +72,7 @@ test("an offline game reaches the parent's report, and a new phone gets it all",
 
   await tap(phone, 'Manage this pupil', 'Add to this device', 'Add to this device');
   await sees(phone, 'Ready to play on this device.');
-  await tap(phone, 'Back', 'Play as Lia Rose');
+  await tap(phone, 'Back', 'Play here as Lia Rose');
   await expect(figure(phone, 'Best streak 2')).toBeVisible();
   await openTab(phone, 'Me');
   await tap(phone, 'Statistics');
@@ -90,7 +91,7 @@ test('a parent adopts one profile, joins another to a class, and links a third',
   await signIn(page, parent, 'parent');
   await tap(page, 'Add Lia to your family');
   await expect(part(page, 'child')).toContainText('High');
-  await look(page, 'parent-home');
+  await look(page, 'parent-home-on-this-device');
 
   for (const child of ['Lia', 'Omar', 'Zoë']) {
     await tap(page, `Join a class with ${child}`);
@@ -98,7 +99,6 @@ test('a parent adopts one profile, joins another to a class, and links a third',
     await tap(page, 'Join class');
   }
   await sees(page, 'if that is your child');
-  await look(page, 'join-child-taken');
   await tap(page, 'Ask the teacher to link us');
   await sees(page, 'Waiting for the teacher to approve');
   await expect(part(page, 'child')).toHaveCount(2);
@@ -107,14 +107,16 @@ test('a parent adopts one profile, joins another to a class, and links a third',
   const teacher = await newDevice();
   await school.openOn(teacher);
   await sees(teacher, `${parent} asks to follow Zoë`);
-  await look(teacher, 'class-link-request');
   await tap(teacher, 'Approve');
   await expect(part(teacher, 'roster-row')).toHaveCount(3);
   await tap(page, 'Report for Zoë');
   await expect(part(page, 'history-row')).toHaveText([/2\/3$/]);
 });
 
-test('a declined link gives the parent nothing', async ({ page, newDevice }) => {
+test('a declined link gives the parent nothing, and a second parent is told why not', async ({
+  page,
+  newDevice,
+}) => {
   const school = await makeClass(['Omar']);
   await page.goto('/');
   await signIn(page, freshName('Parent'), 'parent');
@@ -129,6 +131,13 @@ test('a declined link gives the parent nothing', async ({ page, newDevice }) => 
   await expect(part(page, 'child')).toHaveCount(0);
   await tap(page, 'Dismiss');
   await expect(text(page, 'declined')).toHaveCount(0);
+
+  await (await makeFamily()).add('Ben', school.code);
+  await tap(page, /^Link with school/);
+  await fillJoin(page, school.code, 'Ben');
+  await tap(page, 'Ask the teacher to link us');
+  await sees(page, 'linked to another parent account, and a child can have only one');
+  await look(page, 'link-second-parent');
 });
 
 test('acceptance 12: a deleted pupil leaves the picker, every report and their other device', async ({
@@ -171,7 +180,6 @@ test('acceptance 12: a deleted pupil leaves the picker, every report and their o
 test('deleting an account deletes its children too', async ({ page }) => {
   const name = await parentWithChild(page);
   await tap(page, 'Settings', 'Delete account');
-  await look(page, 'delete-account');
   await hold(page, 'Delete account');
   await expect(heading(page, 'Tallyhop')).toBeVisible();
   await signIn(page, name, 'parent');

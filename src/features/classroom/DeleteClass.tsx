@@ -1,23 +1,33 @@
 import type { ReactNode } from 'react';
-import { callAsAdult } from '@/services/accounts';
+import { LetPupilsGo } from '@/features/profiles';
+import { deleteClass, useAdultLive } from '@/services/accounts';
 import type { SchoolClass } from '@/services/server';
-import { Irreversible, showToast } from '@/ui';
+import { showToast, Waiting } from '@/ui';
 import { t } from './strings';
 
 /** Offered both by the class itself and by Settings. */
 export function DeleteClass({
-  schoolClass: { id, name },
+  schoolClass: { id, name, ownerId },
   onDone,
 }: {
   schoolClass: SchoolClass;
   onDone: () => void;
 }): ReactNode {
-  async function erase(): Promise<void> {
-    await callAsAdult('deleteClass', { classId: id });
+  const roster = useAdultLive(id, (server) => server.watchRoster(id));
+  if (!roster.value) return <Waiting on={[roster]} />;
+
+  async function erase(deleteStranded: boolean): Promise<void> {
+    await deleteClass(id, deleteStranded);
     showToast(t('deleteClass.done', { name }));
     onDone();
   }
   return (
-    <Irreversible warning={t('deleteClass.warning')} label={t('deleteClass.label')} work={erase} />
+    <LetPupilsGo
+      teacherId={ownerId}
+      pupils={roster.value}
+      warning={t('deleteClass.warning')}
+      label={t('deleteClass.label')}
+      work={erase}
+    />
   );
 }

@@ -62,6 +62,8 @@ export const t = addStrings('classroom', {
   },
   request: {
     text: '{{parent}} asks to follow {{name}} as their parent.',
+    merge:
+      'Their child plays at home as {{home}}. Approving makes the two one pupil, with all the games of both, for good.',
     someone: 'A parent',
     approve: 'Approve',
     decline: 'Decline',
@@ -112,7 +114,7 @@ export const t = addStrings('classroom', {
   deleteClass: {
     label: 'Delete class',
     warning:
-      'This deletes the class, its tasks and their results. Its pupils keep their own games and can go on practising, but you lose their reports. It can’t be undone.',
+      'This deletes the class, its tasks and their results. You lose its pupils’ reports, and their profiles leave the devices that you put them on. At home they keep their games. It can’t be undone.',
     done: '{{name}} is deleted.',
   },
 });

@@ -1,17 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { CodeField, NicknameField, usePupilForm } from '@/features/profiles';
-import { adoptProfile, callAsAdult, joinChildToClass } from '@/services/accounts';
+import { addToFamily, adoptProfile, askForLink, joinChildToClass } from '@/services/accounts';
 import { usePlayer } from '@/services/players';
-import { Button, InfoCard, Problem, Screen, showToast, TitleBar } from '@/ui';
+import { Button, InfoCard, Problem, Screen, showToast, TitleBar, Waiting } from '@/ui';
+import { HomeProfilePicker } from './HomeProfilePicker';
+import { joinerOf, type Joiner } from './joiner';
 import { t } from './strings';
-
-/** A child of this parent's, or a device-only profile that becomes one by joining. */
-export interface Joiner {
-  nickname: string;
-  pupilId?: string;
-  playerId?: string;
-  inClass?: boolean;
-}
+import { useFamily } from './useFamily';
 
 interface Props {
   /** Null to ask for a link with a child who is in the class already. */
@@ -20,43 +15,73 @@ interface Props {
 }
 
 export function JoinChildScreen({ child, onBack }: Props): ReactNode {
+  const { live, children, parentless } = useFamily();
   const form = usePupilForm(true, child?.nickname);
-  const player = usePlayer(child?.playerId);
+  const [picked, setPicked] = useState<Joiner | null>();
   const { busy, failure } = form.action;
-  const taken = failure === 'nicknameTaken';
+  // The offer to link has to outlast the request that takes it up, which clears the failure.
+  const [takenAs, setTakenAs] = useState<string>();
+  const typed = `${form.code.value} ${form.nickname.value}`;
+  if (failure === 'nicknameTaken' && takenAs !== typed) setTakenAs(typed);
+  const taken = takenAs === typed;
+
+  const linking = !child || taken;
+  const same = child ?? picked;
+  const atHome = [...children, ...parentless].map(joinerOf).filter(({ inClass }) => !inClass);
+  const asksWho = !child && atHome.length > 0;
+  const unanswered = asksWho && picked === undefined;
+  const player = usePlayer(same?.playerId);
 
   const join = (): void =>
     form.send(async ({ code, nickname }) => {
+      const enrolled = player?.profile.enrolment?.pupilId;
       if (child?.pupilId) await joinChildToClass(child.pupilId, nickname, code);
+      else if (enrolled)
+        await addToFamily(player).then(() => joinChildToClass(enrolled, nickname, code));
       else if (player) await adoptProfile(player, { code, nickname });
       showToast(t('join.joined', { name: nickname }));
       onBack();
     });
-  const askForLink = (): void =>
+  const ask = (): void =>
     form.send(async (clean) => {
-      await callAsAdult('requestLink', { ...clean, profileId: player?.id ?? null });
+      if (unanswered) return;
+      await askForLink(clean, same?.pupilId ?? player);
       showToast(t('link.sent'));
       onBack();
     });
 
+  const header = <TitleBar title={t(child ? 'join.title' : 'link.title')} onBack={onBack} />;
+  if (!child && !live.value) {
+    return (
+      <Screen column header={header}>
+        <Waiting on={[live]} />
+      </Screen>
+    );
+  }
+  const refusal = failure === 'hasGuardian' ? t('link.secondParent') : form.problem;
   return (
     <Screen
       column
-      header={<TitleBar title={t(child ? 'join.title' : 'link.title')} onBack={onBack} />}
+      header={header}
       footer={
         <>
-          <Problem text={form.problem} />
-          {child && !taken ? (
-            <Button icon="school" label={t('join.submit')} busy={busy} onPress={join} />
+          <Problem text={unanswered && form.code.checked ? t('link.unanswered') : refusal} />
+          {linking ? (
+            <Button icon="link" label={t('link.ask')} busy={busy} onPress={ask} />
           ) : (
-            <Button icon="link" label={t('link.ask')} busy={busy} onPress={askForLink} />
+            <Button icon="school" label={t('join.submit')} busy={busy} onPress={join} />
           )}
         </>
       }
     >
       <CodeField {...form.code} />
       <NicknameField {...form.nickname} {...(taken && { refusal: t('join.taken') })} />
-      <InfoCard icon="school" text={t(child ? 'join.about' : 'link.about')} />
+      {asksWho && <HomeProfilePicker profiles={atHome} picked={picked} onPick={setPicked} />}
+      {linking && same ? (
+        <InfoCard hue="gold" icon="link" text={t('link.merge', { name: same.nickname })} />
+      ) : (
+        <InfoCard icon="school" text={t(child ? 'join.about' : 'link.about')} />
+      )}
       {child?.inClass && <InfoCard hue="gold" icon="alert-circle" text={t('join.moving')} />}
     </Screen>
   );

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { byNickname } from '@/core';
+import { StyleSheet } from 'react-native';
 import { AdultBar, type AdultHomeProps } from '@/features/account';
 import { WorksheetsRow } from '@/features/worksheets';
-import { useAdultLive } from '@/services/accounts';
-import { usePlayers } from '@/services/players';
+import type { Pupil } from '@/services/server';
 import {
   Button,
   MenuRow,
@@ -16,56 +15,86 @@ import {
   useViewport,
   Waiting,
 } from '@/ui';
-import { ChildCard, DeviceOnlyCard, type ChildActions } from './childCards';
+import { ChildCard, type ChildActions, type Room } from './child/ChildCard';
+import { ParentlessCard } from './ParentlessCard';
 import { RequestCard } from './RequestCard';
 import { t } from './strings';
+import { useFamily } from './useFamily';
 
 interface Props extends AdultHomeProps, ChildActions {
   onAddChild: () => void;
 }
 
+/** From this width, three cards side by side are each as wide as on a small phone. */
+const THREE_ABREAST = 1000;
+
 export function ParentHome(props: Props): ReactNode {
-  const { wide, tight, tablet } = useViewport();
-  const columns = wide && !tight ? 2 : 1;
-  const { uid } = props.adult;
-  const children = useAdultLive(uid, (server) => server.watchChildren);
-  const requests = useAdultLive(uid, (server) => server.watchOwnRequests).value ?? [];
-  const deviceOnly = usePlayers().filter(
-    ({ id, profile }) =>
-      !profile.enrolment &&
-      !requests.some(({ profileId, state }) => profileId === id && state !== 'declined'),
+  const { width, wide, tight, tablet } = useViewport();
+  const { live, children, requests, parentless } = useFamily();
+
+  const pair = wide && !tight ? 2 : 1;
+  const broad = pair > 1 && width >= THREE_ABREAST;
+  const columns = Math.min(children.length, broad && children.length % 3 === 0 ? 3 : pair);
+  const oneRow = pair > 1 && children.length === columns;
+  const empty = children.length === 0;
+
+  function roomFor({ classId }: Pupil): Room {
+    if (oneRow && columns === 1) return 'page';
+    // A card with no class is shorter than its neighbours, and the frog makes up the difference.
+    const shorter = !classId && children.some((child) => child.classId);
+    return tablet && (oneRow || shorter) ? 'tall' : 'card';
+  }
+
+  const addRow = !empty && (
+    <MenuRow
+      lead={<PictureWell name="hatchling" hue="gold" size={44} />}
+      label={t('add')}
+      spoken={t('add')}
+      detail={t('addDetail')}
+      onPress={props.onAddChild}
+    />
   );
 
   return (
     <Screen
-      backdrop={tablet && <Shore />}
+      backdrop={tablet && empty && <Shore />}
       header={<AdultBar title={t('title')} {...props} />}
-      footer={<Button centered icon="person-add" label={t('add')} onPress={props.onAddChild} />}
+      footer={
+        live.value &&
+        empty && <Button centered icon="person-add" label={t('add')} onPress={props.onAddChild} />
+      }
     >
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
-      {!children.value && <Waiting on={[children]} />}
-      {children.value?.length === 0 && deviceOnly.length === 0 && (
+      {!live.value && <Waiting on={[live]} />}
+      {live.value && empty && parentless.length === 0 && (
         <EmptyState mood="waving" title={t('none')} detail={t('noneDetail')} />
       )}
-      {children.value && children.value.length > 0 && (
-        <Tiles columns={columns}>
-          {byNickname(children.value).map((child) => (
-            <ChildCard key={child.id} child={child} {...props} />
+      {!empty && (
+        <Tiles columns={columns} style={oneRow && styles.fill}>
+          {children.map((child) => (
+            <ChildCard key={child.id} child={child} room={roomFor(child)} {...props} />
           ))}
         </Tiles>
       )}
-      {deviceOnly.length > 0 && (
-        <Section title={t('deviceOnly.title')}>
-          <Tiles columns={columns}>
-            {deviceOnly.map((player) => (
-              <DeviceOnlyCard key={player.id} player={player} onJoinClass={props.onJoinClass} />
+      {parentless.length > 0 && (
+        <Section title={t('parentless.title')}>
+          <Tiles columns={pair}>
+            {parentless.map((player) => (
+              <ParentlessCard
+                key={player.id}
+                player={player}
+                family={children}
+                onJoinClass={props.onJoinClass}
+              />
             ))}
           </Tiles>
         </Section>
       )}
-      <Tiles columns={columns}>
+      {!broad && addRow}
+      <Tiles columns={broad && addRow ? 3 : pair}>
+        {broad && addRow}
         <MenuRow
           lead={<PictureWell name="school" hue="blue" size={44} />}
           label={t('link.title')}
@@ -77,3 +106,5 @@ export function ParentHome(props: Props): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
 export { AddChildScreen } from './AddChildScreen';
-export { JoinChildScreen, type Joiner } from './JoinChildScreen';
+export { JoinChildScreen } from './JoinChildScreen';
+export type { Joiner } from './joiner';
 export { ParentHome } from './ParentHome';

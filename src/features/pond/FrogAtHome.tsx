@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { currentSkill, friendsOf } from '@/core';
+import { currentSkill, friendsOf, type Choices, type Recall } from '@/core';
 import { progressOf, type Player } from '@/services/players';
 import {
   Friend,
@@ -25,7 +25,7 @@ const SEATS = [
   { out: -0.56, up: 0.4 },
 ];
 
-/** A child's frog in its outfit, in its stretch, with the friends who have come. It fills the room given. */
+/** The player's own frog. */
 export function FrogAtHome({
   player,
   minHeight,
@@ -33,17 +33,36 @@ export function FrogAtHome({
   player: Player;
   minHeight: number;
 }): ReactNode {
+  const { recall } = progressOf(player);
+  return (
+    <FrogScene
+      label={t('frog.yours')}
+      recall={recall}
+      choices={player.profile}
+      minHeight={minHeight}
+    />
+  );
+}
+
+interface Props {
+  /** Says whose frog it is. */
+  label: string;
+  recall: Recall;
+  choices: Pick<Choices, 'outfitId' | 'startSkill'>;
+  minHeight: number;
+}
+
+/** A child's frog in its outfit, in its stretch, with the friends who have come. It fills the room given. */
+export function FrogScene({ label, recall, choices, minHeight }: Props): ReactNode {
   const [box, onLayout] = useBox();
   const { width, height } = box ?? { width: 320, height: minHeight };
-  const { profile } = player;
-  const { recall } = progressOf(player);
   const friends = friendsOf(recall);
   const frog = Math.round(Math.min(height * 0.84, width * 0.52, 240));
   const beside = (width - frog * 0.8) / 2;
   const friend = Math.min(frog * 0.48, beside * 0.56);
   const spoken = [
-    t('frog.yours'),
-    profile.outfitId && outfitName(profile.outfitId),
+    label,
+    choices.outfitId && outfitName(choices.outfitId),
     friends.length > 0 && t('frog.friends', { friends: friends.map(friendName).join(', ') }),
   ];
   const floor = Math.max(0, (height - frog * 1.2) * 0.3);
@@ -57,7 +76,7 @@ export function FrogAtHome({
       style={[styles.scene, { minHeight }]}
     >
       <PondScenery
-        level={currentSkill(recall, profile.startSkill).level}
+        level={currentSkill(recall, choices.startSkill).level}
         horizon="60%"
         zoom={Math.min(1.1, height / 170)}
       />
@@ -78,8 +97,8 @@ export function FrogAtHome({
           </View>
         );
       })}
-      <Motion key={profile.outfitId} move={moves.swell} style={[styles.placed, { bottom: floor }]}>
-        <FrogOnPad size={frog} outfit={profile.outfitId} />
+      <Motion key={choices.outfitId} move={moves.swell} style={[styles.placed, { bottom: floor }]}>
+        <FrogOnPad size={frog} outfit={choices.outfitId} />
       </Motion>
     </View>
   );

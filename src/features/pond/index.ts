@@ -1,4 +1,4 @@
 export { FirstHopScreen } from './FirstHopScreen';
-export { FrogAtHome } from './FrogAtHome';
+export { FrogAtHome, FrogScene } from './FrogAtHome';
 export { hopFrom } from './hopFrom';
 export { PondScreen } from './PondScreen';

@@ -29,6 +29,7 @@ interface Props {
   withCode?: boolean;
   /** The player whom the form is about, where there is one already. */
   starting?: Player;
+  warnOf?: (nickname: string) => string | null;
   /** `requestId` stays the same however often the form is sent. */
   onSubmit: (identity: Identity, more: { code: string; requestId: string }) => Promise<unknown>;
   onBack: () => void;
@@ -40,12 +41,13 @@ export function NewProfileScreen({
   submitLabel = t('form.go'),
   withCode = false,
   starting,
+  warnOf,
   onSubmit,
   onBack,
 }: Props): ReactNode {
   const { height, tablet } = useViewport();
   const scroller = useRef<ScrollView>(null);
-  const form = usePupilForm(withCode, starting?.profile.nickname);
+  const form = usePupilForm(withCode, starting?.profile.nickname, warnOf);
   const [refused, setRefused] = useState<Identity | null>(null);
   const [requestId] = useState(randomId);
   const [avatarId, setAvatarId] = useState(
@@ -70,11 +72,13 @@ export function NewProfileScreen({
       header={<TitleBar title={title} onBack={onBack} />}
       footer={
         <>
-          <Problem text={stillRefused ? twinProblem(typed, starting?.id) : form.problem} />
+          <Problem
+            text={stillRefused ? twinProblem(typed, starting?.id) : (form.problem ?? form.warning)}
+          />
           <Button
             centered
             icon="checkmark-circle"
-            label={submitLabel}
+            label={form.warning ? t('form.anyway') : submitLabel}
             busy={form.action.busy}
             onPress={submit}
           />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { whoMayDelete } from '@/core';
+import { may } from '@/core';
 import { deletePupil, useAdult } from '@/services/accounts';
 import { Failure } from '@/services/errors';
 import { players, type Player } from '@/services/players';
@@ -20,6 +20,7 @@ import {
   useAction,
   Waiting,
 } from '@/ui';
+import { classLossText } from './classLoss';
 import { t } from './strings';
 
 /** Its owner leaves this screen when the profile is gone. */
@@ -118,8 +119,8 @@ function TakeOff({ player, pupil }: { player: Player; pupil?: Pupil | null }): R
 function Delete({ playerId, pupil }: { playerId: string; pupil: Pupil }): ReactNode {
   const uid = useAdult()?.uid;
   const { id: pupilId, nickname: name, guardianId } = pupil;
-  const needsAdult = whoMayDelete(pupil) !== pupilId;
-  if (needsAdult && whoMayDelete(pupil) !== uid)
+  const needsAdult = !may(pupilId, 'delete', pupil);
+  if (needsAdult && !may(uid, 'delete', pupil))
     return <Txt soft>{t(guardianId ? 'remove.needsParent' : 'remove.needsTeacher', { name })}</Txt>;
 
   async function erase(): Promise<void> {
@@ -127,19 +128,21 @@ function Delete({ playerId, pupil }: { playerId: string; pupil: Pupil }): ReactN
     await (await reachAsPupil(pupilId)).call('deletePupil', { pupilId });
     await sync.forget(playerId);
   }
-  return <DeleteProfile name={name} erase={erase} />;
+  return <DeleteProfile name={name} pupil={pupil} erase={erase} />;
 }
 
 export function DeleteProfile({
   name,
+  pupil,
   erase,
 }: {
   name: string;
+  pupil?: Pupil;
   erase: () => Promise<unknown>;
 }): ReactNode {
   return (
     <Irreversible
-      warning={t('remove.deleteDetail', { name })}
+      warning={`${t('remove.deleteDetail', { name })} ${classLossText(pupil ? [pupil] : [])}`}
       label={t('remove.delete')}
       work={() => erase().then(() => showToast(t('remove.deleted', { name })))}
     />

@@ -1,6 +1,9 @@
 export { AddToDevice } from './AddToDevice';
 export { AvatarGrid } from './AvatarGrid';
+export { classLossText } from './classLoss';
 export { CodeField, NicknameField, nicknameProblemText } from './fields';
+export { LetPupilsGo } from './LetPupilsGo';
+export { siblingWarning, useChildren } from './namesakes';
 export { NewProfileScreen } from './NewProfileScreen';
 export { PickerScreen } from './PickerScreen';
 export { HomePlayerScreen, JoinScreen } from './pupilScreens';

@@ -24,6 +24,9 @@ export const t = addStrings('profiles', {
     nickname: 'First name or nickname',
     avatar: 'Pick a picture',
     go: "Let's go",
+    sibling:
+      'You already have a child called {{name}}. If this is another child, a different name will tell them apart.',
+    anyway: 'Add anyway',
     twin: '{{name}} is here already, with that picture. For another {{name}}, pick a different picture.',
   },
   nickname: {
@@ -56,11 +59,22 @@ export const t = addStrings('profiles', {
     refused_other: '{{count}} games could not be stored online, and will be lost.',
     delete: 'Delete profile and all games',
     deleteDetail: 'This deletes every game, badge and statistic of {{name}}. It can’t be undone.',
+    classLoses_one: 'Their class loses {{names}} too, with all their work and task results.',
+    classLoses_other: 'Their classes lose {{names}} too, with all their work and task results.',
     needsParent: 'Only the parent of {{name}} can delete this profile. They need to sign in first.',
     needsTeacher:
       'Only the teacher of {{name}} can delete this profile. They need to sign in first.',
     takenOff: '{{name}} is off this device.',
     deleted: 'The profile of {{name}} is deleted.',
+  },
+  stranded: {
+    offer_one: 'Also delete {{names}}',
+    offer_other: 'Also delete the {{count}} pupils with no parent',
+    detail_one:
+      '{{names}} has no parent linked. Ticked, their profile and games go for good. Unticked, they are kept until 12 months pass without play.',
+    detail_other:
+      '{{names}}. Ticked, their profiles and games go for good. Unticked, they are kept until 12 months pass without play.',
+    more: '{{first}} and {{count}} more',
   },
   device: {
     add: 'Add to this device',

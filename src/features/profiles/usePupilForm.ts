@@ -10,6 +10,8 @@ export interface PupilForm extends Record<FieldName, ComponentProps<typeof Nickn
   action: Action;
   /** A failure that concerns neither field. */
   problem: string | null;
+  /** Why the nickname needs a second thought. Sending the form again goes ahead. */
+  warning: string | null;
   /** Runs the work with clean values, or shows what is wrong with them. */
   send: (work: (clean: Record<FieldName, string>) => Promise<unknown>) => void;
 }
@@ -24,9 +26,14 @@ const FIELD_AT_FAULT: Partial<Record<FailureReason, FieldName>> = {
 };
 
 /** A nickname, perhaps with a class code. Each error lands beside the field that it concerns. */
-export function usePupilForm(withCode: boolean, startingNickname = ''): PupilForm {
+export function usePupilForm(
+  withCode: boolean,
+  startingNickname = '',
+  warnOf?: (nickname: string) => string | null,
+): PupilForm {
   const [typed, setTyped] = useState({ code: '', nickname: startingNickname });
   const [checked, setChecked] = useState(false);
+  const [warning, setWarning] = useState<string | null>(null);
   const action = useAction();
   const atFault = action.failure && FIELD_AT_FAULT[action.failure];
 
@@ -36,6 +43,7 @@ export function usePupilForm(withCode: boolean, startingNickname = ''): PupilFor
     refusal: atFault === name ? action.problem : null,
     onChangeText(text) {
       setTyped({ ...typed, [name]: text });
+      setWarning(null);
       action.clear();
     },
   });
@@ -45,12 +53,15 @@ export function usePupilForm(withCode: boolean, startingNickname = ''): PupilFor
     code: field('code'),
     nickname: field('nickname'),
     problem: atFault ? null : action.problem,
+    warning,
     send(work) {
       setChecked(true);
       const nickname = readNickname(typed.nickname);
       const code = withCode ? readJoinCode(typed.code) : { ok: true, value: '' };
-      if (nickname.ok && code.ok)
-        action.run(() => work({ nickname: nickname.value, code: code.value }));
+      if (!nickname.ok || !code.ok) return;
+      const unheard = !warning && warnOf?.(nickname.value);
+      if (unheard) setWarning(unheard);
+      else action.run(() => work({ nickname: nickname.value, code: code.value }));
     },
   };
 }

@@ -1,6 +1,9 @@
 export { MeTab } from './me/MeTab';
+export { HelpCard } from './recall/HelpCard';
+export { FactsKnown, KnownCard } from './recall/KnownCard';
 export { StartingPointRows } from './recall/StartingPoint';
 export { lastActiveText } from './report/lastActive';
+export { PupilMenu } from './report/PupilMenu';
 export { ReportScreen } from './report/ReportScreen';
 export { gameHeading } from './statistics/gameText';
 export { StatisticsScreen } from './statistics/StatisticsScreen';

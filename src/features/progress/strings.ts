@@ -61,7 +61,16 @@ export const t = addStrings('progress', {
     join: 'Join a class',
     remove: 'Remove from class',
     removeDetail:
-      '{{name}} keeps their games and can go on practising. You lose their report and task results at once.',
+      'You lose the report and task results of {{name}} at once, and the profile leaves the devices that you put it on. At home, {{name}} keeps their games.',
+    leave: 'Take out of the class',
+    leaveDetail:
+      '{{name}} keeps every game and badge, and gets no more tasks or challenges. The teacher loses their report at once. To go back you need a class code.',
+    unlink: 'Undo the parent’s link',
+    unlinkDetail:
+      'The parent loses the report of {{name}} at once, and {{name}} is signed out of their devices. {{name}} stays in your class, with every game.',
+    unlinkHold: 'Undo the link',
+    unlinked: '{{name}} has no parent linked now.',
+    saveAnyway: 'Save anyway',
     removed: '{{name}} has left the class.',
     delete: 'Delete profile and all games',
   },

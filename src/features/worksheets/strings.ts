@@ -3,7 +3,7 @@ import { addStrings } from '@/ui';
 export const t = addStrings('worksheets', {
   title: 'Worksheets',
   about: 'A booklet is 10 sheets of 20 questions.',
-  invitation: 'Print a booklet for practice on paper',
+  invitation: 'Print a practice booklet',
   titleField: 'Title',
   usualTitle: {
     add: 'Addition practice',

@@ -10,6 +10,8 @@ import { Tappable, type TappableProps } from './Tappable';
 interface RowProps {
   label: string;
   detail?: string;
+  /** For screen readers, in place of the label and detail. */
+  spoken?: string;
   /** A picture at the start of the row. */
   lead?: ReactNode;
   hue?: Hue;
@@ -18,14 +20,15 @@ interface RowProps {
 function PressedRow({
   label,
   detail,
+  spoken = detail ? `${label}, ${detail}` : label,
   lead,
   hue = 'white',
   children,
   ...tappable
-}: RowProps & TappableProps): ReactNode {
+}: RowProps & Omit<TappableProps, 'children'> & { children?: ReactNode }): ReactNode {
   return (
     <Tappable
-      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-label={spoken}
       style={[styles.row, { backgroundColor: hues[hue].tint }]}
       {...tappable}
     >
@@ -75,6 +78,28 @@ export function SwitchRow({
   );
 }
 
+/** A choice that takes effect only with the button that follows it. */
+export function TickRow({
+  on,
+  onChange,
+  ...row
+}: RowProps & { on: boolean; onChange: (on: boolean) => void }): ReactNode {
+  const box = (
+    <View style={[styles.box, on && styles.ticked]}>
+      {on && <Icon name="checkmark" size={20} />}
+    </View>
+  );
+  return (
+    <PressedRow
+      role="checkbox"
+      aria-checked={on}
+      lead={box}
+      onPress={() => onChange(!on)}
+      {...row}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -86,6 +111,16 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     ...shadow.card,
   },
+  box: {
+    width: 28,
+    height: 28,
+    borderRadius: space.sm,
+    borderWidth: 2,
+    borderColor: palette.outline,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ticked: { borderColor: hues.green.edge, backgroundColor: hues.green.face },
   track: { width: 54, padding: 3, borderRadius: radius.round, backgroundColor: palette.outline },
   trackOn: { backgroundColor: hues.green.edge },
   thumb: {

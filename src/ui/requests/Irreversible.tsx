@@ -9,14 +9,17 @@ interface Props {
   warning: string;
   label: string;
   work: () => Promise<unknown>;
+  /** A choice to make first. */
+  children?: ReactNode;
 }
 
 /** The last step of anything that can't be undone. */
-export function Irreversible({ warning, label, work }: Props): ReactNode {
+export function Irreversible({ warning, label, work, children }: Props): ReactNode {
   const action = useAction();
   return (
     <>
       <Txt>{warning}</Txt>
+      {children}
       <Problem text={action.problem} />
       <HoldButton label={label} busy={action.busy} onHeld={() => action.run(work)} />
     </>

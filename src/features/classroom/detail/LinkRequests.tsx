@@ -14,14 +14,13 @@ function PendingRequest({ request }: { request: LinkRequest }): ReactNode {
   const [approving, declining] = [useAction(), useAction()];
   const answer = (approve: boolean) => (): Promise<null> =>
     callAsAdult('answerLink', { linkId: request.id, approve });
+  const parent = request.parentName || t('request.someone');
+  const asks = t('request.text', { parent, name: request.nickname });
   return (
     <InfoCard
       hue="gold"
       icon="link"
-      text={t('request.text', {
-        parent: request.parentName || t('request.someone'),
-        name: request.nickname,
-      })}
+      text={request.childName ? `${asks} ${t('request.merge', { home: request.childName })}` : asks}
       problem={approving.problem ?? declining.problem}
     >
       <PillButton

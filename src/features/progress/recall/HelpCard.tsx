@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { factText, helpWith, skillById, type Fact, type Help, type Recall } from '@/core';
 import { Card, Column, Picture, Row, Txt } from '@/ui';
 import type { Learner } from './learner';
@@ -22,10 +23,17 @@ function helpText(help: Help, name: string): string {
   return t(`help.${help.kind}`, { name, facts, count: help.facts.length });
 }
 
+interface Props {
+  recall: Recall;
+  learner: Learner;
+  unplayed?: boolean;
+  style?: ViewStyle;
+}
+
 /** One plain sentence that tells an adult what to help with. */
-export function HelpCard({ recall, learner }: { recall: Recall; learner: Learner }): ReactNode {
+export function HelpCard({ recall, learner, unplayed, style }: Props): ReactNode {
   return (
-    <Card hue="gold">
+    <Card hue="gold" style={style}>
       <Row gap="gap">
         <Picture name="bulb" size={36} />
         <Column grow gap="none">
@@ -33,7 +41,9 @@ export function HelpCard({ recall, learner }: { recall: Recall; learner: Learner
             {t('help.title')}
           </Txt>
           <Txt testID="help">
-            {helpText(helpWith(recall, learner.startSkill), learner.nickname)}
+            {unplayed
+              ? t('help.first', { name: learner.nickname })
+              : helpText(helpWith(recall, learner.startSkill), learner.nickname)}
           </Txt>
         </Column>
       </Row>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import {
   currentSkill,
   factCount,
@@ -14,32 +15,40 @@ import { t } from './strings';
 
 const WELL = 56;
 
+export function FactsKnown({ recall, well }: { recall: Recall; well: number }): ReactNode {
+  const [count, all] = [knownCount(recall), factCount()];
+  return (
+    <Row gap="gap">
+      <PictureWell name="lily" hue="pink" size={well} />
+      <Column grow gap="xs">
+        <Txt testID="facts-known" look="name">
+          {t('known', { count })}{' '}
+          <Txt look="small" soft>
+            {t('outOf', { count: all })}
+          </Txt>
+        </Txt>
+        <Meter hue="green" label={t('known', { count })} value={count} most={all} />
+      </Column>
+    </Row>
+  );
+}
+
 /** How many facts a pupil knows, and how far along the path they are. */
 export function KnownCard({
   recall,
   learner,
+  style,
   children,
 }: {
   recall: Recall;
   learner: Learner;
+  style?: ViewStyle;
   children?: ReactNode;
 }): ReactNode {
-  const [count, all] = [knownCount(recall), factCount()];
   const skill = currentSkill(recall, learner.startSkill);
   return (
-    <Card>
-      <Row gap="gap">
-        <PictureWell name="lily" hue="pink" size={WELL} />
-        <Column grow gap="xs">
-          <Txt testID="facts-known" look="name">
-            {t('known', { count })}{' '}
-            <Txt look="small" soft>
-              {t('outOf', { count: all })}
-            </Txt>
-          </Txt>
-          <Meter hue="green" label={t('known', { count })} value={count} most={all} />
-        </Column>
-      </Row>
+    <Card style={style}>
+      <FactsKnown recall={recall} well={WELL} />
       <Row testID="place" gap="gap">
         <Well hue={STRETCH_LOOKS[skill.level].hue} size={WELL}>
           <Frog size={WELL * 0.66} outfit={learner.outfitId} />

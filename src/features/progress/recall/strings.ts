@@ -13,6 +13,7 @@ export const t = addStrings('recall', {
   },
   help: {
     title: 'How a grown-up can help',
+    first: 'Sit with {{name}} for a first Daily hop. It takes a few minutes.',
     and: '{{most}} and {{last}}',
     tricky_one: 'Go over {{facts}} with {{name}}, who has been getting it wrong.',
     tricky_other: 'Go over {{facts}} with {{name}}, who has been getting them wrong.',
