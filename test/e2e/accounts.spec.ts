@@ -6,6 +6,7 @@ import {
   hold,
   openTab,
   part,
+  restart,
   sees,
   storedText,
   tap,
@@ -39,7 +40,7 @@ test('a sign-in that is left before its PIN is set has to be made again', async 
   await signInAs(page, freshName('Parent'));
   await tap(page, /^I'm a parent/);
   await sees(page, 'Choose a 4-digit PIN');
-  await page.reload();
+  await restart(page);
   await expect(heading(page, 'Who is playing?')).toBeVisible();
   await expect(button(page, 'Grown-ups')).toHaveCount(0);
 });
@@ -69,7 +70,7 @@ test('the PIN guards the adult screens, locks, outlasts sign-out, and is reset b
 
   await tap(page, 'Settings', /^For grown-ups/, ...'0000'.repeat(5));
   await sees(page, 'Too many tries.');
-  await page.reload();
+  await restart(page);
   await tap(page, 'Settings', /^For grown-ups/, ...PIN);
   await sees(page, 'Too many tries.');
   await look(page, 'check-locked');

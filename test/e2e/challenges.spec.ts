@@ -1,4 +1,15 @@
-import { button, expect, figure, heading, openTab, part, sees, tap, test } from './support/device';
+import {
+  button,
+  expect,
+  figure,
+  heading,
+  openTab,
+  part,
+  restart,
+  sees,
+  tap,
+  test,
+} from './support/device';
 import { look } from './support/look';
 import { answer, chooseTopic, readQuestion, right } from './support/playing';
 import { joinClass, makeClass } from './support/school';
@@ -114,7 +125,7 @@ test('a short cut or a reload resumes a challenge, and a long cut loses it', asy
   await expect(bar(omar, 'Lia: 1 of 10 answered')).toBeVisible();
 
   const { sum } = await readQuestion(omar);
-  await omar.reload();
+  await restart(omar);
   expect((await race(omar, right(1)))[0].sum).toBe(sum);
   await expect(bar(lia, 'Omar: 3 of 10 answered')).toBeVisible();
 
@@ -181,7 +192,7 @@ test('a pupil who finishes and leaves still gets the result, and one game', asyn
   await sees(lia, 'You have finished!');
   await tap(lia, 'Leave the challenge', 'Yes, leave');
   await sees(lia, 'Nobody else is here yet');
-  await lia.reload();
+  await restart(lia);
   await tap(lia, 'Leave the challenge', 'Yes, leave');
   await openTab(lia, 'Me');
 

@@ -6,6 +6,7 @@ import {
   figure,
   openTab,
   part,
+  restart,
   sees,
   tap,
   test,
@@ -43,7 +44,7 @@ test('a failing server loses neither the form nor the sign-in, and the causes ca
   await expect(button(page, 'Edit Help for Priya')).toBeVisible();
 
   const failures = await failOnce(page, /accounts:lookup/, 503);
-  await page.reload();
+  await restart(page);
   await expect(button(page, /^Maple class/)).toBeVisible();
   expect(failures()).toBe(1);
 
@@ -75,7 +76,7 @@ test("the server's day decides what is missed and late, and an old task can stil
 
   await page.clock.setSystemTime(daysAgo(30));
   const failures = await failOnce(page, /accounts:lookup/, 503);
-  await page.reload();
+  await restart(page);
   await openTab(page, 'Tasks');
   await expect(part(page, 'task')).toHaveCount(11);
   await button(page, 'Show older tasks').scrollIntoViewIfNeeded();
@@ -84,7 +85,7 @@ test("the server's day decides what is missed and late, and an old task can stil
   await answer(page, right(5));
   await expect.poll(async () => (await pupil.get()).get('totalCorrect')).toBe(5);
   expect(failures()).toBe(1);
-  await page.reload();
+  await restart(page);
   await openTab(page, 'Tasks');
   await tap(page, 'Show older tasks');
   await expect(part(page, 'task').last()).toHaveText(/Old 12.*Late/);

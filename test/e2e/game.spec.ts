@@ -5,6 +5,7 @@ import {
   heading,
   openTab,
   part,
+  restart,
   sees,
   setVisible,
   tap,
@@ -95,14 +96,14 @@ test('a reload resumes at the same question, with the mistake and the streak', a
   await answer(page, '011');
   const { sum } = await readQuestion(page);
 
-  await page.reload();
+  await restart(page);
   await sees(page, 'You were on question 4');
   await tap(page, 'Carry on');
   await expect(part(page, 'question')).toHaveText(sum);
   await expect(figure(page, 'Streak 2')).toBeVisible();
   await enter(page, 99);
 
-  await page.reload();
+  await restart(page);
   await tap(page, 'Carry on');
   await answer(page, right(6));
   await expect(part(page, 'score')).toHaveText('8/10');
@@ -169,7 +170,7 @@ test('a failed save is shown, and retried until nothing is lost', async ({ page 
 
   await mend.evaluate((restore) => restore());
   await expect(text(page, "can't save just now")).toHaveCount(0);
-  await page.reload();
+  await restart(page);
   await sees(page, 'You were on question 3');
 });
 

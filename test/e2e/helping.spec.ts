@@ -1,5 +1,5 @@
 import { focusOn } from '../../src/core';
-import { button, expect, figure, part, radio, tap, test, toggle } from './support/device';
+import { button, expect, figure, part, radio, restart, tap, test, toggle } from './support/device';
 import { look } from './support/look';
 import { enter, moveOn } from './support/playing';
 import { openWith } from './support/stored';
@@ -14,7 +14,7 @@ test('a gap question is drawn, shown with counters, read aloud and corrected in 
   await tap(page, 'Lia', 'Settings');
   await toggle(page, /^Read aloud/).click();
   await look(page, 'settings-read-aloud');
-  await page.reload();
+  await restart(page);
   const spoken = await page.evaluateHandle(() => {
     const said = [];
     speechSynthesis.speak = ({ text }) => said.push(text);
@@ -46,7 +46,7 @@ test('a gap question is drawn, shown with counters, read aloud and corrected in 
       expect.stringMatching(/^\d plus what makes 10\?$/),
     ]);
 
-  await page.reload();
+  await restart(page);
   await tap(page, 'Max', 'Settings');
   await expect(toggle(page, /^Read aloud/)).not.toBeChecked();
 });

@@ -6,6 +6,7 @@ import {
   openTab,
   part,
   radio,
+  restart,
   sees,
   tap,
   test,
@@ -153,7 +154,7 @@ test('Me and Statistics show two weeks of play', async ({ page }) => {
   await tap(page, 'Show more games');
   await expect(part(page, 'history-row')).toHaveCount(20);
 
-  await page.reload();
+  await restart(page);
   await openTab(page, 'Me');
   await tap(page, 'Change your picture');
   await expect(radio(page, 'Owl')).toBeChecked();

@@ -8,6 +8,7 @@ import {
   openTab,
   part,
   radio,
+  restart,
   sees,
   tap,
   test,
@@ -72,7 +73,7 @@ test("over several days a missed fact becomes known, and the parent's report agr
   let hops = 0;
   async function closeTheDay() {
     await expect(part(phone, 'history-row')).toHaveCount(++hops);
-    await page.reload();
+    await restart(page);
     await sees(page, 'Today’s hop is done!');
   }
 
@@ -164,7 +165,7 @@ test('My pond opens at the frog, shows each pad, and dresses the frog', async ({
     { sign: '÷', b: 7 },
   ]);
   await readQuestion(page);
-  await page.reload();
+  await restart(page);
   await expect(figure(page, /^Your frog. Party hat/)).toBeVisible();
   await look(page, 'home-carry-on');
 

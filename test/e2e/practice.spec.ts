@@ -6,6 +6,7 @@ import {
   openTab,
   part,
   radio,
+  restart,
   sees,
   tap,
   test,
@@ -71,7 +72,7 @@ test('acceptance 3: six in a row beats a record of four', async ({ page }) => {
   await answer(page, '10111');
   await expect(part(page, 'score')).toHaveText('9/10');
   await expect(figure(page, 'New record!')).toBeVisible();
-  await page.reload();
+  await restart(page);
   await expect(figure(page, 'Best streak 6')).toBeVisible();
 });
 

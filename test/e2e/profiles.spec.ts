@@ -4,6 +4,7 @@ import {
   field,
   heading,
   hold,
+  restart,
   sees,
   setVisible,
   storedRecords,
@@ -36,7 +37,7 @@ test('nicknames of any script are shown as typed, and a bad one says what to cha
   await expect(field(page, 'First name or nickname')).toHaveValue('R2D2');
   await look(page, 'new-player-problem');
 
-  await page.reload();
+  await restart(page);
   for (const name of names) await expect(button(page, name)).toContainText(name);
   await look(page, 'picker-many');
 });
@@ -111,6 +112,6 @@ test('sound and haptics can be turned off, stay off, and then make none', async 
   await toggle(page, 'Sound').click();
   await look(page, 'settings');
   await toggle(page, /^Haptics/).click();
-  await page.reload();
+  await restart(page);
   expect(await madeByARound()).toEqual([]);
 });

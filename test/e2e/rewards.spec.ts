@@ -1,5 +1,16 @@
 import { focusOn } from '../../src/core';
-import { button, expect, figure, heading, part, radio, sees, tap, test } from './support/device';
+import {
+  button,
+  expect,
+  figure,
+  heading,
+  part,
+  radio,
+  restart,
+  sees,
+  tap,
+  test,
+} from './support/device';
 import { look } from './support/look';
 import { answer, quit, readQuestion, right } from './support/playing';
 import { openWith } from './support/stored';
@@ -27,7 +38,7 @@ test('what a saved game won has its moment at the next Results, once', async ({ 
   await readQuestion(page);
   await page.evaluate(() => (window.requestAnimationFrame = () => 0));
   await answer(page, right(1));
-  await page.reload();
+  await restart(page);
   await tap(page, 'Lia');
   await expect(figure(page, 'Best streak 10')).toBeVisible();
   await tap(page, 'Add');

@@ -5,6 +5,7 @@ import {
   heading,
   hold,
   part,
+  restart,
   sees,
   setVisible,
   storedText,
@@ -54,10 +55,10 @@ test('a device that was handed over asks for the PIN before it has any profile',
   page,
 }) => {
   await (await makeClass()).openOn(page);
-  await page.reload();
+  await restart(page);
   await tap(page, 'Go to the players', "I'm a teacher/parent");
   await sees(page, 'Enter your PIN');
-  await page.reload();
+  await restart(page);
   await tap(page, ...PIN);
   await expect(heading(page, 'Your classes')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
@@ -8,10 +9,13 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { lockGrownUps } from '@/services/accounts';
 import { players } from '@/services/players';
 import { palette, useCalmMotion } from '@/ui';
+import { t } from '../strings';
 import { useFollowedPupil } from '../useFollowedPupil';
 import { adultRoutes } from './adultRoutes';
+import { linking } from './linking';
 import { pupilRoutes } from './pupilRoutes';
 import { openingPlace, playerIn, type Routes } from './routes';
+import { useBackButtons } from './useBackButtons';
 import { useLongAbsence } from './useLongAbsence';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -21,18 +25,23 @@ const SCREENS: Record<keyof Routes, unknown> = { ...pupilRoutes, ...adultRoutes 
 // These ask before they are left, so a swipe must not close them.
 const NO_SWIPE = ['Game', 'Challenge', 'AddPupils', 'TaskEditor'];
 
+// Starting again after a crash must not reopen the address that crashed.
+let opensAddress = linking.enabled;
+
 export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const navigation = useNavigationContainerRef<Routes>();
-  const [opening] = useState(() => ({ routes: [openingPlace()] }));
+  const [opening] = useState(() => (opensAddress ? undefined : { routes: [openingPlace()] }));
   const calm = useCalmMotion();
   const [playing, setPlaying] = useState(playerIn(opening));
   useFollowedPupil(playing);
+  const backButtons = useBackButtons();
 
   // Whoever picks the device up may not be the one who put it down.
   useLongAbsence(() => {
     lockGrownUps();
-    if (playing && players.getState().length > 1)
-      navigation.reset({ routes: [{ name: 'Picker' }] });
+    if (!playing || players.getState().length < 2) return;
+    const toPicker = CommonActions.reset({ routes: [{ name: 'Picker' }] });
+    navigation.dispatch({ ...toPicker, source: navigation.getCurrentRoute()?.key });
   });
 
   return (
@@ -40,17 +49,28 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
       ref={navigation}
       theme={THEME}
       initialState={opening}
-      documentTitle={{ enabled: false }}
-      onReady={onReady}
+      linking={linking}
+      documentTitle={{ formatter: (options) => t('pageTitle', { page: options?.title ?? '' }) }}
+      onReady={() => {
+        opensAddress = false;
+        setPlaying(playerIn(navigation.getRootState()));
+        onReady();
+      }}
       onStateChange={(stack) => setPlaying(playerIn(stack))}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: calm ? 'fade' : 'default' }}>
+      <Stack.Navigator
+        screenListeners={backButtons}
+        screenOptions={{ headerShown: false, animation: calm ? 'fade' : 'default' }}
+      >
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}
             name={name as keyof Routes}
             component={screen as ComponentType}
-            options={{ gestureEnabled: !NO_SWIPE.includes(name) }}
+            options={{
+              title: t(`page.${name as keyof Routes}`),
+              gestureEnabled: !NO_SWIPE.includes(name),
+            }}
           />
         ))}
       </Stack.Navigator>

@@ -7,14 +7,17 @@ import {
   TaskEditor,
   TeacherHome,
 } from '@/features/classroom';
-import { AddChildScreen, JoinChildScreen, ParentHome } from '@/features/family';
+import { AddChildScreen, JoinChildScreen, ParentHome, type Joiner } from '@/features/family';
 import { RemoveProfileScreen } from '@/features/profiles';
 import { ReportScreen } from '@/features/progress';
 import { GrownUpSettings } from '@/features/settings';
-import { PreviewScreen, WorksheetsScreen } from '@/features/worksheets';
-import type { Adult } from '@/services/server';
+import { findBooklet, PreviewScreen, WorksheetsScreen } from '@/features/worksheets';
+import { players } from '@/services/players';
+import type { Adult, ClassTask } from '@/services/server';
+import type { GROWN_UP_ADDRESSES } from './addresses';
 import { forAdult, forGrownUps, withPlayer } from './guards';
 import { backFrom, homeOf, playersDoor, startAt, type RouteProps } from './routes';
+import { Fetched, Gone } from './subjects';
 
 type HomeNavigation = RouteProps<'AdultHome' | 'Family'>['navigation'];
 
@@ -34,7 +37,9 @@ function family(navigation: HomeNavigation, adult: Adult, onBack?: () => void): 
       onAddChild={() => navigation.navigate('AddChild')}
       onPlay={(playerId) => startAt(navigation, homeOf(playerId))}
       onReport={(pupilId) => navigation.navigate('Report', { pupilId })}
-      onJoinClass={(child) => navigation.navigate('JoinChild', { child })}
+      onJoinClass={(child) =>
+        navigation.navigate('JoinChild', { pupilId: child?.pupilId, playerId: child?.playerId })
+      }
       onBack={onBack}
     />
   );
@@ -57,13 +62,14 @@ export const adultRoutes = {
   ),
   Worksheets: forGrownUps<'Worksheets'>(({ navigation }) => (
     <WorksheetsScreen
-      onPreview={(booklet) => navigation.navigate('Preview', { booklet })}
+      onPreview={({ id }) => navigation.navigate('Preview', { bookletId: id })}
       onBack={backFrom(navigation)}
     />
   )),
-  Preview: forGrownUps<'Preview'>(({ navigation, route }) => (
-    <PreviewScreen {...route.params} onBack={backFrom(navigation)} />
-  )),
+  Preview: forGrownUps<'Preview'>(({ navigation, route }) => {
+    const booklet = findBooklet(route.params.bookletId);
+    return booklet ? <PreviewScreen booklet={booklet} onBack={backFrom(navigation)} /> : <Gone />;
+  }),
 
   AdultHome: forAdult<'AdultHome'>(({ navigation, adult, inFront }) =>
     adult.role === 'teacher' ? (
@@ -83,17 +89,26 @@ export const adultRoutes = {
   AddChild: forAdult<'AddChild'>(({ navigation }) => (
     <AddChildScreen onBack={backFrom(navigation)} />
   )),
-  JoinChild: forAdult<'JoinChild'>(({ navigation, route }) => (
-    <JoinChildScreen {...route.params} onBack={backFrom(navigation)} />
-  )),
+  JoinChild: forAdult<'JoinChild'>(({ navigation, route }) => {
+    const { pupilId, playerId } = route.params;
+    const form = (child: Joiner | null) => (
+      <JoinChildScreen child={child} onBack={backFrom(navigation)} />
+    );
+    if (pupilId) {
+      return (
+        <Fetched watch={(server) => server.recordsOf(pupilId).watchPupil}>
+          {({ nickname, classId }) => form({ pupilId, nickname, inClass: classId !== null })}
+        </Fetched>
+      );
+    }
+    if (!playerId) return form(null);
+    const player = players.find(playerId);
+    return player ? form({ playerId, nickname: player.profile.nickname }) : <Gone />;
+  }),
   Report: forAdult<'Report'>(({ navigation, route }) => (
     <ReportScreen
       {...route.params}
-      onJoinClass={({ id, nickname, classId }) =>
-        navigation.navigate('JoinChild', {
-          child: { pupilId: id, nickname, inClass: classId !== null },
-        })
-      }
+      onJoinClass={() => navigation.navigate('JoinChild', route.params)}
       onBack={backFrom(navigation)}
     />
   )),
@@ -104,7 +119,7 @@ export const adultRoutes = {
       onBoard={() => navigation.navigate('Board', params)}
       onAddPupils={() => navigation.navigate('AddPupils', params)}
       onWorksheets={() => navigation.navigate('Worksheets')}
-      onTask={(task) => navigation.navigate('TaskEditor', { ...params, task })}
+      onTask={(task) => navigation.navigate('TaskEditor', { ...params, taskId: task?.id })}
       onReport={(pupilId) => navigation.navigate('Report', { pupilId })}
       onBack={backFrom(navigation)}
     />
@@ -115,7 +130,12 @@ export const adultRoutes = {
   AddPupils: forAdult<'AddPupils'>(({ navigation, route }) => (
     <AddPupilsScreen {...route.params} onBack={backFrom(navigation)} />
   )),
-  TaskEditor: forAdult<'TaskEditor'>(({ navigation, route }) => (
-    <TaskEditor {...route.params} onBack={backFrom(navigation)} />
-  )),
-};
+  TaskEditor: forAdult<'TaskEditor'>(({ navigation, route }) => {
+    const { classId, taskId } = route.params;
+    const editor = (task: ClassTask | null) => (
+      <TaskEditor classId={task?.classId ?? classId} task={task} onBack={backFrom(navigation)} />
+    );
+    if (!taskId) return editor(null);
+    return <Fetched watch={(server) => server.watchTask(taskId)}>{editor}</Fetched>;
+  }),
+} satisfies Record<keyof typeof GROWN_UP_ADDRESSES, unknown>;

@@ -1,11 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { GrownUpsOnly } from '@/features/account';
 import { handToChildren, useAdult } from '@/services/accounts';
 import { usePlayer, type Player } from '@/services/players';
 import type { Adult } from '@/services/server';
 import { ScreenInUse } from '@/ui';
-import { leave, startAt, type RouteProps, type Routes } from './routes';
+import { leaveGrownUps, startAt, type RouteProps, type Routes } from './routes';
+import { Gone } from './subjects';
 
 type Name = keyof Routes;
 type PlayerRoute = {
@@ -14,14 +15,6 @@ type PlayerRoute = {
 type Guarded<Route extends Name, Given = unknown> = (
   props: RouteProps<Route> & Given & { inFront: boolean },
 ) => ReactNode;
-
-/** Leaves a screen when what it is about has gone. */
-function useLeaveWithout(subject: unknown, navigation: Parameters<typeof leave>[0]): void {
-  const stranded = useIsFocused() && !subject;
-  useEffect(() => {
-    if (stranded) leave(navigation);
-  }, [stranded, navigation]);
-}
 
 /** A screen that children use. Arriving at one locks the grown-ups' screens again. */
 export function forChildren<Route extends Name>(
@@ -41,13 +34,12 @@ export function withPlayer<Route extends PlayerRoute>(
   draw: Guarded<Route, { player: Player }>,
 ): Guarded<Route> {
   function PlayerRoute(props: Parameters<Guarded<Route>>[0]): ReactNode {
-    const { playerId } = props.route.params as { playerId: string };
+    const { playerId } = useRoute<RouteProps<PlayerRoute>['route']>().params;
     // A screen under the Game keeps the player that it last showed, or each answer would redraw it.
     const current = usePlayer(props.inFront ? playerId : undefined);
     const [shown, setShown] = useState(current);
     if (props.inFront && shown !== current) setShown(current);
-    useLeaveWithout(current, props.navigation);
-    return shown && draw({ ...props, player: shown });
+    return shown ? draw({ ...props, player: shown }) : <Gone />;
   }
   return function drawPlayerRoute(props) {
     return <PlayerRoute {...props} />;
@@ -62,7 +54,7 @@ export function forGrownUps<Route extends Name>(
     const inFront = useIsFocused();
 
     return (
-      <GrownUpsOnly inFront={inFront} onBack={() => leave(props.navigation)}>
+      <GrownUpsOnly inFront={inFront} onBack={() => leaveGrownUps(props.navigation)}>
         {draw({ ...props, inFront })}
       </GrownUpsOnly>
     );
@@ -78,7 +70,6 @@ export function forAdult<Route extends Name>(
   >;
   return function AdultRoute(props) {
     const adult = useAdult();
-    useLeaveWithout(adult, props.navigation);
 
     // "Forgot the PIN?" can sign in someone else, who must not get the screens that were left open.
     const [opener] = useState(adult?.uid);
@@ -87,6 +78,7 @@ export function forAdult<Route extends Name>(
       if (replaced) startAt(props.navigation, { name: 'AdultHome' });
     }, [replaced, props.navigation]);
 
-    return adult && adult.uid === opener && <Checked {...props} adult={adult} />;
+    if (!adult) return <Gone />;
+    return adult.uid === opener && <Checked {...props} adult={adult} />;
   };
 }

@@ -5,9 +5,14 @@ import { GameScreen, ResultsScreen, SetupScreen } from '@/features/practice';
 import { HomePlayerScreen, JoinScreen, PickerScreen, WelcomeScreen } from '@/features/profiles';
 import { StatisticsScreen } from '@/features/progress';
 import { SettingsScreen } from '@/features/settings';
-import type { Player } from '@/services/players';
+import { countProfiles, type Outcome, type Player } from '@/services/players';
+import type { CHILDREN_ADDRESSES } from './addresses';
 import { forChildren, withPlayer } from './guards';
-import { backFrom, homeOf, playerIn, startAt, type RouteProps } from './routes';
+import { backFrom, homeOf, leave, startAt, type RouteProps } from './routes';
+import { Gone, OneVisit, OpensIf } from './subjects';
+
+/** Each player's latest. After a restart the game is in History, and its rewards wait on Home. */
+const outcomes = new Map<string, Outcome>();
 
 /** For a screen that starts a game. The game takes its place, so that Results leads back to Home. */
 function beforeGame({
@@ -30,9 +35,7 @@ export const pupilRoutes = {
       onPupil={() => navigation.navigate('Join', {})}
       onAdult={() => startAt(navigation, { name: 'AdultHome' })}
       onPractise={() => navigation.navigate('NewPlayer')}
-      onBack={
-        navigation.getState().routes[0]?.name === 'Welcome' ? undefined : backFrom(navigation)
-      }
+      onBack={countProfiles() > 0 ? () => leave(navigation) : undefined}
     />
   )),
   Picker: forChildren<'Picker'>(({ navigation }) => (
@@ -41,7 +44,7 @@ export const pupilRoutes = {
       onRemove={(playerId) => navigation.navigate('RemoveProfile', { playerId })}
       onAdd={() => navigation.navigate('Welcome')}
       onAdult={() => navigation.navigate('AdultHome')}
-      onSettings={() => navigation.navigate('Settings')}
+      onSettings={() => navigation.navigate('Settings', {})}
     />
   )),
   NewPlayer: forChildren<'NewPlayer'>(({ navigation }) => (
@@ -57,9 +60,9 @@ export const pupilRoutes = {
       onBack={backFrom(navigation)}
     />
   )),
-  Settings: forChildren<'Settings'>(({ navigation }) => (
+  Settings: forChildren<'Settings'>(({ navigation, route }) => (
     <SettingsScreen
-      playerId={playerIn(navigation.getState())}
+      playerId={route.params.playerId}
       onGrownUps={() => navigation.navigate('GrownUpSettings')}
       onBack={backFrom(navigation)}
     />
@@ -82,7 +85,7 @@ export const pupilRoutes = {
           onStatistics={() => navigation.navigate('Statistics', { playerId })}
           onJoinClass={() => navigation.navigate('Join', { playerId })}
           onSwitch={() => startAt(navigation, { name: 'Picker' })}
-          onSettings={() => navigation.navigate('Settings')}
+          onSettings={() => navigation.navigate('Settings', { playerId })}
         />
       );
     }),
@@ -97,25 +100,33 @@ export const pupilRoutes = {
   ),
   Pond: forChildren<'Pond'>(withPlayer((props) => <PondScreen {...beforeGame(props)} />)),
   Game: forChildren<'Game'>(
-    withPlayer(({ navigation, player: { id: playerId } }) => (
-      <GameScreen
-        playerId={playerId}
-        onEnded={(outcome) =>
-          outcome ? navigation.replace('Results', { playerId, outcome }) : navigation.goBack()
-        }
-      />
+    withPlayer(({ navigation, player: { id: playerId, round } }) => (
+      <OpensIf ready={round !== null && !round.challengeId}>
+        <GameScreen
+          playerId={playerId}
+          onEnded={(outcome) => {
+            if (!outcome) return navigation.goBack();
+            outcomes.set(playerId, outcome);
+            navigation.replace('Results', { playerId, gameId: outcome.game.id });
+          }}
+        />
+      </OpensIf>
     )),
   ),
   Results: forChildren<'Results'>(
-    withPlayer(({ navigation, route, player }) => (
-      <ResultsScreen
-        player={player}
-        outcome={route.params.outcome}
-        onStarted={() => navigation.replace('Game', { playerId: player.id })}
-        onHome={backFrom(navigation)}
-        onNextPlayer={() => startAt(navigation, { name: 'Picker' })}
-      />
-    )),
+    withPlayer(({ navigation, route, player }) => {
+      const outcome = outcomes.get(player.id);
+      if (outcome?.game.id !== route.params.gameId) return <Gone />;
+      return (
+        <ResultsScreen
+          player={player}
+          outcome={outcome}
+          onStarted={() => navigation.replace('Game', { playerId: player.id })}
+          onHome={backFrom(navigation)}
+          onNextPlayer={() => startAt(navigation, { name: 'Picker' })}
+        />
+      );
+    }),
   ),
   Statistics: forChildren<'Statistics'>(
     withPlayer(({ navigation, player }) => (
@@ -124,11 +135,13 @@ export const pupilRoutes = {
   ),
   Challenge: forChildren<'Challenge'>(
     withPlayer(({ navigation, player }) => (
-      <ChallengeScreen
-        player={player}
-        onLobby={() => navigation.popTo('Home', { playerId: player.id, tab: 'challenge' })}
-        onHome={() => navigation.popTo('Home', { playerId: player.id, tab: 'play' })}
-      />
+      <OneVisit>
+        <ChallengeScreen
+          player={player}
+          onLobby={() => navigation.popTo('Home', { playerId: player.id, tab: 'challenge' })}
+          onHome={() => navigation.popTo('Home', { playerId: player.id, tab: 'play' })}
+        />
+      </OneVisit>
     )),
   ),
-};
+} satisfies Record<keyof typeof CHILDREN_ADDRESSES, unknown>;

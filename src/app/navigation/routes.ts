@@ -1,53 +1,16 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { CHALLENGE_MS, type Operation } from '@/core';
-import type { Joiner } from '@/features/family';
-import type { HomeTab } from '@/features/home';
+import { CHALLENGE_MS } from '@/core';
 import { account, pinRecord } from '@/services/accounts';
 import { deviceClock } from '@/services/clock';
-import { countProfiles, players, type Outcome } from '@/services/players';
-import type { ClassTask } from '@/services/server';
-import type { BookletRecord } from '@/services/settings';
+import { countProfiles, players } from '@/services/players';
+import { GROWN_UP_ADDRESSES, type Place, type Routes } from './addresses';
 
-type OfPlayer<More = unknown> = { playerId: string } & More;
-type OfClass<More = unknown> = { classId: string } & More;
-
-export type Routes = {
-  Welcome: undefined;
-  Picker: undefined;
-  NewPlayer: undefined;
-  Join: Partial<OfPlayer>;
-  Settings: undefined;
-
-  Home: OfPlayer<{ tab?: HomeTab }>;
-  Setup: OfPlayer<{ operation: Operation }>;
-  FirstHop: OfPlayer;
-  Pond: OfPlayer;
-  Game: OfPlayer;
-  Results: OfPlayer<{ outcome: Outcome }>;
-  Statistics: OfPlayer;
-  Challenge: OfPlayer;
-
-  GrownUpSettings: undefined;
-  RemoveProfile: OfPlayer;
-  Worksheets: undefined;
-  Preview: { booklet: BookletRecord };
-
-  AdultHome: undefined;
-  Family: undefined;
-  AddChild: undefined;
-  JoinChild: { child: Joiner | null };
-  Report: { pupilId: string };
-  Class: OfClass;
-  Board: OfClass;
-  AddPupils: OfClass;
-  TaskEditor: OfClass<{ task: ClassTask | null }>;
-};
+export type { Routes };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
-export type Place = { [Name in keyof Routes]: { name: Name; params?: Routes[Name] } }[keyof Routes];
 type Navigation = Pick<
   RouteProps<keyof Routes>['navigation'],
-  'reset' | 'goBack' | 'canGoBack' | 'isFocused'
+  'reset' | 'goBack' | 'canGoBack' | 'isFocused' | 'getState' | 'pop'
 >;
 
 export function homeOf(playerId: string): Place {
@@ -93,5 +56,13 @@ export function backFrom(navigation: Navigation): () => void {
 
 export function leave(navigation: Navigation): void {
   if (navigation.canGoBack() && countProfiles() > 0) navigation.goBack();
+  else startAt(navigation, playersDoor());
+}
+
+/** Back from the check passes over any other screens that would only ask it again. */
+export function leaveGrownUps(navigation: Navigation): void {
+  const { routes } = navigation.getState();
+  const first = routes.findIndex(({ name }) => name in GROWN_UP_ADDRESSES);
+  if (first > 0) navigation.pop(routes.length - first);
   else startAt(navigation, playersDoor());
 }

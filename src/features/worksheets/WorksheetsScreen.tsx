@@ -26,6 +26,7 @@ import {
   useViewport,
 } from '@/ui';
 import { loadBookletFonts } from './fonts';
+import { bookletsFor } from './ownBooklets';
 import { RecentBooklets } from './RecentBooklets';
 import { t } from './strings';
 
@@ -40,7 +41,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
   const { tablet } = useViewport();
   const stored = useStore(booklets).recent;
   const ownerId = useAdult()?.uid ?? null;
-  const recent = stored.filter((booklet) => [null, ownerId].includes(booklet.ownerId));
+  const recent = bookletsFor(ownerId, stored);
   const [topic, setTopic] = useState(() => offeredTopic(recent[0] ?? FIRST_SETTINGS));
   const [withAnswers, setWithAnswers] = useState(recent[0]?.withAnswers ?? false);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);

@@ -22,6 +22,7 @@ export interface AdultServer {
 
   /** Newest first. */
   watchTasks(classId: string, most?: number): Watch<ClassTask[]>;
+  watchTask(taskId: string): Watch<ClassTask | null>;
   watchTaskProgress(taskId: string): Watch<TaskProgressDoc[]>;
   countFinished(taskId: string): Promise<number>;
   saveTask(task: Omit<ClassTask, 'ownerId'>): Promise<void>;

@@ -18,6 +18,7 @@ import {
   Tiles,
   TopicPicker,
   Txt,
+  offerSystemBack,
   useLeaveQuestion,
 } from '..';
 import { ANDROID, pressBack, tap, wait } from '../../../test/phone/system';
@@ -162,18 +163,17 @@ if (ANDROID) {
     const onLeave = jest.fn();
     const Form = ({ unsaved }) => <View>{useLeaveQuestion(unsaved, onLeave).question}</View>;
     render(<Form unsaved={false} />);
-    await pressBack();
-    expect(onLeave).toHaveBeenCalledTimes(1);
+    expect(offerSystemBack()).toBe(false);
 
     screen.rerender(<Form unsaved />);
-    await pressBack();
+    act(() => void offerSystemBack());
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
     await pressBack();
     expect(screen.queryByText('Leave without saving?')).toBeNull();
-    expect(onLeave).toHaveBeenCalledTimes(1);
+    expect(onLeave).not.toHaveBeenCalled();
 
-    await pressBack();
+    act(() => void offerSystemBack());
     await tap('Discard');
-    expect(onLeave).toHaveBeenCalledTimes(2);
+    expect(onLeave).toHaveBeenCalledTimes(1);
   });
 }

@@ -1,9 +1,10 @@
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../controls/RoundButton';
 import { TapShield } from '../controls/TapShield';
 import { Row } from '../layout/stacks';
+import { ScreenInUse, useSystemBack } from '../layout/useSystemBack';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { measure, palette, radius, shadow, space } from '../tokens';
@@ -18,15 +19,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** False inside a screen that is covered or locked. A modal would otherwise stay on top of both. */
-export const ScreenInUse = createContext(true);
-
 /**
  * Open while mounted. iOS can't present a modal while another is leaving, so a flow of several
  * steps keeps one Dialog mounted and changes what is in it.
  */
 export function Dialog({ title, named, onClose, footer, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  useSystemBack(onClose);
   if (!use(ScreenInUse)) return null;
   return (
     <Modal

@@ -19,7 +19,7 @@ export function useLeaveQuestion(
 ): { back: () => void; question: ReactNode } {
   const [asking, setAsking] = useState(false);
   const back = (): void => (unsaved ? setAsking(true) : onLeave());
-  useSystemBack(back);
+  useSystemBack(back, unsaved);
 
   const question = asking && (
     <Dialog title={t('title')} onClose={() => setAsking(false)}>

@@ -50,6 +50,9 @@ export async function tap(page, ...names) {
   for (const name of names) await button(page, name).last().click();
 }
 
+/** Closes the app and opens it again. A reload would stay on the same screen. */
+export const restart = (page) => page.goto('/');
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const sees = (page, words) => expect(text(page, words).first()).toBeVisible();
 

@@ -55,6 +55,7 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
         orderBy('createdAt', 'desc'),
         ...(most ? [limit(most)] : []),
       ]),
+    watchTask: (taskId) => watchDocument(`tasks/${taskId}`),
     watchTaskProgress: (taskId) => watchList('taskProgress', matching({ teacherId: uid, taskId })),
     countFinished: (taskId) =>
       countTaught(

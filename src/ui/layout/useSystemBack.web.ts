@@ -1,2 +1,0 @@
-/** A browser's Back leaves the page, which an app can't take over. */
-export function useSystemBack(_onBack: () => void): void {}
