@@ -76,7 +76,7 @@ export function FirstHopScreen({ player, onStarted, onBack }: Props): ReactNode 
                 <PondScenery level={level} horizon="62%" zoom={friendSize / 130} />
                 <Friend level={level} size={friendSize} />
               </Column>
-              <Txt look={tablet ? 'figure' : 'name'} center>
+              <Txt look={tablet ? 'figure' : 'name'} center maxFontSizeMultiplier={1.15}>
                 {sum}
               </Txt>
               <Txt look={tablet ? 'body' : 'fine'} soft center>

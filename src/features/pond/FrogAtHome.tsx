@@ -17,10 +17,10 @@ import { t } from './strings';
 
 /** Where each friend sits, in the order that they come: how far out from the frog, and how high. */
 const SEATS = [
-  { out: 0.3, up: 0.06 },
-  { out: -0.3, up: 0.06 },
-  { out: 0.8, up: 0.02 },
-  { out: -0.8, up: 0.02 },
+  { out: 0.26, up: 0.06 },
+  { out: -0.26, up: 0.06 },
+  { out: 0.72, up: 0.02 },
+  { out: -0.72, up: 0.02 },
   { out: 0.56, up: 0.4 },
   { out: -0.56, up: 0.4 },
 ];
@@ -59,7 +59,7 @@ export function FrogScene({ label, recall, choices, minHeight }: Props): ReactNo
   const friends = friendsOf(recall);
   const frog = Math.round(Math.min(height * 0.84, width * 0.52, 240));
   const beside = (width - frog * 0.8) / 2;
-  const friend = Math.min(frog * 0.48, beside * 0.56);
+  const friend = Math.min(frog * 0.48, beside * 0.5);
   const spoken = [
     label,
     choices.outfitId && outfitName(choices.outfitId),
