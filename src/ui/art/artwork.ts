@@ -40,7 +40,7 @@ export function sparkle(x: number, y: number, scale: number, color: string): str
   return moved(`translate(${x} ${y}) scale(${scale})`, star);
 }
 
-const COLORS = /#(?:[0-9a-f]{3}){1,2}\b/gi;
+const HEX_COLOR = /#(?:[0-9a-f]{3}){1,2}\b/gi;
 const DARKEST_GREY = 140;
 const LIGHTEST_GREY = 226;
 
@@ -54,10 +54,10 @@ function paleGrey(color: string): string {
 
 /** The same picture in pale greys. Its colours are replaced, since SVG filters are slow on phones. */
 export function faded(artwork: Artwork): Artwork {
-  return { ...artwork, body: artwork.body.replace(COLORS, paleGrey) };
+  return { ...artwork, body: artwork.body.replace(HEX_COLOR, paleGrey) };
 }
 
 /** The same picture as a shadow of one colour. */
 export function silhouette(artwork: Artwork, color: string): Artwork {
-  return { ...artwork, body: artwork.body.replace(COLORS, color) };
+  return { ...artwork, body: artwork.body.replace(HEX_COLOR, color) };
 }

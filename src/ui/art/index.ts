@@ -12,5 +12,5 @@ export { Pond } from './Pond';
 export { PondScenery } from './PondScenery';
 export { Flotsam, River, Trail } from './River';
 export { STRETCH_LOOKS } from './stretchLooks';
-export { Sunburst } from './Sunburst';
+export { LightRays } from './LightRays';
 export { Wash } from './Wash';

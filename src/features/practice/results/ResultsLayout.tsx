@@ -19,7 +19,7 @@ import { FrogAmongLilies } from './FrogAmongLilies';
 import { GrowthCard } from './GrowthCard';
 import { RewardMoment } from './RewardMoment';
 import { RewardTiles } from './RewardTiles';
-import { useRewards } from './useRewards';
+import { useUnseenRewards } from './useUnseenRewards';
 
 interface Props {
   player: Player;
@@ -46,7 +46,7 @@ export function ResultsLayout(props: Props): ReactNode {
   const { player, level, mood, triumph, known, focus, more, actions, children } = props;
   const { wide, sideways, tablet, width, height } = useViewport();
   const { top } = useSafeAreaInsets();
-  const { won, moment, moveOn } = useRewards(player.id);
+  const { won, moment, moveOn } = useUnseenRewards(player.id);
 
   useEffect(() => {
     if (won.length === 0) playSound(triumph ? 'reward' : 'finish');

@@ -15,7 +15,7 @@ import {
   shadow,
   space,
   Stars,
-  Sunburst,
+  LightRays,
   Txt,
   useViewport,
   Wash,
@@ -59,7 +59,7 @@ export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
     <View testID="moment" role="alertdialog" aria-label={title} style={styles.moment}>
       <Wash from={hues[HUES[kind]].tint} to={hues[HUES[kind]].face} />
       <Motion move={moves.wheel} style={styles.behind}>
-        <Sunburst size={Math.hypot(width, height)} />
+        <LightRays size={Math.hypot(width, height)} />
       </Motion>
       <Confetti drop={height * 0.8} />
       <Pressable

@@ -13,13 +13,13 @@ export function RewardTiles({ player, rewards }: { player: Player; rewards: Rewa
   return (
     <Row wrap>
       {rewards.map((reward) => (
-        <Tile key={rewardKey(reward)} player={player} reward={reward} />
+        <RewardTile key={rewardKey(reward)} player={player} reward={reward} />
       ))}
     </Row>
   );
 }
 
-function Tile({ player, reward }: { player: Player; reward: Reward }): ReactNode {
+function RewardTile({ player, reward }: { player: Player; reward: Reward }): ReactNode {
   const kind = t(`results.new.${reward.kind}`);
   const name = rewardName(reward);
   return (

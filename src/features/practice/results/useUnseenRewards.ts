@@ -13,7 +13,7 @@ export interface Rewards {
 }
 
 /** Takes a player through their unseen rewards. Each stays stored until its moment has come. */
-export function useRewards(playerId: string): Rewards {
+export function useUnseenRewards(playerId: string): Rewards {
   const [won] = useState(() => players.find(playerId)?.ledger.unseen ?? []);
   const [[moment], setMoments] = useState(() => momentsFor(won));
   const moveOn = (): void => setMoments((moments) => moments.slice(1));
