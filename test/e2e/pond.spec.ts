@@ -65,7 +65,7 @@ test("over several days a missed fact becomes known, and the parent's report agr
   await signIn(page, parent, 'parent');
   await tap(page, 'Add a child');
   await field(page, 'First name or nickname').fill('Lia');
-  await tap(page, 'Add child', 'Play as Lia');
+  await tap(page, 'Add child', 'Play here as Lia');
   await phone.goto('/');
   await signIn(phone, parent);
   await tap(phone, 'Report for Lia');

@@ -64,6 +64,8 @@ export const t = addStrings('classroom', {
     text: '{{parent}} asks to follow {{name}} as their parent.',
     merge:
       'Their child plays at home as {{home}}. Approving makes the two one pupil, with all the games of both, for good.',
+    second:
+      '{{name}} is linked to another parent account, and can have only one. Decline this, or first undo that link in the pupil’s report.',
     someone: 'A parent',
     approve: 'Approve',
     decline: 'Decline',

@@ -28,7 +28,9 @@ export function ParentlessCard({ player, family, onJoinClass }: Props): ReactNod
         </Txt>
       </NamePlate>
       {warning && <InfoCard hue="gold" icon="alert-circle" text={warning} />}
-      <Problem text={adopting.problem} />
+      <Problem
+        text={adopting.failure === 'hasGuardian' ? t('link.secondParent') : adopting.problem}
+      />
       <Row wrap>
         <PillButton
           hue="gold"

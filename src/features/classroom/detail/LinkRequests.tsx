@@ -21,7 +21,11 @@ function PendingRequest({ request }: { request: LinkRequest }): ReactNode {
       hue="gold"
       icon="link"
       text={request.childName ? `${asks} ${t('request.merge', { home: request.childName })}` : asks}
-      problem={approving.problem ?? declining.problem}
+      problem={
+        approving.failure === 'hasGuardian'
+          ? t('request.second', { name: request.nickname })
+          : (approving.problem ?? declining.problem)
+      }
     >
       <PillButton
         hue="green"
