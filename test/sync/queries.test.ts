@@ -28,6 +28,7 @@ describe('the rules allow, and an index serves,', () => {
     expect((await seen(teacher.watchClass(classId))).name).toBe('Elm');
     expect(await teacher.countPupils(classId)).toBe(30);
     expect(await seen(teacher.watchRoster(classId))).toHaveLength(30);
+    expect(await seen(teacher.watchTaught)).toHaveLength(30);
   });
 
   test('setting, playing, editing and deleting a task', async () => {

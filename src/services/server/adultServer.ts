@@ -17,6 +17,8 @@ export interface AdultServer {
   watchClass(classId: string): Watch<SchoolClass | null>;
   renameClass(classId: string, name: string): Promise<void>;
   countPupils(classId: string): Promise<number>;
+  /** The pupils of all of this teacher's classes. */
+  watchTaught: Watch<Pupil[]>;
   watchRoster(classId: string): Watch<Pupil[]>;
   watchPendingRequests(classId: string): Watch<LinkRequest[]>;
 

@@ -45,6 +45,7 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
     renameClass: (classId, name) =>
       request((db) => updateDoc(doc(db, 'classes', classId), { name })),
     countPupils: (classId) => countTaught('pupils', whereOnce('classId', '==', classId)),
+    watchTaught: watchList('pupils', matching({ teacherId: uid })),
     watchRoster: (classId) => watchList('pupils', matching({ teacherId: uid, classId })),
     watchPendingRequests: (classId) =>
       watchList('linkRequests', matching({ teacherId: uid, classId, state: 'pending' })),
