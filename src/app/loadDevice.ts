@@ -1,4 +1,4 @@
-import { account, pinRecord } from '@/services/accounts';
+import { account, loadAccountAndPin } from '@/services/accounts';
 import { keepOutOfLog } from '@/services/errors';
 import { classTasks, players } from '@/services/players';
 import { booklets, preferences } from '@/services/settings';
@@ -10,6 +10,11 @@ export async function loadDevice(): Promise<void> {
     account.getState().adult?.displayName ?? '',
     ...players.getState().map(({ profile }) => profile.nickname),
   ]);
-  const records = [players, preferences, account, pinRecord, classTasks, booklets];
-  await Promise.all([rememberClock(), rememberErrors(), ...records.map((stored) => stored.load())]);
+  const records = [players, preferences, classTasks, booklets];
+  await Promise.all([
+    rememberClock(),
+    rememberErrors(),
+    loadAccountAndPin(),
+    ...records.map((stored) => stored.load()),
+  ]);
 }

@@ -14,7 +14,7 @@ import {
 } from './support/device';
 import { look } from './support/look';
 import { answer, makeProfile, quit, readQuestion, right } from './support/playing';
-import { joinClass, makeClass } from './support/school';
+import { joinClass, makeClass, PIN } from './support/school';
 import { daysAgo, travelTo } from './support/time';
 
 /** The next such request gets this status, in Google's words. Resolves to how many have. */
@@ -45,6 +45,7 @@ test('a failing server loses neither the form nor the sign-in, and the causes ca
 
   const failures = await failOnce(page, /accounts:lookup/, 503);
   await restart(page);
+  await tap(page, ...PIN);
   await expect(button(page, /^Maple class/)).toBeVisible();
   expect(failures()).toBe(1);
 

@@ -65,7 +65,7 @@ test('the picker returns after five minutes in the background, and the game wait
   await sees(page, 'You were on question 2');
 });
 
-test('acceptance 12: deleting a device-only profile leaves nothing of it in storage', async ({
+test('acceptance 12: a deleted device-only profile can come back for 30 days, then leaves nothing', async ({
   page,
 }) => {
   await openWith(page, { Lia: [{ marks: '1101' }, { marks: '11' }], Omar: [{ marks: '111' }] });
@@ -87,6 +87,17 @@ test('acceptance 12: deleting a device-only profile leaves nothing of it in stor
 
   await expect(button(page, 'Omar')).toBeVisible();
   await expect(button(page, 'Lia')).toHaveCount(0);
+  await tap(page, 'Settings', /^For grown-ups/, ...'1985');
+  await look(page, 'settings-removed');
+  await tap(page, 'Lia, Can be brought back for 30 more days');
+  await expect(button(page, 'Erase now')).toHaveCount(0);
+  await look(page, 'bring-back');
+  await tap(page, 'Bring back', 'Remove Lia');
+  await hold(page, 'Delete profile and all games');
+  await expect.poll(() => storedText(page)).toMatch(/removedAt\\":\d/);
+
+  await page.clock.setSystemTime(Date.now() + 30 * 24 * 3_600_000);
+  await restart(page);
   await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`${liaId}|Lia`));
   expect(await storedText(page)).toContain(`${omarId}/game/0`);
 });

@@ -41,7 +41,7 @@ test('replaced, ended, unknown and malformed codes get one answer', async () => 
     expect(await tryCode(typed, 'Ben')).toBe('codeNotFound');
 });
 
-test('an address gets 300 failed codes an hour, and nothing else counts', async () => {
+test('an address gets 300 different wrong codes an hour, and nothing else counts', async () => {
   const address = '198.51.100.7';
   const { code } = await newClass();
   time.now += 3_600_000;
@@ -52,10 +52,17 @@ test('an address gets 300 failed codes an hour, and nothing else counts', async 
   expect(await tryCode(code, 'Lia', address)).toBe('nicknameTaken');
   const { docs } = await db.collection('failedCodes').get();
   expect(docs.map((doc) => [doc.id, doc.data()])).toEqual([
-    [expect.stringMatching(/^\d+_[0-9a-f]{6}$/), { count: 1, hour: expect.any(Number) }],
+    [expect.stringMatching(/^\d+_[0-9a-f]{6}$/), { codes: ['222222'], hour: expect.any(Number) }],
   ]);
 
-  await docs[0].ref.update({ count: 299 });
+  // One short of the limit, last week's code can be typed again and again.
+  await docs[0].ref.update({ codes: Array.from({ length: 298 }, (_, place) => `guess ${place}`) });
+  const lastWeek = await newClass();
+  await call(lastWeek.teacher, 'renewCode', { classId: lastWeek.classId });
+  for (const typed of [lastWeek.code, lastWeek.code.toLowerCase(), ` ${lastWeek.code}`])
+    expect(await tryCode(typed, 'Ben', address)).toBe('codeNotFound');
+  expect(await tryCode(code, 'Ava', address)).toBe('ok');
+
   expect(await tryCode('222222', 'Ben', address)).toBe('codeNotFound');
   expect(await tryCode(code, 'Ben', address)).toBe('tooManyTries');
   expect(await tryCode(code, 'Ben', '198.51.100.8')).toBe('ok');

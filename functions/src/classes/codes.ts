@@ -31,7 +31,7 @@ export async function classIdForCode(text: string, { address, clock }: Context):
   const code = readJoinCode(text);
   if (!code.ok) refuse('codeNotFound');
 
-  const classId = await throttled(address, clock(), async () => {
+  const classId = await throttled(code.value, address, clock(), async () => {
     const claim = await read(claimOn(code.value));
     if (!claim) return null;
     const expiresAt = (await read(classes.doc(claim.holderId)))?.codeExpiresAt;

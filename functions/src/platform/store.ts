@@ -76,7 +76,7 @@ export const claims = collection<{ holderId: string }>('claims');
 export const tombstones = collection<Tombstone>('tombstones');
 /** By pupil id. Kept apart from the pupil, whose every change their listeners read. */
 export const lastChallenges = collection<{ challengeId: string }>('lastChallenges');
-export const failedCodes = collection<{ hour: number; count: number }>('failedCodes');
+export const failedCodes = collection<{ hour: number; codes?: string[] }>('failedCodes');
 
 /** Every place that can hold one: the rules accept only an index below the game's `answered`. */
 export function answersOf(gameId: string, game: core.GameDoc): DocumentReference<core.AnswerDoc>[] {

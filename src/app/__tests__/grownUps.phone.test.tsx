@@ -3,7 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { WebView } from 'react-native-webview';
-import { openApp, savePin } from '../../../test/phone/app';
+import { DAY_MS } from '@/core';
+import { players } from '@/services/players';
+import { answer, openApp, savePin, startGame } from '../../../test/phone/app';
 import { native } from '../../../test/phone/native';
 import { tap, wait } from '../../../test/phone/system';
 
@@ -32,25 +34,38 @@ describe('the PIN', () => {
     await tap('Back', GROWN_UPS);
     expect(isLetIn()).toBe(false);
   });
+});
 
-  test('locks for a minute after five misses, even through a restart', async () => {
-    await tap(...'1111'.repeat(5));
-    expect(screen.getByText(/Wait 60 s/)).toBeOnTheScreen();
-    await openApp();
-    await tap('Settings', GROWN_UPS);
+test.each([
+  ['the PIN', '2580', () => savePin('2580')],
+  ['the year of birth', '1985', () => {}],
+])(
+  '%s locks for a minute after five misses, through a restart and a new date',
+  async (_, right, setUp) => {
+    await openApp('Lia');
+    await setUp();
+    await tap('Settings', GROWN_UPS, ...'1111'.repeat(5));
+    expect(screen.getByText(/Too many tries. Wait 60 s/)).toBeOnTheScreen();
+    for (const days of [2, -4]) {
+      jest.setSystemTime(Date.now() + days * DAY_MS);
+      await tap(...right);
+      expect(isLetIn()).toBe(false);
+      await openApp();
+      await tap('Settings', GROWN_UPS);
+    }
     await wait(59_000);
-    await tap(...'2580');
+    await tap(...right);
     expect(isLetIn()).toBe(false);
     await wait(1000);
-    await tap(...'2580');
+    await openApp();
+    await tap('Settings', GROWN_UPS, ...right);
     expect(isLetIn()).toBe(true);
-  });
-});
+  },
+);
 
 describe('deleting a profile', () => {
   const button = () => screen.getByLabelText('Delete profile and all games');
-  const isStored = async () =>
-    (await AsyncStorage.getAllKeys()).some((key) => key.includes('/player/'));
+  const isHere = () => players.getState().length > 0;
 
   beforeEach(async () => {
     await openGrownUps();
@@ -60,10 +75,10 @@ describe('deleting a profile', () => {
   test('takes a whole hold, and short ones do not add up', async () => {
     for (const duration of [1000, 1000]) await userEvent.longPress(button(), { duration });
     await wait(5000);
-    expect(await isStored()).toBe(true);
+    expect(isHere()).toBe(true);
     fireEvent(button(), 'pressIn');
     await wait(1300);
-    expect(await isStored()).toBe(false);
+    expect(isHere()).toBe(false);
     expect(screen.getByLabelText('Practise at home')).toBeOnTheScreen();
   });
 
@@ -71,8 +86,27 @@ describe('deleting a profile', () => {
     const [{ name: actionName }] = button().props.accessibilityActions;
     fireEvent(button(), 'accessibilityAction', { nativeEvent: { actionName } });
     await wait();
-    expect(await isStored()).toBe(false);
+    expect(isHere()).toBe(false);
   });
+});
+
+test('the only profile comes back whole, from Welcome, on the last of its 30 days', async () => {
+  await openApp('Lia');
+  await startGame();
+  await answer();
+  await tap('Pause', 'Quit', 'Yes, quit');
+  await openApp();
+  const before = players.getState();
+  await tap('Settings', GROWN_UPS, ...'1985', 'Remove Lia');
+  fireEvent(screen.getByLabelText('Delete profile and all games'), 'pressIn');
+  await wait(1300);
+
+  jest.setSystemTime(Date.now() + 29.9 * DAY_MS);
+  await openApp();
+  await tap('Settings', GROWN_UPS, ...'1985', /^Lia, .* 1 more day$/, 'Bring back');
+  await openApp();
+  expect(players.getState()).toEqual(before);
+  expect(await players.readGame(before[0].id, 0)).toMatchObject({ answered: 1 });
 });
 
 describe('a booklet', () => {

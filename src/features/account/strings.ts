@@ -25,7 +25,6 @@ export const t = addStrings('account', {
     title: 'This device needs a new PIN',
     detail:
       'The saved PIN can’t be read. Sign in with the account that set it, then choose a new one.',
-    otherAccount: 'That account didn’t set this PIN. Sign in with the one that did.',
     signIn: 'Sign in with Google',
   },
   role: {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { may } from '@/core';
 import { deletePupil, useAdult } from '@/services/accounts';
 import { Failure } from '@/services/errors';
-import { players, type Player } from '@/services/players';
+import { DAYS_KEPT, players, type Player } from '@/services/players';
 import { reachAsPupil, useLive, type Pupil } from '@/services/server';
 import { sync, waitingGames } from '@/services/sync';
 import {
@@ -21,6 +21,7 @@ import {
   Waiting,
 } from '@/ui';
 import { classLossText } from './classLoss';
+import { EraseNow } from './RemovedProfiles';
 import { t } from './strings';
 
 /** Its owner leaves this screen when the profile is gone. */
@@ -43,11 +44,37 @@ export function RemoveProfileScreen({
       {enrolment ? (
         <EnrolledChoices player={player} pupilId={enrolment.pupilId} />
       ) : (
-        <Card>
-          <DeleteProfile name={nickname} erase={() => sync.forget(player.id)} />
-        </Card>
+        <DeviceOnlyChoices player={player} />
       )}
     </Screen>
+  );
+}
+
+// A year of birth is easy to guess, so only a signed-in adult can do what can't be undone.
+function DeviceOnlyChoices({ player: { id, profile } }: { player: Player }): ReactNode {
+  const adult = useAdult();
+  const kept = { name: profile.nickname, days: DAYS_KEPT };
+
+  async function putAside(): Promise<void> {
+    players.putAside(id);
+    showToast(t('removed.done', kept));
+  }
+
+  return (
+    <>
+      <Card>
+        <Irreversible
+          warning={t('removed.warning', kept)}
+          label={t('remove.delete')}
+          work={putAside}
+        />
+      </Card>
+      {adult && (
+        <Card>
+          <EraseNow playerId={id} name={profile.nickname} />
+        </Card>
+      )}
+    </>
   );
 }
 

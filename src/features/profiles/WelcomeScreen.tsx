@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { needRoomFor, signInWithGoogle, useAdult } from '@/services/accounts';
+import { players } from '@/services/players';
 import { backendSetup } from '@/services/server';
 import {
   Button,
@@ -23,12 +25,20 @@ interface Props {
   /** Called once an adult is signed in. */
   onAdult: () => void;
   onPractise: () => void;
+  onSettings: () => void;
   onBack?: () => void;
 }
 
-export function WelcomeScreen({ onPupil, onAdult, onPractise, onBack }: Props): ReactNode {
+export function WelcomeScreen({
+  onPupil,
+  onAdult,
+  onPractise,
+  onSettings,
+  onBack,
+}: Props): ReactNode {
   const { width, height, sideways, wide, tablet } = useViewport();
   const adult = useAdult();
+  const canBringBack = useStore(players.removed).length > 0;
   const action = useAction();
   const beside = sideways && wide;
 
@@ -80,6 +90,11 @@ export function WelcomeScreen({ onPupil, onAdult, onPractise, onBack }: Props): 
             onPress={() => action.run(practise)}
           />
         </Column>
+        {canBringBack && (
+          <View style={styles.settings}>
+            <RoundButton icon="settings" label={words('settings')} onPress={onSettings} />
+          </View>
+        )}
         {onBack && (
           <View style={styles.back}>
             <RoundButton icon="chevron-back" label={words('back')} onPress={onBack} />
@@ -97,4 +112,5 @@ const styles = StyleSheet.create({
   choices: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
   half: { width: '44%', marginRight: '4%' },
   back: { position: 'absolute', top: 0, left: 0 },
+  settings: { position: 'absolute', top: 0, right: 0 },
 });

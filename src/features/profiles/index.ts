@@ -5,6 +5,7 @@ export { CodeField, NicknameField, nicknameProblemText } from './fields';
 export { LetPupilsGo } from './LetPupilsGo';
 export { siblingWarning, useChildren } from './namesakes';
 export { NewProfileScreen } from './NewProfileScreen';
+export { RemovedProfiles } from './RemovedProfiles';
 export { PickerScreen } from './PickerScreen';
 export { HomePlayerScreen, JoinScreen } from './pupilScreens';
 export { DeleteProfile, RemoveProfileScreen } from './RemoveProfileScreen';

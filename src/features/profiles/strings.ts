@@ -67,6 +67,21 @@ export const t = addStrings('profiles', {
     takenOff: '{{name}} is off this device.',
     deleted: 'The profile of {{name}} is deleted.',
   },
+  removed: {
+    warning:
+      '{{name}} leaves this device, with every game and badge. For {{days}} days you can bring it all back, in Settings under For grown-ups.',
+    done: '{{name}} is removed, and can be brought back for {{days}} days.',
+    title: 'Recently removed',
+    daysLeft_one: 'Can be brought back for 1 more day',
+    daysLeft_other: 'Can be brought back for {{count}} more days',
+    about: '{{name}} comes back with every game, star and badge.',
+    bringBack: 'Bring back',
+    back: '{{name}} is back.',
+    erase: 'Erase now',
+    eraseWarning: 'Or erase {{name}} at once. That can’t be undone.',
+    eraseNeedsAdult: 'A signed-in teacher or parent can erase this profile at once.',
+    erased: 'The profile of {{name}} is erased.',
+  },
   stranded: {
     offer_one: 'Also delete {{names}}',
     offer_other: 'Also delete the {{count}} pupils with no parent',

@@ -1,11 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import {
-  chooseRole,
-  deleteAccount,
-  signInWithGoogle,
-  signOutAdult,
-  useAdult,
-} from '@/services/accounts';
+import { deleteAccount, signInWithGoogle, signOutAdult, useAdult } from '@/services/accounts';
 import {
   Dialog,
   Icon,
@@ -19,6 +13,7 @@ import {
   type Hue,
   type IconName,
 } from '@/ui';
+import { BecomeTeacher } from './BecomeTeacher';
 import { t } from './strings';
 
 const lead = (icon: IconName, hue: Hue): ReactNode => (
@@ -36,6 +31,7 @@ export function AccountRows({
 }): ReactNode {
   const adult = useAdult();
   const { busy, problem, run } = useAction();
+  const [becoming, setBecoming] = useState(false);
   const [deleting, setDeleting] = useState(false);
 
   async function erase(): Promise<void> {
@@ -72,9 +68,7 @@ export function AccountRows({
           lead={lead('school', 'blue')}
           label={t('account.becomeTeacher')}
           detail={t('account.becomeTeacherDetail')}
-          onPress={() =>
-            run(() => chooseRole('teacher').then(() => showToast(t('account.nowTeacher'))))
-          }
+          onPress={() => setBecoming(true)}
         />
       )}
       <MenuRow
@@ -88,6 +82,7 @@ export function AccountRows({
         label={t('account.delete')}
         onPress={() => setDeleting(true)}
       />
+      {becoming && <BecomeTeacher onClose={() => setBecoming(false)} />}
       {deleting && (
         <Dialog title={t('account.delete')} onClose={() => setDeleting(false)}>
           <Irreversible

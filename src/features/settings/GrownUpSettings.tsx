@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { DeleteClass } from '@/features/classroom';
+import { RemovedProfiles } from '@/features/profiles';
 import { StartingPointRows } from '@/features/progress';
 import { WorksheetsRow } from '@/features/worksheets';
 import { useAdult, useAdultLive } from '@/services/accounts';
@@ -45,6 +46,7 @@ export function GrownUpSettings({
       <Spread>
         <Column>
           <UnreadableRows />
+          <RemovedProfiles />
           <Section title={t('account.title')}>
             <AccountRows onAdultHome={onAdultHome} onSignedOut={onSignedOut} />
           </Section>

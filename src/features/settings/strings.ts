@@ -60,6 +60,11 @@ export const t = addStrings('settings', {
     parent: 'Your children',
     becomeTeacher: 'Become a teacher',
     becomeTeacherDetail: 'Make classes, and keep your children too',
+    becomeTeacherAsk: 'Become a teacher?',
+    becomeTeacherAbout:
+      'You can then make classes and set tasks. Your home screen will show your classes, with your children one tap away. An account can’t change back.',
+    becomeTeacherYes: 'Yes, I teach',
+    becomeTeacherNo: 'Stay a parent',
     nowTeacher: 'You are now a teacher.',
     signOut: 'Sign out',
     signOutDetail: 'The profiles and the PIN stay on this device',

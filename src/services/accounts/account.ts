@@ -13,15 +13,15 @@ export const account = storedValue(
     adult: v.nullable(
       v.object({
         uid: v.string(),
+        googleId: v.optional(v.string()),
         displayName: v.string(),
         role: v.nullable(v.picklist(ADULT_ROLES)),
       }),
     ),
-    handedOver: v.boolean(),
     /** Who set the PIN. It is kept apart from the PIN, so that it outlasts damage to that record. */
     pinOwnerId: v.optional(v.nullable(v.string()), null),
   }),
-  { adult: null, handedOver: false, pinOwnerId: null },
+  { adult: null, pinOwnerId: null },
 );
 
 export function useAdult(): Adult | null {

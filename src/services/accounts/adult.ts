@@ -3,7 +3,6 @@ import { Failure, isTemporary, logAs, reasonOf } from '../errors';
 import { players } from '../players/devicePlayers';
 import type { AdultServer } from '../server/adultServer';
 import { useOnline } from '../server/online';
-import type { Adult } from '../server/server';
 import { backendSetup, reachServer } from '../server/setup';
 import { sync } from '../sync/deviceSync';
 import { account } from './account';
@@ -17,13 +16,13 @@ export async function reachAsAdult(): Promise<AdultServer> {
 export const callAsAdult: AdultServer['call'] = async (name, input) =>
   (await reachAsAdult()).call(name, input);
 
-export async function signInAdult(): Promise<Adult> {
+export async function askForGoogleToken(): Promise<string> {
   const { askGoogle } = backendSetup();
   if (!useOnline.getState()) throw new Failure('offline');
   try {
     const idToken = await askGoogle();
     if (idToken === null) throw new Failure('signInCancelled');
-    return await (await reachServer()).signInAdult(idToken);
+    return idToken;
   } catch (cause) {
     const explained = ['signInCancelled', 'offline', 'notSetUp'].includes(reasonOf(cause));
     throw explained ? cause : new Failure('signInRefused', { cause });

@@ -1,49 +1,57 @@
-import { create, useStore } from 'zustand';
-import { Failure } from '../errors';
-import { usePlayers, useUnopenedCount } from '../players/devicePlayers';
+import { create } from 'zustand';
+import { Failure, logAs } from '../errors';
+import type { Adult } from '../server/server';
 import { reachServer } from '../server/setup';
 import { account } from './account';
-import { signInAdult } from './adult';
-import { isPinLost, pinRecord } from './pin';
+import { askForGoogleToken, signOutAdult } from './adult';
+import { hasPin, mayResetPin } from './pin';
+import { wasRemembered } from './wasRemembered';
 
 const LOCKED = { passed: false, freshSignIn: false };
 
-/** `freshSignIn` lasts from a Google sign-in until the PIN step that it allows is over. */
-export const useLock = create(() => LOCKED);
+/**
+ * `freshSignIn` lasts from a Google sign-in until the PIN step that it allows is over. `unproven`
+ * marks a sign-in that still has to give the PIN.
+ */
+export const useLock = create(() => ({ ...LOCKED, unproven: false }));
 
 export function lockGrownUps(): void {
   useLock.setState(LOCKED);
 }
 
-/** Locks because children have the device, which is remembered through a restart. */
+/** Locks because children have the device. Whoever signed in without giving the PIN is signed out. */
 export function handToChildren(): void {
-  lockGrownUps();
-  const { adult, handedOver } = account.getState();
-  if (adult && !handedOver) account.change({ handedOver: true });
+  if (useLock.getState().unproven) signOutAdult().catch(logAs('signing out'));
+  useLock.setState({ ...LOCKED, unproven: false });
 }
 
 export function passCheck(): void {
-  useLock.setState({ passed: true });
-  if (account.getState().handedOver) account.change({ handedOver: false });
+  useLock.setState({ passed: true, unproven: false });
 }
 
-/** The check stands on a device that holds a pupil's profile, or was handed over to make one. */
-export function useNeedsCheck(): boolean {
-  const passed = useLock((lock) => lock.passed);
-  const { handedOver } = useStore(account);
-  const profiles = usePlayers().length + useUnopenedCount();
-  const pinLost = useStore(pinRecord, isPinLost);
-  return (profiles > 0 || handedOver || pinLost) && !passed;
-}
-
-/** A Google sign-in proves more than the PIN does, so it passes the check and may set a new PIN. */
-export async function signInWithGoogle(): Promise<void> {
-  const { pinOwnerId, adult: before } = account.getState();
-  const adult = await signInAdult();
-  if (isPinLost() && adult.uid !== (pinOwnerId ?? before?.uid ?? adult.uid)) {
-    await (await reachServer()).signOutAdult();
-    throw new Failure('denied');
-  }
-  useLock.setState({ passed: true, freshSignIn: true });
+function admit(adult: Adult, proven: boolean): void {
+  useLock.setState(({ passed }) => ({
+    passed: passed || proven,
+    freshSignIn: proven,
+    unproven: !passed && !proven,
+  }));
   account.change({ adult });
+}
+
+/** Anyone may sign in, but that takes the place of a PIN only for the account that set it. */
+export async function signInWithGoogle(): Promise<void> {
+  const idToken = await askForGoogleToken();
+  const adult = await (await reachServer()).signInAdult(idToken);
+  admit(adult, !hasPin() || (mayResetPin(adult) && !wasRemembered(idToken)));
+}
+
+/** Lets the PIN's own account in, to choose a new one. Any other changes nothing. */
+export async function recoverPin(): Promise<void> {
+  const idToken = await askForGoogleToken();
+  if (wasRemembered(idToken)) throw new Failure('signInRemembered');
+  const server = await reachServer();
+  const adult = await server.signInAdult(idToken, (applicant) => {
+    if (!mayResetPin(applicant)) throw new Failure('notPinOwner');
+  });
+  admit(adult, true);
 }

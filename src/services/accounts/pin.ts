@@ -1,6 +1,8 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import * as v from 'valibot';
+import { deviceClock } from '../clock';
 import { randomId } from '../random';
+import type { Adult } from '../server/server';
 import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
 import { storedValue } from '../storage/storedValue';
@@ -24,6 +26,10 @@ export const pinRecord = storedValue(
   { ifUnreadable: { ...NO_PIN, hash: LOST } },
 );
 
+export function hasPin({ hash } = pinRecord.getState()): boolean {
+  return hash !== null;
+}
+
 export function isPinLost({ hash } = pinRecord.getState()): boolean {
   return hash === LOST;
 }
@@ -37,28 +43,55 @@ const hashPin = (pin: string, salt: string): Promise<string> =>
 
 export async function savePin(pin: string): Promise<void> {
   const salt = randomId();
-  account.change({ pinOwnerId: account.getState().adult?.uid ?? null });
+  const { adult } = account.getState();
+  // Google's id stays the same if the adult deletes their account here and makes it again.
+  account.change({ pinOwnerId: adult?.googleId ?? adult?.uid ?? null });
   pinRecord.change({ salt, hash: await hashPin(pin, salt), misses: 0, lockedAt: null });
 }
 
-/** Measured either way from the lock, so that a clock set back can't make it last for ever. */
-export function secondsLocked(lockedAt: number | null, now: number): number {
-  return lockedAt === null
-    ? 0
-    : Math.max(0, Math.ceil((LOCK_MS - Math.abs(now - lockedAt)) / 1000));
+export function mayResetPin({ uid, googleId }: Pick<Adult, 'uid' | 'googleId'>): boolean {
+  const { pinOwnerId, adult } = account.getState();
+  return [uid, googleId].includes(pinOwnerId ?? adult?.uid ?? uid);
 }
 
-export async function tryPin(pin: string, now: number): Promise<boolean> {
-  const { salt, hash, misses, lockedAt } = pinRecord.getState();
-  if (secondsLocked(lockedAt, now) > 0) return false;
+// A lock runs on the monotonic clock, which no setting moves, and starts over when the app does.
+let lockEnds = 0;
 
-  const right = (await hashPin(pin, salt)) === hash;
-  const locks = !right && misses + 1 >= MISSES_BEFORE_LOCK;
-  pinRecord.change({ misses: right || locks ? 0 : misses + 1, lockedAt: locks ? now : null });
-  return right;
+export function secondsLocked(): number {
+  if (pinRecord.getState().lockedAt === null) return 0;
+  return Math.max(0, Math.ceil((lockEnds - deviceClock.monotonic()) / 1000));
 }
 
-export function isAdultBirthYear(year: number, now: number): boolean {
-  const age = new Date(now).getFullYear() - year;
+async function serveLock(): Promise<void> {
+  lockEnds = deviceClock.monotonic() + LOCK_MS;
+  while (secondsLocked() > 0) await deviceClock.sleep(secondsLocked() * 1000);
+  pinRecord.change({ lockedAt: null });
+}
+
+export async function loadAccountAndPin(): Promise<void> {
+  await Promise.all([account.load(), pinRecord.load()]);
+  if (pinRecord.getState().lockedAt !== null) void serveLock();
+  // Version 1.0 did not note who set the PIN.
+  const { adult, pinOwnerId } = account.getState();
+  if (adult && hasPin() && !pinOwnerId) account.change({ pinOwnerId: adult.uid });
+}
+
+function isAdultBirthYear(year: number): boolean {
+  const age = new Date(deviceClock.now()).getFullYear() - year;
   return age >= ADULT_AGES.least && age <= ADULT_AGES.most;
+}
+
+/** Tries digits as the PIN or, on a device that has none, as a year of birth. */
+export async function tryDigits(digits: string): Promise<boolean> {
+  const { salt, hash } = pinRecord.getState();
+  const right = hasPin()
+    ? (await hashPin(digits, salt)) === hash
+    : isAdultBirthYear(Number(digits));
+  if (secondsLocked() > 0) return false;
+
+  const misses = right ? 0 : pinRecord.getState().misses + 1;
+  const locks = misses >= MISSES_BEFORE_LOCK;
+  pinRecord.change({ misses: locks ? 0 : misses, lockedAt: locks ? deviceClock.now() : null });
+  if (locks) void serveLock();
+  return right;
 }

@@ -12,6 +12,8 @@ export type FailureReason =
   | 'deviceFull'
   | 'signInCancelled'
   | 'signInRefused'
+  | 'signInRemembered'
+  | 'notPinOwner'
   | 'unknown';
 
 /** Every way in which talking to the server goes wrong. Each reason has a sentence on screen. */

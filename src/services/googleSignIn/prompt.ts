@@ -13,6 +13,9 @@ interface Consent {
   params: Record<string, string>;
 }
 
+/** Asks for the token to say when Google last checked who is there. */
+const SESSION_AGE = JSON.stringify({ id_token: { auth_time: { essential: true } } });
+
 /** Shows Google's own page. Resolves to null if it is closed, and rejects if Google refuses. */
 export async function promptGoogle(
   clientId: string | undefined,
@@ -24,6 +27,7 @@ export async function promptGoogle(
     clientId,
     scopes: ['openid', 'profile', 'email'],
     prompt: Prompt.SelectAccount,
+    extraParams: { ...config.extraParams, claims: SESSION_AGE },
   });
   // A private session on iOS leaves no Google cookie for a child to sign in with afterwards.
   const result = await request.promptAsync(discovery, { preferEphemeralSession: true });

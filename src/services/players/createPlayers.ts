@@ -25,7 +25,7 @@ import {
 } from './ledger';
 import { eraseFolders, listFormat, loadPlayers } from './loadPlayers';
 import { outcomeOf, type Outcome } from './outcome';
-import { keys, type Player } from './player';
+import { daysLeft, keys, type Player } from './player';
 import { newProfile, profileFormat, type Identity, type Profile } from './profile';
 import { recount, saveCheckpoints } from './recount';
 
@@ -35,7 +35,12 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   find(id: string): Player | undefined;
   findPupil(pupilId: string): Player | undefined;
   add(profile: Identity & Partial<Profile>): string;
+  /** Erases at once, and for good. */
   remove(id: string): void;
+  /** Moves a player to `removed`, whole, until they are brought back or their days run out. */
+  putAside(id: string): void;
+  bringBack(id: string): void;
+  removed: StoreApi<Player[]>;
   changeProfile(id: string, changes: Partial<Profile>): void;
   /** Changes a profile once a join has gone through, so that its next join is a new request. */
   enrol(id: string, changes: Partial<Profile>): void;
@@ -63,7 +68,9 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
   const find = (id: string): Player | undefined =>
     state.getState().find((player) => player.id === id);
   const unopened = createStore<string[]>(() => []);
-  const ids = (): string[] => [...state.getState().map(({ id }) => id), ...unopened.getState()];
+  const removed = createStore<Player[]>(() => []);
+  const everyone = (): Player[] => [...state.getState(), ...removed.getState()];
+  const ids = (): string[] => [...everyone().map(({ id }) => id), ...unopened.getState()];
   const held = new Map<string, Round>();
   const games = createGameStore(storage);
   let tidying = Promise.resolve();
@@ -80,6 +87,31 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
       storage.write(keys.hop(id), hopFormat, next.round?.hop ?? null);
     if (next.round !== player.round) storage.write(keys.round(id), roundFormat, next.round);
     setState((players) => players.map((other) => (other.id === id ? next : other)), true);
+  }
+
+  function arrange(all: Player[]): void {
+    removed.setState(
+      all.filter(({ profile }) => profile.removedAt !== null),
+      true,
+    );
+    setState(
+      all.filter(({ profile }) => profile.removedAt === null),
+      true,
+    );
+  }
+
+  function markRemoved(id: string, removedAt: number | null): void {
+    const player = everyone().find((each) => each.id === id);
+    if (!player) return;
+    const profile = { ...player.profile, removedAt };
+    storage.write(keys.profile(id), profileFormat, profile);
+    arrange(everyone().map((each) => (each === player ? { ...player, profile } : each)));
+  }
+
+  function remove(id: string): void {
+    unopened.setState((all) => all.filter((other) => other !== id), true);
+    arrange(everyone().filter((player) => player.id !== id));
+    eraseFolders(storage, { ids: ids(), erasing: [id] });
   }
 
   async function packFullPages(): Promise<void> {
@@ -171,7 +203,9 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     async load() {
       const loaded = await loadPlayers(storage, games);
       unopened.setState(loaded.unopened, true);
-      setState(loaded.players, true);
+      arrange(loaded.players);
+      for (const player of removed.getState())
+        if (daysLeft(player, clock.now()) <= 0) remove(player.id);
       void tidy();
     },
 
@@ -186,11 +220,10 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
       return id;
     },
 
-    remove(id) {
-      unopened.setState((all) => all.filter((other) => other !== id), true);
-      setState((players) => players.filter((player) => player.id !== id), true);
-      eraseFolders(storage, { ids: ids(), erasing: [id] });
-    },
+    remove,
+    removed,
+    putAside: (id) => markRemoved(id, clock.now()),
+    bringBack: (id) => markRemoved(id, null),
 
     startRound(id, plan) {
       endRound(id, 'abandoned');

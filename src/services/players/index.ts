@@ -4,6 +4,6 @@ export * from './history';
 export { createPlayers, type Players } from './createPlayers';
 export { NOTHING_SENT, type Ledger } from './ledger';
 export type { Outcome } from './outcome';
-export { MOST_PLAYERS, type Player } from './player';
+export { DAYS_KEPT, daysLeft, MOST_PLAYERS, type Player } from './player';
 export type { Identity, Enrolment } from './profile';
 export { progressOf } from './progress';

@@ -1,4 +1,4 @@
-import type { Round } from '@/core';
+import { DAY_MS, type Round } from '@/core';
 import type { Ledger } from './ledger';
 import type { Profile } from './profile';
 
@@ -11,6 +11,12 @@ export interface Player {
 }
 
 export const MOST_PLAYERS = 60;
+export const DAYS_KEPT = 30;
+
+/** For how much longer a removed profile can be brought back. */
+export function daysLeft({ profile }: Player, now: number): number {
+  return DAYS_KEPT - Math.max(0, Math.floor((now - (profile.removedAt ?? now)) / DAY_MS));
+}
 
 export const keys = {
   list: 'players',

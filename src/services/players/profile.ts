@@ -39,6 +39,8 @@ const profileSchema = v.object({
   requestId: v.string(),
   /** The pupil on the server, or null for a device-only profile. */
   enrolment: v.nullable(enrolmentSchema),
+  /** When a device-only profile was removed. It can be brought back for a while. */
+  removedAt: v.nullish(field.time, null),
   lastSettings: v.nullable(
     v.object({
       ...topicFields,
@@ -75,6 +77,7 @@ export function newProfile({ nickname, avatarId }: Identity, requestId: string):
     unsent: [],
     requestId,
     enrolment: null,
+    removedAt: null,
     lastSettings: null,
   };
 }

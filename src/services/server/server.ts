@@ -5,6 +5,8 @@ import type { Call } from './types';
 
 export interface Adult {
   uid: string;
+  /** Missing from a sign-in that version 1.0 made. */
+  googleId?: string;
   displayName: string;
   /** Null until they have said whether they are a teacher or a parent. */
   role: AdultRole | null;
@@ -12,7 +14,11 @@ export interface Adult {
 
 export interface Server {
   callSignedOut: Call;
-  signInAdult(googleIdToken: string): Promise<Adult>;
+  /** If this fails, or `vet` throws, whoever was signed in still is. */
+  signInAdult(
+    googleIdToken: string,
+    vet?: (applicant: Omit<Adult, 'role'>) => void,
+  ): Promise<Adult>;
   signOutAdult(): Promise<void>;
   asAdult(uid: string): AdultServer;
   /** The same object every time for one pupil. */

@@ -10,6 +10,9 @@ export const t = addStrings('requests', {
       'Classes and accounts are not set up in this copy of Tallyhop. You can still practise at home.',
     signInCancelled: 'Sign-in was cancelled. Try again when you are ready.',
     signInRefused: "Google didn't accept that sign-in. Try again, or use another account.",
+    signInRemembered:
+      'Google didn’t ask for a password, so this could be anyone. Sign out of Google in this device’s browser, then try again.',
+    notPinOwner: 'That account didn’t set this PIN. Sign in with the one that did.',
     signedOut: 'This device has been signed out. A grown-up needs to sign in again.',
     signInNeeded: 'A grown-up needs to sign in first.',
     roleNeeded: 'Choose teacher or parent first.',

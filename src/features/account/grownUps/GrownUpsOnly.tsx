@@ -1,15 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import {
-  isPinLost,
-  passCheck,
-  pinRecord,
-  signOutAdult,
-  useAdult,
-  useLock,
-  useNeedsCheck,
-} from '@/services/accounts';
+import { isPinLost, pinRecord, signOutAdult, useAdult, useLock } from '@/services/accounts';
 import { ScreenInUse } from '@/ui';
 import { RoleChoice } from '../RoleChoice';
 import { GrownUpsCheck } from './GrownUpsCheck';
@@ -25,16 +17,10 @@ interface Props {
 
 /** Stands before a grown-ups' screen: the check, then whatever a new sign-in still has to set. */
 export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
-  const needsCheck = useNeedsCheck();
   const adult = useAdult();
   const hasPin = useStore(pinRecord).hash !== null;
   const pinLost = useStore(pinRecord, isPinLost);
-  const freshSignIn = useLock((lock) => lock.freshSignIn);
-
-  // An adult let through on an empty device must not be stopped on adding its first profile.
-  useEffect(() => {
-    if (inFront && !needsCheck) passCheck();
-  }, [inFront, needsCheck]);
+  const { passed, freshSignIn } = useLock();
 
   // Only a fresh sign-in may set a PIN, so one that was left before that step starts over.
   const leftUnfinished = adult !== null && !hasPin && !freshSignIn;
@@ -43,7 +29,8 @@ export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
   }, [leftUnfinished]);
 
   let step: ReactNode = null;
-  if (needsCheck) step = pinLost ? <PinLost onBack={onBack} /> : <GrownUpsCheck onBack={onBack} />;
+  if (!passed || leftUnfinished)
+    step = pinLost ? <PinLost onBack={onBack} /> : <GrownUpsCheck onBack={onBack} />;
   else if (adult && !adult.role) step = <RoleChoice />;
   else if (adult && (freshSignIn || !hasPin)) step = <PinSetup hasPin={hasPin && !pinLost} />;
 

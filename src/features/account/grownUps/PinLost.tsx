@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { signInWithGoogle } from '@/services/accounts';
+import { recoverPin } from '@/services/accounts';
 import { Button, EmptyState, Problem, Screen, TitleBar, useAction } from '@/ui';
 import { t } from '../strings';
 
@@ -9,13 +9,13 @@ export function PinLost({ onBack }: { onBack: () => void }): ReactNode {
   return (
     <Screen header={<TitleBar title={t('check.title')} onBack={onBack} />}>
       <EmptyState mood="thinking" title={t('lost.title')} detail={t('lost.detail')}>
-        <Problem text={signIn.failure === 'denied' ? t('lost.otherAccount') : signIn.problem} />
+        <Problem text={signIn.problem} />
         <Button
           centered
           icon="logo-google"
           label={t('lost.signIn')}
           busy={signIn.busy}
-          onPress={() => signIn.run(signInWithGoogle)}
+          onPress={() => signIn.run(recoverPin)}
         />
       </EmptyState>
     </Screen>

@@ -4,7 +4,16 @@ import { deleteApp, getApp, getApps } from 'firebase/app';
 import * as listening from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { Linking, Platform } from 'react-native';
-import { account, signInWithGoogle, signOutAdult } from '@/services/accounts';
+import {
+  account,
+  lockGrownUps,
+  pinRecord,
+  recoverPin,
+  savePin,
+  signInWithGoogle,
+  signOutAdult,
+  useLock,
+} from '@/services/accounts';
 import { askGoogle } from '@/services/googleSignIn';
 import { provideBackend } from '@/services/server';
 import { createServer, persistence } from '@/services/server/firebase';
@@ -116,6 +125,29 @@ test('the code is exchanged with PKCE, and Google’s token opens a session unti
   expect(await AsyncStorage.getItem(SESSION_KEY)).toContain('"refreshToken":"refresh"');
   await signOutAdult();
   expect(await AsyncStorage.getItem(SESSION_KEY)).toBeNull();
+});
+
+test.each([
+  ['has just asked for the password', 20, true],
+  ['remembered from yesterday', 86_400, false],
+])('a sign-in that Google %s (%i s) stands in for the PIN: %s', async (_, age, passes) => {
+  await signInWithGoogle();
+  expect(consentPage.searchParams.get('claims')).toContain('auth_time');
+  await savePin('2580');
+  const claims = Buffer.from(
+    JSON.stringify({ name: 'Łucja ~~~???', iat: 100_000, auth_time: 100_000 - age }),
+  );
+  exchangeGives({
+    access_token: 'access',
+    id_token: `head.${claims.toString('base64url')}.seal`,
+  })();
+
+  for (const signIn of [recoverPin, signInWithGoogle]) {
+    lockGrownUps();
+    await signIn().catch(({ reason }) => expect(reason).toBe('signInRemembered'));
+    expect(useLock.getState().passed).toBe(passes);
+  }
+  pinRecord.change({ hash: null });
 });
 
 test('one sign-in serves both builds of Firestore, and outlasts a restart', async () => {

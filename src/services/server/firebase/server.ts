@@ -1,6 +1,14 @@
-import { GoogleAuthProvider, signInWithCredential, signOut, type Persistence } from 'firebase/auth';
+import {
+  GoogleAuthProvider,
+  inMemoryPersistence,
+  signInWithCredential,
+  signOut,
+  updateCurrentUser,
+  type Persistence,
+} from 'firebase/auth';
 import { doc, getDoc } from 'firebase/firestore/lite';
 import type { AdultDoc } from '@/core';
+import { Failure } from '../../errors';
 import type { PupilServer } from '../pupilServer';
 import type { Server } from '../server';
 import { adultServer } from './adultServer';
@@ -20,8 +28,8 @@ export function createServer(
   const connections = new Map<string, Connection>();
   const pupils = new Map<string, PupilServer>();
 
-  function connection(user: string): Connection {
-    const open = connections.get(user) ?? connect(settings, persistence, `${device}-${user}`);
+  function connection(user: string, kept = persistence): Connection {
+    const open = connections.get(user) ?? connect(settings, kept, `${device}-${user}`);
     connections.set(user, open);
     return open;
   }
@@ -39,13 +47,26 @@ export function createServer(
       return pupil;
     },
 
-    async signInAdult(googleIdToken) {
-      const { withAuth, request } = connection('adult');
+    // The sign-in is tried out apart, and becomes the device's only once nothing more can fail.
+    async signInAdult(googleIdToken, vet) {
+      const { withAuth, request } = connection('applicant', inMemoryPersistence);
       const credential = GoogleAuthProvider.credential(googleIdToken);
-      const { user } = await withAuth((auth) => signInWithCredential(auth, credential));
-      const found = await request((db) => getDoc(doc(db, 'adults', user.uid)));
-      const role = readDocument<AdultDoc>(found)?.role ?? null;
-      return { uid: user.uid, displayName: user.displayName ?? '', role };
+      const { user } = await withAuth((auth) => signInWithCredential(auth, credential)).catch(
+        (cause: Failure) => {
+          throw cause.reason === 'offline' ? cause : new Failure('signInRefused', { cause });
+        },
+      );
+      try {
+        const { uid, displayName, providerData } = user;
+        const applicant = { uid, googleId: providerData[0]?.uid, displayName: displayName ?? '' };
+        vet?.(applicant);
+        const found = await request((db) => getDoc(doc(db, 'adults', uid)));
+        const role = readDocument<AdultDoc>(found)?.role ?? null;
+        await connection('adult').withAuth((auth) => updateCurrentUser(auth, user));
+        return { ...applicant, role };
+      } finally {
+        await withAuth(signOut);
+      }
     },
   };
 }
