@@ -11,6 +11,8 @@ export interface Address {
 
 const id = v.pipe(v.string(), v.regex(/^[\w-]{1,128}$/));
 const maybeId = v.optional(id);
+/** Joined by commas. */
+const pupilIds = v.optional(v.pipe(v.string(), v.regex(/^[\w-]{1,128}(,[\w-]{1,128}){0,59}$/)));
 const player = { playerId: id };
 const schoolClass = { classId: id };
 const tab = v.optional(v.picklist(['play', 'tasks', 'challenge', 'me']));
@@ -51,7 +53,12 @@ export const GROWN_UP_ADDRESSES = {
   Class: { page: 'class', params: schoolClass, under: 'AdultHome' },
   Board: { page: 'class-code', params: schoolClass, under: 'Class' },
   AddPupils: { page: 'add-pupils', params: schoolClass, under: 'Class' },
-  TaskEditor: { page: 'task', params: { ...schoolClass, taskId: maybeId }, under: 'Class' },
+  /** `taskId` is the task to edit. The rest fill in a new one. */
+  TaskEditor: {
+    page: 'task',
+    params: { ...schoolClass, taskId: maybeId, copyId: maybeId, skillId: maybeId, pupilIds },
+    under: 'Class',
+  },
 } as const satisfies Record<string, Address>;
 
 export const ADDRESSES = { ...CHILDREN_ADDRESSES, ...GROWN_UP_ADDRESSES };

@@ -131,11 +131,17 @@ export const adultRoutes = {
     <AddPupilsScreen {...route.params} onBack={backFrom(navigation)} />
   )),
   TaskEditor: forAdult<'TaskEditor'>(({ navigation, route }) => {
-    const { classId, taskId } = route.params;
-    const editor = (task: ClassTask | null) => (
-      <TaskEditor classId={task?.classId ?? classId} task={task} onBack={backFrom(navigation)} />
+    const { classId, taskId, copyId, skillId, pupilIds } = route.params;
+    const editor = (found?: ClassTask) => (
+      <TaskEditor
+        classId={found?.classId ?? classId}
+        task={taskId ? found : undefined}
+        outline={{ copy: found, skillId, pupilIds: pupilIds?.split(',') }}
+        onBack={backFrom(navigation)}
+      />
     );
-    if (!taskId) return editor(null);
-    return <Fetched watch={(server) => server.watchTask(taskId)}>{editor}</Fetched>;
+    const wanted = taskId ?? copyId;
+    if (!wanted) return editor();
+    return <Fetched watch={(server) => server.watchTask(wanted)}>{editor}</Fetched>;
   }),
 } satisfies Record<keyof typeof GROWN_UP_ADDRESSES, unknown>;

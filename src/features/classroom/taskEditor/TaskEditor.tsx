@@ -1,6 +1,8 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import {
   FEWEST_TASK_QUESTIONS,
+  focusOn,
+  isSkillId,
   localDay,
   LONGEST_TASK_TITLE,
   MOST_TASK_QUESTIONS,
@@ -34,10 +36,17 @@ import {
 import { t } from '../strings';
 import { AssigneePicker } from './AssigneePicker';
 
+interface Outline {
+  copy?: ClassTask;
+  skillId?: string;
+  pupilIds?: string[];
+}
+
 interface Props {
   classId: string;
-  /** Null for a new task. */
-  task: ClassTask | null;
+  /** Absent for a new task, which `outline` fills in. */
+  task?: ClassTask;
+  outline?: Outline;
   onBack: () => void;
 }
 
@@ -50,18 +59,21 @@ const LIMITS = {
   longest: LONGEST_TASK_TITLE,
 };
 
-function openingForm(task: ClassTask | null, today: Day): Form {
+function openingForm(task: ClassTask | undefined, today: Day, outline: Outline = {}): Form {
+  const { copy, skillId, pupilIds } = outline;
   if (task) {
     const title = task.title === topicLabel(task) ? null : task.title;
     return { ...task, title, questionCount: String(task.questionCount) };
   }
+  if (copy) return { ...openingForm(copy, today), dueDate: today };
   return {
     title: null,
     operation: 'add',
     level: 1,
     questionCount: '10',
     dueDate: today,
-    assignees: 'all',
+    assignees: pupilIds ?? 'all',
+    ...(isSkillId(skillId) && focusOn([skillId])),
   };
 }
 
@@ -79,12 +91,12 @@ function sentences({
   };
 }
 
-export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
+export function TaskEditor({ classId, task, outline, onBack }: Props): ReactNode {
   const now = useNow(60_000);
   const today = localDay(now);
   // Fixed from the start, so that saving again after a lost reply makes no second task.
   const [{ id, createdAt }] = useState(() => task ?? { id: randomId(), createdAt: now });
-  const [opening] = useState(() => openingForm(task, today));
+  const [opening] = useState(() => openingForm(task, today, outline));
   const [form, setForm] = useState(opening);
   const [checked, setChecked] = useState(false);
   const [deleting, setDeleting] = useState(false);
@@ -98,7 +110,7 @@ export function TaskEditor({ classId, task, onBack }: Props): ReactNode {
   );
 
   const title = form.title ?? topicLabel(form);
-  const reading = readTaskDraft({ ...form, title }, now, task ?? undefined);
+  const reading = readTaskDraft({ ...form, title }, now, task);
   const flagged = checked && !reading.ok;
   const problems = sentences(flagged ? reading.problems : {});
 
