@@ -38,7 +38,11 @@ export const gameCreated = onDocumentCreated(
 
 export const taskWritten = onDocumentWritten(
   { ...options, document: 'tasks/{taskId}', retry: true },
-  ({ params }) => followTask(params.taskId, Date.now()),
+  ({ params, data }) => {
+    // Locking changes nobody's progress, and comes just as the class's games are being counted.
+    const locking = data?.before.exists && !data.before.get('locked') && data.after.get('locked');
+    return locking ? null : followTask(params.taskId, Date.now());
+  },
 );
 
 export const settleUnwatched = onSchedule({ ...options, schedule: '* * * * *' }, () =>

@@ -5,6 +5,7 @@ import { finishDeletions } from './pupils/deletion';
 import { expirePupils } from './pupils/expiry';
 import { finishMerges } from './pupils/merging';
 import { markMissedTasks } from './tasks/following';
+import { upgradeTasks } from './tasks/upgrading';
 
 export async function doUpkeep(now: number): Promise<void> {
   await markMissedTasks(now);
@@ -12,6 +13,7 @@ export async function doUpkeep(now: number): Promise<void> {
   await finishDeletions(tombstones.where('pendingFor', '!=', null));
   await finishMerges();
   await expirePupils(now);
-  // Last, because after a release it may use all of the run's time.
+  // Last, because after a release they may use all of the run's time.
+  await upgradeTasks();
   await upgradeSummaries();
 }

@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { firstFinish, scoreAnswers, taskReaches, type GameDoc } from '@/core';
-import { answersOf, db, games, pupils, readAll, tasks } from '../platform/store';
-import { progressOn, progressRef } from '../tasks/progress';
+import { scoreAnswers, type GameDoc } from '@/core';
+import { answersOf, db, games, pupils, readAll } from '../platform/store';
+import { judgeGame, lockAhead } from '../tasks/results';
 import { resumeRebuild } from './rebuilding';
 import { totalsOf } from './rewards';
 import { addGame, readStanding } from './standing';
@@ -16,8 +16,8 @@ export async function countGame(gameId: string, sent: GameDoc, receivedAt: numbe
   const { pupilId } = sent;
   // Answers never change, so they need no place in the transaction.
   const game = await readGame(gameId, sent);
-  const key = game.type === 'task' && game.taskId ? { taskId: game.taskId, pupilId } : null;
   const finishedAt = Math.min(game.finishedAt, receivedAt);
+  await lockAhead(game, pupilId);
 
   const rebuilding = await db.runTransaction(async (tx) => {
     const [standing, [stored]] = await Promise.all([
@@ -27,16 +27,11 @@ export async function countGame(gameId: string, sent: GameDoc, receivedAt: numbe
     if (!stored || !standing) return false;
     if (stored.stamp) return standing.rebuild !== undefined;
     const { pupil } = standing;
-    const [task, earlier] = key ? await readAll(tx, tasks.doc(key.taskId), progressRef(key)) : [];
-    const assigned = task !== undefined && taskReaches(task, { id: pupilId, ...pupil });
-    const verdict = key && !assigned ? ({ unassigned: true } as const) : {};
+    const { verdict, record } = await judgeGame(tx, game, standing, receivedAt);
 
     const { revision, summary } = await addGame(tx, standing, asCounted(game, verdict));
 
-    const first = firstFinish(earlier, { ...game, finishedAt });
-    if (key && assigned && first) {
-      tx.set(progressRef(key), progressOn(key, task, { ...first, gameId }, receivedAt));
-    }
+    record?.();
     if (sent.lines) {
       answersOf(gameId, sent).forEach((ref, index) =>
         tx.set(ref, { ...game.answers[index]!, pupilId, gameId, index }),
@@ -49,7 +44,6 @@ export async function countGame(gameId: string, sent: GameDoc, receivedAt: numbe
     });
     tx.update(games.doc(gameId), {
       stamp: { ...scoreAnswers(game.answers), ...verdict, revision },
-      ...(key && !task && { taskDeleted: true }),
     });
     return summary === null;
   });

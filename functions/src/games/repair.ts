@@ -1,14 +1,12 @@
-import { FieldPath } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { readSummary, SUMMARY_FORMAT, type Summary } from '@/core';
 import { ADULTS, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
-import { pupils, read, rebuilds, summaries, upgrades } from '../platform/store';
+import { pupils, read, rebuilds, summaries } from '../platform/store';
+import { upgradeAll } from '../platform/upgrading';
 import { permitted } from '../pupils/permission';
 import { rebuildPupil, resumeRebuild } from './rebuilding';
-
-const PUPILS_AT_ONCE = 10;
 
 /** A pupil's summary, rebuilt first if it is damaged or in an older format. */
 export async function wholeSummary(pupilId: string): Promise<Summary> {
@@ -29,18 +27,13 @@ export const repairSummary: Handler<'repairSummary'> = {
 
 /**
  * Finishes rebuilds that were cut short, then goes once through every pupil for each new format of
- * the summary. It notes its place, so a run that times out is carried on by the next.
+ * the summary.
  */
 export async function upgradeSummaries(): Promise<void> {
   await forEachPupil((await rebuilds.select().get()).docs, resumeRebuild);
-
-  const ref = upgrades.doc(`summaries-${SUMMARY_FORMAT}`);
-  const inOrder = pupils.orderBy(FieldPath.documentId()).select().limit(PUPILS_AT_ONCE);
-  for (let place = await read(ref); !place?.done; await ref.set(place)) {
-    const { docs } = await (place?.after ? inOrder.startAfter(place.after) : inOrder).get();
-    await forEachPupil(docs, wholeSummary);
-    place = { after: docs.at(-1)?.id ?? null, done: docs.length < PUPILS_AT_ONCE };
-  }
+  await upgradeAll(`summaries-${SUMMARY_FORMAT}`, pupils, (page) =>
+    forEachPupil(page, wholeSummary),
+  );
 }
 
 /** One pupil's failure holds up nobody else. Their rebuild stays stored, and is tried again. */

@@ -1,12 +1,12 @@
-import { gameAnswers, type FoldedGame, type GameDoc, type GameStamp } from '@/core';
+import { gameAnswers, type FoldedGame, type Game, type GameDoc, type TaskVerdict } from '@/core';
 import { answersOf, db, readAll } from '../platform/store';
 
-export async function readGame(id: string, game: GameDoc): Promise<FoldedGame> {
+export async function readGame(id: string, game: GameDoc): Promise<Game> {
   const answers = await gameAnswers(game, () => readAll(db, ...answersOf(id, game)));
   return { ...game, id, answers };
 }
 
-/** A game completes only a task that the pupil had when the game arrived. */
-export function asCounted(game: FoldedGame, stamp: Pick<GameStamp, 'unassigned'>): FoldedGame {
-  return stamp.unassigned ? { ...game, taskId: null } : game;
+/** Of all of a task's games, only the one that gave its result counts it as completed. */
+export function asCounted(game: FoldedGame, { unassigned, repeat }: TaskVerdict): FoldedGame {
+  return unassigned || repeat ? { ...game, taskId: null } : game;
 }

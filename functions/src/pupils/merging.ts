@@ -34,6 +34,7 @@ import {
   type Reader,
 } from '../platform/store';
 import { progressOn, progressRef } from '../tasks/progress';
+import { rejudgeGames } from '../tasks/rejudging';
 import { buryPupil } from './records';
 import { nextVersion } from './versions';
 
@@ -113,6 +114,7 @@ export async function finishMerge(childId: string): Promise<void> {
   const heirId = await withHeir(childId, (tx, heir) => moveTasks(tx, childId, heir));
   if (!heirId) return;
   await rebuildPupil(heirId);
+  await rejudgeGames(games.where('pupilId', '==', heirId));
   await deleteAll(pupilBadges.where('pupilId', '==', childId));
   await deleteAll(linkRequests.where('pupilId', '==', childId));
   await withHeir(childId, async (tx) => {

@@ -2,6 +2,7 @@
 // state. So they can run twice or out of order, and a pupil who joins as a task is set still gets it.
 import { drain, games, PAGE_SIZE, pupils, read, taskProgress, tasks } from '../platform/store';
 import { refreshProgress, type ProgressKey } from './progress';
+import { rejudgeGames } from './rejudging';
 
 /** Follows a task's creation, edit or deletion. */
 export async function followTask(taskId: string, now: number): Promise<void> {
@@ -17,10 +18,10 @@ export async function followTask(taskId: string, now: number): Promise<void> {
   }
   await refreshProgress(keys, now);
 
-  if (!task) {
-    const played = await games.where('taskId', '==', taskId).select().get();
-    await Promise.all(played.docs.map(({ ref }) => ref.update({ taskDeleted: true })));
-  }
+  const played = games.where('taskId', '==', taskId);
+  if (task) return rejudgeGames(played);
+  const { docs } = await played.select().get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ taskDeleted: true })));
 }
 
 /** Gives new pupils the open tasks, and shows the teacher the work of any who were here before. */
@@ -36,6 +37,7 @@ export async function followArrivals(
   const fresh = open.docs.flatMap(({ id }) => pupilIds.map((pupilId) => ({ taskId: id, pupilId })));
   const kept = leftBehind.docs.map((doc) => doc.data());
   await refreshProgress([...fresh, ...kept.filter((key) => pupilIds.includes(key.pupilId))], now);
+  await Promise.all(pupilIds.map((pupilId) => rejudgeGames(games.where('pupilId', '==', pupilId))));
 }
 
 export function markMissedTasks(now: number): Promise<void> {

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { taskReaches, taskState, type TaskDoc, type TaskProgressDoc } from '@/core';
+import { pupilTaskState, taskState, type TaskDoc, type TaskProgressDoc } from '@/core';
 import { db, pupils, readAll, taskProgress, tasks, type Pupil } from '../platform/store';
 
 export type ProgressKey = Pick<TaskProgressDoc, 'taskId' | 'pupilId'>;
-type Work = Pick<TaskProgressDoc, 'gameId' | 'score' | 'outOf' | 'finishedAt'>;
+type Result = Pick<TaskProgressDoc, 'gameId' | 'score' | 'outOf' | 'finishedAt' | 'missed'>;
 
-const NO_WORK: Work = { gameId: null, score: null, outOf: null, finishedAt: null };
+const NO_RESULT: Result = { gameId: null, score: null, outOf: null, finishedAt: null };
 
 export function progressRef({ taskId, pupilId }: ProgressKey): DocumentReference<TaskProgressDoc> {
   return taskProgress.doc(`${taskId}_${pupilId}`);
@@ -15,12 +15,12 @@ export function progressRef({ taskId, pupilId }: ProgressKey): DocumentReference
 export function progressOn(
   { taskId, pupilId }: ProgressKey,
   task: TaskDoc,
-  work: Work,
+  result: Result,
   now: number,
 ): TaskProgressDoc {
   const { classId, ownerId: teacherId, dueAt } = task;
-  const state = taskState(task, work.finishedAt, now);
-  return { ...work, taskId, pupilId, classId, teacherId, dueAt, state };
+  const state = taskState(task, result.finishedAt, now);
+  return { ...result, taskId, pupilId, classId, teacherId, dueAt, state };
 }
 
 /** Makes these progress records agree with their task and pupil as they now stand. */
@@ -36,7 +36,7 @@ export async function refreshProgress(wanted: ProgressKey[], now: number): Promi
     ]);
     keys.forEach((key, place) => {
       const before = records[place];
-      const after = dueRecord(key, theirTasks[place], theirPupils[place], before ?? NO_WORK, now);
+      const after = dueRecord(key, theirTasks[place], theirPupils[place], before ?? NO_RESULT, now);
       if (isDeepStrictEqual(before, after)) return;
       if (after) tx.set(progressRef(key), after);
       else tx.delete(progressRef(key));
@@ -48,13 +48,13 @@ function dueRecord(
   key: ProgressKey,
   task: TaskDoc | undefined,
   pupil: Pupil | undefined,
-  work: Work,
+  result: Result,
   now: number,
 ): TaskProgressDoc | undefined {
   if (!task || !pupil) return undefined;
   // Finished work outlasts being taken off the task, and leaving the class.
-  const kept = work.finishedAt !== null || taskReaches(task, { id: key.pupilId, ...pupil });
-  if (!kept) return undefined;
-  const record = progressOn(key, task, work, now);
+  if (!pupilTaskState(task, { id: key.pupilId, ...pupil }, result.finishedAt, now))
+    return undefined;
+  const record = progressOn(key, task, result, now);
   return pupil.classId === task.classId ? record : { ...record, teacherId: null };
 }

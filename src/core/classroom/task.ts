@@ -16,6 +16,15 @@ export interface Task extends TaskFields {
   ownerId: string;
   classId: string;
   createdAt: number;
+  /** The server sets this at the first result. The topic and length can't change after it. */
+  locked?: true;
+}
+
+/** A pupil's place in a class. */
+export interface ClassMember {
+  id: string;
+  classId: string | null;
+  joinedAt: number | null;
 }
 
 export type TaskState = 'assigned' | 'done' | 'late' | 'missed';
@@ -33,7 +42,7 @@ export function taskState(
 /** A task for everyone passes over those who joined the class after it was due. */
 export function taskReaches(
   task: Pick<Task, 'classId' | 'assignees' | 'dueAt'>,
-  pupil: { id: string; classId: string | null; joinedAt: number | null },
+  pupil: ClassMember,
 ): boolean {
   if (pupil.classId !== task.classId || pupil.joinedAt === null) return false;
   return task.assignees === 'all'

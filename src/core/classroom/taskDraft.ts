@@ -1,8 +1,9 @@
-import { addDays, endOfLocalDay, localDay, type Day } from '../days';
+import { addDays, daysBetween, endOfLocalDay, localDay, type Day } from '../days';
 import { tidyText, type Reading } from '../input';
 import { topicOf } from '../topic';
 import { FEWEST_TASK_QUESTIONS, MOST_TASK_QUESTIONS, readTaskTitle } from './limits';
-import type { TaskFields } from './task';
+import type { Task, TaskFields } from './task';
+import { isSameWork } from './taskResult';
 
 /** The Task editor's fields, as typed. */
 export interface TaskDraft extends Omit<TaskFields, 'questionCount' | 'dueAt'> {
@@ -61,4 +62,20 @@ function readDueAt(day: Day, now: number, saved?: Due): Reading<DueProblem, numb
   }
   if (day < localDay(now)) return { ok: false, reason: 'past' };
   return { ok: true, value: endOfLocalDay(day) };
+}
+
+/** A task that is set again allows as many days as it did the first time. */
+export function dueDateAgain(task: Pick<Task, 'createdAt' | 'dueDate'>, today: Day): Day {
+  return addDays(today, Math.max(0, daysBetween(localDay(task.createdAt), task.dueDate)));
+}
+
+/** Only what an edit changed, so that it undoes nothing that another device changed meanwhile. */
+export function taskChanges(before: TaskFields, after: TaskFields): Partial<TaskFields> {
+  const { title, questionCount, dueDate, dueAt, assignees } = after;
+  return {
+    ...(title !== before.title && { title }),
+    ...(!isSameWork(before, after) && { ...topicOf(after), questionCount, title }),
+    ...(dueAt !== before.dueAt && { dueDate, dueAt }),
+    ...(String(assignees) !== String(before.assignees) && { assignees }),
+  };
 }

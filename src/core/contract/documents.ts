@@ -1,5 +1,6 @@
 // What Firestore holds. Times are epoch milliseconds, but for those that the rules compare with the
 // server's clock: they have the type `Time`, which is the Timestamp of whichever SDK reads them.
+import type { Fact } from '../arithmetic';
 import type { Challenge, ChallengeProgress } from '../challenge';
 import type { Task, TaskState } from '../classroom';
 import type { Answer, GameLine, Score } from '../practice';
@@ -62,12 +63,20 @@ export interface LobbyDoc<Time> extends Pick<PupilDoc<Time>, 'nickname' | 'avata
 /** `summaries/{pupilId}`, which exists for as long as the pupil does. Read it with `readSummary`. */
 export type SummaryDoc = Summary;
 
+/** Why a finished game of a task adds nothing to the tasks that its pupil has completed. */
+export interface TaskVerdict {
+  /** The task was gone or asked for other work, or the pupil was not in its class. */
+  unassigned?: true;
+  /** When such a game arrived, in case it is judged again. */
+  receivedAt?: number;
+  /** An earlier game completed the task. */
+  repeat?: true;
+}
+
 /** The server's own marking of a game. */
-export interface GameStamp extends Score {
+export interface GameStamp extends Score, TaskVerdict {
   /** A summary of this revision or later includes the game, and the task that it completed. */
   revision: number;
-  /** Its task was gone, or was not this pupil's, so it completed none. */
-  unassigned?: true;
 }
 
 /** `games/{id}` */
@@ -114,6 +123,8 @@ export interface TaskProgressDoc {
   outOf: number | null;
   /** That game's time, capped at when the server received it. */
   finishedAt: number | null;
+  /** What that game got wrong, so that a task's results need no games. */
+  missed?: Fact[];
 }
 
 /** `linkRequests/{id}` */

@@ -8,18 +8,27 @@ import { PracticeTiles } from './PracticeTiles';
 import { t } from './strings';
 import { UpNextCard } from './UpNextCard';
 
-export function PlayTab({
-  due,
-  onTasks,
-  ...actions
-}: PlayActions & { due: PupilTask[]; onTasks: () => void }): ReactNode {
+interface Props extends PlayActions {
+  due: PupilTask[];
+  missed: PupilTask[];
+  onTasks: () => void;
+}
+
+/** A missed task stays in view, without keeping the Daily hop from the big card. */
+function owedText(due: PupilTask[], missed: PupilTask[]): { label: string; detail?: string } {
+  const catchUp = missed[0] && t('catchUp', { count: missed.length });
+  if (catchUp && due.length === 0) return { label: catchUp, detail: missed[0]?.title };
+  return { label: t('tasksDue', { count: due.length }), detail: catchUp };
+}
+
+export function PlayTab({ due, missed, onTasks, ...actions }: Props): ReactNode {
   const { wide, sideways } = useViewport();
   const upNext = <UpNextCard task={due.find(isKnownTopic) ?? null} {...actions} />;
-  const tasks = due.length > 0 && (
+  const tasks = due.length + missed.length > 0 && (
     <MenuRow
       hue="gold"
       lead={<Picture name="clipboard" size={28} />}
-      label={t('tasksDue', { count: due.length })}
+      {...owedText(due, missed)}
       onPress={onTasks}
     />
   );

@@ -28,6 +28,7 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
   const scroller = useRef<ScrollView>(null);
   const tasks = usePupilTasks(player);
   const due = tasks.filter((task) => task.state === 'assigned');
+  const missed = tasks.filter((task) => task.state === 'missed');
   const classId = player.profile.enrolment?.classId;
 
   useChallenges(player, inFront, go.onChallenge);
@@ -39,6 +40,7 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
         <PlayTab
           player={player}
           due={due}
+          missed={missed}
           onSetup={go.onSetup}
           onPond={go.onPond}
           onFirstHop={go.onFirstHop}
@@ -55,7 +57,7 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
 
   // A phone on its side has no height to spare, so its tabs share the top row.
   const tabsOnTop = low && wide;
-  const tabs = <TabRow tab={tab} tasksDue={due.length} onTab={onTab} />;
+  const tabs = <TabRow tab={tab} tasksDue={due.length + missed.length} onTab={onTab} />;
   return (
     <Screen
       backdrop={tablet && (tab === 'tasks' || tab === 'challenge') && <Shore height="26%" />}

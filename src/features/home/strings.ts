@@ -6,6 +6,8 @@ export const t = addStrings('home', {
   bestSpoken: 'Best streak {{best}}',
   switchPlayer: 'Switch player',
   pick: 'Pick your practice',
+  catchUp_one: '{{count}} task to catch up',
+  catchUp_other: '{{count}} tasks to catch up',
   tasksDue_one: '{{count}} task due',
   tasksDue_other: '{{count}} tasks due',
   pond: 'My pond',

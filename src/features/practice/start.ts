@@ -1,6 +1,8 @@
 import {
   FIRST_SETTINGS,
   focusOn,
+  isKnownTopic,
+  isUnderWay,
   localDay,
   planHop,
   planPractice,
@@ -14,7 +16,7 @@ import {
   type SkillId,
 } from '@/core';
 import { deviceClock } from '@/services/clock';
-import { players, progressOf, type Outcome, type Player } from '@/services/players';
+import { classTasks, players, progressOf, type Outcome, type Player } from '@/services/players';
 import { randomSeed } from '@/services/random';
 
 function start(playerId: string, plan: (player: Player) => RoundPlan): void {
@@ -56,14 +58,20 @@ export function startReplay(playerId: string, among?: readonly Fact[]): void {
 
 /** A task that is already under way carries on from where it was left. */
 export function startTask(playerId: string, task: Parameters<typeof planTask>[0]): void {
-  if (players.find(playerId)?.round?.taskId === task.id) return;
+  if (isUnderWay(task, players.find(playerId)?.round)) return;
   start(playerId, () => planTask(task, randomSeed()));
 }
 
 /** Another game of the same kind. After a replay, that is whatever it left unfixed. */
 export function startAgain(playerId: string, { game, questions, timer }: Outcome): void {
   const { format, taskId, taskTitle, questionCount } = game;
-  if (taskId && taskTitle) return startTask(playerId, { ...game, id: taskId, title: taskTitle });
+  if (taskId && taskTitle) {
+    // The teacher may have changed the task since this game began.
+    const latest = Object.values(classTasks.getState().byClass)
+      .flat()
+      .find((task) => task.id === taskId && isKnownTopic(task));
+    return startTask(playerId, latest ?? { ...game, id: taskId, title: taskTitle });
+  }
   if (format === 'hop') return startHop(playerId);
   if (format === 'review') return startReplay(playerId, questions);
   const length = ROUND_LENGTHS.find((each) => format === 'set' && each === questionCount) ?? 'free';

@@ -11,6 +11,7 @@ import {
   InfoCard,
   EmptyState,
   OperationWell,
+  PillButton,
   Row,
   Section,
   Tag,
@@ -18,7 +19,6 @@ import {
   Txt,
   UpdateNeeded,
   useViewport,
-  words,
 } from '@/ui';
 import { aboutTask, StandingTag } from './labels';
 import { OlderTasks } from './OlderTasks';
@@ -49,8 +49,9 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
                 key={task.id}
                 task={task}
                 first={index === 0}
-                begun={player.round?.taskId === task.id}
-                onStart={() => start(() => startTask(player.id, task), task.id)}
+                onStart={() =>
+                  start(() => startTask(player.id, task), task.begun ? task.id : undefined)
+                }
               />
             ))}
           </Tiles>
@@ -65,13 +66,18 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
 interface CardProps {
   task: PupilTask;
   first: boolean;
-  begun: boolean;
   onStart: () => void;
 }
 
-function TaskCard({ task, first, begun, onStart }: CardProps): ReactNode {
-  const { title, state } = task;
+function TaskCard({ task, first, onStart }: CardProps): ReactNode {
+  const { title, state, begun, changed } = task;
   const open = state === 'assigned' || state === 'missed';
+  const action = begun ? 'carryOn' : open ? 'start' : 'again';
+  const play = {
+    label: t(`${action}.label`),
+    spoken: t(`${action}.spoken`, { title }),
+    onPress: onStart,
+  };
   return (
     <Card testID="task" style={styles.card}>
       <Row gap="gap">
@@ -95,16 +101,16 @@ function TaskCard({ task, first, begun, onStart }: CardProps): ReactNode {
           </Row>
         </Column>
       </Row>
+      {changed && (
+        <Txt look="small" soft>
+          {t('changed')}
+        </Txt>
+      )}
       {open && !isKnownTopic(task) && <UpdateNeeded />}
       {open && isKnownTopic(task) && (
-        <Button
-          hue={first ? 'green' : 'sand'}
-          icon="play"
-          label={begun ? t('carryOn') : words('start')}
-          spoken={t(begun ? 'carryOnWith' : 'start', { title })}
-          onPress={onStart}
-        />
+        <Button hue={first ? 'green' : 'sand'} icon="play" {...play} />
       )}
+      {!open && isKnownTopic(task) && <PillButton icon={begun ? 'play' : 'refresh'} {...play} />}
     </Card>
   );
 }

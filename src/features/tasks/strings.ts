@@ -2,9 +2,10 @@ import { addStrings } from '@/ui';
 
 export const t = addStrings('tasks', {
   title: 'Your tasks',
-  start: 'Start {{title}}',
-  carryOn: 'Carry on',
-  carryOnWith: 'Carry on with {{title}}',
+  start: { label: 'Start', spoken: 'Start {{title}}' },
+  carryOn: { label: 'Carry on', spoken: 'Carry on with {{title}}' },
+  again: { label: 'Practise again', spoken: 'Practise again: {{title}}' },
+  changed: 'Your teacher changed this task, so it starts afresh.',
   older: 'Show older tasks',
   none: 'No tasks right now',
   noneDetail: 'When your teacher sets one, it will be here.',

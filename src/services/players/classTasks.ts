@@ -1,11 +1,15 @@
 import * as v from 'valibot';
 import { topicFields } from '@/core';
+import { deviceClock } from '../clock';
 import type { ClassTask } from '../server/types';
 import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
 import type { RecordSchema } from '../storage/recordStore';
 import { storedValue } from '../storage/storedValue';
 import { players } from './devicePlayers';
+import type { GameSource } from './history';
+
+const MOST_DELETED_KEPT = 500;
 
 const taskSchema: RecordSchema<ClassTask> = v.object({
   ...v.entriesFromList(['id', 'ownerId', 'classId', 'title'], v.string()),
@@ -21,9 +25,45 @@ const taskSchema: RecordSchema<ClassTask> = v.object({
 export const classTasks = storedValue(
   storage,
   'tasks',
-  v.object({ byClass: v.record(v.string(), v.array(taskSchema)) }),
+  v.object({
+    byClass: v.record(v.string(), v.array(taskSchema)),
+    /** The ids of tasks that are known to have been deleted, so that History says so offline. */
+    deleted: v.optional(v.array(v.string())),
+  }),
   { byClass: {} },
 );
+
+function deletedWith(taskIds: string[]): string[] {
+  const { deleted = [] } = classTasks.getState();
+  return [...new Set([...deleted, ...taskIds])].slice(-MOST_DELETED_KEPT);
+}
+
+/** Stores a class's open tasks and its latest `pastCount`. One missing from that span was deleted. */
+export function noteClassTasks(classId: string, tasks: ClassTask[], pastCount: number): void {
+  const { byClass } = classTasks.getState();
+  const past = tasks.map(({ dueAt }) => dueAt).filter((dueAt) => dueAt < deviceClock.now());
+  const since = past.length < pastCount ? -Infinity : Math.min(...past);
+  const expected = (byClass[classId] ?? []).filter(({ dueAt }) => dueAt > since);
+  classTasks.change({
+    byClass: { ...byClass, [classId]: tasks },
+    deleted: deletedWith(expected.map(({ id }) => id)).filter((taskId) =>
+      tasks.every(({ id }) => id !== taskId),
+    ),
+  });
+}
+
+/** Remembers the deleted tasks that a source tells of, and marks the games of all that are known. */
+export function markingDeletedTasks(source: GameSource): GameSource {
+  return async (count) => {
+    const lines = await source(count);
+    const told = lines.flatMap(({ taskId, taskDeleted }) => (taskId && taskDeleted ? taskId : []));
+    const deleted = deletedWith(told);
+    if (told.length > 0) classTasks.change({ deleted });
+    return lines.map((line) =>
+      line.taskId && deleted.includes(line.taskId) ? { ...line, taskDeleted: true } : line,
+    );
+  };
+}
 
 // A class's tasks leave the device with the last of its pupils.
 players.subscribe((all) => {

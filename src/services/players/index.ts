@@ -7,3 +7,4 @@ export type { Outcome } from './outcome';
 export { DAYS_KEPT, daysLeft, MOST_PLAYERS, type Player } from './player';
 export type { Identity, Enrolment } from './profile';
 export { progressOf } from './progress';
+export { hasFinishedOnce, resultOf } from './ledger';

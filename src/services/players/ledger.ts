@@ -10,8 +10,11 @@ import {
   rewardsBetween,
   rewardSchema,
   withoutRewards,
+  workKey,
   type Game,
   type Summary,
+  type TaskResult,
+  type Work,
 } from '@/core';
 import * as field from '../storage/fields';
 import type { RecordFormat } from '../storage/format';
@@ -37,7 +40,7 @@ const ledgerSchema = v.object({
   lateGame: v.optional(v.nullable(v.object({ finishedAt: field.time, id: v.string() })), null),
   /** Rewards won on this device that the player has yet to be shown. */
   unseen: v.fallback(v.array(rewardSchema), []),
-  /** The earliest finished game of each task. */
+  /** The server's results by task id, and this device's earliest finishes by `ownResultKey`. */
   taskResults: v.record(v.string(), taskResultSchema),
   /** How many slots the server has taken or refused. */
   sent: count,
@@ -88,17 +91,33 @@ function countGame(ledger: Ledger, game: Game): Counted {
   return { ledger: { ...ledger, summary, lateGame: { id, finishedAt } }, checkpoints: new Map() };
 }
 
+/** A task can change until it is locked, so a finish here is kept with the work that was done. */
+const ownResultKey = (taskId: string, work: Work): string => `${taskId} ${workKey(work)}`;
+
+export function resultOf(
+  { taskResults }: Ledger,
+  task: Work & { id: string },
+): TaskResult | undefined {
+  return taskResults[task.id] ?? taskResults[ownResultKey(task.id, task)];
+}
+
+/** Whether this device has finished the task, though perhaps before it was changed. */
+export function hasFinishedOnce({ taskResults }: Ledger, taskId: string): boolean {
+  return Object.keys(taskResults).some((key) => key.startsWith(`${taskId} `));
+}
+
 /** Enters the game in the next slot. */
 export function enterGame(before: Ledger, game: Game): Counted {
   const { taskResults } = before;
-  const first = game.taskId && firstFinish(taskResults[game.taskId], game);
+  const key = game.taskId && ownResultKey(game.taskId, game);
+  const first = key && firstFinish(taskResults[key], game);
   return countGame(
     {
       ...before,
       games: before.games + 1,
       lastGameId: game.id,
       lastChallengeId: game.challengeId ?? before.lastChallengeId,
-      taskResults: first ? { ...taskResults, [game.taskId!]: first } : taskResults,
+      taskResults: first ? { ...taskResults, [key]: first } : taskResults,
     },
     game,
   );

@@ -1,4 +1,4 @@
-import type { AdultDoc, TaskProgressDoc } from '@/core';
+import type { AdultDoc, TaskFields, TaskProgressDoc } from '@/core';
 import type { PupilRecords } from './pupilServer';
 import type { Call, ClassTask, LinkRequest, Pupil, SchoolClass, Watch } from './types';
 
@@ -22,11 +22,13 @@ export interface AdultServer {
   watchRoster(classId: string): Watch<Pupil[]>;
   watchPendingRequests(classId: string): Watch<LinkRequest[]>;
 
-  /** Newest first. */
-  watchTasks(classId: string, most?: number): Watch<ClassTask[]>;
+  /** Every open task and the `pastCount` whose due dates passed last, or else all. Newest first. */
+  watchTasks(classId: string, pastCount?: number): Watch<ClassTask[]>;
   watchTask(taskId: string): Watch<ClassTask | null>;
   watchTaskProgress(taskId: string): Watch<TaskProgressDoc[]>;
   countFinished(taskId: string): Promise<number>;
   saveTask(task: Omit<ClassTask, 'ownerId'>): Promise<void>;
+  /** Denied if the task has been deleted, or is locked against these changes. */
+  editTask(taskId: string, changes: Partial<TaskFields>): Promise<void>;
   deleteTask(taskId: string): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { TaskProgressDoc, TaskResult } from '@/core';
 import { Failure } from '../errors';
-import { classTasks } from '../players/classTasks';
+import { noteClassTasks } from '../players/classTasks';
 import { players } from '../players/devicePlayers';
 import type { Enrolment } from '../players/profile';
 import type { PupilServer } from '../server/pupilServer';
@@ -54,7 +54,7 @@ export function followPupil(
           ),
         ([tasks, progress]) => {
           noteTaskProgress(playerId, progress);
-          classTasks.change({ byClass: { ...classTasks.getState().byClass, [classId]: tasks } });
+          noteClassTasks(classId, tasks, pastCount);
         },
       );
     let stopTasks = followTasks(FIRST_PAST_TASKS);

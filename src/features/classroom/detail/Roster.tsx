@@ -23,6 +23,7 @@ import {
   words,
 } from '@/ui';
 import { t } from '../strings';
+import { MostMissed } from '../taskResults/MostMissed';
 import type { Standings } from './useStandings';
 
 interface Props {
@@ -56,6 +57,7 @@ export function Roster({
   }
   return (
     <Card gap="none" style={styles.card}>
+      {task && standings && <MostMissed title={task.title} standings={standings} />}
       <Row style={styles.head}>
         {table ? (
           (['pupil', 'rank', 'accuracy', 'lastActive'] as const).map((name) => (

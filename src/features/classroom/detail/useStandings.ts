@@ -1,11 +1,11 @@
-import { taskReaches, taskState } from '@/core';
+import { pupilTaskState, type Fact } from '@/core';
 import type { Standing } from '@/features/tasks';
 import { useAdultLive } from '@/services/accounts';
 import type { ClassTask, Pupil } from '@/services/server';
 import { useNow } from '@/ui';
 
 /** By pupil. Those whom the task was not set for are absent. */
-export type Standings = Map<string, Standing>;
+export type Standings = Map<string, Standing & { missed?: Fact[] }>;
 
 /** Where each pupil stands on one task, live. Undefined until that is known. */
 export function useStandings(task: ClassTask | undefined, pupils: Pupil[]): Standings | undefined {
@@ -17,14 +17,9 @@ export function useStandings(task: ClassTask | undefined, pupils: Pupil[]): Stan
 
   const standings: Standings = new Map();
   for (const pupil of pupils) {
-    const {
-      finishedAt = null,
-      score,
-      outOf,
-    } = progress.find(({ pupilId }) => pupilId === pupil.id) ?? {};
-    if (finishedAt !== null || taskReaches(task, pupil)) {
-      standings.set(pupil.id, { state: taskState(task, finishedAt, now), score, outOf });
-    }
+    const result = progress.find(({ pupilId }) => pupilId === pupil.id);
+    const state = pupilTaskState(task, pupil, result?.finishedAt ?? null, now);
+    if (state) standings.set(pupil.id, { ...result, state });
   }
   return standings;
 }

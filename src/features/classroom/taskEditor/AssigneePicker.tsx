@@ -1,20 +1,21 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname, type TaskDraft } from '@/core';
-import { useAdultLive } from '@/services/accounts';
+import type { Live, Pupil } from '@/services/server';
 import { Avatar, Choice, Problem, Section, space, Tiles, Txt, useViewport, Waiting } from '@/ui';
-import { t } from '../strings';
+import { t } from './strings';
 
 interface Props {
-  classId: string;
+  roster: Live<Pupil[]>;
   assignees: TaskDraft['assignees'];
   problem?: string;
   onChange: (assignees: TaskDraft['assignees']) => void;
 }
 
-export function AssigneePicker({ classId, assignees, problem, onChange }: Props): ReactNode {
+export function AssigneePicker({ roster, assignees, problem, onChange }: Props): ReactNode {
   const { tight } = useViewport();
-  const roster = useAdultLive(classId, (server) => server.watchRoster(classId));
+  // What was ticked before "All pupils", to go back to.
+  const [ticked, setTicked] = useState<string[]>([]);
   const pupils = byNickname(roster.value ?? []);
   const everyone = assignees === 'all';
   const isChosen = (id: string): boolean => !everyone && assignees.includes(id);
@@ -22,21 +23,27 @@ export function AssigneePicker({ classId, assignees, problem, onChange }: Props)
   const toggle = (toggled: string): void =>
     onChange(pupils.map(({ id }) => id).filter((id) => isChosen(id) !== (id === toggled)));
 
+  function chooseEveryone(): void {
+    if (everyone) return;
+    setTicked(assignees);
+    onChange('all');
+  }
+
   return (
-    <Section title={t('task.who')}>
-      <Tiles columns={2} gap="sm" role="radiogroup" aria-label={t('task.who')}>
-        <Choice label={t('task.all')} chosen={everyone} onChoose={() => onChange('all')}>
+    <Section title={t('who')}>
+      <Tiles columns={2} gap="sm" role="radiogroup" aria-label={t('who')}>
+        <Choice label={t('all')} chosen={everyone} onChoose={chooseEveryone}>
           <Txt look="strong" center>
-            {t('task.all')}
+            {t('all')}
           </Txt>
         </Choice>
         <Choice
-          label={t('task.selected')}
+          label={t('selected')}
           chosen={!everyone}
-          onChoose={() => everyone && onChange([])}
+          onChoose={() => everyone && onChange(ticked)}
         >
           <Txt look="strong" center>
-            {t('task.selected')}
+            {t('selected')}
           </Txt>
         </Choice>
       </Tiles>
@@ -44,7 +51,7 @@ export function AssigneePicker({ classId, assignees, problem, onChange }: Props)
       {!everyone && !roster.value && <Waiting on={[roster]} />}
       {!everyone && roster.value?.length === 0 && (
         <Txt look="small" soft>
-          {t('roster.none')}
+          {t('noPupils')}
         </Txt>
       )}
       {!everyone && (

@@ -1,19 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import {
-  FEWEST_TASK_QUESTIONS,
-  focusOn,
-  isSkillId,
-  localDay,
-  LONGEST_TASK_TITLE,
-  MOST_TASK_QUESTIONS,
-  readTaskDraft,
-  topicLabel,
-  type Day,
-  type TaskDraft,
-  type TaskProblems,
-} from '@/core';
-import { reachAsAdult } from '@/services/accounts';
-import { randomId } from '@/services/random';
+import { localDay, readTaskDraft, topicLabel, type Day } from '@/core';
+import { reachAsAdult, useAdultLive } from '@/services/accounts';
 import type { ClassTask } from '@/services/server';
 import {
   Button,
@@ -21,6 +8,7 @@ import {
   DayField,
   Dialog,
   Field,
+  InfoCard,
   Irreversible,
   Problem,
   RoundButton,
@@ -29,18 +17,15 @@ import {
   Spread,
   TitleBar,
   TopicPicker,
-  useAction,
+  Txt,
   useLeaveQuestion,
   useNow,
 } from '@/ui';
-import { t } from '../strings';
 import { AssigneePicker } from './AssigneePicker';
-
-interface Outline {
-  copy?: ClassTask;
-  skillId?: string;
-  pupilIds?: string[];
-}
+import { ClassPicker } from './ClassPicker';
+import { t } from './strings';
+import { formOf, LIMITS, newForm, problemSentences, type Outline, type TaskForm } from './taskForm';
+import { useTaskSaving } from './useTaskSaving';
 
 interface Props {
   classId: string;
@@ -50,114 +35,90 @@ interface Props {
   onBack: () => void;
 }
 
-/** Until the teacher types a title, it follows the topic. */
-type Form = Omit<TaskDraft, 'title'> & { title: string | null };
-
-const LIMITS = {
-  fewest: FEWEST_TASK_QUESTIONS,
-  most: MOST_TASK_QUESTIONS,
-  longest: LONGEST_TASK_TITLE,
-};
-
-function openingForm(task: ClassTask | undefined, today: Day, outline: Outline = {}): Form {
-  const { copy, skillId, pupilIds } = outline;
-  if (task) {
-    const title = task.title === topicLabel(task) ? null : task.title;
-    return { ...task, title, questionCount: String(task.questionCount) };
-  }
-  if (copy) return { ...openingForm(copy, today), dueDate: today };
-  return {
-    title: null,
-    operation: 'add',
-    level: 1,
-    questionCount: '10',
-    dueDate: today,
-    assignees: pupilIds ?? 'all',
-    ...(isSkillId(skillId) && focusOn([skillId])),
-  };
-}
-
-function sentences({
-  title,
-  questionCount,
-  dueDate,
-  assignees,
-}: TaskProblems): Partial<Record<keyof TaskProblems, string>> {
-  return {
-    title: title && t(`task.problems.title.${title}`, LIMITS),
-    questionCount: questionCount && t(`task.problems.questionCount.${questionCount}`, LIMITS),
-    dueDate: dueDate && t(`task.problems.dueDate.${dueDate}`),
-    assignees: assignees && t(`task.problems.assignees.${assignees}`),
-  };
-}
-
-export function TaskEditor({ classId, task, outline, onBack }: Props): ReactNode {
+export function TaskEditor({ classId, task: opened, outline, onBack }: Props): ReactNode {
   const now = useNow(60_000);
   const today = localDay(now);
-  // Fixed from the start, so that saving again after a lost reply makes no second task.
-  const [{ id, createdAt }] = useState(() => task ?? { id: randomId(), createdAt: now });
-  const [opening] = useState(() => openingForm(task, today, outline));
+  const [task, setTask] = useState(opened);
+  const [opening] = useState(() => (task ? formOf(task) : newForm(classId, today, outline)));
   const [form, setForm] = useState(opening);
   const [checked, setChecked] = useState(false);
   const [deleting, setDeleting] = useState(false);
-  const saving = useAction();
+  const roster = useAdultLive(form.classId, (server) => server.watchRoster(form.classId));
   const { back, question } = useLeaveQuestion(form !== opening, onBack);
+  const saving = useTaskSaving(task, () => {
+    if (form.classId !== classId) showToast(t('setElsewhere'));
+    onBack();
+  });
 
-  const change = (changes: Partial<Form>): void => setForm({ ...form, ...changes });
+  const change = (changes: Partial<TaskForm>): void => setForm({ ...form, ...changes });
   const changeDue = useCallback(
     (dueDate: Day) => setForm((latest) => ({ ...latest, dueDate })),
     [],
   );
 
+  const mode = task ? 'edit' : !opened && outline?.copy ? 'again' : 'new';
   const title = form.title ?? topicLabel(form);
-  const reading = readTaskDraft({ ...form, title }, now, task);
+  // A saved task keeps those who have left, in case they come back. A new one is not for them.
+  const isHere = (pupilId: string) => roster.value?.some(({ id }) => id === pupilId) ?? true;
+  const assignees =
+    task || form.assignees === 'all' ? form.assignees : form.assignees.filter(isHere);
+  const draft = { ...form, title, assignees };
+  const reading = readTaskDraft(draft, now, task);
   const flagged = checked && !reading.ok;
-  const problems = sentences(flagged ? reading.problems : {});
+  const problems = problemSentences(flagged ? reading.problems : {});
 
-  function save(): void {
+  function save(over: ClassTask | undefined): void {
+    saving.dismiss();
+    setTask(over);
     setChecked(true);
-    if (!reading.ok) return;
-    saving.run(async () => {
-      await (await reachAsAdult()).saveTask({ ...reading.value, id, classId, createdAt });
-      onBack();
-    });
+    const fields = readTaskDraft(draft, now, over);
+    if (!fields.ok) return;
+    if (over) saving.edit(over, fields.value);
+    else saving.create(fields.value, form.classId);
   }
 
-  async function erase(): Promise<void> {
-    await (await reachAsAdult()).deleteTask(id);
-    showToast(t('task.deleted'));
+  async function erase(taskId: string): Promise<void> {
+    await (await reachAsAdult()).deleteTask(taskId);
+    showToast(t('deleted'));
     onBack();
   }
 
   return (
     <Screen
       header={
-        <TitleBar title={t(task ? 'task.edit' : 'detail.newTask')} onBack={back}>
+        <TitleBar title={t(`heading.${mode}`)} onBack={back}>
           {task && (
-            <RoundButton icon="trash" label={t('task.delete')} onPress={() => setDeleting(true)} />
+            <RoundButton icon="trash" label={t('delete')} onPress={() => setDeleting(true)} />
           )}
         </TitleBar>
       }
       footer={
         <>
-          <Problem text={flagged ? t('task.notSaved') : saving.problem} />
+          <Problem text={flagged ? t('notSaved') : saving.problem} />
           <Button
             centered
             icon="checkmark-circle"
-            label={t('task.save')}
+            label={t('save')}
             busy={saving.busy}
-            onPress={save}
+            onPress={() => save(task)}
           />
         </>
       }
     >
+      {saving.locked && <InfoCard icon="lock-closed" text={t('lockNotice')} />}
       <Spread short>
         <Column>
+          {mode === 'again' && (
+            <ClassPicker
+              classId={form.classId}
+              onChange={(chosen) => change({ classId: chosen, assignees: 'all' })}
+            />
+          )}
           <TopicPicker topic={form} onChange={change} />
         </Column>
         <Column>
           <Field
-            label={t('task.title')}
+            label={t('title')}
             problem={problems.title}
             value={title}
             onChangeText={(text) => change({ title: text })}
@@ -165,31 +126,42 @@ export function TaskEditor({ classId, task, outline, onBack }: Props): ReactNode
           />
           <Field
             inputMode="numeric"
-            label={t('task.count')}
-            hint={t('task.countHint', LIMITS)}
+            label={t('count')}
+            hint={t('countHint', LIMITS)}
             problem={problems.questionCount}
             value={form.questionCount}
             onChangeText={(questionCount) => change({ questionCount })}
           />
           <DayField
-            label={t('task.due')}
+            label={t('due')}
             problem={problems.dueDate}
             day={form.dueDate}
             earliest={today}
             onChange={changeDue}
           />
           <AssigneePicker
-            classId={classId}
+            roster={roster}
             assignees={form.assignees}
             problem={problems.assignees}
-            onChange={(assignees) => change({ assignees })}
+            onChange={(chosen) => change({ assignees: chosen })}
           />
         </Column>
       </Spread>
       {question}
-      {deleting && (
-        <Dialog title={t('task.delete')} onClose={() => setDeleting(false)}>
-          <Irreversible warning={t('task.deleteWarning')} label={t('task.delete')} work={erase} />
+      {saving.refusal && (
+        <Dialog title={t(`refused.${saving.refusal}.title`)} onClose={saving.dismiss}>
+          <Txt>{t(`refused.${saving.refusal}.detail`)}</Txt>
+          <Button icon="add" label={t('refused.asNew')} onPress={() => save(undefined)} />
+          <Button hue="white" label={t('refused.stay')} onPress={saving.dismiss} />
+        </Dialog>
+      )}
+      {task && deleting && (
+        <Dialog title={t('delete')} onClose={() => setDeleting(false)}>
+          <Irreversible
+            warning={t('deleteWarning')}
+            label={t('delete')}
+            work={() => erase(task.id)}
+          />
         </Dialog>
       )}
     </Screen>

@@ -1,5 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { deviceGames, players, progressOf, serverGames, type Player } from '@/services/players';
+import {
+  deviceGames,
+  markingDeletedTasks,
+  players,
+  progressOf,
+  serverGames,
+  type Player,
+} from '@/services/players';
 import { reachAsPupil } from '@/services/server';
 import { EmptyState, Screen, TitleBar } from '@/ui';
 import { t } from '../strings';
@@ -18,7 +25,7 @@ export function StatisticsScreen({
     const onDevice = deviceGames(players, player.id);
     if (!pupilId) return { sources: [onDevice] };
     const records = () => reachAsPupil(pupilId);
-    return { sources: [onDevice, serverGames(records)], records };
+    return { sources: [onDevice, serverGames(records)].map(markingDeletedTasks), records };
   }, [player.id, pupilId]);
 
   return (

@@ -43,7 +43,7 @@ test('a task is completed once, by its earliest finished game', async () => {
   finish(players, max, '11111', task);
   expect(players.find(max).ledger).toMatchObject({
     summary: { tasksCompleted: 1 },
-    taskResults: { task: { score: 2, outOf: 5 } },
+    taskResults: { 'task 5 add2': { score: 2, outOf: 5 } },
   });
 });
 

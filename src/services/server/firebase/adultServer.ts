@@ -2,6 +2,7 @@ import { limit, orderBy, where } from 'firebase/firestore';
 import {
   collection,
   deleteDoc,
+  deleteField,
   doc,
   getCount,
   query,
@@ -9,11 +10,18 @@ import {
   updateDoc,
   where as whereOnce,
 } from 'firebase/firestore/lite';
-import { MOST_OWED_TASKS } from '@/core';
+import { MOST_OWED_TASKS, type TaskFields } from '@/core';
 import { reasonOf } from '../../errors';
 import type { AdultServer } from '../adultServer';
+import type { ClassTask } from '../types';
 import type { Connection } from './connection';
 import { pupilRecords } from './records';
+import { watchByDue } from './watchByDue';
+
+/** A topic with no focus has to take away the one that is stored. */
+function withFocus(fields: Partial<TaskFields>): object {
+  return fields.operation ? { skills: deleteField(), ...fields } : fields;
+}
 
 // Rules are not filters: each query has to name the field that its rule tests.
 export function adultServer(connection: Connection, uid: string): AdultServer {
@@ -50,12 +58,17 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
     watchPendingRequests: (classId) =>
       watchList('linkRequests', matching({ teacherId: uid, classId, state: 'pending' })),
 
-    watchTasks: (classId, most) =>
-      watchList('tasks', [
-        ...matching({ ownerId: uid, classId }),
-        orderBy('createdAt', 'desc'),
-        ...(most ? [limit(most)] : []),
-      ]),
+    watchTasks(classId, pastCount) {
+      const ofClass = matching({ ownerId: uid, classId });
+      const watch = pastCount
+        ? watchByDue<ClassTask>(connection, 'tasks', ofClass, pastCount)
+        : watchList<ClassTask>('tasks', ofClass);
+      return (onValue, onFailure) =>
+        watch(
+          (tasks) => onValue([...tasks].sort((one, other) => other.createdAt - one.createdAt)),
+          onFailure,
+        );
+    },
     watchTask: (taskId) => watchDocument(`tasks/${taskId}`),
     watchTaskProgress: (taskId) => watchList('taskProgress', matching({ teacherId: uid, taskId })),
     countFinished: (taskId) =>
@@ -65,7 +78,12 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
         whereOnce('state', 'in', ['done', 'late']),
       ),
     saveTask: ({ id, ...task }) =>
-      request((db) => setDoc(doc(db, 'tasks', id), { ...task, ownerId: uid })),
+      // Merged, because a retry after a lost reply may find the task already locked.
+      request((db) =>
+        setDoc(doc(db, 'tasks', id), { ...withFocus(task), ownerId: uid }, { merge: true }),
+      ),
+    editTask: (taskId, changes) =>
+      request((db) => updateDoc(doc(db, 'tasks', taskId), withFocus(changes))),
     deleteTask: (taskId) =>
       request((db) => deleteDoc(doc(db, 'tasks', taskId))).catch((error: unknown) => {
         // A task that has gone has no owner, so the rules deny a retry after a lost reply.

@@ -1,5 +1,5 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
-import { endAt, limit, orderBy, startAfter, where, type QueryConstraint } from 'firebase/firestore';
+import { limit, orderBy, where } from 'firebase/firestore';
 import {
   deleteDoc,
   doc,
@@ -9,14 +9,12 @@ import {
   updateDoc,
 } from 'firebase/firestore/lite';
 import { CHALLENGE_QUESTIONS, gameDocument, type GameDoc, type Summary } from '@/core';
-import { deviceClock } from '../../clock';
 import { Failure } from '../../errors';
 import type { PupilServer } from '../pupilServer';
-import type { Watch } from '../types';
-import { watchBoth } from '../watchBoth';
 import type { Connection } from './connection';
 import { readDocument } from './documents';
 import { pupilRecords } from './records';
+import { watchByDue } from './watchByDue';
 
 // Several tries have to fit into the silence that loses a challenge.
 const PROGRESS_PATIENCE_MS = 4000;
@@ -25,26 +23,6 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
   const { call, request, watchDocument, watchList, withAuth } = connection;
   const read = <Value>(path: string) =>
     request(async (db) => readDocument<Value>(await getDoc(doc(db, path))));
-
-  /** All that are not yet due, and the latest `pastCount` of the rest. */
-  function watchByDue<Value extends { id: string }>(
-    path: string,
-    filters: QueryConstraint[],
-    pastCount: number,
-  ): Watch<Value[]> {
-    const now = deviceClock.now();
-    const latestFirst = [...filters, orderBy('dueAt', 'desc')];
-    const both = watchBoth(
-      watchList<Value>(path, [...latestFirst, endAt(now)]),
-      watchList<Value>(path, [...latestFirst, startAfter(now), limit(pastCount)]),
-    );
-    // One whose date is changed can be in both lists for a moment.
-    return (onValue, onFailure) =>
-      both(
-        (lists) => onValue([...new Map(lists.flat().map((each) => [each.id, each])).values()]),
-        onFailure,
-      );
-  }
 
   return {
     ...pupilRecords(connection, pupilId),
@@ -65,9 +43,10 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
     saveChoices: (choices) => request((db) => updateDoc(doc(db, 'pupils', pupilId), choices)),
 
     watchTasks: (classId, pastCount) =>
-      watchByDue('tasks', [where('classId', '==', classId)], pastCount),
+      watchByDue(connection, 'tasks', [where('classId', '==', classId)], pastCount),
     watchTaskProgress: (classId, pastCount) =>
       watchByDue(
+        connection,
         'taskProgress',
         [where('pupilId', '==', pupilId), where('classId', '==', classId)],
         pastCount,
