@@ -101,7 +101,8 @@ test('a parent adopts one profile, joins another to a class, and links a third',
   await sees(page, 'if that is your child');
   await tap(page, 'Ask the teacher to link us');
   await sees(page, 'Waiting for the teacher to approve');
-  await expect(part(page, 'child')).toHaveCount(2);
+  await expect(part(page, 'child')).toHaveCount(3);
+  await expect(part(page, 'school')).toHaveCount(2);
   await look(page, 'parent-home-waiting');
 
   const teacher = await newDevice();
@@ -109,6 +110,8 @@ test('a parent adopts one profile, joins another to a class, and links a third',
   await sees(teacher, `${parent} asks to follow Zoë`);
   await tap(teacher, 'Approve');
   await expect(part(teacher, 'roster-row')).toHaveCount(3);
+  await expect(part(page, 'school')).toHaveCount(3);
+  await expect(part(page, 'child')).toHaveCount(3);
   await tap(page, 'Report for Zoë');
   await expect(part(page, 'history-row')).toHaveText([/2\/3$/]);
 });
@@ -180,6 +183,7 @@ test('acceptance 12: a deleted pupil leaves the picker, every report and their o
 test('deleting an account deletes its children too', async ({ page }) => {
   const name = await parentWithChild(page);
   await tap(page, 'Settings', 'Delete account');
+  await sees(page, 'This deletes your account');
   await hold(page, 'Delete account');
   await expect(heading(page, 'Tallyhop')).toBeVisible();
   await signIn(page, name, 'parent');

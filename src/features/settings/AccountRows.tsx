@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { deleteAccount, signInWithGoogle, signOutAdult, useAdult } from '@/services/accounts';
+import { signInWithGoogle, signOutAdult, useAdult } from '@/services/accounts';
 import {
   Dialog,
   Icon,
-  Irreversible,
   MenuRow,
   Loading,
   Problem,
-  showToast,
   useAction,
   Well,
   type Hue,
   type IconName,
 } from '@/ui';
 import { BecomeTeacher } from './BecomeTeacher';
+import { DeleteAccount } from './DeleteAccount';
 import { t } from './strings';
 
 const lead = (icon: IconName, hue: Hue): ReactNode => (
@@ -33,12 +32,6 @@ export function AccountRows({
   const { busy, problem, run } = useAction();
   const [becoming, setBecoming] = useState(false);
   const [deleting, setDeleting] = useState(false);
-
-  async function erase(): Promise<void> {
-    await deleteAccount();
-    showToast(t('account.deleted'));
-    onSignedOut();
-  }
 
   if (busy) return <Loading />;
   if (!adult?.role) {
@@ -85,11 +78,7 @@ export function AccountRows({
       {becoming && <BecomeTeacher onClose={() => setBecoming(false)} />}
       {deleting && (
         <Dialog title={t('account.delete')} onClose={() => setDeleting(false)}>
-          <Irreversible
-            warning={t('account.deleteWarning')}
-            label={t('account.delete')}
-            work={erase}
-          />
+          <DeleteAccount uid={adult.uid} onDone={onSignedOut} />
         </Dialog>
       )}
     </>
