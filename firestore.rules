@@ -162,7 +162,8 @@ service cloud.firestore {
     match /games/{gameId} {
       function linePattern() {
         return '[0-9]{1,4} ((add|sub|mul) [0-9]{1,4}|div [1-9][0-9]{0,3}) (-|[0-9]{1,4}) '
-          + '([0-2]?[0-9]{1,6}|3[0-5][0-9]{5}|3600000) ' + dayPattern() + '( gap)?( helped)?';
+          + '([0-2]?[0-9]{1,6}|3[0-5][0-9]{5}|3600000) ' + dayPattern() + '( gap)?( helped)?'
+          + '( after ' + dayPattern() + ')?';
       }
 
       // Rules have no loops, so one pattern checks every answer's line.

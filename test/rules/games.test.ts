@@ -106,8 +106,8 @@ test('a game is sent once, and only by its pupil', async () => {
   ).toEqual(['pupil']);
 });
 
-test('an answer to a gap, given after Show me, is accepted', async () => {
-  const lines = [LINE, `${LINE} gap helped`];
+test('an answer to a gap, given after Show me or a fast clock, is accepted', async () => {
+  const lines = [LINE, `${LINE} gap helped after 2031-05-04`];
   expect(await allowed(sendEdited(gameWrites, 0, { lines }))).toBe(true);
 });
 

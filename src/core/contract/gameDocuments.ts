@@ -48,8 +48,8 @@ export async function gameAnswers(
 const SKIPPED = '-';
 
 /** `10 sub 6 4 2300 2027-01-09 gap helped`: the question, what was given, how fast, when and how. */
-function writeLine({ a, op, b, given, ms, day, gap, helped }: Answer): string {
-  const marks = `${gap ? ' gap' : ''}${helped ? ' helped' : ''}`;
+function writeLine({ a, op, b, given, ms, day, gap, helped, after }: Answer): string {
+  const marks = `${gap ? ' gap' : ''}${helped ? ' helped' : ''}${after ? ` after ${after}` : ''}`;
   return `${a} ${op} ${b} ${given ?? SKIPPED} ${ms} ${day}${marks}`;
 }
 
@@ -62,5 +62,6 @@ function readLine(line: string): Answer {
     Number(ms),
     day,
     marks.includes('helped'),
+    marks.includes('after') ? marks.at(-1) : undefined,
   );
 }

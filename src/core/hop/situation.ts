@@ -12,7 +12,7 @@ import {
   type Memory,
   type Recall,
 } from '../recall/record';
-import { STARS_TO_PASS } from '../recall/stars';
+import { placeOnPath, STARS_TO_PASS } from '../recall/stars';
 import { skillById, SKILLS, skillsOf, type Skill, type SkillId } from '../skills';
 
 /** What a hop is chosen from. It is fixed when the hop starts. */
@@ -51,14 +51,15 @@ export interface Situation {
 const MOST_OPEN_SKILLS = 3;
 
 export function situationOf({ recall: before, skills, day, seed, answers }: HopSoFar): Situation {
+  const path = skills.length > 0 ? skills.map(skillById) : SKILLS;
   // All on the hop's own day, so that one carried on tomorrow goes on the same.
   const memory = remember(unpack(before), {
     day,
+    level: placeOnPath(before, skills).level,
     answers: answers.map((answer) => ({ ...answer, day })),
   });
   const today = dayNumber(day);
   const isPassed = ({ id }: Skill): boolean => (memory.skills.get(id)?.stars ?? 0) >= STARS_TO_PASS;
-  const path = skills.length > 0 ? skills.map(skillById) : SKILLS;
   const ahead = path.filter((skill) => !isPassed(skill));
   const beyond = ahead[MOST_OPEN_SKILLS];
   const open = path.slice(0, beyond && path.indexOf(beyond));
@@ -76,7 +77,7 @@ export function situationOf({ recall: before, skills, day, seed, answers }: HopS
   const entries = [...memory.facts.values()];
   // Sorted, because a record read from the disk holds its facts in another order than one just folded.
   const met = entries.filter(({ key }) => reachedKeys.has(key)).sort(byKey);
-  // No answer of today can fix a miss that a fast clock dated later, so it mustn't hold the hop up.
+  // A miss that a fast clock dated later than today is left to replays, and doesn't hold the hop up.
   const tricky = entries
     .filter((entry) => isTricky(entry) && lastMissed(entry) <= today)
     .filter(({ key, question }) => (isByHeart(key) ? reachedKeys.has(key) : isReached(question)))

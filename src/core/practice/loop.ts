@@ -1,5 +1,7 @@
 import type { Question } from '../arithmetic';
 import { localDay } from '../days';
+import { NO_RECALL, type Recall } from '../recall';
+import { seenAfter } from '../recall/facts';
 import { hasCounters } from '../strategy';
 import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, withNextQuestion, type Round } from './game';
 import { markAnswer, scoreAnswers, type Answer } from './marking';
@@ -41,9 +43,10 @@ export function openLoop(round: Round, tick: number): Loop {
 
 /**
  * The whole Game loop. An input that does not apply returns the same object. `tick` is a monotonic
- * clock's reading in milliseconds, which times the pupil; `now` only dates their answers.
+ * clock's reading in milliseconds, which times the pupil; `now` and the pupil's `recall` before this
+ * game only date their answers.
  */
-export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number): Loop {
+export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number, recall: Recall = NO_RECALL): Loop {
   if (loop.stage === 'over') return loop;
   if (loop.paused) return input.type === 'resume' ? { ...loop, paused: false, since: tick } : loop;
 
@@ -56,9 +59,9 @@ export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number
     case 'delete':
       return loop.entry === '' ? loop : { ...loop, entry: loop.entry.slice(0, -1) };
     case 'submit':
-      return asking && loop.entry !== '' ? answer(loop, Number(loop.entry), tick, now) : loop;
+      return asking && loop.entry !== '' ? answer(loop, Number(loop.entry), tick, now, recall) : loop;
     case 'skip':
-      return asking ? answer(loop, null, tick, now) : loop;
+      return asking ? answer(loop, null, tick, now, recall) : loop;
     case 'next':
       if (asking || (correcting && tick - loop.since < CORRECTION_GUARD_MS)) return loop;
       return { ...openLoop(loop.round, tick), entry: loop.entry };
@@ -75,10 +78,11 @@ export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number
   }
 }
 
-function answer(loop: Loop, given: number | null, tick: number, now: number): Loop {
+function answer(loop: Loop, given: number | null, tick: number, now: number, recall: Recall): Loop {
   const { helped } = loop;
   const ms = thinkingMs(loop, tick);
-  const marked = markAnswer(shownQuestion(loop), given, ms, localDay(now), helped);
+  const [question, day] = [shownQuestion(loop), localDay(now)];
+  const marked = markAnswer(question, given, ms, day, helped, seenAfter(recall, question, day));
   // A game never ends before it began, even if the date is put back meanwhile.
   const dates = { startedAt: Math.min(now, loop.round.startedAt), playedAt: now };
   const round = { ...loop.round, answers: [...loop.round.answers, marked], ...dates };

@@ -10,6 +10,8 @@ export interface Answer extends Question {
   day: Day;
   /** The pupil used "Show me" first. */
   helped?: true;
+  /** A later day on which, by a wrong clock, the fact had been answered already. */
+  after?: Day;
 }
 
 export interface Tally {
@@ -28,10 +30,12 @@ export function markAnswer(
   ms: number,
   day: Day,
   helped = false,
+  after?: Day,
 ): Answer {
   const question = toQuestion(fact);
   const correct = given === question.expected;
-  return { ...question, given, correct, ms: Math.round(ms), day, ...(helped && { helped }) };
+  const marks = { ...(helped && { helped }), ...(after && { after }) };
+  return { ...question, given, correct, ms: Math.round(ms), day, ...marks };
 }
 
 /** The right answers since the last wrong one. */

@@ -1,7 +1,8 @@
 import { factKey, solve, type Fact, type Level, type Op, type Question } from '../arithmetic';
+import { addDays, type Day } from '../days';
 import { factsOf, SKILLS, skillsOf, type SkillId } from '../skills';
-import { isTricky, lastMissed, NO_HISTORY, stateOf, type FactState, type History } from './history';
-import { byKey, unpack, type Recall } from './record';
+import { isTricky, lastMissed, lastSeen, NO_HISTORY, stateOf, type FactState, type History } from './history';
+import { byKey, dayNumber, unpack, type Recall } from './record';
 
 let listed: { keys: Map<SkillId, string[]>; ops: Map<string, Op> } | undefined;
 
@@ -38,6 +39,15 @@ export function stretchOf(fact: Fact): Level {
 
 export function historyOf(recall: Recall, fact: Fact): History {
   return unpack(recall).facts.get(factKey(fact)) ?? NO_HISTORY;
+}
+
+/**
+ * The day of a fact's last answer, when a wrong clock has left that later than today. A new answer
+ * names it, and so still comes last.
+ */
+export function seenAfter(recall: Recall, fact: Fact, today: Day): Day | undefined {
+  const ahead = lastSeen(historyOf(recall, fact)) - dayNumber(today);
+  return ahead > 0 ? addDays(today, ahead) : undefined;
 }
 
 export function factState(recall: Recall, fact: Fact): FactState {

@@ -1,4 +1,4 @@
-import { factKey, toQuestion, type Fact, type Question } from '../arithmetic';
+import { factKey, toQuestion, type Fact, type Level, type Question } from '../arithmetic';
 import type { Day } from '../days';
 import { skillsOf, type Skill } from '../skills';
 import { isByHeart } from './facts';
@@ -27,6 +27,8 @@ import { METHOD_ANSWERS, MOST_STARS, shortfalls } from './stars';
 export interface Play {
   day: Day;
   answers: readonly Attempt[];
+  /** The game's level. Without one, an answer counts for every skill that holds its question. */
+  level?: Level;
 }
 
 // Questions that are not learnt by heart are too many to keep, so only these are.
@@ -58,14 +60,15 @@ export function remember(
   const skills = new Map(before.skills);
   let fixed = 0;
 
-  for (const { answer, day, practised } of lessonsOf(play)) {
+  for (const answer of play.answers) {
+    const day = answer.after ? dayNumber(answer.after) + 1 : dayNumber(answer.day ?? play.day);
     const key = factKey(answer);
     const history = facts.get(key) ?? NO_HISTORY;
     const entry = { key, question: smallerFirst(answer), ...withTry(history, day, answer) };
     facts.set(key, entry);
     if (isTricky(history) && !isTricky(entry)) fixed += 1;
 
-    for (const { id, kind } of practised) {
+    for (const { id, kind } of practisedBy(answer, play.level)) {
       const skill = { ...(skills.get(id) ?? NOT_BEGUN) };
       skills.set(id, skill);
       if (kind === 'method') {
@@ -80,18 +83,14 @@ export function remember(
 }
 
 /**
- * Each answer with its day and the skills that it counts for. 12 × 7 is a table fact and also a teen
- * times a digit, but counts for that method only among its other questions: tables alone don't pass it.
+ * The skills that an answer counts for. A method can share questions with an earlier stretch, as
+ * Multiply teens shares 12 × 7. They count for it only in a game of its own level or above, so that a
+ * child doesn't pass a method without meeting it.
  */
-function lessonsOf(play: Play): { answer: Attempt; day: number; practised: Skill[] }[] {
-  const worked = new Set(
-    play.answers.filter((each) => !isByHeart(factKey(each))).flatMap(skillsOf),
-  );
-  return play.answers.map((answer) => ({
-    answer,
-    day: dayNumber(answer.day ?? play.day),
-    practised: skillsOf(answer).filter((skill) => skill.kind === 'fact' || worked.has(skill)),
-  }));
+function practisedBy(answer: Attempt, level: number = Infinity): Skill[] {
+  const teaching = skillsOf(answer);
+  const reach = Math.max(level, teaching[0]?.level ?? 0);
+  return teaching.filter((skill) => skill.kind === 'fact' || skill.level <= reach);
 }
 
 function smallerFirst({ a, op, b }: Fact): Question {

@@ -8,6 +8,8 @@ export interface Attempt extends Question {
   /** "Show me" was used. */
   helped?: boolean;
   day?: Day;
+  /** It counts on the day after this one, whatever its own. */
+  after?: Day;
 }
 
 export type FactState = 'new' | 'tricky' | 'growing' | 'known';

@@ -24,7 +24,8 @@ import { gameFrom1, roundFrom1 } from './format1';
 const { count, time, textOrNull } = field;
 
 const flag = v.optional(v.literal(true));
-const extras = v.optional(v.object({ gap: flag, helped: flag, day: v.optional(field.day) }));
+const otherDay = v.optional(field.day);
+const extras = v.optional(v.object({ gap: flag, helped: flag, day: otherDay, after: otherDay }));
 const questionRow = v.tuple([count, field.op, count, extras]);
 const answerRow = v.tuple([count, field.op, count, v.nullable(count), count, extras]);
 
@@ -43,8 +44,8 @@ function packAnswers(answers: Answer[], usualDay: Day): unknown[] {
 }
 
 function unpackAnswers(rows: v.InferOutput<typeof answerRow>[], usualDay: Day): Answer[] {
-  return rows.map(([a, op, b, given, ms, { day = usualDay, helped, ...asked } = {}]) =>
-    markAnswer({ a, op, b, ...asked }, given, ms, day, helped),
+  return rows.map(([a, op, b, given, ms, { day = usualDay, helped, after, ...asked } = {}]) =>
+    markAnswer({ a, op, b, ...asked }, given, ms, day, helped, after),
   );
 }
 

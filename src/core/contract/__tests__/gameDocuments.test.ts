@@ -3,7 +3,7 @@ import { gameAnswers, gameDocument, progressInMillis } from '..';
 
 const answers = [
   markAnswer({ a: 3, op: 'add', b: 4 }, 7, 900, '1969-12-31'),
-  markAnswer({ a: 5, op: 'sub', b: 5, gap: true }, null, 400, '1970-01-01', true),
+  markAnswer({ a: 5, op: 'sub', b: 5, gap: true }, null, 400, '1970-01-01', true, '1971-02-03'),
 ];
 const line = {
   type: 'task',
@@ -27,7 +27,7 @@ test('a game becomes one document, without what only the device keeps, and reads
     ...line,
     v: 2,
     pupilId: 'lia',
-    lines: ['3 add 4 7 900 1969-12-31', '5 sub 5 - 400 1970-01-01 gap helped'],
+    lines: ['3 add 4 7 900 1969-12-31', '5 sub 5 - 400 1970-01-01 gap helped after 1971-02-03'],
   });
   expect(await gameAnswers(stored)).toStrictEqual(answers);
 });

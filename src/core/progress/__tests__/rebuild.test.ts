@@ -107,7 +107,7 @@ describe('what was earned before an earlier game arrived stays', () => {
       asked.slice(0, 5).map(hit),
       [miss(asked[5])],
       asked.slice(6).map(hit),
-    ].map((answers, finishedAt) => gameOf(answers, { finishedAt }));
+    ].map((answers, finishedAt) => gameOf(answers, { finishedAt, level: 6 }));
     expect(skillStars(summaryOf([first, late, last]).recall, 'add-big')).toBe(2);
     expect(skillStars(receive([first, last, late]).shown.at(-1).recall, 'add-big')).toBe(3);
   });

@@ -16,12 +16,13 @@ export interface LoopRunner {
 /** The Game loop with its effects. An answer's feedback is painted first, and saved a frame later. */
 export function runLoop(playerId: string, round: Round): LoopRunner {
   const store = createStore<Loop>(() => openLoop(round, deviceClock.monotonic()));
+  const recall = players.find(playerId)?.ledger.summary.recall;
   const save = (): void => players.saveHeldRound(playerId);
 
   function send(input: LoopInput): void {
     save();
     const before = store.getState();
-    const after = stepLoop(before, input, deviceClock.monotonic(), deviceClock.now());
+    const after = stepLoop(before, input, deviceClock.monotonic(), deviceClock.now(), recall);
     store.setState(after, true);
     if (after.round.answers === before.round.answers) return;
 

@@ -21,9 +21,6 @@ interface Props {
 
 const MOST_CHIPS = 12;
 
-const bySize = (one: Question, other: Question): number =>
-  one.op.localeCompare(other.op) || one.a - other.a || one.b - other.b;
-
 /** What grew: the stars of some skills, and the facts now known. */
 export function GrowthCard({ player, skills, known }: Props): ReactNode {
   if (skills.length + known.length === 0) return null;
@@ -45,7 +42,7 @@ export function GrowthCard({ player, skills, known }: Props): ReactNode {
           <Txt look="small" soft>
             {t('results.nowKnown')}
           </Txt>
-          <FactChips facts={known.slice(0, MOST_CHIPS).sort(bySize)} stateOf={() => 'known'} />
+          <FactChips facts={known.slice(0, MOST_CHIPS)} stateOf={() => 'known'} />
         </>
       )}
       {known.length > MOST_CHIPS && (
