@@ -1,14 +1,16 @@
 import { factKey, solve, toQuestion, type Fact, type Question } from '../arithmetic';
-import { factState, isByHeart } from '../recall/facts';
+import { factState, historyOf, isByHeart } from '../recall/facts';
 import { isQuick } from '../recall/history';
+import type { FactEntry } from '../recall/record';
 import { skillsOf } from '../skills';
+import { paceFor } from './pace';
 import { situationOf, type HopSoFar, type Situation } from './situation';
 import * as sources from './sources';
 
 export const HOP_LENGTH = 20;
 
-const RIGHT_SHARE = 0.75;
-const MOST_TRICKY = 4;
+/** A hop is flowing while this share of its answers are quick. */
+const FLOWING_SHARE = 0.75;
 const MOST_ASKS = 3;
 /** A question stays away for this many others. */
 const REST = 3;
@@ -26,21 +28,27 @@ interface Rule {
 }
 
 /** The first rule that has a question to offer gives it. */
-function rulesFor({ answers, tricky, before }: Situation): Rule[] {
+function rulesFor(situation: Situation): Rule[] {
+  const { answers, tricky, memory } = situation;
+  const pace = paceFor([...memory.facts.values()]);
   const place = answers.length;
   const right = answers.filter(({ correct }) => correct).length;
-  const noMissToSpare = right < place && right < RIGHT_SHARE * (place + 1);
-  const hasRoom = tricky.length < MOST_TRICKY;
-  const nothingNew = answers.every((answer) => factState(before, answer) !== 'new');
+  const canSpare = (misses: number): boolean =>
+    right === place || right >= pace.rightShare * (place + misses);
+  const flowing = answers.filter(isQuick).length >= FLOWING_SHARE * place;
+  const hasRoom = tricky.length < pace.mostTricky && canSpare(2);
+  const stale = place >= HOP_LENGTH / 2 && !metSomethingNew(situation);
   return [
-    // However hard the going, every hop has one new thing.
-    { source: sources.unmet, when: nothingNew && place >= HOP_LENGTH / 2 },
-    { source: sources.easy, when: noMissToSpare, asks: MOST_ASKS },
+    // However hard the going, something new comes at least every other day.
+    { source: sources.unmet, when: stale },
+    { source: sources.easy, when: !canSpare(1), asks: MOST_ASKS },
     // A gentle start. It also lets a quick child see facts become known without a fortnight's wait.
     { source: sources.easy, when: place % 5 === 0 && answers.every(isQuick) },
     { source: sources.missed, asks: MOST_ASKS },
-    { source: sources.newlySlow, when: place % 2 === 0, asks: 2 },
+    // A try on another day teaches more than a second one today, so only a child with time gets both.
+    { source: sources.newlySlow, when: flowing && place % 2 === 0, asks: 2 },
     { source: sources.dueAndShaky },
+    { source: sources.halfLearnt, when: pace.thorough },
     // Sound facts can wait their turn, so that a backlog of them doesn't hold the child up.
     { source: sources.unmet, when: hasRoom && place % 2 === 1 },
     { source: sources.dueMethods, when: place % 4 === 2 },
@@ -55,6 +63,18 @@ function rulesFor({ answers, tricky, before }: Situation): Rule[] {
     { source: sources.anyMethod, asks: HOP_LENGTH },
     { source: sources.longestAgo, asks: HOP_LENGTH },
   ];
+}
+
+/** Whether a question was first met in this hop, or a fact yesterday. */
+function metSomethingNew({ answers, before, met, today }: Situation): boolean {
+  const metYesterday = ({ question }: FactEntry): boolean => {
+    const [first, second] = historyOf(before, question).visits;
+    return first?.day === today - 1 && !second;
+  };
+  return (
+    answers.some((answer) => factState(before, answer) === 'new') ||
+    met.some(metYesterday)
+  );
 }
 
 function choose(situation: Situation): Question {

@@ -21,6 +21,7 @@ import type { Situation } from './situation';
 export type Source = (situation: Situation) => Question[];
 
 const LAST_SHAKY_BOX = 2;
+const LAST_HALF_LEARNT_BOX = 3;
 const METHOD_WAITS = { unsure: 2, sure: 14 };
 const METHOD_REVIEWS_A_HOP = 2;
 /** Enough that one is sure to differ from the last few questions. */
@@ -100,6 +101,18 @@ export const dueAndShaky: Source = (situation) =>
   shakiestFirst(
     situation,
     dueEntries(situation).filter((entry) => boxOf(entry) <= LAST_SHAKY_BOX),
+  );
+
+/** Quick on their last day, but not for long enough yet to last without more practice. */
+export const halfLearnt: Source = (situation) =>
+  shakiestFirst(
+    situation,
+    situation.met.filter(
+      (entry) =>
+        lastSeen(entry) < situation.today &&
+        entry.visits.slice(-1).every(wasQuick) &&
+        boxOf(entry) <= LAST_HALF_LEARNT_BOX,
+    ),
   );
 
 export const dueMethods: Source = (situation) => {

@@ -170,3 +170,42 @@ test.each([
   });
   expect(climbed).toEqual(boxes);
 });
+
+/** A child who does this on the first tries at each fact, and is quick from then on. */
+function learner(...firstTries) {
+  const seen = [];
+  return (asked) => {
+    const mark = firstTries[seen.filter((key) => key === factKey(asked)).length] ?? quick;
+    seen.push(factKey(asked));
+    return mark(asked);
+  };
+}
+
+test('a child who can work nothing out meets fewer facts, and is still mostly right', () => {
+  const options = { days: 10, skills: ['times-8', 'times-6', 'times-9', 'times-7'] };
+  const hops = playHops(learner(miss, miss), options);
+  const { correct, answered } = core.scoreAnswers(hops.flatMap(({ answers }) => answers));
+  expect(correct / answered).toBeGreaterThanOrEqual(0.75);
+  expect(factsMet(hops)).toBeLessThan(factsMet(playHops(learner(slow, slow), options)));
+});
+
+test('a fact that was learnt from nothing comes daily until it will last', () => {
+  const eights = factsOf('times-8');
+  const recall = recallOf(...[slow, quick, quick].map((mark) => eights.map(mark)));
+  const [{ answers }] = playHops(quick, { days: 1, skills: pathFrom('times-8'), recall, firstDay: 3 });
+  expect(answers.map(factKey)).toEqual(expect.arrayContaining(eights.map(factKey)));
+});
+
+test('a child who is nearly always right, and often slow, keeps moving along the path', () => {
+  const random = randomFrom(1);
+  const marks = [miss, ...Array(6).fill(slow), ...Array(13).fill(quick)];
+  const hops = playHops((asked) => marks[random(0, marks.length - 1)](asked), { days: 30 });
+  expect(skillsPassed(hops)).toBeGreaterThanOrEqual(7);
+});
+
+test('even a child who is always wrong meets three new facts in any seven days', () => {
+  const hops = playHops(miss, { days: 21 });
+  for (let day = 0; day <= 14; day += 1) {
+    expect(factsMet(hops.slice(0, day + 7)) - factsMet(hops.slice(0, day))).toBeGreaterThanOrEqual(3);
+  }
+});
