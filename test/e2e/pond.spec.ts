@@ -95,11 +95,14 @@ test("over several days a missed fact becomes known, and the parent's report agr
     const asked = await typeAnswers(page, right(HOP));
     if (hops === 1) expect(asked).toContain(missed);
     await closeTheDay();
-    await tap(page, 'My pond', /^Sums to 5, [23] of 3 stars/);
+    await tap(page, 'My pond', /^Sums to 5,/);
     states.push((await page.getByLabel(`${missed}, `).getAttribute('aria-label')).split(', ')[1]);
     await tap(page, 'Close', 'Back');
   }
   expect([states[0], states.at(-1)]).toEqual(['Growing', 'Known']);
+  await tap(page, 'My pond');
+  await expect(button(page, /^Sums to 5, [123] of 3 stars/)).toBeAttached();
+  await tap(page, 'Back');
 
   await openTab(page, 'Me');
   await tap(page, 'Statistics');

@@ -28,5 +28,8 @@ export function paceFor(facts: readonly History[]): Pace {
   const worksOut = shareOf(unrecalled, (visit) => !wasMissed(visit)) > WORKS_OUT_SHARE;
   const missed = shareOf(facts, ({ visits }) => visits.some(wasMissed));
   const stumbled = shareOf(facts, ({ visits }) => !visits.every(wasSure));
-  return { ...(worksOut ? BRISK : GENTLE), thorough: missed > THOROUGH_SHARES.missed || stumbled > THOROUGH_SHARES.stumbled };
+  return {
+    ...(worksOut ? BRISK : GENTLE),
+    thorough: missed > THOROUGH_SHARES.missed || stumbled > THOROUGH_SHARES.stumbled,
+  };
 }

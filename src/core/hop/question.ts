@@ -71,10 +71,7 @@ function metSomethingNew({ answers, before, met, today }: Situation): boolean {
     const [first, second] = historyOf(before, question).visits;
     return first?.day === today - 1 && !second;
   };
-  return (
-    answers.some((answer) => factState(before, answer) === 'new') ||
-    met.some(metYesterday)
-  );
+  return answers.some((answer) => factState(before, answer) === 'new') || met.some(metYesterday);
 }
 
 function choose(situation: Situation): Question {

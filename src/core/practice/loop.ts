@@ -46,7 +46,13 @@ export function openLoop(round: Round, tick: number): Loop {
  * clock's reading in milliseconds, which times the pupil; `now` and the pupil's `recall` before this
  * game only date their answers.
  */
-export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number, recall: Recall = NO_RECALL): Loop {
+export function stepLoop(
+  loop: Loop,
+  input: LoopInput,
+  tick: number,
+  now: number,
+  recall: Recall = NO_RECALL,
+): Loop {
   if (loop.stage === 'over') return loop;
   if (loop.paused) return input.type === 'resume' ? { ...loop, paused: false, since: tick } : loop;
 
@@ -59,7 +65,9 @@ export function stepLoop(loop: Loop, input: LoopInput, tick: number, now: number
     case 'delete':
       return loop.entry === '' ? loop : { ...loop, entry: loop.entry.slice(0, -1) };
     case 'submit':
-      return asking && loop.entry !== '' ? answer(loop, Number(loop.entry), tick, now, recall) : loop;
+      return asking && loop.entry !== ''
+        ? answer(loop, Number(loop.entry), tick, now, recall)
+        : loop;
     case 'skip':
       return asking ? answer(loop, null, tick, now, recall) : loop;
     case 'next':

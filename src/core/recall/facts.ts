@@ -1,7 +1,15 @@
 import { factKey, solve, type Fact, type Level, type Op, type Question } from '../arithmetic';
 import { addDays, type Day } from '../days';
 import { factsOf, SKILLS, skillsOf, type SkillId } from '../skills';
-import { isTricky, lastMissed, lastSeen, NO_HISTORY, stateOf, type FactState, type History } from './history';
+import {
+  isTricky,
+  lastMissed,
+  lastSeen,
+  NO_HISTORY,
+  stateOf,
+  type FactState,
+  type History,
+} from './history';
 import { byKey, dayNumber, unpack, type Recall } from './record';
 
 let listed: { keys: Map<SkillId, string[]>; ops: Map<string, Op> } | undefined;

@@ -27,7 +27,9 @@ export function growthBetween(before: Recall, after: Recall): Growth {
     return list(after).filter((item) => !had.includes(item));
   };
   return {
-    known: knownFacts(after).filter((fact) => factState(before, fact) !== 'known').sort(inTableOrder),
+    known: knownFacts(after)
+      .filter((fact) => factState(before, fact) !== 'known')
+      .sort(inTableOrder),
     stars: SKILLS.map(({ id }) => ({
       skill: id,
       from: skillStars(before, id),

@@ -9,9 +9,10 @@ export function filling(fact: Fact): Strategy {
 
   if (total === 10) {
     if (missing === 1) return derived('oneLess', fact, { gap: undefined, b: 1 });
-    // The rest of the ten-frame's top row and then all of its bottom row, or else space by space.
-    const spaces = start < 5 ? [5 - start, 5] : copies(missing, 1);
-    return undone('fillTen', fact, plus(start, ...spaces));
+    // A few spaces of the ten-frame are counted one by one. More are what is left of its ten.
+    return start < 5
+      ? derived('fillTen', fact, { gap: undefined })
+      : undone('fillTen', fact, plus(start, ...copies(missing, 1)));
   }
   if (start % 10 === 0) return derived('easierFact', fact, { a: total / 10, b: start / 10 });
   if (missing < 10) return derived('useOnes', fact, { a: 10, b: start % 10 });

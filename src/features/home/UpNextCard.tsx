@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { roundLength, shownOperation, upNext, type Topic } from '@/core';
+import { roundLength, shownOperation, upNext } from '@/core';
 import { FrogAtHome } from '@/features/pond';
 import { startTask } from '@/features/practice';
-import { gameHeading } from '@/features/progress';
+import { gameHeading, GameWell } from '@/features/progress';
 import type { PupilTask } from '@/features/tasks';
 import { progressOf } from '@/services/players';
 import {
@@ -29,7 +29,7 @@ export function UpNextCard({
   ...actions
 }: PlayActions & { task: PupilTask | null }): ReactNode {
   const { player, onStarted } = actions;
-  const { tablet, sideways, low, height } = useViewport();
+  const { tablet, sideways, low, tight, height } = useViewport();
   const insets = useSafeAreaInsets();
   const next = upNext({
     round: player.round,
@@ -42,6 +42,7 @@ export function UpNextCard({
   const crowded = task !== null || (next.kind === 'hop' && next.advice !== null);
   const room = height - insets.top - insets.bottom;
   const withScene = tablet || (low ? room >= 360 && !crowded : room >= 640);
+  const wellSize = tight ? 56 : 72;
   const beside = tablet && !sideways;
 
   return (
@@ -64,7 +65,7 @@ export function UpNextCard({
         {next.kind === 'resume' && (
           <>
             <Heading
-              topic={next.round}
+              picture={<GameWell game={next.round} size={wellSize} />}
               title={next.round.taskTitle ?? gameHeading(next.round)}
               why={t('upNext.resume', {
                 number: Math.min(next.round.answers.length + 1, roundLength(next.round)),
@@ -76,7 +77,7 @@ export function UpNextCard({
         {next.kind === 'task' && (
           <>
             <Heading
-              topic={next.task}
+              picture={<OperationWell operation={shownOperation(next.task)} size={wellSize} />}
               title={next.task.title}
               why={t('upNext.task', { due: next.task.due })}
             />
@@ -95,11 +96,19 @@ export function UpNextCard({
   );
 }
 
-function Heading({ topic, title, why }: { topic: Topic; title: string; why: string }): ReactNode {
-  const { tight, low } = useViewport();
+function Heading({
+  picture,
+  title,
+  why,
+}: {
+  picture: ReactNode;
+  title: string;
+  why: string;
+}): ReactNode {
+  const { low } = useViewport();
   return (
     <Row gap="gap" style={low && styles.tall}>
-      <OperationWell operation={shownOperation(topic)} size={tight ? 56 : 72} />
+      {picture}
       <Column grow gap="none">
         <Txt look="small" soft>
           {t('upNext.title')}

@@ -6,5 +6,6 @@ export { lastActiveText } from './report/lastActive';
 export { PupilMenu } from './report/PupilMenu';
 export { ReportScreen } from './report/ReportScreen';
 export { gameHeading } from './statistics/gameText';
+export { GameWell } from './statistics/GameWell';
 export { StatisticsScreen } from './statistics/StatisticsScreen';
 export { badgeTitle } from './strings';

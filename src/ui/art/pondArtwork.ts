@@ -32,6 +32,9 @@ export const WATER_LILY: Artwork = {
   body: moved('translate(0 14)', shape(PAD_OUTLINE, PAD_GREEN)) + moved('translate(44 32)', FLOWER),
 };
 
+/** The same with a shallow notch, which leaves its whole face to a label. */
+const LABELLED_OUTLINE = 'M64 29L68 36.7A50 19 0 1 1 80 34.2z';
+
 /** A pad to stand on: thick, and in a ring of ripples. */
 function steppingPad(face: string, edge: string): Artwork {
   return {
@@ -39,8 +42,8 @@ function steppingPad(face: string, edge: string): Artwork {
     height: 54,
     body:
       '<ellipse cx="60" cy="29" rx="60" ry="25" fill="#fff" fill-opacity="0.3"/>' +
-      moved('translate(10 10)', shape(PAD_OUTLINE, edge)) +
-      moved('translate(10 4)', shape(PAD_OUTLINE, face)),
+      moved('translate(10 10)', shape(LABELLED_OUTLINE, edge)) +
+      moved('translate(10 4)', shape(LABELLED_OUTLINE, face)),
   };
 }
 

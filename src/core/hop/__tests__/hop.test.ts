@@ -192,7 +192,12 @@ test('a child who can work nothing out meets fewer facts, and is still mostly ri
 test('a fact that was learnt from nothing comes daily until it will last', () => {
   const eights = factsOf('times-8');
   const recall = recallOf(...[slow, quick, quick].map((mark) => eights.map(mark)));
-  const [{ answers }] = playHops(quick, { days: 1, skills: pathFrom('times-8'), recall, firstDay: 3 });
+  const [{ answers }] = playHops(quick, {
+    days: 1,
+    skills: pathFrom('times-8'),
+    recall,
+    firstDay: 3,
+  });
   expect(answers.map(factKey)).toEqual(expect.arrayContaining(eights.map(factKey)));
 });
 
@@ -206,6 +211,8 @@ test('a child who is nearly always right, and often slow, keeps moving along the
 test('even a child who is always wrong meets three new facts in any seven days', () => {
   const hops = playHops(miss, { days: 21 });
   for (let day = 0; day <= 14; day += 1) {
-    expect(factsMet(hops.slice(0, day + 7)) - factsMet(hops.slice(0, day))).toBeGreaterThanOrEqual(3);
+    expect(factsMet(hops.slice(0, day + 7)) - factsMet(hops.slice(0, day))).toBeGreaterThanOrEqual(
+      3,
+    );
   }
 });

@@ -129,27 +129,51 @@ test('a damaged record fails its schema', () => {
 
 const METHODS = core.SKILLS.filter(({ kind }) => kind === 'method');
 
-test.each(METHODS)('ten right in $id give three stars, however they are folded', ({ id, level }) => {
-  for (let seed = 0; seed < 12; seed += 1) {
-    const answers = deal(id, 10, seed).map(({ gap, ...question }) => slow(question));
-    expect(skillStars(recallOf(...answers.map((answer) => [answer])), id)).toBe(3);
-    expect(skillStars(core.foldRecall(core.NO_RECALL, { day: dayAt(0), level, answers }), id)).toBe(3);
-  }
-});
+test.each(METHODS)(
+  'ten right in $id give three stars, however they are folded',
+  ({ id, level }) => {
+    for (let seed = 0; seed < 12; seed += 1) {
+      const answers = deal(id, 10, seed).map(({ gap, ...question }) => slow(question));
+      expect(skillStars(recallOf(...answers.map((answer) => [answer])), id)).toBe(3);
+      expect(
+        skillStars(core.foldRecall(core.NO_RECALL, { day: dayAt(0), level, answers }), id),
+      ).toBe(3);
+    }
+  },
+);
 
 test('no game earns stars in a method of a later stretch', () => {
   for (const { id, level } of core.SKILLS) {
     const answers = deal(id, 40).map(quick);
     const recall = core.foldRecall(core.NO_RECALL, { day: dayAt(0), level, answers });
-    expect(METHODS.filter((each) => each.level > level && skillStars(recall, each.id) > 0)).toEqual([]);
+    expect(METHODS.filter((each) => each.level > level && skillStars(recall, each.id) > 0)).toEqual(
+      [],
+    );
   }
 });
 
 test('the facts now known come table by table', () => {
-  const texts = ['2 + 3', '2 + 7', '5 − 1', '5 − 4', '7 − 2', '2 × 5', '4 × 5', '3 × 8', '30 ÷ 5', '16 ÷ 8'];
+  const texts = [
+    '2 + 3',
+    '2 + 7',
+    '5 − 1',
+    '5 − 4',
+    '7 − 2',
+    '2 × 5',
+    '4 × 5',
+    '3 × 8',
+    '30 ÷ 5',
+    '16 ÷ 8',
+  ];
   const answers = texts.toReversed().map((text) => {
     const [a, sign, b] = text.split(' ');
-    return quick(fact(Number(a), core.OPS.find((op) => core.SIGNS[op] === sign), Number(b)));
+    return quick(
+      fact(
+        Number(a),
+        core.OPS.find((op) => core.SIGNS[op] === sign),
+        Number(b),
+      ),
+    );
   });
   const { known } = core.growthBetween(core.NO_RECALL, recallOf(answers, answers));
   expect(known.map(core.factText)).toEqual(texts);

@@ -78,7 +78,7 @@ describe.each(Object.entries(EXAMPLES))('%s', (kind, lines) => {
 
 test.each([
   [10, 7, 'fillTen', '7 + 1 + 1 + 1 = 10, so 7 + 3 = 10'],
-  [10, 2, 'fillTen', '2 + 3 + 5 = 10, so 2 + 8 = 10'],
+  [10, 2, 'fillTen', '10 − 2 = 8, so 2 + 8 = 10'],
   [10, 9, 'oneLess', '10 − 1 = 9, so 9 + 1 = 10'],
   [20, 14, 'useOnes', '4 + 6 = 10, so 14 + 6 = 20'],
   [20, 3, 'countUp', '3 + 7 + 10 = 20, so 3 + 17 = 20'],

@@ -24,7 +24,7 @@ export function ScoreCard({ headline, subject, outcome }: Props): ReactNode {
           {subject}
         </Txt>
       </Column>
-      <Row gap="xs" style={styles.figures}>
+      <Row gap="sm" style={styles.figures}>
         <Figure label={t('results.accuracy')}>
           <BandTag correct={correct} answered={answered} large={tablet} />
         </Figure>

@@ -1,14 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { shownOperation } from '@/core';
 import { mergeHistory, type GameSource, type History } from '@/services/players';
 import { useOnline, type HistoryLine, type PupilRecords } from '@/services/server';
 import {
   Card,
   Column,
   Loading,
-  OperationWell,
-  PictureWell,
   PillButton,
   Section,
   size,
@@ -21,6 +18,7 @@ import {
 import { t } from '../strings';
 import { AnswersDialog } from './AnswersDialog';
 import { aboutGame, gameHeading } from './gameText';
+import { GameWell } from './GameWell';
 
 export interface HistoryProps {
   /** A new array reads the history afresh. */
@@ -97,7 +95,7 @@ function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void 
       onPress={onPress}
       style={styles.row}
     >
-      <GameWell line={line} size={44} />
+      <GameWell game={line} size={44} />
       <Column gap="none" grow>
         <Txt look="strong">{topic}</Txt>
         <Txt look="small" soft>
@@ -109,12 +107,6 @@ function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void 
       </Txt>
     </Tappable>
   );
-}
-
-function GameWell({ line, size }: { line: HistoryLine; size: number }): ReactNode {
-  if (line.format === 'hop') return <PictureWell name="lily" hue="pink" size={size} />;
-  if (line.format === 'review') return <PictureWell name="puzzle" hue="blue" size={size} />;
-  return <OperationWell operation={shownOperation(line)} size={size} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,11 +9,20 @@ const TODAY = Date.UTC(2027, 2, 10, 12);
 function play(recall, now, ...rights) {
   const plan = core.planPractice(core.FIRST_SETTINGS, 1);
   const dates = { startedAt: now, playedAt: now };
-  const round = { ...plan, ...dates, id: `${now}`, questions: rights.map(() => asked), answers: [] };
+  const round = {
+    ...plan,
+    ...dates,
+    id: `${now}`,
+    questions: rights.map(() => asked),
+    answers: [],
+  };
   const typed = [{ type: 'digit', digit: 4 }, { type: 'digit', digit: 8 }, { type: 'submit' }];
   const loop = rights
     .flatMap((right) => [...(right ? typed : [{ type: 'skip' }]), { type: 'next' }])
-    .reduce((soFar, input, place) => core.stepLoop(soFar, input, place * 600, now, recall), core.openLoop(round, 0));
+    .reduce(
+      (soFar, input, place) => core.stepLoop(soFar, input, place * 600, now, recall),
+      core.openLoop(round, 0),
+    );
   return v.parse(gameFormat.schema, gameFormat.pack(core.closeRound(loop.round, 'finished')));
 }
 
