@@ -58,14 +58,16 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
       </Screen>
     );
   }
-  const refusal = failure === 'hasGuardian' ? t('link.secondParent') : form.problem;
+  const second = failure === 'hasGuardian';
+  const refusal = second ? t('link.secondParent') : taken && t('join.taken');
+  const problem = unanswered && form.code.checked ? t('link.unanswered') : form.problem;
   return (
     <Screen
       column
       header={header}
       footer={
         <>
-          <Problem text={unanswered && form.code.checked ? t('link.unanswered') : refusal} />
+          <Problem text={second ? null : problem} />
           {linking ? (
             <Button icon="link" label={t('link.ask')} busy={busy} onPress={ask} />
           ) : (
@@ -75,7 +77,7 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
       }
     >
       <CodeField {...form.code} />
-      <NicknameField {...form.nickname} {...(taken && { refusal: t('join.taken') })} />
+      <NicknameField {...form.nickname} {...(refusal && { refusal })} />
       {asksWho && <HomeProfilePicker profiles={atHome} picked={picked} onPick={setPicked} />}
       {linking && same ? (
         <InfoCard hue="gold" icon="link" text={t('link.merge', { name: same.nickname })} />

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AdultBar, type AdultHomeProps } from '@/features/account';
+import { PupilMenu } from '@/features/progress';
 import { WorksheetsRow } from '@/features/worksheets';
 import type { Pupil } from '@/services/server';
 import {
@@ -16,6 +17,7 @@ import {
   Waiting,
 } from '@/ui';
 import { ChildCard, type ChildActions, type Room } from './child/ChildCard';
+import { joinerOf } from './joiner';
 import { ParentlessCard } from './ParentlessCard';
 import { RequestCard } from './RequestCard';
 import { t } from './strings';
@@ -31,6 +33,10 @@ const THREE_ABREAST = 1000;
 export function ParentHome(props: Props): ReactNode {
   const { width, wide, tight, tablet } = useViewport();
   const { live, children, requests, parentless } = useFamily();
+  // Kept here, because turning the device lays the cards out afresh.
+  const [managedId, setManagedId] = useState<string | null>(null);
+  const managed = children.find(({ id }) => id === managedId);
+  const closeMenu = (): void => setManagedId(null);
 
   const pair = wide && !tight ? 2 : 1;
   const broad = pair > 1 && width >= THREE_ABREAST;
@@ -74,7 +80,13 @@ export function ParentHome(props: Props): ReactNode {
       {!empty && (
         <Tiles columns={columns} style={oneRow && styles.fill}>
           {children.map((child) => (
-            <ChildCard key={child.id} child={child} room={roomFor(child)} {...props} />
+            <ChildCard
+              key={child.id}
+              child={child}
+              room={roomFor(child)}
+              onManage={() => setManagedId(child.id)}
+              {...props}
+            />
           ))}
         </Tiles>
       )}
@@ -103,6 +115,14 @@ export function ParentHome(props: Props): ReactNode {
         />
         <WorksheetsRow onPress={props.onWorksheets} />
       </Tiles>
+      {managed && (
+        <PupilMenu
+          pupil={managed}
+          onJoinClass={() => props.onJoinClass(joinerOf(managed))}
+          onGone={closeMenu}
+          onClose={closeMenu}
+        />
+      )}
     </Screen>
   );
 }

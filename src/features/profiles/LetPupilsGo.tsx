@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { byNickname, strandedBy } from '@/core';
 import type { Pupil } from '@/services/server';
-import { Irreversible, TickRow } from '@/ui';
+import { Irreversible, TickRow, type IconName } from '@/ui';
 import { t } from './strings';
 
 interface Props {
@@ -10,6 +10,7 @@ interface Props {
   pupils: Pupil[];
   warning: string;
   label: string;
+  icon?: IconName;
   work: (deleteStranded: boolean) => Promise<unknown>;
 }
 

@@ -61,7 +61,7 @@ export const t = addStrings('progress', {
     join: 'Join a class',
     remove: 'Remove from class',
     removeDetail:
-      'You lose the report and task results of {{name}} at once, and the profile leaves the devices that you put it on. At home, {{name}} keeps their games.',
+      'You lose the report and task results of {{name}} at once, and the profile leaves the devices that you put it on. Leaving a class deletes no games.',
     leave: 'Take out of the class',
     leaveDetail:
       '{{name}} keeps every game and badge, and gets no more tasks or challenges. The teacher loses their report at once. To go back you need a class code.',

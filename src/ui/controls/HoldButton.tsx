@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { buzz } from '@/services/haptics';
-import { Icon } from '../art';
+import { Icon, type IconName } from '../art';
 import { Column } from '../layout/stacks';
 import { Motion } from '../motion/Motion';
 import { Txt } from '../text/Txt';
@@ -13,12 +13,13 @@ const HOLD_MS = 1200;
 
 interface Props {
   label: string;
+  icon?: IconName;
   busy?: boolean;
   onHeld: () => void;
 }
 
 /** Confirms what can't be undone. It fills while held, and letting go early does nothing. */
-export function HoldButton({ label, busy, onHeld }: Props): ReactNode {
+export function HoldButton({ label, icon = 'trash', busy, onHeld }: Props): ReactNode {
   const [holding, setHolding] = useState(false);
   const confirm = (): void => {
     setHolding(false);
@@ -56,7 +57,7 @@ export function HoldButton({ label, busy, onHeld }: Props): ReactNode {
         {busy ? (
           <ActivityIndicator aria-hidden color={palette.ink} />
         ) : (
-          <Icon name="trash" size={20} />
+          <Icon name={icon} size={20} />
         )}
         <Txt look="button" center>
           {label}

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { accuracyBand } from '@/core';
 import { FrogScene } from '@/features/pond';
-import { FactsKnown, HelpCard, KnownCard, PupilMenu } from '@/features/progress';
+import { FactsKnown, HelpCard, KnownCard } from '@/features/progress';
 import { useAdultLive } from '@/services/accounts';
 import type { Pupil } from '@/services/server';
 import {
@@ -36,10 +36,18 @@ export type Room = 'card' | 'tall' | 'page';
 interface Props extends ChildActions {
   child: Pupil;
   room: Room;
+  onManage: () => void;
 }
 
 /** How a child is getting on, and what their parent can do next. */
-export function ChildCard({ child, room, onPlay, onReport, onJoinClass }: Props): ReactNode {
+export function ChildCard({
+  child,
+  room,
+  onManage,
+  onPlay,
+  onReport,
+  onJoinClass,
+}: Props): ReactNode {
   const { sideways, low } = useViewport();
   const { id: pupilId, nickname: name } = child;
   const live = useAdultLive(pupilId, (server) => server.recordsOf(pupilId).watchSummary);
@@ -50,7 +58,7 @@ export function ChildCard({ child, room, onPlay, onReport, onJoinClass }: Props)
 
   const card = (
     <Card style={!(apart && low) && styles.fill}>
-      <Top child={child} onJoin={onJoin} />
+      <Top child={child} onManage={onManage} />
       {summary && room !== 'card' && (
         <FrogScene
           label={t('frog', { name })}
@@ -113,30 +121,25 @@ export function ChildCard({ child, room, onPlay, onReport, onJoinClass }: Props)
   );
 }
 
-function Top({ child, onJoin }: { child: Pupil; onJoin: () => void }): ReactNode {
-  const [managing, setManaging] = useState(false);
-  const close = (): void => setManaging(false);
+function Top({ child, onManage }: Pick<Props, 'child' | 'onManage'>): ReactNode {
   const { totalCorrect: correct, totalAnswered: answered } = child;
   return (
-    <>
-      <NamePlate
-        {...child}
-        action={
-          <RoundButton
-            hue="sand"
-            icon="ellipsis-horizontal"
-            label={t('manage', { name: child.nickname })}
-            onPress={() => setManaging(true)}
-          />
-        }
-      >
-        <Row wrap>
-          <RankTag rank={child.rank} />
-          {accuracyBand(correct, answered) && <BandTag correct={correct} answered={answered} />}
-        </Row>
-      </NamePlate>
-      {managing && <PupilMenu pupil={child} onJoinClass={onJoin} onGone={close} onClose={close} />}
-    </>
+    <NamePlate
+      {...child}
+      action={
+        <RoundButton
+          hue="sand"
+          icon="ellipsis-horizontal"
+          label={t('manage', { name: child.nickname })}
+          onPress={onManage}
+        />
+      }
+    >
+      <Row wrap>
+        <RankTag rank={child.rank} />
+        {accuracyBand(correct, answered) && <BandTag correct={correct} answered={answered} />}
+      </Row>
+    </NamePlate>
   );
 }
 

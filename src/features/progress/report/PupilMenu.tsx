@@ -74,6 +74,7 @@ export function PupilMenu({ pupil, onJoinClass, onGone, onClose }: Props): React
           grave: true,
           step: (
             <Irreversible
+              icon="link"
               warning={t('report.unlinkDetail', { name })}
               label={t('report.unlinkHold')}
               work={unlink}
@@ -88,6 +89,7 @@ export function PupilMenu({ pupil, onJoinClass, onGone, onClose }: Props): React
             grave: true,
             step: (
               <LetPupilsGo
+                icon="person-remove"
                 teacherId={teacherId}
                 pupils={[pupil]}
                 warning={t(`${leaving}Detail`, { name })}
