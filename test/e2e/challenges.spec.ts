@@ -24,7 +24,7 @@ async function classmates(lia, omar) {
   await joinClass(lia, school.code, 'Lia');
   await joinClass(omar, school.code, 'Omar', 'Panda');
   const his = await school.pupil('Omar');
-  await expect.poll(async () => (await his.get()).get('online')).toBe(true);
+  await expect.poll(async () => (await adminDb.doc(`lobby/${his.id}`).get()).exists).toBe(true);
   await openTab(lia, 'Challenge');
   return adminDb.collection('challenges').where('classId', '==', school.classId);
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { warn } from 'firebase-functions/logger';
-import { call, goOnline, handlers, invite, newAdult, newClass, outcome } from './server';
+import { call, goOnline, handlers, idTokenOf, invite, newAdult, newClass, outcome } from './server';
 
 jest.mock('firebase-functions/logger');
 
 const ADULTS = ['guardian', 'teacher', 'otherAdult'];
-const CALLERS = ['pupil', 'rival', 'classmate', 'outsider', ...ADULTS, 'newcomer', 'nobody'];
+const PUPILS = ['pupil', 'endedCopy', 'rival', 'classmate', 'outsider'];
+const CALLERS = [...PUPILS, ...ADULTS, 'newcomer', 'nobody'];
 const ABOUT_THE_CALLER = [
   'signInNeeded',
   'roleNeeded',
@@ -24,7 +25,7 @@ async function newSchool() {
     newAdult(),
   ]);
   const [pupil, rival, classmate, outsider] = await Promise.all([
-    oak.enrol('Lia', guardian),
+    oak.enrol('Lia'),
     oak.enrol('Ben'),
     oak.enrol('Cy'),
     elm.enrol('Di'),
@@ -32,10 +33,13 @@ async function newSchool() {
   await goOnline(pupil, rival, classmate);
   const { challengeId } = await invite(pupil, rival);
   const { classId, code, teacher } = oak;
+  const first = await call(guardian, 'requestLink', { code, nickname: 'Lia' });
+  await call(teacher, 'answerLink', { linkId: first.linkId, approve: true });
   const { linkId } = await call(guardian, 'requestLink', { code, nickname: 'Cy' });
   return {
     people: {
       pupil,
+      endedCopy: { ...pupil, grant: { by: 'teacher', term: -1 } },
       rival,
       classmate,
       outsider,
@@ -50,6 +54,8 @@ async function newSchool() {
       code,
       linkId,
       challengeId,
+      gameId: 'played',
+      pupilToken: await idTokenOf(rival),
       pupilId: pupil.uid,
       pupilIds: [pupil.uid],
       pupils: [{ pupilId: pupil.uid }],
@@ -73,6 +79,8 @@ async function newSchool() {
 const TABLE = [
   ['serverTime', [], CALLERS],
   ['checkPupils', ['pupils'], CALLERS],
+  ['checkSignIn', [], PUPILS],
+  ['checkGame', ['gameId'], PUPILS],
   ['setRole', ['role'], [...ADULTS, 'newcomer']],
   ['deleteAccount', [], [...ADULTS, 'newcomer']],
   ['createClass', ['requestId', 'name'], ['teacher', 'otherAdult']],
@@ -86,10 +94,12 @@ const TABLE = [
   ['repairSummary', ['pupilId'], ['pupil', 'guardian', 'teacher']],
   ['renamePupil', ['pupilId', 'nickname'], ['guardian', 'teacher']],
   ['setStartSkill', ['pupilIds', 'startSkill'], ['guardian', 'teacher']],
-  ['removeFromClass', ['classId', 'pupilId'], ['teacher']],
+  ['removeFromClass', ['classId', 'pupilId'], ['guardian', 'teacher']],
   ['deletePupil', ['pupilId'], ['guardian']],
   ['requestLink', ['code', 'nickname'], ['guardian']],
   ['answerLink', ['linkId', 'approve'], ['teacher']],
+  ['undoLink', ['pupilId'], ['teacher']],
+  ['addToFamily', ['pupilToken'], ADULTS],
   ['dismissLink', ['linkId'], ['guardian']],
   ['readSchoolwork', ['pupilId', 'taskIds'], ['guardian']],
   ['sendInvite', ['toPupil', 'operation', 'level'], ['pupil'], 'opponentBusy'],

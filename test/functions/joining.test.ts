@@ -32,6 +32,8 @@ describe('a new pupil', () => {
     expect(await call(null, 'joinClass', { ...request, nickname: ' Zoe\u0308 ' })).toEqual({
       pupilId: expect.any(String),
       token: expect.any(String),
+      placedBy: 'child',
+      version: 0,
       nickname: 'Zoë',
       outfitId: null,
       startSkill: null,

@@ -44,9 +44,23 @@ export async function newAdult(role) {
   return adult;
 }
 
+/** The caller that a device becomes by signing in with this pass. */
+export function signInWith(pass) {
+  const { claims } = JSON.parse(Buffer.from(pass.token.split('.')[1], 'base64url'));
+  return { ...pass, uid: pass.pupilId, provider: 'custom', grant: claims?.grant };
+}
+
+/** Unsigned, as the Auth emulator's are. */
+export async function idTokenOf({ uid, grant }) {
+  await auth.getUser(uid).catch(() => auth.createUser({ uid }));
+  const { projectId: aud } = JSON.parse(process.env.FIREBASE_CONFIG);
+  const claims = { sub: uid, aud, iss: `https://securetoken.google.com/${aud}`, grant };
+  const encode = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
+  return `${encode({ alg: 'none', typ: 'JWT' })}.${encode(claims)}.`;
+}
+
 export async function join(caller, input) {
-  const pass = await call(caller, 'joinClass', { requestId: randomUUID(), ...input });
-  return { ...pass, uid: pass.pupilId, provider: 'custom' };
+  return signInWith(await call(caller, 'joinClass', { requestId: randomUUID(), ...input }));
 }
 
 export async function newClass() {

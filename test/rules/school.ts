@@ -31,7 +31,6 @@ const pupil = (changes = {}) => ({
   totalCorrect: 0,
   totalAnswered: 0,
   bestStreak: 0,
-  online: false,
   lastActiveAt: null,
   joinDigest: null,
   ...changes,
@@ -52,6 +51,7 @@ export const SCHOOL = {
   'classes/elm': { ownerId: 'otherAdult', name: 'Elm' },
   'pupils/pupil': pupil({ guardianId: 'guardian' }),
   'pupils/rival': pupil({ online: true }),
+  'lobby/rival': { classId: 'oak', nickname: 'Lia', avatarId: 'fox', seenAt: new Date(0) },
   'pupils/classmate': pupil(),
   'pupils/outsider': pupil({ classId: 'elm', teacherId: 'otherAdult' }),
   'summaries/pupil': EMPTY_SUMMARY,
@@ -112,6 +112,8 @@ export function openSchool() {
     seed,
     change: (path, changes) => admin.doc(path).update(changes),
     remove: (path) => admin.doc(path).delete(),
+    /** `pupil`, on a device where an adult put them. */
+    asIssued: (grant) => environment.authenticatedContext('pupil', { grant }).firestore(),
     as: (caller) =>
       (clients[caller] ??= (
         caller === 'nobody'

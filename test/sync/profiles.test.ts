@@ -1,4 +1,5 @@
-import { DAY_MS, FIRST_SETTINGS, planPractice } from '@/core';
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, FIRST_SETTINGS, localDay, markAnswer, planPractice } from '@/core';
 import { Failure } from '@/services/errors';
 import { createSync, waitingGames } from '@/services/sync/createSync';
 import { adminDb } from '../support/admin';
@@ -79,6 +80,44 @@ describe('a deleted pupil', () => {
     await lia.sync.checkPupils();
     expect(idsOn(lia)).toEqual([]);
     await expect(lia.own.readSummary()).rejects.toMatchObject({ reason: 'signedOut' });
+  });
+});
+
+describe('a pupil who leaves the class', () => {
+  const remove = ({ pupilId }) =>
+    school.teacher.call('removeFromClass', { classId: school.classId, pupilId });
+
+  test('goes from the class tablet once it has sent their games, even the one in progress', async () => {
+    const lia = await newPupil();
+    await remove(lia);
+    lia.play(lia.id, '11');
+    lia.players.startRound(lia.id, planPractice(FIRST_SETTINGS, 1));
+    const { round } = lia.players.find(lia.id);
+    const answers = [markAnswer(round.questions[0], 1, 1000, localDay(round.playedAt))];
+    lia.players.saveRound(lia.id, { ...round, answers });
+
+    void lia.network.lose('reply', 'commit');
+    await lia.sync.checkPupils();
+    await until(() => idsOn(lia).length === 0);
+    const { docs } = await adminDb.collection('games').where('pupilId', '==', lia.pupilId).get();
+    expect(docs.map((game) => game.get('answered')).sort()).toEqual([1, 2]);
+    expect(lia.sync.departures.getState()).toMatchObject([{ why: 'leftClass' }]);
+  });
+
+  test('stays on their own device, though the teacher added them to it too', async () => {
+    const device = await openDevice();
+    const input = { ...LIA, code: school.code, requestId: randomUUID() };
+    const pass = await device.server.callSignedOut('joinClass', input);
+    const id = await device.sync.redeem(pass);
+    const { passes } = await school.teacher.call('issuePasses', { pupilIds: [pass.pupilId] });
+    await device.sync.redeem(passes[0]);
+    await remove(pass);
+
+    await device.sync.checkPupils();
+    device.play(id);
+    await device.drain();
+    expect(device.players.find(id).profile.enrolment).toMatchObject({ classId: null });
+    expect((await device.server.asPupil(pass.pupilId).readSummary()).games).toBe(1);
   });
 });
 

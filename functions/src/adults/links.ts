@@ -29,7 +29,6 @@ export const requestLink: Handler<'requestLink'> = {
     code: typed,
     nickname: typed,
     childId: v.nullish(id),
-    profileId: v.nullish(id),
   }),
   async run({ code, nickname, childId }, context) {
     const key = nicknameKey(cleanNickname(nickname));

@@ -19,7 +19,7 @@ export const checkPupils: Handler<'checkPupils'> = {
   callers: ANYONE,
   input: v.strictObject({
     pupils: v.pipe(
-      v.array(v.object({ pupilId: id, version: v.optional(v.pipe(v.number(), v.integer())) })),
+      v.array(v.object({ pupilId: id, version: v.nullish(v.pipe(v.number(), v.integer()), 0) })),
       v.maxLength(MOST_CHECKED_PUPILS),
     ),
   }),

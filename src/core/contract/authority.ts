@@ -50,7 +50,3 @@ export function may(uid: string | undefined, action: PupilAction, pupil: Ties): 
 export function strandedBy<Pupil extends Ties>(teacherId: string, pupils: Pupil[]): Pupil[] {
   return pupils.filter((pupil) => pupil.teacherId === teacherId && pupil.guardianId === null);
 }
-
-export function whoMayDelete({ id, guardianId, teacherId }: Ties): string {
-  return guardianId ?? teacherId ?? id;
-}

@@ -118,7 +118,7 @@ export interface Calls {
 
   /** On approval the caller's child, if one is named, is merged into the class pupil. */
   requestLink: Call<
-    { code: string; nickname: string; childId?: string | null; profileId?: string | null },
+    { code: string; nickname: string; childId?: string | null },
     { linkId: string; link: LinkRequestDoc }
   >;
   answerLink: Call<{ linkId: string; approve: boolean }>;

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { byNickname } from '@/core';
 import { useAdult } from '@/services/accounts';
 import { usePlayers, useUnopenedCount } from '@/services/players';
+import { pollPupils } from '@/services/sync';
 import {
   Avatar,
   Column,
@@ -15,6 +16,7 @@ import {
   RoundButton,
   Row,
   Screen,
+  ScreenInUse,
   Shore,
   space,
   surfaces,
@@ -24,6 +26,7 @@ import {
   useViewport,
   words,
 } from '@/ui';
+import { Departures } from './departures/Departures';
 import { t } from './strings';
 
 interface Props {
@@ -44,6 +47,8 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
   const everyone = byNickname(
     usePlayers().map((player) => ({ ...player, nickname: player.profile.nickname })),
   );
+  const inUse = use(ScreenInUse);
+  useEffect(() => (inUse ? pollPupils() : undefined), [inUse]);
 
   // A whole class gets smaller tiles, so that a child finds their own without much scrolling.
   const dense = everyone.length >= CROWD && !largeText;
@@ -83,6 +88,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
           />
         </Column>
       )}
+      <Departures />
       <Tiles columns={columns} style={[styles.tiles, { maxWidth: columns * WIDEST_TILE }]}>
         {everyone.map(({ id, profile, ledger }) => (
           <Tappable

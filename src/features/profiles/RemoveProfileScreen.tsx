@@ -82,7 +82,8 @@ function DeviceOnlyChoices({ player: { id, profile } }: { player: Player }): Rea
 function EnrolledChoices({ player, pupilId }: { player: Player; pupilId: string }): ReactNode {
   const live = useLive(pupilId, async () => (await reachAsPupil(pupilId)).watchPupil);
   const unsent = waitingGames(player);
-  const outOfReach = live.value === null || live.failure === 'signedOut';
+  const outOfReach =
+    live.value === null || live.failure === 'signedOut' || live.failure === 'denied';
   return (
     <>
       {unsent > 0 && <InfoCard icon="cloud-upload" text={t('remove.unsent', { count: unsent })} />}

@@ -18,6 +18,7 @@ import {
   useViewport,
   words,
 } from '@/ui';
+import { Departures } from './departures/Departures';
 import { t } from './strings';
 
 interface Props {
@@ -70,6 +71,7 @@ export function WelcomeScreen({
           <FrogOnPad mood="waving" size={Math.min(width * 0.66, height * (beside ? 0.5 : 0.32))} />
         </Column>
         <Column style={[styles.choices, beside && styles.half]}>
+          <Departures />
           <Problem text={action.problem} />
           <Button
             picture="backpack"

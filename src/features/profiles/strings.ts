@@ -50,7 +50,7 @@ export const t = addStrings('profiles', {
     takeOffUnknown:
       'This device is no longer signed in as {{name}}. Only their teacher or parent can add the profile again.',
     takeOffOrphan:
-      '{{name}} has no teacher or parent on Tallyhop, so nobody could add this profile to a device again. Join a class first to keep it within reach.',
+      '{{name}} has no teacher or parent on Tallyhop, so nobody could add this profile to a device again. Add it to a family or a class first to keep it within reach.',
     unsent_one:
       '{{count}} game has not been sent yet. Connect to the internet first, so that it is not lost.',
     unsent_other:

@@ -125,8 +125,11 @@ export function createEnrolments(players: Players, reachServer: () => Promise<Se
     if (!held || !(await stillHolds(heirId))) await (await asPupil(heirId)).signIn(token);
 
     const own = players.findPupil(formerId)?.profile.enrolment?.placedBy ?? null;
+    // A refused game may be one that the heir has already, and it must not be counted on top.
     for (const { id } of profilesOf(formerId))
-      players.changeLedger(id, () => ({ stampRevision: 0 }));
+      players.changeLedger(id, ({ refused }) =>
+        refused.length > 0 ? NOTHING_SENT : { stampRevision: 0 },
+      );
     // A merge leaves version 0 behind, so the next check finds this profile if the app closes now.
     changeEnrolments(formerId, { pupilId: heirId, version: 0 });
     const placedBy = held && outranks(held.placedBy, own) ? held.placedBy : own;
