@@ -45,7 +45,7 @@ test('every grown-ups’ screen meets the guard, however it is reached', async (
     await sees(page, 'Ready to play on this device.');
   });
 
-  await tap(page, 'Add pupils');
+  await tap(page, 'More', 'Add pupils');
   await page.getByRole('textbox').fill('Omar');
   await page.evaluate(() => history.back());
   await expect(heading(page, 'Leave without saving?')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { joinAsNewPupil, joinWithProfile } from '@/services/accounts';
+import { joinAsNewPupil, joinWithProfile, needRoomFor } from '@/services/accounts';
 import { players, usePlayer } from '@/services/players';
 import { NewProfileScreen } from './NewProfileScreen';
 import { t } from './strings';
@@ -15,7 +15,10 @@ export function HomePlayerScreen({ onReady, onBack }: Props): ReactNode {
     <NewProfileScreen
       title={t('form.newPlayer')}
       onBack={onBack}
-      onSubmit={async (identity) => onReady(players.add(identity))}
+      onSubmit={async (identity) => {
+        needRoomFor(1);
+        onReady(players.add(identity));
+      }}
     />
   );
 }
