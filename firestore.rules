@@ -304,7 +304,7 @@ service cloud.firestore {
         allow read: if isPlayer(get(at('challenges', challengeId)).data);
         allow update: if changed().hasOnly(['answered', 'correct', 'heartbeatAt', 'doneAt'])
           && isStep(resource.data, request.resource.data)
-          && isMe(pupilId) && signInHolds(get(at('pupils', pupilId)).data)
+          && isLivingPupil(pupilId) && isPupil(pupilId)
           && isRunning(get(at('challenges', challengeId)).data);
       }
     }

@@ -98,7 +98,14 @@ export async function newTask({ teacher, classId }, changes) {
   await ref.set(task).then(trigger);
   return {
     dueAt: task.dueAt,
-    game: { type: 'task', taskId: ref.id, taskTitle: task.title },
+    game: {
+      type: 'task',
+      taskId: ref.id,
+      taskTitle: task.title,
+      operation: task.operation,
+      level: task.level,
+      questionCount: task.questionCount,
+    },
     edit: (edit) => ref.update(edit).then(trigger),
     remove: () => ref.delete().then(trigger),
     progressOf: (pupil) => stored(`taskProgress/${ref.id}_${pupil.uid}`),
