@@ -245,7 +245,7 @@ service cloud.firestore {
       function isTask(task) {
         return task.keys().hasOnly([
             'ownerId', 'classId', 'createdAt', 'title', 'operation', 'level', 'skills',
-            'questionCount', 'dueDate', 'dueAt', 'assignees'
+            'questionCount', 'dueDate', 'dueAt', 'assignees', 'locked'
           ])
           && isLine(task.title, 60)
           && hasTopic(task)
@@ -263,10 +263,13 @@ service cloud.firestore {
 
       allow read: if isMe(resource.data.ownerId) || isInClass(resource.data.classId);
       allow create: if isId(taskId)
+        && !('locked' in request.resource.data)
         && isTask(request.resource.data)
         && isForMyClass(request.resource.data);
       allow update: if isMe(resource.data.ownerId)
-        && !changed().hasAny(['ownerId', 'classId', 'createdAt'])
+        && !changed().hasAny(['ownerId', 'classId', 'createdAt', 'locked'])
+        && !('locked' in resource.data
+          && changed().hasAny(['operation', 'level', 'skills', 'questionCount']))
         && isTask(request.resource.data);
       allow delete: if isMe(resource.data.ownerId);
     }

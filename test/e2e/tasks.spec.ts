@@ -56,11 +56,18 @@ test('acceptance 6: a task goes from the teacher to the pupil and comes back don
 
   await expect(part(page, 'roster-row')).toHaveText(/Lia.*Done · 9\/10/);
   await sees(page, '1 of 1');
+  await expect(part(page, 'missed-fact')).toHaveText(`${asked[9].a} × ${asked[9].b}1 pupil`);
   await look(page, 'class-one-pupil');
   await tap(pupil, 'Home');
   await expect(part(pupil, 'task')).toContainText('Done · 9/10');
+  await expect(button(pupil, 'Practise again: Tables warm-up')).toBeVisible();
 
-  await tap(page, 'Edit Tables warm-up', 'Delete task');
+  await tap(page, 'Edit Tables warm-up');
+  await field(page, 'Number of questions').fill('20');
+  await look(page, 'task-editor-locked');
+  await tap(page, 'Save task');
+  await expect(button(page, 'Set as a new task')).toBeVisible();
+  await tap(page, 'Keep editing', 'Delete task');
   await hold(page, 'Delete task');
   await sees(pupil, 'No tasks right now');
   await expect(async () => {
@@ -69,6 +76,10 @@ test('acceptance 6: a task goes from the teacher to the pupil and comes back don
     await tap(page, 'Back');
     expect(line).toContain('Deleted task: Tables warm-up');
   }).toPass();
+  await pupil.context().setOffline(true);
+  await openTab(pupil, 'Me');
+  await tap(pupil, /^Statistics/);
+  await sees(pupil, 'Deleted task: Tables warm-up');
 });
 
 test('acceptance 7: an overdue task is missed, and late once it is played', async ({
@@ -79,15 +90,27 @@ test('acceptance 7: an overdue task is missed, and late once it is played', asyn
   const pupil = await newDevice();
   await joinClass(pupil, school.code, 'Lia');
   await (await school.pupil('Lia')).update({ joinedAt: Date.now() - 7 * DAY_MS });
-  await school.setTask({ questionCount: 5, dueAt: Date.now() - 2 * DAY_MS });
+  await school.setTask({
+    questionCount: 5,
+    createdAt: Date.now() - 7 * DAY_MS,
+    dueAt: Date.now() - 2 * DAY_MS,
+  });
 
   await school.openOn(page);
   await expect(part(page, 'roster-row')).toHaveText(/Lia.*Missed/);
-  await openTab(pupil, 'Tasks');
+  await look(pupil, 'home-missed-task');
+  await tap(pupil, '1 task to catch up, Number bonds');
   await expect(part(pupil, 'task')).toContainText('Missed');
   await tap(pupil, 'Start Number bonds');
   await answer(pupil, right(5));
   await expect(part(page, 'roster-row')).toHaveText(/Lia.*Late · 5\/5/);
+
+  // From Teacher Home, last week's task is set again in three taps.
+  await tap(page, 'Back');
+  await tap(page, /^Maple class/, 'Set again: Number bonds', 'Save task');
+  await expect(part(page, 'task-card')).toHaveText([/5 questions.*Due.*0 of 1/, /Was due.*1 of 1/]);
+  await tap(pupil, 'Home');
+  await expect(part(pupil, 'task')).toHaveText([/Due.*Start/, /Late · 5\/5/]);
 });
 
 test('tasks reach late joiners and the selected only, and can be played offline', async ({

@@ -33,11 +33,20 @@ beforeEach(async () => {
   await writeTogether(db, documents);
 });
 
-test('upkeep gives pupils who never play again their record, and changes nothing else', async () => {
+test('upkeep gives pupils who never play again their record, locks tasks with results, and changes nothing else', async () => {
+  const gains = {};
+  for (const [path, { taskId, gameId, score, outOf }] of Object.entries(documents)) {
+    if (!path.startsWith('taskProgress/') || !gameId) continue;
+    gains[path] = { missed: Array(outOf - score).fill(expect.any(Object)) };
+    gains[`tasks/${taskId}`] = { locked: true };
+  }
+  expect(gains).not.toEqual({});
+
   await doUpkeep(time.now);
   for (const pupil of everyone) expectWhole(await summaryOf(pupil), pupil);
   for (const [path, fields] of Object.entries(documents)) {
-    if (!path.startsWith('summaries/')) expect([path, await stored(path)]).toEqual([path, fields]);
+    if (path.startsWith('summaries/')) continue;
+    expect([path, await stored(path)]).toEqual([path, { ...fields, ...gains[path] }]);
   }
 });
 

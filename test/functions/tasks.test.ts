@@ -1,5 +1,17 @@
 import { DAY_MS } from '@/core';
-import { addPupils, doUpkeep, newClass, newTask, play, stored, time } from './server';
+import {
+  addPupils,
+  call,
+  db,
+  doUpkeep,
+  join,
+  newClass,
+  newTask,
+  play,
+  rebuildPupil,
+  stored,
+  time,
+} from './server';
 
 let oak;
 let lia;
@@ -11,6 +23,7 @@ beforeEach(async () => {
 });
 
 const stateOf = async (pupil) => (await task.progressOf(pupil))?.state;
+const isLocked = async () => 'locked' in (await stored(`tasks/${task.game.taskId}`));
 const summary = () => stored(`summaries/${lia.uid}`);
 
 test('a finished game completes a task once, and the earliest gives the score', async () => {
@@ -25,6 +38,7 @@ test('a finished game completes a task once, and the earliest gives the score', 
     gameId: earliest,
     score: 0,
     outOf: 5,
+    missed: [0, 1, 2, 3, 4].map((a) => ({ a, op: 'add', b: 2 })),
     teacherId: oak.teacher.uid,
   });
   expect((await summary()).tasksCompleted).toBe(1);
@@ -56,15 +70,50 @@ test('an abandoned, empty or challenge game completes no task', async () => {
   expect(await summary()).toMatchObject({ tasksCompleted: 0, totalCorrect: 4 });
 });
 
-test('a task counts for nobody that it does not reach', async () => {
-  const [ben, outsider] = [await oak.enrol('Ben'), await (await newClass()).enrol('Di')];
-  await task.edit({ assignees: [ben.uid, outsider.uid] });
-  for (const pupil of [lia, ben, outsider]) await play(pupil, '11111', task.game);
-  expect(await Promise.all([lia, ben, outsider].map(stateOf))).toEqual([
-    undefined,
-    'done',
-    undefined,
-  ]);
+test('a task counts for nobody outside its class, and they do not lock it', async () => {
+  const outsider = await (await newClass()).enrol('Di');
+  await task.edit({ assignees: [outsider.uid] });
+  await play(outsider, '11111', task.game);
+  expect(await stateOf(outsider)).toBeUndefined();
+  expect((await stored(`summaries/${outsider.uid}`)).tasksCompleted).toBe(0);
+  expect(await isLocked()).toBe(false);
+});
+
+test('a pupil who is unticked mid-game has done the task once they finish', async () => {
+  await task.edit({ assignees: [(await oak.enrol('Ben')).uid] });
+  expect(await stateOf(lia)).toBeUndefined();
+  await play(lia, '11111', task.game);
+  expect(await stateOf(lia)).toBe('done');
+  await task.edit({ assignees: 'all' });
+  expect([await stateOf(lia), (await summary()).tasksCompleted]).toEqual(['done', 1]);
+});
+
+test('a pupil who is removed mid-game has done it when they rejoin, even after it was due', async () => {
+  await call(oak.teacher, 'removeFromClass', { classId: oak.classId, pupilId: lia.uid });
+  await play(lia, '11110', task.game);
+  time.now += 1;
+  await play(lia, '11111', task.game);
+  expect([await stateOf(lia), (await summary()).tasksCompleted]).toEqual([undefined, 0]);
+
+  time.now = task.dueAt + DAY_MS;
+  await join(lia, { code: oak.code });
+  expect(await task.progressOf(lia)).toMatchObject({
+    state: 'done',
+    score: 4,
+    teacherId: oak.teacher.uid,
+  });
+  expect(await summary()).toMatchObject({ tasksCompleted: 1, totalCorrect: 9 });
+  expect(await isLocked()).toBe(true);
+});
+
+test('a task counts once, even when the summary no longer remembers it', async () => {
+  await play(lia, '11111', task.game);
+  await db.doc(`summaries/${lia.uid}`).update({ lastTasks: [] });
+  time.now += 1;
+  await play(lia, '11111', task.game);
+  expect((await summary()).tasksCompleted).toBe(1);
+  await rebuildPupil(lia.uid);
+  expect((await summary()).tasksCompleted).toBe(1);
 });
 
 test('a pupil gets the tasks that are not yet due when they join', async () => {
@@ -86,15 +135,22 @@ test('moving the date judges the states again, and no edit undoes finished work'
   await doUpkeep(time.now);
   expect([await stateOf(lia), await stateOf(ben)]).toEqual(['late', 'missed']);
 
-  await task.edit({ dueAt: task.dueAt + DAY_MS, assignees: [ben.uid], questionCount: 50 });
+  await task.edit({ dueAt: task.dueAt + DAY_MS, assignees: [ben.uid] });
   expect(await task.progressOf(lia)).toMatchObject({ state: 'done', score: 5, outOf: 5 });
   expect(await stateOf(ben)).toBe('assigned');
 });
 
-test('a game that waited offline while its task was edited still completes it', async () => {
-  await task.edit({ operation: 'div', level: 6, questionCount: 50 });
+test('a game of a task’s old work completes it only if the task is changed back', async () => {
+  await task.edit({ operation: 'div', questionCount: 20 });
   await play(lia, '11111', task.game);
-  expect(await stateOf(lia)).toBe('done');
+  const outcome = async () => [
+    await stateOf(lia),
+    (await summary()).tasksCompleted,
+    await isLocked(),
+  ];
+  expect(await outcome()).toEqual(['assigned', 0, false]);
+  await task.edit({ operation: 'add', questionCount: 10 });
+  expect(await outcome()).toEqual(['done', 1, true]);
 });
 
 test('deleting a task removes its progress and marks its games, late arrivals too', async () => {

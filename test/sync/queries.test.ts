@@ -34,7 +34,9 @@ describe('the rules allow, and an index serves,', () => {
   test('setting, playing, editing and deleting a task', async () => {
     const { teacher, classId } = school;
     const [lia, task] = [await newPupil(), await school.setTask()];
-    await teacher.saveTask({ ...task, title: 'Doubles' });
+    await teacher.editTask(task.id, { operation: 'add', level: 1, skills: ['add-to-5'] });
+    await teacher.editTask(task.id, { operation: 'add', level: 1, title: 'Doubles' });
+    await teacher.editTask(task.id, {});
     expect(await seen(lia.own.watchTasks(classId, 10))).toEqual([{ ...task, title: 'Doubles' }]);
 
     lia.play(lia.id, '1111111100', planTask(task, 1));
@@ -42,10 +44,14 @@ describe('the rules allow, and an index serves,', () => {
     expect(await seen(lia.own.watchTaskProgress(classId, 10))).toMatchObject([{ state: 'done' }]);
     await seen(teacher.watchTaskProgress(task.id), (records) => records.length === 30);
     expect(await teacher.countFinished(task.id)).toBe(1);
+    await teacher.saveTask(task);
+    const denied = { reason: 'denied' };
+    await expect(teacher.editTask(task.id, { questionCount: 20 })).rejects.toMatchObject(denied);
 
     void teacher.device.network.lose('reply', 'commit');
     await expect(teacher.deleteTask(task.id)).rejects.toMatchObject({ reason: 'offline' });
     await teacher.deleteTask(task.id);
+    await expect(teacher.editTask(task.id, {})).rejects.toMatchObject(denied);
     expect(await seen(teacher.watchTasks(classId))).toEqual([]);
   });
 
