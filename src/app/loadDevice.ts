@@ -1,4 +1,4 @@
-import { account, loadAccountAndPin } from '@/services/accounts';
+import { account, classNames, loadAccountAndPin } from '@/services/accounts';
 import { keepOutOfLog } from '@/services/errors';
 import { classTasks, players } from '@/services/players';
 import { booklets, preferences } from '@/services/settings';
@@ -10,7 +10,7 @@ export async function loadDevice(): Promise<void> {
     account.getState().adult?.displayName ?? '',
     ...players.getState().map(({ profile }) => profile.nickname),
   ]);
-  const records = [players, preferences, classTasks, booklets];
+  const records = [players, preferences, classNames, classTasks, booklets];
   await Promise.all([
     rememberClock(),
     rememberErrors(),

@@ -25,3 +25,13 @@ export function endOfLocalDay(day: Day): number {
   const next = new Date(Date.parse(day) + DAY_MS);
   return new Date(next.getUTCFullYear(), next.getUTCMonth(), next.getUTCDate()).getTime() - 1;
 }
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** A span in the largest unit that it holds two of, so that rounding never promises much too much. */
+export function timeLeft(ms: number): { unit: 'days' | 'hours' | 'minutes'; count: number } {
+  if (ms >= 2 * DAY_MS) return { unit: 'days', count: Math.round(ms / DAY_MS) };
+  if (ms >= 2 * HOUR_MS) return { unit: 'hours', count: Math.round(ms / HOUR_MS) };
+  return { unit: 'minutes', count: Math.ceil(ms / MINUTE_MS) };
+}

@@ -12,6 +12,7 @@ export * from './outfits';
 export * from './practice';
 export * from './progress';
 export * from './recall';
+export * from './roster';
 export * from './skills';
 export * from './strategy';
 export * from './topic';

@@ -34,6 +34,7 @@ describe.each([
       { madeBy: 'parent' },
       ...each('lastActiveAt', new Date(), serverTimestamp()),
       { rank: 'Genius' },
+      { removal: { classId: 'elm', nickname: 'Lia', at: 1 } },
       { classId: 'elm' },
     ],
   },

@@ -14,7 +14,7 @@ import { cutClassTies, endDealings } from './ties';
 export const removeFromClass: Handler<'removeFromClass'> = {
   callers: ADULTS,
   input: v.strictObject({ classId: id, pupilId: id, deleteStranded }),
-  async run({ classId, pupilId, ...input }, { uid }) {
+  async run({ classId, pupilId, ...input }, { uid, clock }) {
     if (input.deleteStranded) await eraseIfStranded(pupilId, classId, uid);
     return db.runTransaction(async (tx) => {
       const [found, schoolClass] = await readAll(tx, pupils.doc(pupilId), classes.doc(classId));
@@ -23,7 +23,10 @@ export const removeFromClass: Handler<'removeFromClass'> = {
       const pupil = permitted(uid, 'leave', pupilId, found);
       if (pupil.classId !== classId) return null;
       await cutClassTies(tx, pupilId);
-      writePupil(tx, pupilId, pupil, { ...pupil, ...NO_CLASS });
+      // A teacher can undo their own removal, but not a parent's.
+      const removal =
+        pupil.teacherId === uid ? { classId, nickname: pupil.nickname, at: clock() } : null;
+      writePupil(tx, pupilId, pupil, { ...pupil, ...NO_CLASS, removal });
       return null;
     });
   },

@@ -85,5 +85,9 @@ function noteChanges(pupilId: string, before: Pupil, after: Pupil): Pupil {
   const parted = (field: 'guardianId' | 'teacherId') => (before[field] && changed(field) ? 1 : 0);
   const { parent, teacher } = before.terms ?? FIRST_TERMS;
   const terms = { parent: parent + parted('guardianId'), teacher: teacher + parted('teacherId') };
-  return nextVersion(pupilId, { ...after, terms });
+  return nextVersion(pupilId, {
+    ...after,
+    terms,
+    ...(after.removal && after.classId && { removal: null }),
+  });
 }

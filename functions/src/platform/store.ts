@@ -18,7 +18,10 @@ export const db = getFirestore(app);
 /** How many documents one batch or transaction of clean-up takes on. */
 export const PAGE_SIZE = 200;
 
-export type Pupil = core.PupilDoc<Timestamp>;
+export interface Pupil extends core.PupilDoc<Timestamp> {
+  /** Set when their teacher takes them out of a class, until they are in one again. */
+  removal?: { classId: string; nickname: string; at: number } | null;
+}
 /** A transaction, or the database itself. */
 export type Reader = Pick<typeof db, 'getAll'>;
 

@@ -11,18 +11,20 @@ import {
 } from '../classes/places';
 import { ADULTS, refuse, type Context, type Handler } from '../platform/call';
 import { digest } from '../platform/digest';
-import { id, requestId, typed } from '../platform/fields';
+import { id, pupilIds, requestId, typed } from '../platform/fields';
 import { db, pupils, readAll, retryOnClash, tombstones } from '../platform/store';
 import { followArrivals } from '../tasks/following';
 import { permitted } from './permission';
 import { createPupil } from './records';
+import { readReturning } from './returning';
 
 export const addPupils: Handler<'addPupils'> = {
   callers: ['teacher'],
   input: v.strictObject({
     requestId,
     classId: id,
-    nicknames: v.pipe(v.array(typed), v.nonEmpty(), v.maxLength(MOST_CLASS_PUPILS)),
+    nicknames: v.pipe(v.array(typed), v.maxLength(MOST_CLASS_PUPILS)),
+    returningIds: v.nullish(pupilIds),
   }),
   async run({ classId, ...input }, context) {
     // Each id follows from its name, so a retry with an edited list adds only the new names.
@@ -30,10 +32,14 @@ export const addPupils: Handler<'addPupils'> = {
       pupilId: digest('listed', classId, input.requestId, nicknameKey(nickname)),
       nickname,
     }));
-    await retryOnClash(() => db.runTransaction((tx) => addListed(tx, classId, listed, context)));
-    const pupilIds = listed.map(({ pupilId }) => pupilId);
-    await followArrivals(classId, pupilIds, context.clock());
-    return { pupilIds };
+    const returningIds = input.returningIds ?? [];
+    const arrivals = [...listed.map(({ pupilId }) => pupilId), ...returningIds];
+    if (arrivals.length === 0) refuse('badInput');
+    await retryOnClash(() =>
+      db.runTransaction((tx) => addListed(tx, classId, listed, returningIds, context)),
+    );
+    await followArrivals(classId, arrivals, context.clock());
+    return { pupilIds: arrivals };
   },
 };
 
@@ -41,6 +47,7 @@ async function addListed(
   tx: Transaction,
   classId: string,
   listed: { pupilId: string; nickname: string }[],
+  returningIds: string[],
   { uid, clock }: Context,
 ): Promise<void> {
   await ownClass(tx, classId, uid);
@@ -52,13 +59,17 @@ async function addListed(
   if (anyLeft || deleted.some(Boolean)) refuse('requestUsed');
 
   const added = listed.filter((_, place) => !known[place]);
-  const nicknames = added.map(({ nickname }) => nickname);
+  const returning = await readReturning(tx, classId, returningIds, clock());
+  const nicknames = [...added, ...returning].map(({ nickname }) => nickname);
   const roster = await rosterOf(classId);
   requireFreeNicknames(roster, nicknames);
-  const seats = pickSeats(roster, added.length);
+  const seats = pickSeats(roster, nicknames.length);
   const avatars = roster.map(({ avatarId }) => avatarId);
   const inClass = { classId, teacherId: uid, joinedAt: clock() };
 
+  for (const { pupilId, pupil, nickname } of returning) {
+    writePupil(tx, pupilId, pupil, { ...pupil, ...inClass, nickname, seat: seats.pop()! });
+  }
   added.forEach(({ pupilId, nickname }, place) => {
     const avatarId = leastUsedAvatar(avatars);
     avatars.push(avatarId);

@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from '../days';
+import { addDays, daysBetween, timeLeft } from '../days';
 import { inZone } from './inZone';
 
 /** The trend as seen at the last of these moments, after a game of one answer at each. */
@@ -65,4 +65,13 @@ test.each([
 ])('%s and %s days is %s', (from, count, to) => {
   expect(addDays(from, count)).toBe(to);
   expect(daysBetween(from, to)).toBe(count);
+});
+
+test.each([
+  [0.1, 1, 'minutes'],
+  [10, 10, 'minutes'],
+  [36 * 60, 36, 'hours'],
+  [14 * 24 * 60 - 1, 14, 'days'],
+])('%d minutes left are told as %d %s', (minutes, count, unit) => {
+  expect(timeLeft(minutes * 60_000)).toEqual({ count, unit });
 });

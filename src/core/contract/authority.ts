@@ -25,7 +25,7 @@ export const AUTHORITY = {
   rename: { parent: 'always', teacher: 'always' },
   setStart: { child: 'always', parent: 'always', teacher: 'always' },
   join: { child: 'withNoClass', parent: 'withNoClass' },
-  move: { parent: 'always' },
+  move: { parent: 'always', teacher: 'always' },
   leave: { parent: 'always', teacher: 'always' },
   addToFamily: { child: 'withNoParent' },
   approveLink: { teacher: 'always' },

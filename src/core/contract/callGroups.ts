@@ -14,6 +14,8 @@ export const CALL_GROUPS = {
   endCode: 'adults',
   deleteClass: 'adults',
   addPupils: 'adults',
+  listRemoved: 'adults',
+  movePupils: 'adults',
   issuePasses: 'adults',
   renamePupil: 'adults',
   setStartSkill: 'adults',
@@ -29,6 +31,7 @@ export const CALL_GROUPS = {
   checkPupils: 'pupils',
   checkSignIn: 'pupils',
   checkGame: 'pupils',
+  nameMyClass: 'pupils',
   repairSummary: 'pupils',
   serverTime: 'pupils',
 

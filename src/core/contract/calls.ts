@@ -48,6 +48,12 @@ export interface JoinInput {
   pupilId?: string | null;
 }
 
+/** A pupil whom the teacher took out of a class in the last 30 days, by the name they had there. */
+export interface RemovedPupil {
+  pupilId: string;
+  nickname: string;
+}
+
 export interface ClassReply {
   classId: string;
   schoolClass: ClassDoc;
@@ -96,9 +102,13 @@ export interface Calls {
 
   joinClass: Call<JoinInput, PupilPass>;
   addPupils: Call<
-    { requestId: string; classId: string; nicknames: string[] },
+    { requestId: string; classId: string; nicknames: string[]; returningIds?: string[] | null },
     { pupilIds: string[] }
   >;
+  /** Those whom `addPupils` can bring back to this class, the latest to leave first. */
+  listRemoved: Call<{ classId: string }, RemovedPupil[]>;
+  /** Into another class of the same teacher. */
+  movePupils: Call<{ pupilIds: string[]; classId: string }>;
   issuePasses: Call<{ pupilIds: string[] } | { classId: string }, { passes: PupilPass[] }>;
   renamePupil: Call<{ pupilId: string; nickname: string }, { nickname: string }>;
   /** Sets where the Daily hop begins, for all of these pupils or for none. */
@@ -113,6 +123,7 @@ export interface Calls {
     { changes: PupilChange[]; now: number }
   >;
   checkSignIn: Call<null, SignInState>;
+  nameMyClass: Call<null, { classId: string; name: string } | null>;
   /** Why the rules denied one of the caller's games. */
   checkGame: Call<{ gameId: string }, 'stored' | 'missing' | 'pupilGone'>;
 

@@ -1,4 +1,4 @@
-export { AddPupilsScreen } from './AddPupilsScreen';
+export { AddPupilsScreen } from './addPupils/AddPupilsScreen';
 export { BoardScreen } from './BoardScreen';
 export { ClassScreen } from './detail/ClassScreen';
 export { TaskEditor } from './taskEditor/TaskEditor';

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@/core';
 import type { SchoolClass } from '@/services/server';
 import { t } from './strings';
 
@@ -6,7 +5,7 @@ export interface ShownCode {
   /** In two halves, which are easier to copy. */
   text: string;
   spoken: string;
-  daysLeft: number;
+  msLeft: number;
 }
 
 /** Null when the code has expired or been ended. */
@@ -18,6 +17,6 @@ export function workingCode(
   return {
     text: `${joinCode.slice(0, 3)} ${joinCode.slice(3)}`,
     spoken: t('code.spoken', { letters: [...joinCode].join(' ') }),
-    daysLeft: Math.max(1, Math.round((codeExpiresAt - now) / DAY_MS)),
+    msLeft: codeExpiresAt - now,
   };
 }

@@ -1,32 +1,28 @@
-import { use, useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { byNickname } from '@/core';
 import { useAdult } from '@/services/accounts';
-import { usePlayers, useUnopenedCount } from '@/services/players';
+import { useUnopenedCount } from '@/services/players';
 import { pollPupils } from '@/services/sync';
 import {
-  Avatar,
   Column,
-  Icon,
   InfoCard,
   measure,
-  palette,
   PillButton,
-  radius,
   RoundButton,
   Row,
   Screen,
   ScreenInUse,
   Shore,
   space,
-  surfaces,
-  Tappable,
   Tiles,
   Txt,
   useViewport,
   words,
 } from '@/ui';
 import { Departures } from './departures/Departures';
+import { AddTile, PlayerTile } from './picker/tiles';
+import { usePickerGroups } from './picker/usePickerGroups';
 import { t } from './strings';
 
 interface Props {
@@ -44,9 +40,11 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
   const { width, wide, low, tablet, largeText } = useViewport();
   const adult = useAdult();
   const unopened = useUnopenedCount();
-  const everyone = byNickname(
-    usePlayers().map((player) => ({ ...player, nickname: player.profile.nickname })),
-  );
+  const { groups, headed } = usePickerGroups();
+  const everyone = groups.flatMap(({ faces }) => faces);
+  const parts = headed ? groups : [{ title: '', faces: byNickname(everyone) }];
+  const scroller = useRef<ScrollView>(null);
+  const tops = useRef<number[]>([]);
   const inUse = use(ScreenInUse);
   useEffect(() => (inUse ? pollPupils() : undefined), [inUse]);
 
@@ -56,11 +54,12 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
     2,
     Math.floor(Math.min(width, 1100) / (dense ? (wide ? 140 : 125) : 190)),
   );
-  const columns = Math.min(fitting, everyone.length + 1);
+  const columns = Math.min(fitting, Math.max(...parts.map(({ faces }) => faces.length)) + 1);
   const avatarSize = dense || low ? 68 : tablet ? 140 : 104;
 
   return (
     <Screen
+      scroller={scroller}
       backdrop={<Shore />}
       header={
         <Row style={styles.bar}>
@@ -89,39 +88,38 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
         </Column>
       )}
       <Departures />
-      <Tiles columns={columns} style={[styles.tiles, { maxWidth: columns * WIDEST_TILE }]}>
-        {everyone.map(({ id, profile, ledger }) => (
-          <Tappable
-            key={id}
-            aria-label={profile.nickname}
-            accessibilityHint={t('picker.holdHint')}
-            delayLongPress={800}
-            onPress={() => onPick(id)}
-            onLongPress={() => onRemove(id)}
-            style={[surfaces.card, styles.tile]}
-          >
-            <Avatar id={profile.avatarId} size={avatarSize} />
-            <Txt
-              look={dense || profile.nickname.length > 10 ? 'strong' : 'name'}
-              center
-              style={styles.name}
-            >
-              {profile.nickname}
+      {headed && dense && groups.length > 1 && (
+        <Row wrap style={styles.jumps}>
+          {groups.map(({ title }, place) => (
+            <PillButton
+              key={title}
+              hue="white"
+              icon="people"
+              label={title}
+              onPress={() => scroller.current?.scrollTo({ y: tops.current[place] })}
+            />
+          ))}
+        </Row>
+      )}
+      {parts.map(({ title, faces }, place) => (
+        <Column
+          key={place}
+          style={[styles.tiles, { maxWidth: columns * WIDEST_TILE }]}
+          onLayout={({ nativeEvent }) => (tops.current[place] = nativeEvent.layout.y)}
+        >
+          {headed && (
+            <Txt role="heading" aria-level={2} look="name">
+              {title}
             </Txt>
-            <Txt look="small" soft>
-              {words(`rank.${ledger.summary.rank}`)}
-            </Txt>
-          </Tappable>
-        ))}
-        <Tappable aria-label={t('picker.add')} onPress={onAdd} style={[styles.tile, styles.add]}>
-          <Column center style={[surfaces.card, styles.plus]}>
-            <Icon name="add" size={28} />
-          </Column>
-          <Txt look="heading" center>
-            {t('picker.add')}
-          </Txt>
-        </Tappable>
-      </Tiles>
+          )}
+          <Tiles columns={columns}>
+            {faces.map((face) => (
+              <PlayerTile key={face.playerId} {...{ face, dense, avatarSize, onPick, onRemove }} />
+            ))}
+            {place === parts.length - 1 && <AddTile onPress={onAdd} />}
+          </Tiles>
+        </Column>
+      ))}
     </Screen>
   );
 }
@@ -131,23 +129,5 @@ const styles = StyleSheet.create({
   bar: { justifyContent: 'flex-end' },
   unopened: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
   tiles: { width: '100%', alignSelf: 'center', paddingTop: space.sm },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
-    userSelect: 'none',
-  },
-  name: { alignSelf: 'stretch', marginTop: space.xs },
-  add: {
-    justifyContent: 'center',
-    gap: space.sm,
-    minHeight: 140,
-    borderRadius: radius.lg,
-    borderWidth: 3,
-    borderStyle: 'dashed',
-    borderColor: palette.sandEdge,
-    backgroundColor: palette.page,
-  },
-  plus: { padding: space.gap, borderRadius: radius.round },
+  jumps: { justifyContent: 'center' },
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { may } from '@/core';
-import { deletePupil, useAdult } from '@/services/accounts';
-import { Failure } from '@/services/errors';
+import { deletePupil, takeOffDevice, useAdult } from '@/services/accounts';
 import { DAYS_KEPT, players, type Player } from '@/services/players';
 import { reachAsPupil, useLive, type Pupil } from '@/services/server';
 import { sync, waitingGames } from '@/services/sync';
@@ -107,12 +106,7 @@ function TakeOff({ player, pupil }: { player: Player; pupil?: Pupil | null }): R
   const refused = player.ledger.refused.length;
 
   async function takeOff(): Promise<void> {
-    players.endRound(player.id, 'abandoned');
-    await sync.run();
-    const synced = players.find(player.id);
-    if (synced && waitingGames(synced) > 0)
-      throw new Failure(sync.signedOut.getState()[player.id] ? 'signedOut' : 'offline');
-    await sync.forget(player.id);
+    await takeOffDevice([player.id]);
     showToast(t('remove.takenOff', { name }));
   }
 

@@ -36,11 +36,9 @@ export function JoinScreen({
       withCode
       starting={player}
       onBack={onBack}
-      onSubmit={async (identity, { code, requestId }) =>
+      onSubmit={async (identity, { code }) =>
         onReady(
-          await (player
-            ? joinWithProfile(player, identity, code)
-            : joinAsNewPupil(identity, code, requestId)),
+          await (player ? joinWithProfile(player, identity, code) : joinAsNewPupil(identity, code)),
         )
       }
     />

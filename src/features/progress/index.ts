@@ -1,7 +1,7 @@
 export { MeTab } from './me/MeTab';
 export { HelpCard } from './recall/HelpCard';
 export { FactsKnown, KnownCard } from './recall/KnownCard';
-export { StartingPointRows } from './recall/StartingPoint';
+export { StartingPointRows, StartSkillPicker } from './recall/StartingPoint';
 export { lastActiveText } from './report/lastActive';
 export { PupilMenu } from './report/PupilMenu';
 export { ReportScreen } from './report/ReportScreen';

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { Calls, JoinInput, PupilPass } from '@/core';
 import { Failure, reasonOf } from '../errors';
 import { players } from '../players/devicePlayers';
@@ -7,8 +8,12 @@ import { randomId } from '../random';
 import type { Server } from '../server/server';
 import { reachServer } from '../server/setup';
 import type { LinkRequest } from '../server/types';
+import { storage } from '../storage/deviceStorage';
+import { textOrNull } from '../storage/fields';
+import { storedValue } from '../storage/storedValue';
 import { sync } from '../sync/deviceSync';
 import { callAsAdult } from './adult';
+import { fetchClass } from './classesHere';
 
 // The ways in which a pupil on the server comes to have a profile on this device.
 
@@ -16,25 +21,48 @@ export function needRoomFor(newcomers: number): void {
   if (players.getState().length + newcomers > MOST_PLAYERS) throw new Failure('deviceFull');
 }
 
-async function join(call: Server['callSignedOut'], input: JoinInput): Promise<PupilPass> {
+/** `keep` stores a request's id before it is sent, so that a later try finds the same pupil. */
+async function join(
+  call: Server['callSignedOut'],
+  input: JoinInput,
+  keep?: (requestId: string) => void,
+): Promise<PupilPass> {
+  function send(requestId: string): Promise<PupilPass> {
+    keep?.(requestId);
+    return call('joinClass', { ...input, requestId });
+  }
   try {
-    return await call('joinClass', input);
+    return await send(input.requestId);
   } catch (error) {
     if (reasonOf(error) !== 'requestUsed') throw error;
-    return call('joinClass', { ...input, requestId: randomId() });
+    return send(randomId());
   }
 }
 
-/** Keep `requestId` for as long as the form is open, so that a retry makes no second pupil. */
-export async function joinAsNewPupil(
-  identity: Identity,
-  code: string,
-  requestId: string,
-): Promise<string> {
+/** The join that has had no reply. It outlasts the form and the app, as the pupil it made does. */
+const openJoin = storedValue(storage, 'joining', v.object({ requestId: textOrNull }), {
+  requestId: null,
+});
+
+/** Whose join is on its way. Another child must not take its request over. */
+let joining: string | null = null;
+
+export async function joinAsNewPupil(identity: Identity, code: string): Promise<string> {
   needRoomFor(1);
-  return sync.redeem(
-    await join((await reachServer()).callSignedOut, { ...identity, code, requestId }),
-  );
+  const [server] = await Promise.all([reachServer(), openJoin.load()]);
+  const isFree = joining === null || joining === identity.nickname;
+  const requestId = (isFree && openJoin.getState().requestId) || randomId();
+  joining = identity.nickname;
+  try {
+    const pass = await join(server.callSignedOut, { ...identity, code, requestId }, (sent) =>
+      openJoin.change({ requestId: sent }),
+    );
+    const playerId = await sync.redeem(pass);
+    openJoin.change({ requestId: null });
+    return playerId;
+  } finally {
+    joining = null;
+  }
 }
 
 /** A profile on this device joins a class, and takes its history along. */
@@ -46,7 +74,9 @@ export async function joinWithProfile(
   const { enrolment, requestId } = player.profile;
   const server = await reachServer();
   const call = enrolment ? server.asPupil(enrolment.pupilId).call : server.callSignedOut;
-  const pass = await join(call, { ...identity, code, requestId });
+  const pass = await join(call, { ...identity, code, requestId }, (sent) =>
+    players.changeProfile(player.id, { requestId: sent }),
+  );
   players.choose(player.id, { avatarId: identity.avatarId });
   return sync.redeem(pass, player.id);
 }
@@ -87,6 +117,9 @@ export async function addToDevice(
     await sync.redeem(pass);
     onProgress?.(index + 1, passes.length);
   }
+  const pupilOfClass = new Map(passes.map(({ classId, pupilId }) => [classId, pupilId]));
+  for (const [classId, pupilId] of pupilOfClass)
+    if (classId) await fetchClass(pupilId, classId, 'classId' in whom);
 }
 
 /** A format 1 request names a device-only profile, which becomes the class pupil once approved. */

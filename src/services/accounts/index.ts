@@ -1,5 +1,6 @@
 export * from './account';
 export * from './adult';
+export * from './classesHere';
 export * from './enrol';
 export * from './lock';
 export * from './pin';

@@ -52,6 +52,10 @@ export function removeFromClass(
   return callAndFollow('removeFromClass', { classId, pupilId, deleteStranded });
 }
 
+export function movePupils(pupilIds: string[], classId: string): Promise<null> {
+  return callAndFollow('movePupils', { pupilIds, classId });
+}
+
 export function deleteClass(classId: string, deleteStranded = false): Promise<null> {
   return callAndFollow('deleteClass', { classId, deleteStranded });
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { reasonOf, type FailureReason } from '../errors';
+import { PATIENCE_MS } from './firstValue';
 import { useOnline } from './online';
 import { watchWhenReady } from './setup';
 import type { Watch } from './types';
@@ -10,9 +11,6 @@ export interface Live<Value> {
   failure: FailureReason | null;
   retry: () => void;
 }
-
-// A listener on a dead network says nothing at all, so this much silence counts as being offline.
-const PATIENCE_MS = 12_000;
 
 /** Server data that stays current. It starts afresh when `key` changes, and rests while it is null. */
 export function useLive<Value>(key: string | null, open: () => Promise<Watch<Value>>): Live<Value> {

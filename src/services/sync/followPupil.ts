@@ -4,9 +4,10 @@ import { Failure } from '../errors';
 import { noteClassTasks } from '../players/classTasks';
 import { players } from '../players/devicePlayers';
 import type { Enrolment } from '../players/profile';
+import { firstValue } from '../server/firstValue';
 import type { PupilServer } from '../server/pupilServer';
 import { reachAsPupil, watchWhenReady } from '../server/setup';
-import type { Pupil, Watch } from '../server/types';
+import type { ClassTask, Pupil, Watch } from '../server/types';
 import { watchBoth } from '../server/watchBoth';
 import { sync } from './deviceSync';
 import { noteFacts } from './enrolments';
@@ -44,14 +45,9 @@ export function followPupil(
     ),
   ];
   if (classId) {
-    // Together, or a task that was done on another device would show as missed at first.
     const followTasks = (pastCount: number) =>
       follow(
-        (loaded) =>
-          watchBoth(
-            loaded.watchTasks(classId, pastCount),
-            loaded.watchTaskProgress(classId, pastCount),
-          ),
+        (loaded) => watchWork(loaded, classId, pastCount),
         ([tasks, progress]) => {
           noteTaskProgress(playerId, progress);
           noteClassTasks(classId, tasks, pastCount);
@@ -70,12 +66,26 @@ export function followPupil(
   return () => stops.forEach((stop) => stop());
 }
 
+/** Copies a pupil's tasks to the device once, without their profile being opened. */
+export async function fetchTasks(pupilId: string, classId: string): Promise<ClassTask[]> {
+  const server = await reachAsPupil(pupilId);
+  const [tasks, progress] = await firstValue(watchWork(server, classId, FIRST_PAST_TASKS));
+  const player = players.findPupil(pupilId);
+  if (player) noteTaskProgress(player.id, progress);
+  noteClassTasks(classId, tasks, FIRST_PAST_TASKS);
+  return tasks;
+}
+
+// Together, or a task that was done on another device would show as missed at first.
+const watchWork = (server: PupilServer, classId: string, pastCount: number) =>
+  watchBoth(server.watchTasks(classId, pastCount), server.watchTaskProgress(classId, pastCount));
+
 function notePupil(playerId: string, pupil: Pupil): void {
   const version = pupil.pastVersions?.length ?? 0;
   noteFacts(players, playerId, { ...pupil, pupilId: pupil.id, version });
 }
 
-function noteTaskProgress(playerId: string, progress: TaskProgressDoc[]): void {
+export function noteTaskProgress(playerId: string, progress: TaskProgressDoc[]): void {
   const results = progress.flatMap(
     ({ taskId, finishedAt, score, outOf }): [string, TaskResult][] =>
       finishedAt === null || score === null || outOf === null

@@ -23,7 +23,20 @@ interface Props {
  * Open while mounted. iOS can't present a modal while another is leaving, so a flow of several
  * steps keeps one Dialog mounted and changes what is in it.
  */
-export function Dialog({ title, named, onClose, footer, children }: Props): ReactNode {
+export function Dialog(props: Props): ReactNode {
+  return (
+    <DialogFrame title={props.title} onClose={props.onClose}>
+      <DialogPage {...props} />
+    </DialogFrame>
+  );
+}
+
+/** A dialog's sheet alone, for a flow whose steps each draw a `DialogPage`. */
+export function DialogFrame({
+  title,
+  onClose,
+  children,
+}: Omit<Props, 'named' | 'footer'>): ReactNode {
   const insets = useSafeAreaInsets();
   useSystemBack(onClose);
   if (!use(ScreenInUse)) return null;
@@ -43,24 +56,32 @@ export function Dialog({ title, named, onClose, footer, children }: Props): Reac
             { marginTop: insets.top + space.gap, marginBottom: insets.bottom + space.gap },
           ]}
         >
-          <Row style={styles.head}>
-            <Txt role="heading" look={named ? 'name' : 'title'} grow>
-              {title}
-            </Txt>
-            <RoundButton icon="close" label={words('close')} onPress={onClose} />
-          </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.body}>{footer}</View>}
+          {children}
         </View>
       </KeyboardAvoidingView>
       <TapShield />
     </Modal>
+  );
+}
+
+export function DialogPage({ title, named, onClose, footer, children }: Props): ReactNode {
+  return (
+    <>
+      <Row style={styles.head}>
+        <Txt role="heading" look={named ? 'name' : 'title'} grow>
+          {title}
+        </Txt>
+        <RoundButton icon="close" label={words('close')} onPress={onClose} />
+      </Row>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.body}>{footer}</View>}
+    </>
   );
 }
 

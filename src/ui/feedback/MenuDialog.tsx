@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Icon, type IconName } from '../art';
 import { MenuRow } from '../controls/rows';
-import { Dialog } from './Dialog';
+import { DialogFrame, DialogPage } from './Dialog';
 
 export interface MenuItem {
   icon: IconName;
@@ -9,6 +9,8 @@ export interface MenuItem {
   grave?: boolean;
   /** The item either opens a step in the same dialog, or closes the dialog and acts. */
   step?: ReactNode;
+  /** A step that is a `DialogPage`, with a title and footer of its own. */
+  page?: ReactNode;
   act?: () => void;
 }
 
@@ -31,17 +33,21 @@ export function MenuDialog({ title, items, onClose }: Props): ReactNode {
   }
 
   return (
-    <Dialog named title={title} onClose={onClose}>
-      {open?.step ??
-        offered.map((item) => (
-          <MenuRow
-            key={item.label}
-            hue={item.grave ? 'coral' : 'white'}
-            lead={<Icon name={item.icon} size={22} />}
-            label={item.label}
-            onPress={() => choose(item)}
-          />
-        ))}
-    </Dialog>
+    <DialogFrame title={title} onClose={onClose}>
+      {open?.page ?? (
+        <DialogPage named title={title} onClose={onClose}>
+          {open?.step ??
+            offered.map((item) => (
+              <MenuRow
+                key={item.label}
+                hue={item.grave ? 'coral' : 'white'}
+                lead={<Icon name={item.icon} size={22} />}
+                label={item.label}
+                onPress={() => choose(item)}
+              />
+            ))}
+        </DialogPage>
+      )}
+    </DialogFrame>
   );
 }

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { timeLeft } from '@/core';
 import { callAsAdult } from '@/services/accounts';
 import type { SchoolClass } from '@/services/server';
-import { Card, Column, PillButton, Problem, Row, showToast, Txt, useAction, useNow } from '@/ui';
+import { Card, Column, Dialog, PillButton, Problem, Row, Txt, useAction, useNow } from '@/ui';
 import { workingCode } from '../joinCode';
+import { CodeQuestion } from '../menu/CodeQuestion';
+import { t as menuText } from '../menu/strings';
 import { t } from '../strings';
 
 export function CodeCard({
@@ -12,13 +15,18 @@ export function CodeCard({
   schoolClass: SchoolClass;
   onBoard: () => void;
 }): ReactNode {
+  const classId = schoolClass.id;
+  // The question is about one code, so it goes when that is replaced, even if the reply is lost.
+  const [questioned, setQuestioned] = useState<string | null>(null);
+  const close = (): void => setQuestioned(null);
   const renewing = useAction();
-  const code = workingCode(schoolClass, useNow(60_000));
+  const code = workingCode(schoolClass, useNow(15_000));
+  const left = code && timeLeft(code.msLeft);
   const lapsed = t(schoolClass.joinCode ? 'code.expired' : 'code.ended');
 
-  async function renew(): Promise<void> {
-    await callAsAdult('renewCode', { classId: schoolClass.id });
-    if (code) showToast(t('code.renewed'), 'news');
+  function renew(): void {
+    if (code) setQuestioned(code.text);
+    else renewing.run(() => callAsAdult('renewCode', { classId }));
   }
 
   return (
@@ -40,19 +48,25 @@ export function CodeCard({
           </Txt>
         )}
         <Txt look="small" soft={code !== null} center>
-          {code ? t('code.worksFor', { count: code.daysLeft }) : lapsed}
+          {left ? menuText(`code.${left.unit}`, { count: left.count }) : lapsed}
         </Txt>
       </Column>
-      <Problem text={renewing.problem} />
+      <Problem text={code ? null : renewing.problem} />
       <Row wrap center>
         {code && <PillButton icon="expand" label={t('code.show')} onPress={onBoard} />}
-        <PillButton
-          icon="refresh"
-          label={t('code.renew')}
-          busy={renewing.busy}
-          onPress={() => renewing.run(renew)}
-        />
+        <PillButton icon="refresh" label={t('code.renew')} busy={renewing.busy} onPress={renew} />
       </Row>
+      {code?.text === questioned && (
+        <Dialog title={menuText('code.renewTitle')} onClose={close}>
+          <CodeQuestion
+            call="renewCode"
+            classId={classId}
+            detail={menuText('code.renewDetail', { code: questioned })}
+            label={menuText('code.renew')}
+            onClose={close}
+          />
+        </Dialog>
+      )}
     </Card>
   );
 }

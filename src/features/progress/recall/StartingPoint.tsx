@@ -97,6 +97,21 @@ function Chooser({
       <Txt look="small" soft>
         {t('start.detail', { name })}
       </Txt>
+      <StartSkillPicker value={chosen.id} onChange={(id) => setChosen(skillById(id))} />
+    </Dialog>
+  );
+}
+
+export function StartSkillPicker({
+  value,
+  onChange,
+}: {
+  value: SkillId;
+  onChange: (skill: SkillId) => void;
+}): ReactNode {
+  const chosen = skillById(value);
+  return (
+    <>
       <Tiles columns={3} gap="sm" role="radiogroup" aria-label={words('levelHeading')}>
         {LEVELS.map((level) => (
           <Choice
@@ -104,7 +119,7 @@ function Chooser({
             label={`${words('level', { level })}, ${stretchName(level)}`}
             hue={STRETCH_LOOKS[level].hue}
             chosen={level === chosen.level}
-            onChoose={() => setChosen(skillsAt(level)[0]!)}
+            onChoose={() => onChange(skillsAt(level)[0]!.id)}
           >
             <Txt look="strong" center>
               {words('level', { level })}
@@ -119,7 +134,7 @@ function Chooser({
               key={skill.id}
               label={skill.name}
               chosen={skill === chosen}
-              onChoose={() => setChosen(skill)}
+              onChoose={() => onChange(skill.id)}
               style={styles.skill}
             >
               <Txt look="strong" grow>
@@ -132,7 +147,7 @@ function Chooser({
           ))}
         </Column>
       </Section>
-    </Dialog>
+    </>
   );
 }
 

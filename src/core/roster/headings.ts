@@ -1,0 +1,36 @@
+/** `full` and `reversed` hold a whole name. A `reversed` one is known to start with the surname. */
+export type ColumnKind = 'preferred' | 'given' | 'family' | 'full' | 'reversed';
+
+export type Columns = Partial<Record<ColumnKind, number>>;
+
+const CHILD = '(?:pupil|student|child(?:ren)?|learner)s?';
+const GIVEN =
+  '(?:(?:first|1st|fore|given|christian)(?:names?)?|fname|prenoms?|vorname|imie|enwcyntaf)';
+const FAMILY = '(?:(?:last|sur|family|second|l)names?|last|nachname|apellidos?|nazwisko|cyfenw)';
+const PREFERRED = '(?:pref+er+ed|pref|chosen|usual)';
+
+// Each is the whole heading, so "Parent's first name" and "Class name" are none of them.
+const HEADINGS = Object.entries({
+  preferred: `${PREFERRED}(?:name|${GIVEN})?|nicknames?|knownas(?:name)?|goesby|rufname`,
+  given: GIVEN,
+  family: `${PREFERRED}?${FAMILY}`,
+  full: `(?:full|display)?names?(?:of${CHILD})?|${CHILD}|${GIVEN}(?:and)?${FAMILY}|nom|nombre|enw`,
+  reversed: `(?:(?:full)?name)?${FAMILY}(?:and)?${GIVEN}`,
+}).map(([kind, words]) => ({
+  kind: kind as ColumnKind,
+  pattern: new RegExp(`^(?:${CHILD})?(?:legal)?(?:${words})(?:legal|required)?$`),
+}));
+
+/** Where a row of headings says that the names are. Null for any other row. */
+export function readHeadings(cells: readonly string[]): Columns | null {
+  const columns: Columns = {};
+  cells.forEach((cell, place) => {
+    const bare = cell
+      .normalize('NFD')
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]/gu, '');
+    const heading = HEADINGS.find(({ pattern }) => pattern.test(bare));
+    if (heading) columns[heading.kind] ??= place;
+  });
+  return Object.keys(columns).length > 0 ? columns : null;
+}

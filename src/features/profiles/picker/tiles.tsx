@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Column, Icon, palette, radius, space, surfaces, Tappable, Txt } from '@/ui';
+import { t } from '../strings';
+import type { Face } from './groups';
+
+interface Props {
+  face: Face;
+  dense: boolean;
+  avatarSize: number;
+  onPick: (playerId: string) => void;
+  onRemove: (playerId: string) => void;
+}
+
+export function PlayerTile({ face, dense, avatarSize, onPick, onRemove }: Props): ReactNode {
+  const { playerId, avatarId, nickname, note } = face;
+  return (
+    <Tappable
+      aria-label={note ? `${nickname}, ${note}` : nickname}
+      accessibilityHint={t('picker.holdHint')}
+      delayLongPress={800}
+      onPress={() => onPick(playerId)}
+      onLongPress={() => onRemove(playerId)}
+      style={[surfaces.card, styles.tile]}
+    >
+      <Avatar id={avatarId} size={avatarSize} />
+      <Txt look={dense || nickname.length > 10 ? 'strong' : 'name'} center style={styles.name}>
+        {nickname}
+      </Txt>
+      {note && (
+        <Txt look="small" soft center numberOfLines={2}>
+          {note}
+        </Txt>
+      )}
+    </Tappable>
+  );
+}
+
+export function AddTile({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <Tappable aria-label={t('picker.add')} onPress={onPress} style={[styles.tile, styles.add]}>
+      <Column center style={[surfaces.card, styles.plus]}>
+        <Icon name="add" size={28} />
+      </Column>
+      <Txt look="heading" center>
+        {t('picker.add')}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+    userSelect: 'none',
+  },
+  name: { alignSelf: 'stretch', marginTop: space.xs },
+  add: {
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: 140,
+    borderRadius: radius.lg,
+    borderWidth: 3,
+    borderStyle: 'dashed',
+    borderColor: palette.sandEdge,
+    backgroundColor: palette.page,
+  },
+  plus: { padding: space.gap, borderRadius: radius.round },
+});
