@@ -13,7 +13,7 @@ export type Help =
   | { kind: 'done' };
 
 const MOST_FACTS_NAMED = 3;
-const MISSES_WORTH_HELP = 3;
+export const MISSES_WORTH_HELP = 3;
 
 export function helpWith(recall: Recall, startSkill: SkillId | null): Help {
   const current = currentSkill(recall, startSkill);
@@ -44,7 +44,7 @@ export function helpWith(recall: Recall, startSkill: SkillId | null): Help {
 }
 
 /** Right all of its last day, but worked out and not recalled. */
-function isSlow(recall: Recall, fact: Question): boolean {
+export function isSlow(recall: Recall, fact: Question): boolean {
   const history = historyOf(recall, fact);
   const last = history.visits.at(-1);
   return !!last && stateOf(history) === 'growing' && !wasQuick(last) && !wasMissed(last);

@@ -1,0 +1,3 @@
+export * from './classFacts';
+export * from './classNeeds';
+export type { Concern } from './concerns';
