@@ -50,7 +50,7 @@ test('every grown-ups’ screen meets the guard, however it is reached', async (
   await page.evaluate(() => history.back());
   await expect(heading(page, 'Leave without saving?')).toBeVisible();
   await expect(page).toHaveURL(/page=add-pupils/);
-  await tap(page, 'Discard', 'Worksheets', 'Generate booklet');
+  await tap(page, 'Discard', 'Print', 'Worksheets', 'Generate booklet');
   await expect(page).toHaveURL(/bookletId=/);
   const ids = {
     bookletId: idIn(page, 'bookletId'),

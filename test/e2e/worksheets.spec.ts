@@ -4,15 +4,13 @@ import { chooseTopic, makeProfile } from './support/playing';
 
 const preview = (page) => page.frameLocator('iframe[title="Booklet preview"]');
 
-test.beforeEach(async ({ page, context }) => {
+test('acceptance 11: a booklet has 10 sheets of 20 questions and its key, offline', async ({
+  page,
+  context,
+}) => {
   await makeProfile(page);
   await context.setOffline(true);
   await tap(page, 'Settings', /^For grown-ups/, ...'1985', /^Worksheets/);
-});
-
-test('acceptance 11: a booklet has 10 sheets of 20 questions and its key, offline', async ({
-  page,
-}) => {
   await chooseTopic(page, 'Multiply', 4);
   await toggle(page, /^Answer key/).click();
   await tap(page, 'Generate booklet');
@@ -34,7 +32,11 @@ test('acceptance 11: a booklet has 10 sheets of 20 questions and its key, offlin
   await expect.poll(() => preview(page).locator('li').allTextContents()).toEqual(printed);
 });
 
-test('Print prints the booklet alone, and a failure keeps the preview', async ({ page }) => {
+test('with no profile, Print prints the booklet alone, and a failure keeps the preview', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await tap(page, 'Worksheets', ...'1985');
   const title = "Łucja's <b>sums</b> & more";
   await field(page, 'Title').fill('x'.repeat(61));
   await sees(page, 'Use 60 characters at most.');
@@ -67,4 +69,10 @@ test('Print prints the booklet alone, and a failure keeps the preview', async ({
   await expect(button(page, 'Print')).toBeVisible();
   await expect(preview(page).locator('h1').first()).toHaveText(title);
   await look(page, 'booklet-print-failed');
+
+  const [mark] = (await preview(page).locator('header').first().textContent()).match(/[A-Z]\d{3}/);
+  await tap(page, 'Back');
+  await expect(button(page, /^Łucja/)).toContainText(mark);
+  await tap(page, 'Back');
+  await expect(button(page, 'Practise at home')).toBeVisible();
 });

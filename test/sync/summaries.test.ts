@@ -19,3 +19,18 @@ test('a format 1 summary empties no device’s record, and a report first sees i
 
   expect(await seen(school.teacher.recordsOf(lia.pupilId).watchSummary)).toEqual(whole);
 });
+
+test('a class’s summaries come at once, with a damaged one marked until it is rebuilt', async () => {
+  const [lia, ben] = [await newPupil(), await newPupil()];
+  lia.play(lia.id, '11100');
+  await lia.drain();
+  await adminDb.doc(`summaries/${lia.pupilId}`).update({ recall: 'damaged' });
+
+  const told = [];
+  const mended = await seen(school.teacher.watchSummaries([lia.pupilId, ben.pupilId]), (all) => {
+    told.push([lia, ben].map(({ pupilId }) => all.get(pupilId).partial));
+    return !all.get(lia.pupilId).partial;
+  });
+  expect(told[0]).toEqual([true, undefined]);
+  expect(trickyFacts(mended.get(lia.pupilId).recall)).toHaveLength(2);
+});

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { DAY_MS } from '@/core';
 import { players } from '@/services/players';
@@ -142,6 +143,12 @@ describe('a booklet', () => {
     expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
     expect(await new File(uri).text()).toBe(previewed());
     expect(previewed().split(`base64,${btoa('glyphs')})`)).toHaveLength(4);
+  });
+
+  test('has a blank back to each page on iOS, which prints on both sides', async () => {
+    await tap('Print');
+    const printed = await new File(print.mock.lastCall[0].uri).text();
+    expect(printed.match(/class="page"/g)).toHaveLength(Platform.OS === 'ios' ? 19 : 10);
   });
 
   test('says nothing when iOS’s print sheet is cancelled', async () => {

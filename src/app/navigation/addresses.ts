@@ -50,8 +50,11 @@ export const GROWN_UP_ADDRESSES = {
     under: 'AdultHome',
   },
   Report: { page: 'report', params: { pupilId: id }, under: 'AdultHome' },
+  PaperReport: { page: 'paper-report', params: { pupilId: id }, under: 'Report' },
   Class: { page: 'class', params: schoolClass, under: 'AdultHome' },
   Board: { page: 'class-code', params: schoolClass, under: 'Class' },
+  ClassReports: { page: 'class-reports', params: schoolClass, under: 'Class' },
+  Letters: { page: 'letters', params: { ...schoolClass, pupilId: maybeId }, under: 'Class' },
   AddPupils: { page: 'add-pupils', params: schoolClass, under: 'Class' },
   /** `taskId` is the task to edit. The rest fill in a new one. */
   TaskEditor: {

@@ -3,7 +3,10 @@ import type { AdultHomeProps } from '@/features/account';
 import {
   AddPupilsScreen,
   BoardScreen,
+  ClassReportsScreen,
   ClassScreen,
+  LettersScreen,
+  PaperReportScreen,
   TaskEditor,
   TeacherHome,
 } from '@/features/classroom';
@@ -11,7 +14,12 @@ import { AddChildScreen, JoinChildScreen, ParentHome, type Joiner } from '@/feat
 import { RemoveProfileScreen } from '@/features/profiles';
 import { ReportScreen } from '@/features/progress';
 import { GrownUpSettings } from '@/features/settings';
-import { findBooklet, PreviewScreen, WorksheetsScreen } from '@/features/worksheets';
+import {
+  findBooklet,
+  makeTailoredBooklet,
+  PreviewScreen,
+  WorksheetsScreen,
+} from '@/features/worksheets';
 import { players } from '@/services/players';
 import type { Adult, ClassTask } from '@/services/server';
 import type { GROWN_UP_ADDRESSES } from './addresses';
@@ -71,11 +79,10 @@ export const adultRoutes = {
     return booklet ? <PreviewScreen booklet={booklet} onBack={backFrom(navigation)} /> : <Gone />;
   }),
 
-  AdultHome: forAdult<'AdultHome'>(({ navigation, adult, inFront }) =>
+  AdultHome: forAdult<'AdultHome'>(({ navigation, adult }) =>
     adult.role === 'teacher' ? (
       <TeacherHome
         {...homeProps(navigation, adult)}
-        inFront={inFront}
         onClass={(classId) => navigation.isFocused() && navigation.navigate('Class', { classId })}
         onFamily={() => navigation.navigate('Family')}
       />
@@ -109,8 +116,16 @@ export const adultRoutes = {
     <ReportScreen
       {...route.params}
       onJoinClass={() => navigation.navigate('JoinChild', route.params)}
+      onPaperReport={() => navigation.navigate('PaperReport', route.params)}
+      onLetter={(classId) => navigation.navigate('Letters', { ...route.params, classId })}
+      onBooklet={(pupil) =>
+        navigation.navigate('Preview', { bookletId: makeTailoredBooklet([pupil]) })
+      }
       onBack={backFrom(navigation)}
     />
+  )),
+  PaperReport: forAdult<'PaperReport'>(({ navigation, route }) => (
+    <PaperReportScreen {...route.params} onBack={backFrom(navigation)} />
   )),
 
   Class: forAdult<'Class'>(({ navigation, route: { params } }) => (
@@ -119,8 +134,26 @@ export const adultRoutes = {
       onBoard={() => navigation.navigate('Board', params)}
       onAddPupils={() => navigation.navigate('AddPupils', params)}
       onWorksheets={() => navigation.navigate('Worksheets')}
+      onPaperReports={() => navigation.navigate('ClassReports', params)}
+      onLetters={() => navigation.navigate('Letters', params)}
+      onBooklet={(bookletId) => navigation.navigate('Preview', { bookletId })}
+      onGroupTask={(skillId, pupilIds) =>
+        navigation.navigate('TaskEditor', { ...params, skillId, pupilIds: pupilIds.join(',') })
+      }
+      onSetAgain={(task) => navigation.navigate('TaskEditor', { ...params, copyId: task.id })}
       onTask={(task) => navigation.navigate('TaskEditor', { ...params, taskId: task?.id })}
       onReport={(pupilId) => navigation.navigate('Report', { pupilId })}
+      onBack={backFrom(navigation)}
+    />
+  )),
+  ClassReports: forAdult<'ClassReports'>(({ navigation, route }) => (
+    <ClassReportsScreen {...route.params} onBack={backFrom(navigation)} />
+  )),
+  Letters: forAdult<'Letters'>(({ navigation, adult, route: { params } }) => (
+    <LettersScreen
+      {...params}
+      teacher={adult.displayName}
+      onBoard={() => navigation.navigate('Board', { classId: params.classId })}
       onBack={backFrom(navigation)}
     />
   )),

@@ -35,6 +35,7 @@ export const pupilRoutes = {
       onPupil={() => navigation.navigate('Join', {})}
       onAdult={() => startAt(navigation, { name: 'AdultHome' })}
       onPractise={() => navigation.navigate('NewPlayer')}
+      onWorksheets={() => navigation.navigate('Worksheets')}
       onSettings={() => navigation.navigate('Settings', {})}
       onBack={countProfiles() > 0 ? () => leave(navigation) : undefined}
     />

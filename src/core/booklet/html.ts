@@ -1,12 +1,12 @@
 import { partText, questionParts, type Question } from '../arithmetic';
-import { shownOperation, topicLabel, topicOf } from '../topic';
-import { artDefinitions, EMBLEM_PICTURE, FROG_PICTURE, trailPicture } from './art';
+import { EMBLEM_PICTURE, trailPicture } from '../paper/art';
+import { escapeText, page, paperDocument, type PaperOptions } from '../paper/document';
+import { shownOperation, topicOf } from '../topic';
+import { bookletLabel, bookletMark } from './naming';
 import { dealSheets, KEY_PAGE_COUNT, SHEET_COUNT, type Booklet, type Sheet } from './sheets';
-import { fontStyles, STYLES, type BookletFonts } from './styles';
+import { BOOKLET_STYLES } from './styles';
 import { MOST_BOOKLET_TITLE, readBookletTitle } from './title';
 
-/** A phone lays the preview out this wide and zooms out, as Android sets no text below 8 px. */
-const PHONE_LAYOUT_WIDTH = 720;
 const ANSWER_BOX = '<i></i>';
 const DIGIT_WIDE_SPACE = '\u2007';
 
@@ -21,15 +21,16 @@ interface Layout {
  * The whole booklet as one document with no script or link, for the printer and for the preview.
  * Throws a RangeError for a bad title, topic or seed.
  */
-export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } = {}): string {
+export function bookletHtml(booklet: Booklet, options: PaperOptions = {}): string {
   const reading = readBookletTitle(booklet.title);
   if (!reading.ok) throw new RangeError(`The title must be 1 to ${MOST_BOOKLET_TITLE} characters.`);
   const title = escapeText(reading.value);
   const sheets = dealSheets(booklet);
 
   const topic = topicOf(booklet);
+  const about = `${bookletLabel(booklet)} · ${bookletMark(booklet)}`;
   const layout = {
-    heading: `${EMBLEM_PICTURE}<div><h1 dir="auto">${title}</h1> <p>${topicLabel(topic)}</p></div>`,
+    heading: `${EMBLEM_PICTURE}<div><h1 dir="auto">${title}</h1> <p>${about}</p></div>`,
     write: questionWriter(sheets),
   };
   // The youngest pupils have the shortest questions, and get the largest figures.
@@ -39,19 +40,11 @@ export function bookletHtml(booklet: Booklet, options: { fonts?: BookletFonts } 
     ...(booklet.withAnswers ? keyPages(layout, sheets) : []),
   ];
 
-  return `<!DOCTYPE html>
-<html lang="en">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=${PHONE_LAYOUT_WIDTH}">
-<title>${title}</title>
-<style>${options.fonts ? fontStyles(options.fonts) : ''}${STYLES}</style>
-</head>
-<body style="--title: ${titleSize(reading.value)}rem; --figures: ${figureSize}rem">
-${artDefinitions(shownOperation(topic))}
-<main>${pages.join('\n')}</main>
-</body>
-</html>`;
+  const sizes = `body { --title: ${titleSize(reading.value)}rem; --figures: ${figureSize}rem }`;
+  return paperDocument(
+    { title: reading.value, styles: sizes + BOOKLET_STYLES, emblem: shownOperation(topic), pages },
+    options,
+  );
 }
 
 function worksheetPage({ heading, write }: Layout, { number, questions }: Sheet): string {
@@ -89,11 +82,6 @@ function sheetKey({ write }: Layout, { number, questions }: Sheet): string {
   return `<div><h2>Sheet ${number}</h2> <ol>${items.join('\n')}</ol></div>`;
 }
 
-function page(name: string, content: string, trail = ''): string {
-  return `<section class="page" aria-label="${name}">${content}
-<footer><p class="brand">${FROG_PICTURE}Tallyhop</p>${trail} <p>${name}</p></footer></section>`;
-}
-
 /**
  * Pads each operand to the booklet's longest, so that the signs line up. Plain text in place of
  * a box per figure keeps the preview quick to lay out.
@@ -115,8 +103,4 @@ function questionWriter(sheets: Sheet[]): Layout['write'] {
 function titleSize(title: string): number {
   const { length } = [...title];
   return length <= 26 ? 0.8 : length <= 40 ? 0.6 : 0.5;
-}
-
-function escapeText(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
 }

@@ -1,4 +1,5 @@
 export { bookletHtml } from './html';
+export * from './naming';
 export { bookletPageCount, type Booklet } from './sheets';
-export type { BookletFonts } from './styles';
-export { bookletFileName, MOST_BOOKLET_TITLE, readBookletTitle } from './title';
+export * from './tailoring';
+export * from './title';

@@ -1,61 +1,3 @@
-/** URLs of TrueType files. The phones' printers load only data URLs. */
-export interface BookletFonts {
-  /** Fredoka 600 */
-  display: string;
-  /** Nunito 700 */
-  bold: string;
-  /** Nunito 800 */
-  heavy: string;
-}
-
-// Every length is in rem. That is a centimetre on paper, and on a screen whatever fits the width.
-
-/*
- * expo-print gives a page no margins on either phone, and only Android is sure to take them from
- * @page, so each page brings its own. WebKit prints about 7% larger than Chromium, which leaves
- * 19.6 by 26.1 cm that both A4 and Letter hold. A page fits in that, and grows where it has room.
- */
-const PAPER = `
-@page { size: portrait; margin: 0 }
-@media print {
-  html { font-size: 1cm }
-  .page { width: 17.6rem; height: 25.6rem; margin: 0 auto; padding-top: 1.5rem; break-inside: avoid }
-  .page { height: clamp(25.6rem, 100vh - 1.5rem, 28.2rem) }
-  .page + .page { break-before: page }
-}`;
-
-// Pages out of view are not laid out or painted until they are scrolled to.
-const PREVIEW = `
-@media screen {
-  html { font-size: calc(100vw / 22.6); background: #FBF3E6 }
-  body { padding: .1rem 0 }
-  .page { width: 21rem; height: 29.7rem; margin: .7rem auto; padding: 1.5rem 1.7rem }
-  .page { background: #fff; border-radius: .2rem; box-shadow: 0 .1rem .5rem #4A341C2E }
-  .page + .page { content-visibility: auto }
-}`;
-
-const PAGE = `
-* { box-sizing: border-box; margin: 0; padding: 0 }
-html { -webkit-text-size-adjust: none; text-size-adjust: none }
-body { text-rendering: geometricPrecision; color: #000; font: 700 .42rem/1.3 Nunito, sans-serif }
-.definitions { position: absolute; width: 0; height: 0 }
-.page { display: flex; flex-direction: column }
-header, footer, li, .brand { display: flex; align-items: center }
-header { gap: .45rem }
-header div { flex: 1; min-width: 0 }
-header div p { color: #444 }
-.emblem { flex: none; width: 1.7rem; height: 1.7rem }
-h1 { max-height: 5.3em; padding-top: .1em; overflow: hidden; overflow-wrap: anywhere; text-align: left }
-h1 { font-size: var(--title); font-weight: 800 }
-footer { justify-content: space-between; padding-top: .3rem; border-top: .03rem solid #000 }
-footer p { flex: 1; text-align: right }
-.brand { gap: .22rem; font: 600 .54rem Fredoka, sans-serif }
-.frog { width: 1.1rem; height: 1.05rem }
-.trail { width: 7.8rem; height: .5rem }
-ol { display: grid; grid-auto-flow: column; grid-auto-columns: minmax(0, 1fr); list-style: none }
-li { white-space: nowrap; font-kerning: none; font-variant-numeric: tabular-nums }
-small { flex: none; text-align: center }`;
-
 const WORKSHEET = `
 .score { display: flex; flex-direction: column; justify-content: space-between; width: 3.1rem; height: 1.7rem }
 .score { padding: .12rem .3rem; border: .05rem solid #000; border-radius: .44rem; font-size: .34rem }
@@ -70,25 +12,12 @@ const WORKSHEET = `
 .questions i { flex: 1; max-width: 3.2rem; height: 1.3rem; margin: 0 .25rem; border: .035rem solid #555; border-radius: .32rem }`;
 
 const KEY = `
-.keys { display: flex; flex: 1; flex-direction: column; gap: .3rem; margin: .5rem 0 }
-.keys div { display: flex; flex: 1; flex-direction: column; padding: .2rem .4rem; border: .03rem solid #555; border-radius: .32rem }
+.keys { display: flex; flex: 1; flex-direction: column; gap: .22rem; margin: .35rem 0 }
+.keys div { display: flex; flex: 1; flex-direction: column; padding: .12rem .4rem; border: .03rem solid #555; border-radius: .32rem }
 .tag { padding: .16rem .45rem; border: .05rem solid #000; border-radius: 1rem; font: 600 .54rem/1.3 Fredoka, sans-serif }
-h2 { font: 600 .48rem/1.4 Fredoka, sans-serif }
-.keys ol { flex: 1; grid-template-rows: repeat(5, 1fr); color: #555; font-size: .37rem }
+h2 { font: 600 .48rem/1.25 Fredoka, sans-serif }
+.keys ol { flex: 1; grid-template-rows: repeat(5, 1fr); color: #555; font-size: .37rem; line-height: 1.15 }
 .keys small { width: .5rem; margin-right: .2rem; font-size: .28rem; text-align: right }
 .keys b { margin: 0 .1rem; color: #000; font-weight: 800 }`;
 
-export const STYLES = [PAGE, WORKSHEET, KEY, PAPER, PREVIEW].join('\n');
-
-function fontFace(family: string, weight: number, url: string): string {
-  return `@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(${url}) }`;
-}
-
-/** Goes before the pages, or they would be laid out a second time. */
-export function fontStyles({ display, bold, heavy }: BookletFonts): string {
-  return [
-    fontFace('Fredoka', 600, display),
-    fontFace('Nunito', 700, bold),
-    fontFace('Nunito', 800, heavy),
-  ].join('\n');
-}
+export const BOOKLET_STYLES = WORKSHEET + KEY;

@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './linkRequests';
 export * from './owed';
 export * from './task';
 export * from './taskDraft';

@@ -52,7 +52,9 @@ export function classFacts(recalls: readonly Recall[]): ClassFacts {
       if (count.tricky >= many) return 'tricky';
       return count.known * 2 > played.length ? 'known' : 'growing';
     },
-    trickiest: met.filter(({ tricky }) => tricky > 0).sort((one, other) => other.tricky - one.tricky),
+    trickiest: met
+      .filter(({ tricky }) => tricky > 0)
+      .sort((one, other) => other.tricky - one.tricky),
     opening: OPS.reduce((most, op) => (toLearn(op) > toLearn(most) ? op : most)),
   };
 }

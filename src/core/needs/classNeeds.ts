@@ -41,7 +41,8 @@ export function classNeeds<Pupil extends Member>(
     return {
       pupil,
       stuck: stuckSkills(recall, Math.max(...levels) as Level, today),
-      missedTasks: theirs.filter(({ id, dueDate }) => dueDate < today && !lastTasks.includes(id)).length,
+      missedTasks: theirs.filter(({ id, dueDate }) => dueDate < today && !lastTasks.includes(id))
+        .length,
     };
   });
 

@@ -9,10 +9,13 @@ import {
   Column,
   FrogOnPad,
   measure,
+  PillButton,
   Problem,
   RoundButton,
+  Row,
   Screen,
   Shore,
+  size,
   Txt,
   useAction,
   useViewport,
@@ -26,6 +29,7 @@ interface Props {
   /** Called once an adult is signed in. */
   onAdult: () => void;
   onPractise: () => void;
+  onWorksheets: () => void;
   onSettings: () => void;
   onBack?: () => void;
 }
@@ -34,6 +38,7 @@ export function WelcomeScreen({
   onPupil,
   onAdult,
   onPractise,
+  onWorksheets,
   onSettings,
   onBack,
 }: Props): ReactNode {
@@ -58,7 +63,7 @@ export function WelcomeScreen({
 
   return (
     <Screen backdrop={<Shore height={beside ? '52%' : '62%'} />}>
-      <Column style={[styles.room, beside && styles.beside]}>
+      <Column style={[styles.room, beside ? styles.beside : styles.underButtons]}>
         <Column gap="none" style={styles.hero}>
           <Column gap="none">
             <Txt role="heading" look="logo" center zoom={tablet ? 1.5 : 1}>
@@ -68,7 +73,10 @@ export function WelcomeScreen({
               {t('welcome.tagline')}
             </Txt>
           </Column>
-          <FrogOnPad mood="waving" size={Math.min(width * 0.66, height * (beside ? 0.5 : 0.32))} />
+          <FrogOnPad
+            mood="waving"
+            size={Math.min(width * 0.66, beside ? height / 2 : (height - 2 * size.touch) / 3)}
+          />
         </Column>
         <Column style={[styles.choices, beside && styles.half]}>
           <Departures />
@@ -92,11 +100,18 @@ export function WelcomeScreen({
             onPress={() => action.run(practise)}
           />
         </Column>
-        {canBringBack && (
-          <View style={styles.settings}>
+        <Row style={styles.corner}>
+          <PillButton
+            fitted
+            hue="white"
+            icon="print"
+            label={t('welcome.worksheets')}
+            onPress={onWorksheets}
+          />
+          {canBringBack && (
             <RoundButton icon="settings" label={words('settings')} onPress={onSettings} />
-          </View>
-        )}
+          )}
+        </Row>
         {onBack && (
           <View style={styles.back}>
             <RoundButton icon="chevron-back" label={words('back')} onPress={onBack} />
@@ -109,10 +124,11 @@ export function WelcomeScreen({
 
 const styles = StyleSheet.create({
   room: { flexGrow: 1 },
+  underButtons: { paddingTop: size.touch },
   beside: { flexDirection: 'row' },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   choices: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
   half: { width: '44%', marginRight: '4%' },
   back: { position: 'absolute', top: 0, left: 0 },
-  settings: { position: 'absolute', top: 0, right: 0 },
+  corner: { position: 'absolute', top: 0, right: 0 },
 });

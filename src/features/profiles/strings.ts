@@ -7,6 +7,7 @@ export const t = addStrings('profiles', {
     pupil: "I'm a pupil",
     adult: "I'm a teacher/parent",
     home: 'Practise at home',
+    worksheets: 'Worksheets',
   },
   picker: {
     title: 'Who is playing?',

@@ -1,5 +1,5 @@
 export { MeTab } from './me/MeTab';
-export { HelpCard } from './recall/HelpCard';
+export { HelpCard, helpSentence } from './recall/HelpCard';
 export { FactsKnown, KnownCard } from './recall/KnownCard';
 export { StartingPointRows, StartSkillPicker } from './recall/StartingPoint';
 export { lastActiveText } from './report/lastActive';

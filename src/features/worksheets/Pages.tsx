@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
 import { palette } from '@/ui';
-import { t } from './strings';
 
 /** Shows the very page that is printed. */
-export function Pages({ html }: { html: string }): ReactNode {
+export function Pages({ html, label }: { html: string; label: string }): ReactNode {
   return (
     <WebView
-      accessibilityLabel={t('preview')}
+      accessibilityLabel={label}
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}

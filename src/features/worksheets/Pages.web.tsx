@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { t } from './strings';
 
-export function Pages({ html }: { html: string }): ReactNode {
+export function Pages({ html, label }: { html: string; label: string }): ReactNode {
   return (
     <iframe
-      title={t('preview')}
+      title={label}
       srcDoc={html}
       sandbox="allow-same-origin"
       style={{ flex: 1, border: 0 }}

@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { localDay, shownOperation, topicLabel } from '@/core';
+import { bookletLabel, bookletMark, localDay, shownOperation } from '@/core';
 import type { BookletRecord } from '@/services/settings';
 import { dayText, MenuRow, OperationWell, Section, useToday } from '@/ui';
 import { t } from './strings';
@@ -35,12 +35,18 @@ const BookletRow = memo(function BookletRow({
   booklet: BookletRecord;
   open: OnPreview;
 }): ReactNode {
-  const today = useToday();
+  const day = dayText(localDay(booklet.createdAt), useToday());
+  const time = new Date(booklet.createdAt).toTimeString().slice(0, 5);
+  const made = [
+    bookletMark(booklet),
+    `${day}, ${time}`,
+    ...(booklet.withAnswers ? [t('withKey')] : []),
+  ];
   return (
     <MenuRow
       lead={<OperationWell operation={shownOperation(booklet)} size={44} />}
       label={booklet.title}
-      detail={`${topicLabel(booklet)} · ${dayText(localDay(booklet.createdAt), today)}`}
+      detail={`${bookletLabel(booklet)}\n${made.join(' · ')}`}
       onPress={() => open(booklet)}
     />
   );

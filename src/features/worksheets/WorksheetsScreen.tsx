@@ -8,8 +8,7 @@ import {
   topicOf,
 } from '@/core';
 import { useAdult } from '@/services/accounts';
-import { deviceClock } from '@/services/clock';
-import { randomId, randomSeed } from '@/services/random';
+import { randomSeed } from '@/services/random';
 import { booklets, type BookletRecord } from '@/services/settings';
 import {
   Button,
@@ -25,8 +24,8 @@ import {
   TopicPicker,
   useViewport,
 } from '@/ui';
-import { loadBookletFonts } from './fonts';
-import { bookletsFor } from './ownBooklets';
+import { loadPaperFonts } from './fonts';
+import { bookletsFor, keepBooklet } from './ownBooklets';
 import { RecentBooklets } from './RecentBooklets';
 import { t } from './strings';
 
@@ -34,8 +33,6 @@ interface Props {
   onPreview: (booklet: BookletRecord) => void;
   onBack: () => void;
 }
-
-const MOST_RECENT = 10;
 
 export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
   const { tablet } = useViewport();
@@ -45,7 +42,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
   const [topic, setTopic] = useState(() => offeredTopic(recent[0] ?? FIRST_SETTINGS));
   const [withAnswers, setWithAnswers] = useState(recent[0]?.withAnswers ?? false);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
-  useEffect(() => loadBookletFonts(), []);
+  useEffect(() => loadPaperFonts(), []);
 
   const shownTitle = typedTitle ?? t(`usualTitle.${topic.operation}`);
   const title = readBookletTitle(shownTitle);
@@ -55,17 +52,9 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
 
   function generate(): void {
     if (!title.ok) return showToast(titleProblem, 'bad');
-    const booklet = {
-      id: randomId(),
-      ownerId,
-      title: title.value,
-      ...topicOf(topic),
-      withAnswers,
-      seed: randomSeed(),
-      createdAt: deviceClock.now(),
-    };
-    booklets.change({ recent: [booklet, ...stored].slice(0, MOST_RECENT) });
-    onPreview(booklet);
+    onPreview(
+      keepBooklet({ title: title.value, ...topicOf(topic), withAnswers, seed: randomSeed() }),
+    );
   }
 
   return (

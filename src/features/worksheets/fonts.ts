@@ -1,22 +1,22 @@
 import { Asset } from 'expo-asset';
 import { create } from 'zustand';
-import type { BookletFonts } from '@/core';
+import type { PaperFonts } from '@/core';
 import { printableFontUrl } from '@/services/printing';
 import { fontFiles, typeface } from '@/ui';
 
 /** A printed page can't reach the app's fonts, so it carries its own copy of them. */
-export const useBookletFonts = create<{ fonts?: BookletFonts }>(() => ({}));
+export const usePaperFonts = create<{ fonts?: PaperFonts }>(() => ({}));
 
 async function readFont(name: keyof typeof fontFiles): Promise<string> {
   const { localUri, uri } = await Asset.fromModule(fontFiles[name]).downloadAsync();
   return printableFontUrl(localUri ?? uri);
 }
 
-export function loadBookletFonts(): void {
-  if (useBookletFonts.getState().fonts) return;
+export function loadPaperFonts(): void {
+  if (usePaperFonts.getState().fonts) return;
   Promise.all([readFont(typeface.display), readFont(typeface.bold), readFont(typeface.heavy)]).then(
-    ([display, bold, heavy]) => useBookletFonts.setState({ fonts: { display, bold, heavy } }),
-    // The booklet is whole without them, in the device's own type.
+    ([display, bold, heavy]) => usePaperFonts.setState({ fonts: { display, bold, heavy } }),
+    // A page is whole without them, in the device's own type.
     () => {},
   );
 }

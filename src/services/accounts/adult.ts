@@ -4,6 +4,7 @@ import { players } from '../players/devicePlayers';
 import type { AdultServer } from '../server/adultServer';
 import { useOnline } from '../server/online';
 import { backendSetup, reachServer } from '../server/setup';
+import { booklets } from '../settings/booklets';
 import { sync } from '../sync/deviceSync';
 import { account } from './account';
 
@@ -62,6 +63,7 @@ export async function deleteAccount(deleteStranded = false): Promise<void> {
     throw error;
   }
   if (account.getState().pinOwnerId === uid) account.change({ pinOwnerId: null });
+  booklets.change({ recent: booklets.getState().recent.filter(({ ownerId }) => ownerId !== uid) });
   for (const { id, profile } of players.getState()) {
     if (profile.enrolment && profile.enrolment.guardianId === uid) await sync.forget(id);
   }

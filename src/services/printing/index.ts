@@ -1,6 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { withBlankBacks } from '@/core';
 
 export interface Printer {
   print(html: string, fileName: string): Promise<void>;
@@ -21,7 +23,8 @@ async function writePdf(html: string, fileName: string): Promise<string> {
 
 export const printer: Printer = {
   async print(html, fileName) {
-    const uri = await writePdf(html, fileName);
+    // On iOS expo-print always asks for both sides, which would put one child's report behind another's.
+    const uri = await writePdf(Platform.OS === 'ios' ? withBlankBacks(html) : html, fileName);
     await printAsync({ uri }).catch((error: { code?: string }) => {
       if (error.code !== IOS_CANCELLED) throw error;
     });

@@ -2,7 +2,7 @@ import type { Printer } from './index';
 
 let frame: HTMLIFrameElement | undefined;
 
-// In a browser expo-print prints the whole app, so the booklet is given a frame of its own.
+// In a browser expo-print prints the whole app, so the paper is given a frame of its own.
 export const printer: Printer = {
   async print(html) {
     frame?.remove();

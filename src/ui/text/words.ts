@@ -30,6 +30,8 @@ export const words = addStrings('common', {
   questions_one: '{{count}} question',
   questions_other: '{{count}} questions',
   outOf: '{{part}} of {{whole}}',
+  and: '{{most}} and {{last}}',
+  others: '{{count}} others',
   today: 'Today',
   yesterday: 'Yesterday',
   operation: OPERATION_NAMES,
@@ -107,6 +109,14 @@ export function friendName(level: Level): string {
 
 export function outfitName(id: FrogOutfitId): string {
   return words(`outfit.${id}`);
+}
+
+/** "Ava, Ben and Lia". Past `most` it is cut short: "Ava, Ben and 4 others". */
+export function namesText(people: readonly { nickname: string }[], most = Infinity): string {
+  const names = people.map(({ nickname }) => nickname);
+  if (names.length > most) names.push(words('others', { count: names.splice(most - 1).length }));
+  const last = names.pop() ?? '';
+  return names.length > 0 ? words('and', { most: names.join(', '), last }) : last;
 }
 
 export function formatDay(day: Day, parts: Intl.DateTimeFormatOptions): string {

@@ -57,7 +57,9 @@ describe('stuck on the same skill', () => {
     [2, []],
     [3, ['add-tens-regroup ab']],
   ])('with %i of a method’s last ten wrong gives %j', (wrong, groups) => {
-    const answers = deal('add-tens-regroup', 10).map((each, at) => (at < wrong ? miss : quick)(each));
+    const answers = deal('add-tens-regroup', 10).map((each, at) =>
+      (at < wrong ? miss : quick)(each),
+    );
     expect(needsOf(twoWith({ recall: recallOf(answers) })).groups).toEqual(groups);
   });
 
@@ -89,7 +91,9 @@ describe('may need a word', () => {
       pupil('c', { perDay: playedOn(-8) }),
       pupil('d', missing(times(8, 6, 7, 9))),
       pupil('e'),
-      pupil('f', { perDay: { ...playedOn(-6, 100, 100), ...playedOn(-5, 1, 9), ...playedOn(1, 7) } }),
+      pupil('f', {
+        perDay: { ...playedOn(-6, 100, 100), ...playedOn(-5, 1, 9), ...playedOn(1, 7) },
+      }),
       pupil('g'),
     ];
     expect(needsOf(pupils, tasks).worries).toEqual([

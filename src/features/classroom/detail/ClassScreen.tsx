@@ -1,91 +1,77 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { byNickname } from '@/core';
+import { useMemo, useState, type ReactNode } from 'react';
+import { classNeeds } from '@/core';
 import { useAdultLive } from '@/services/accounts';
 import { useOnline, type ClassTask, type Pupil, type SchoolClass } from '@/services/server';
 import {
   Button,
-  Column,
   InfoCard,
+  MenuDialog,
   RoundButton,
   Screen,
   TitleBar,
+  useToday,
   useViewport,
   Waiting,
 } from '@/ui';
+import { NeedsView, type NeedsActions } from '../needs/NeedsView';
+import { useSummaries } from '../needs/useSummaries';
 import { t } from '../strings';
+import { useClassLists } from '../useClassLists';
 import { ClassMenu } from './ClassMenu';
-import { CodeCard } from './CodeCard';
-import { LinkRequests } from './LinkRequests';
-import { Roster } from './Roster';
-import { TaskList } from './TaskList';
-import { useStandings } from './useStandings';
+import { ClassTabs, type ClassTab } from './ClassTabs';
+import { Overview, type OverviewActions } from './Overview';
 
-interface Actions {
-  onBoard: () => void;
-  onAddPupils: () => void;
+interface Actions extends OverviewActions, NeedsActions {
   onWorksheets: () => void;
-  /** Null for a new task. */
-  onTask: (task: ClassTask | null) => void;
-  onReport: (pupilId: string) => void;
+  onPaperReports: () => void;
+  onLetters: () => void;
   onBack: () => void;
 }
 
-// Older tasks are read only when asked for, so a class opens as cheaply in July as in September.
-const LATEST_TASKS = 5;
-
 export function ClassScreen({ classId, ...go }: Actions & { classId: string }): ReactNode {
   const schoolClass = useAdultLive(classId, (server) => server.watchClass(classId));
-  const pupils = useAdultLive(classId, (server) => server.watchRoster(classId));
-  const tasks = useAdultLive(classId, (server) => server.watchTasks(classId, LATEST_TASKS));
-  const [allTasks, setAllTasks] = useState(false);
-  const everyTask = useAdultLive(allTasks ? classId : null, (server) => server.watchTasks(classId));
+  const { roster, tasks } = useClassLists(classId);
 
-  return schoolClass.value && pupils.value && tasks.value ? (
+  return schoolClass.value && roster.value && tasks.value ? (
     <ClassDetail
       schoolClass={schoolClass.value}
-      pupils={byNickname(pupils.value)}
-      tasks={everyTask.value ?? tasks.value}
-      allTasks={allTasks}
-      onAllTasks={setAllTasks}
+      roster={roster.value}
+      tasks={tasks.value}
       go={go}
     />
   ) : (
     <Screen header={<TitleBar title={t('detail.title')} onBack={go.onBack} />}>
-      <Waiting on={[schoolClass, pupils, tasks]} />
+      <Waiting on={[schoolClass, roster, tasks]} />
     </Screen>
   );
 }
 
 interface DetailProps {
   schoolClass: SchoolClass;
-  pupils: Pupil[];
-  /** Newest first. */
+  roster: Pupil[];
   tasks: ClassTask[];
-  allTasks: boolean;
-  onAllTasks: (all: boolean) => void;
   go: Actions;
 }
 
-function ClassDetail({
-  schoolClass,
-  pupils,
-  tasks,
-  allTasks,
-  onAllTasks,
-  go,
-}: DetailProps): ReactNode {
+function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode {
   const { width, wide, largeText } = useViewport();
-  const online = useOnline();
-  const [menuOpen, setMenuOpen] = useState(false);
-  // A choice lasts until there is a newer task, which is then the one that the teacher wants to see.
-  const [choice, setChoice] = useState<{ taskId: string; newestId?: string }>();
-  const [newest] = tasks;
-  const task =
-    tasks.find(({ id }) => id === choice?.taskId && choice.newestId === newest?.id) ?? newest;
-  const standings = useStandings(task, pupils);
+  const [online, today] = [useOnline(), useToday()];
+  const [menu, setMenu] = useState<'more' | 'paper' | null>(null);
+  const [tab, setTab] = useState<ClassTab>('overview');
+  // Summaries are read when Needs first opens, and followed from then on, so that coming back is free.
+  const [following, setFollowing] = useState(false);
+  if (tab === 'needs' && !following) setFollowing(true);
+  const summed = useSummaries(following ? roster : undefined);
+  const needs = useMemo(
+    () => summed.value && classNeeds(summed.value, tasks, today),
+    [summed.value, tasks, today],
+  );
 
-  const roomy = width >= 960 && !largeText;
+  const pupils = t('pupils', { count: roster.length });
+  const hopped =
+    needs?.uncounted.length === 0 && t('detail.hopped', { count: needs.hopped.length });
+  const room = largeText ? 0 : width;
+  const tabs = <ClassTabs tab={tab} onTab={setTab} />;
   const newTask = <Button icon="add" label={t('detail.newTask')} onPress={() => go.onTask(null)} />;
 
   return (
@@ -93,75 +79,49 @@ function ClassDetail({
       header={
         <TitleBar
           title={schoolClass.name}
-          subtitle={t('pupils', { count: pupils.length })}
+          subtitle={hopped && room >= 960 ? `${pupils} · ${hopped}` : pupils}
           onBack={go.onBack}
         >
-          {roomy && (
-            <Button
-              hue="white"
-              icon="person-add"
-              label={t('detail.addPupils')}
-              onPress={go.onAddPupils}
-            />
-          )}
-          {roomy && (
-            <Button
-              hue="white"
-              icon="print"
-              label={t('detail.worksheets')}
-              onPress={go.onWorksheets}
-            />
-          )}
+          {room >= 760 && tabs}
           {wide && newTask}
+          {room >= 960 && (
+            <RoundButton icon="person-add" label={t('detail.addPupils')} onPress={go.onAddPupils} />
+          )}
+          <RoundButton icon="print" label={t('detail.paper')} onPress={() => setMenu('paper')} />
           <RoundButton
             icon="ellipsis-horizontal"
             label={t('detail.more')}
-            onPress={() => setMenuOpen(true)}
+            onPress={() => setMenu('more')}
           />
         </TitleBar>
       }
-      footer={!wide && newTask}
+      footer={!wide && tab === 'overview' && newTask}
     >
+      {room < 760 && tabs}
       {!online && <InfoCard icon="cloud-offline" text={t('detail.offline')} />}
-      <LinkRequests classId={schoolClass.id} />
-      <Column gap="md" style={wide && styles.beside}>
-        <Column style={wide && styles.side}>
-          <CodeCard schoolClass={schoolClass} onBoard={go.onBoard} />
-          <TaskList
-            tasks={tasks}
-            pupils={pupils}
-            all={allTasks}
-            onAll={onAllTasks}
-            chosen={task}
-            standings={standings}
-            onChoose={(taskId) => setChoice({ taskId, newestId: newest?.id })}
-            onEdit={go.onTask}
-          />
-        </Column>
-        <Column grow={wide}>
-          <Roster
-            table={roomy}
-            pupils={pupils}
-            task={task}
-            standings={standings}
-            onReport={go.onReport}
-            onAddPupils={go.onAddPupils}
-          />
-        </Column>
-      </Column>
-      {menuOpen && (
+      {tab === 'overview' && (
+        <Overview schoolClass={schoolClass} roster={roster} latestTasks={tasks} go={go} />
+      )}
+      {tab === 'needs' && (needs ? <NeedsView needs={needs} go={go} /> : <Waiting on={[summed]} />)}
+      {menu === 'paper' && (
+        <MenuDialog
+          title={t('detail.paper')}
+          onClose={() => setMenu(null)}
+          items={[
+            { icon: 'stats-chart', label: t('detail.reports'), act: go.onPaperReports },
+            { icon: 'home', label: t('detail.letters'), act: go.onLetters },
+            { icon: 'document-text', label: t('detail.worksheets'), act: go.onWorksheets },
+          ]}
+        />
+      )}
+      {menu === 'more' && (
         <ClassMenu
           schoolClass={schoolClass}
-          hasPupils={pupils.length > 0}
-          onClose={() => setMenuOpen(false)}
+          hasPupils={roster.length > 0}
+          onClose={() => setMenu(null)}
           {...go}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  beside: { flexGrow: 1, flexDirection: 'row' },
-  side: { width: 280 },
-});

@@ -1,21 +1,68 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { plainRequests } from '@/core';
 import { callAsAdult, useAdultLive } from '@/services/accounts';
-import type { LinkRequest } from '@/services/server';
+import type { LinkRequest, Pupil } from '@/services/server';
 import { InfoCard, PillButton, useAction } from '@/ui';
 import { t } from '../strings';
 
+const answer = ({ id }: LinkRequest, approve: boolean): Promise<null> =>
+  callAsAdult('answerLink', { linkId: id, approve });
+
+const whoAsks = (request: LinkRequest): { parent: string; name: string } => ({
+  parent: request.parentName || t('request.someone'),
+  name: request.nickname,
+});
+
 /** Parents who are waiting for the teacher's approval to follow a pupil. */
-export function LinkRequests({ classId }: { classId: string }): ReactNode {
-  const requests = useAdultLive(classId, (server) => server.watchPendingRequests(classId)).value;
-  return requests?.map((request) => <PendingRequest key={request.id} request={request} />);
+export function LinkRequests({ classId, pupils }: { classId: string; pupils: Pupil[] }): ReactNode {
+  const requests =
+    useAdultLive(classId, (server) => server.watchPendingRequests(classId)).value ?? [];
+  const [singly, setSingly] = useState(false);
+  const approving = useAction();
+  const plain = singly ? [] : plainRequests(requests, pupils);
+  // The card stays to the end of its work, and to say what went wrong.
+  const together = plain.length > 1 || approving.busy || approving.failure ? plain : [];
+
+  async function approveAll(): Promise<void> {
+    const answers = together.map((request) => answer(request, true));
+    await Promise.allSettled(answers);
+    await Promise.all(answers);
+  }
+
+  return (
+    <>
+      {together.length > 0 && (
+        <InfoCard
+          hue="gold"
+          icon="link"
+          text={[
+            t('request.several', { count: together.length }),
+            ...together.map((request) => t('request.pair', whoAsks(request))),
+          ].join('\n')}
+          problem={approving.problem}
+        >
+          <PillButton
+            hue="green"
+            icon="checkmark"
+            label={t('request.approveAll')}
+            busy={approving.busy}
+            onPress={() => approving.run(approveAll)}
+          />
+          <PillButton hue="white" label={t('request.singly')} onPress={() => setSingly(true)} />
+        </InfoCard>
+      )}
+      {requests
+        .filter((request) => !together.includes(request))
+        .map((request) => (
+          <PendingRequest key={request.id} request={request} />
+        ))}
+    </>
+  );
 }
 
 function PendingRequest({ request }: { request: LinkRequest }): ReactNode {
   const [approving, declining] = [useAction(), useAction()];
-  const answer = (approve: boolean) => (): Promise<null> =>
-    callAsAdult('answerLink', { linkId: request.id, approve });
-  const parent = request.parentName || t('request.someone');
-  const asks = t('request.text', { parent, name: request.nickname });
+  const asks = t('request.text', whoAsks(request));
   return (
     <InfoCard
       hue="gold"
@@ -32,13 +79,13 @@ function PendingRequest({ request }: { request: LinkRequest }): ReactNode {
         icon="checkmark"
         label={t('request.approve')}
         busy={approving.busy}
-        onPress={() => approving.run(answer(true))}
+        onPress={() => approving.run(() => answer(request, true))}
       />
       <PillButton
         hue="white"
         label={t('request.decline')}
         busy={declining.busy}
-        onPress={() => declining.run(answer(false))}
+        onPress={() => declining.run(() => answer(request, false))}
       />
     </InfoCard>
   );

@@ -23,6 +23,14 @@ function helpText(help: Help, name: string): string {
   return t(`help.${help.kind}`, { name, facts, count: help.facts.length });
 }
 
+export function helpSentence(
+  recall: Recall,
+  { nickname: name, startSkill }: Learner,
+  unplayed = false,
+): string {
+  return unplayed ? t('help.first', { name }) : helpText(helpWith(recall, startSkill), name);
+}
+
 interface Props {
   recall: Recall;
   learner: Learner;
@@ -40,11 +48,7 @@ export function HelpCard({ recall, learner, unplayed, style }: Props): ReactNode
           <Txt look="small" soft>
             {t('help.title')}
           </Txt>
-          <Txt testID="help">
-            {unplayed
-              ? t('help.first', { name: learner.nickname })
-              : helpText(helpWith(recall, learner.startSkill), learner.nickname)}
-          </Txt>
+          <Txt testID="help">{helpSentence(recall, learner, unplayed)}</Txt>
         </Column>
       </Row>
     </Card>

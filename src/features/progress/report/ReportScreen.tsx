@@ -18,16 +18,17 @@ import { StartingPointButton } from '../recall/StartingPoint';
 import { StatisticsView } from '../statistics/StatisticsView';
 import { t } from '../strings';
 import { lastActiveText } from './lastActive';
+import { PrintButton, type PaperActions } from './PrintButton';
 import { PupilMenu } from './PupilMenu';
 
-interface Props {
+interface Props extends PaperActions {
   pupilId: string;
   onJoinClass: (pupil: Pupil) => void;
   onBack: () => void;
 }
 
-export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode {
-  const { tight } = useViewport();
+export function ReportScreen({ pupilId, onJoinClass, onBack, ...paper }: Props): ReactNode {
+  const { wide } = useViewport();
   const today = useToday();
   const [managing, setManaging] = useState(false);
   const livePupil = useAdultLive(pupilId, (server) => server.recordsOf(pupilId).watchPupil);
@@ -49,7 +50,8 @@ export function ReportScreen({ pupilId, onJoinClass, onBack }: Props): ReactNode
           subtitle={`${words(`rank.${pupil.rank}`)} · ${lastActiveText(pupil, today)}`}
           onBack={onBack}
         >
-          {!tight && <Avatar id={pupil.avatarId} size={48} />}
+          {wide && <Avatar id={pupil.avatarId} size={48} />}
+          <PrintButton pupil={{ ...pupil, summary }} {...paper} />
           <RoundButton
             icon="ellipsis-horizontal"
             label={t('report.manage')}

@@ -14,6 +14,7 @@ import { MOST_OWED_TASKS, type TaskFields } from '@/core';
 import { reasonOf } from '../../errors';
 import type { AdultServer } from '../adultServer';
 import type { ClassTask } from '../types';
+import { watchSummaries } from './classSummaries';
 import type { Connection } from './connection';
 import { pupilRecords } from './records';
 import { watchByDue } from './watchByDue';
@@ -55,6 +56,7 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
     countPupils: (classId) => countTaught('pupils', whereOnce('classId', '==', classId)),
     watchTaught: watchList('pupils', matching({ teacherId: uid })),
     watchRoster: (classId) => watchList('pupils', matching({ teacherId: uid, classId })),
+    watchSummaries: (pupilIds) => watchSummaries(connection, pupilIds),
     watchPendingRequests: (classId) =>
       watchList('linkRequests', matching({ teacherId: uid, classId, state: 'pending' })),
 

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Column, LilyPad, palette, radius, space, Txt, useBox, type Box } from '@/ui';
+import type { ClassDay } from './useClassDay';
+
+const WIDEST_PLACE = 132;
+/** A narrower place has no room for a name. */
+const NAMED_FROM = 62;
+const NAME_HEIGHT = 18;
+
+/** The most width that each of `count` square places can have in a box. */
+function placeWidth(count: number, { width, height }: Box): number {
+  const widths = Array.from({ length: count }, (_, fewer) =>
+    Math.min(width / (fewer + 1), height / Math.ceil(count / (fewer + 1))),
+  );
+  return Math.floor(Math.min(WIDEST_PLACE, Math.max(...widths)));
+}
+
+/** A pad for each pupil, fitted to whatever room the card has. Those who have played today sit on theirs. */
+export function ClassPond({ day: { pupils, played } }: { day: ClassDay }): ReactNode {
+  const [box, onLayout] = useBox();
+  const side = box ? placeWidth(pupils.length, box) : 0;
+  const named = side >= NAMED_FROM;
+  const picture = (side - (named ? NAME_HEIGHT : 0)) * 0.92;
+  return (
+    <View aria-hidden style={styles.water}>
+      <View onLayout={onLayout} style={styles.places}>
+        {side > 0 &&
+          pupils.map((pupil) => (
+            <Column key={pupil.id} center gap="none" style={{ width: side, height: side }}>
+              <View style={[styles.pad, { height: picture }]}>
+                <LilyPad width={picture} pale={!played.includes(pupil)} />
+                {played.includes(pupil) && (
+                  <View style={[styles.sitter, { top: picture * 0.1 }]}>
+                    <Avatar id={pupil.avatarId} size={picture * 0.72} />
+                  </View>
+                )}
+              </View>
+              {named && (
+                <Txt
+                  look="fine"
+                  center
+                  zoom={1}
+                  numberOfLines={1}
+                  style={{ width: side - space.xs }}
+                >
+                  {pupil.nickname}
+                </Txt>
+              )}
+            </Column>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  water: { flexGrow: 1, minHeight: 96, borderRadius: radius.md, backgroundColor: palette.water },
+  places: {
+    position: 'absolute',
+    inset: space.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+  },
+  pad: { alignItems: 'center', justifyContent: 'flex-end' },
+  sitter: { position: 'absolute' },
+});

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AdultBar, type AdultHomeProps } from '@/features/account';
+import { WorksheetsRow } from '@/features/worksheets';
+import { callAsAdult, useAdultLive } from '@/services/accounts';
+import { randomId } from '@/services/random';
+import {
+  Button,
+  Dialog,
+  MenuRow,
+  EmptyState,
+  PictureWell,
+  Screen,
+  Tiles,
+  useViewport,
+  Waiting,
+} from '@/ui';
+import { ClassNameForm } from '../ClassNameForm';
+import { ClassCard } from './ClassCard';
+import { t } from './strings';
+
+interface Props extends AdultHomeProps {
+  onClass: (classId: string) => void;
+  onFamily: () => void;
+}
+
+const CLASS_HUES = ['blue', 'green', 'pink', 'gold', 'purple'] as const;
+
+export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
+  const { width, wide, tight, tablet, sideways } = useViewport();
+  const classes = useAdultLive(home.adult.uid, (server) => server.watchClasses);
+  const inOrder = [...(classes.value ?? [])].sort((one, other) => one.createdAt - other.createdAt);
+  const across = wide && !tight ? 2 : 1;
+  // Three classes share a sideways tablet's width, and two share an upright one's height.
+  const fitting = sideways && across > 1 && width >= 1000 && inOrder.length === 3 ? 3 : across;
+  const columns = inOrder.length <= (sideways ? 1 : 2) ? 1 : fitting;
+  // Made when the dialog opens, so that a retry can't create a second class.
+  const [requestId, setRequestId] = useState<string | null>(null);
+
+  async function create(id: string, name: string): Promise<void> {
+    const { classId } = await callAsAdult('createClass', { requestId: id, name });
+    setRequestId(null);
+    onClass(classId);
+  }
+
+  return (
+    <Screen
+      header={<AdultBar title={t('title')} {...home} />}
+      footer={
+        <Button
+          centered
+          icon="add"
+          label={t('newClass')}
+          onPress={() => setRequestId(randomId())}
+        />
+      }
+    >
+      {!classes.value && <Waiting on={[classes]} />}
+      {classes.value?.length === 0 && (
+        <EmptyState mood="waving" title={t('none')} detail={t('noneDetail')} />
+      )}
+      {inOrder.length > 0 && (
+        <Tiles columns={columns} style={tablet && styles.fill}>
+          {inOrder.map((each, place) => (
+            <ClassCard
+              key={each.id}
+              schoolClass={each}
+              hue={CLASS_HUES[place % CLASS_HUES.length]!}
+              broad={columns < across}
+              onPress={() => onClass(each.id)}
+            />
+          ))}
+        </Tiles>
+      )}
+      <Tiles columns={across}>
+        <WorksheetsRow onPress={home.onWorksheets} />
+        <MenuRow
+          lead={<PictureWell name="house" hue="orange" size={44} />}
+          label={t('family')}
+          detail={t('familyDetail')}
+          onPress={onFamily}
+        />
+      </Tiles>
+      {requestId && (
+        <Dialog title={t('newClass')} onClose={() => setRequestId(null)}>
+          <ClassNameForm submitLabel={t('create')} onSubmit={(name) => create(requestId, name)} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ClassNeeds, SkillId } from '@/core';
+import { makeTailoredBooklet } from '@/features/worksheets';
+import { Column, EmptyState, InfoCard, namesText, useViewport } from '@/ui';
+import { ClassMap } from './ClassMap';
+import { HopsCard } from './HopsCard';
+import { GroupRow, WorryRow } from './rows';
+import { ShortList } from './ShortList';
+import { t } from './strings';
+import type { SummedPupil } from './useSummaries';
+
+export interface NeedsActions {
+  onGroupTask: (skillId: SkillId, pupilIds: string[]) => void;
+  onBooklet: (bookletId: string) => void;
+  onReport: (pupilId: string) => void;
+}
+
+interface Props {
+  needs: ClassNeeds<SummedPupil>;
+  go: NeedsActions;
+}
+
+export function NeedsView({ needs, go }: Props): ReactNode {
+  const { counted, uncounted } = needs;
+  const played = counted.some(({ summary }) => summary.totalAnswered > 0);
+  if (!played && uncounted.length === 0) {
+    return <EmptyState mood="asleep" title={t('none')} detail={t('noneDetail')} />;
+  }
+  return (
+    <>
+      {uncounted.length > 0 && (
+        <InfoCard icon="time" text={t('uncounted', { names: namesText(uncounted, 5) })} />
+      )}
+      {played && <NeedsCards needs={needs} go={go} />}
+    </>
+  );
+}
+
+function NeedsCards({ needs, go }: Props): ReactNode {
+  const { wide, sideways } = useViewport();
+  // The map is as tall as it is wide, so only an upright tablet has room under it.
+  const hopsUnderMap = wide && !sideways;
+  const hops = <HopsCard needs={needs} style={hopsUnderMap ? styles.fill : {}} />;
+  return (
+    <Column gap={wide ? 'md' : 'gap'} style={wide && styles.beside}>
+      <Column grow={wide}>
+        <ShortList title={t('stuck.title')} allClear={t('stuck.none')} few={3}>
+          {needs.groups.map(({ skill, pupils }) => (
+            <GroupRow
+              key={skill}
+              skill={skill}
+              pupils={pupils}
+              onTask={() =>
+                go.onGroupTask(
+                  skill,
+                  pupils.map(({ id }) => id),
+                )
+              }
+              onBooklet={() => go.onBooklet(makeTailoredBooklet(pupils, skill))}
+            />
+          ))}
+        </ShortList>
+        <ShortList title={t('word.title')} allClear={t('word.none')} few={4} style={styles.fill}>
+          {needs.worries.map((worry) => (
+            <WorryRow key={worry.pupil.id} {...worry} onPress={() => go.onReport(worry.pupil.id)} />
+          ))}
+        </ShortList>
+        {!hopsUnderMap && hops}
+      </Column>
+      <Column grow={wide}>
+        <ClassMap pupils={needs.counted} style={hopsUnderMap ? {} : styles.fill} />
+        {hopsUnderMap && hops}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexGrow: 1, flexDirection: 'row' },
+  fill: { flexGrow: 1 },
+});

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { focusOn, shownOperation, skillName, type Concern, type SkillId } from '@/core';
+import type { Pupil } from '@/services/server';
+import {
+  Avatar,
+  Column,
+  Icon,
+  namesText,
+  OperationWell,
+  PillButton,
+  RoundButton,
+  Row,
+  size,
+  space,
+  Tappable,
+  Txt,
+} from '@/ui';
+import { t } from './strings';
+
+interface GroupProps {
+  skill: SkillId;
+  pupils: Pupil[];
+  onTask: () => void;
+  onBooklet: () => void;
+}
+
+export function GroupRow({ skill: id, pupils, onTask, onBooklet }: GroupProps): ReactNode {
+  const skill = skillName(id);
+  return (
+    <Row wrap testID="stuck-group" style={styles.group}>
+      <Row gap="gap" style={styles.about}>
+        <OperationWell operation={shownOperation(focusOn([id]))} size={size.touch} />
+        <Column grow gap="none">
+          <Txt look="strong">{skill}</Txt>
+          <Txt look="small" soft>
+            {namesText(pupils)}
+          </Txt>
+        </Column>
+      </Row>
+      <Row wrap style={styles.buttons}>
+        <RoundButton
+          hue="sand"
+          icon="print"
+          label={t('stuck.bookletOn', { skill })}
+          onPress={onBooklet}
+        />
+        <PillButton
+          icon="add"
+          label={t('stuck.task')}
+          spoken={t('stuck.taskOn', { skill })}
+          onPress={onTask}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const MOST_REASONS = 2;
+
+function concernText(concern: Concern): string {
+  const values = 'skill' in concern ? { skill: skillName(concern.skill) } : concern;
+  return t(`word.${concern.kind}`, values);
+}
+
+interface WorryProps {
+  pupil: Pupil;
+  concerns: Concern[];
+  onPress: () => void;
+}
+
+export function WorryRow({ pupil, concerns, onPress }: WorryProps): ReactNode {
+  const reasons = concerns.slice(0, MOST_REASONS).map(concernText);
+  return (
+    <Tappable
+      testID="worry"
+      aria-label={[pupil.nickname, ...reasons].join(', ')}
+      onPress={onPress}
+      style={styles.worry}
+    >
+      <Avatar id={pupil.avatarId} size={44} />
+      <Column grow gap="none">
+        <Txt look="strong">{pupil.nickname}</Txt>
+        <Txt look="small" soft>
+          {reasons.join('\n')}
+        </Txt>
+      </Column>
+      <Icon name="chevron-forward" size={20} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { justifyContent: 'flex-end', paddingVertical: 2 },
+  about: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  buttons: { flexShrink: 1 },
+  worry: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: size.touch },
+});
