@@ -127,6 +127,9 @@ test('each way of failing to join gets its message and keeps what was typed', as
   ]);
   await sees(page, "You're offline.");
   const { id } = await open.pupil('Lia');
+  await restart(page);
+  await tap(page, "I'm a pupil");
+  await fillJoin(page, open.code, 'Lia');
   await tap(page, "Let's go");
   await expect(heading(page, 'Lia')).toBeVisible();
   expect((await open.pupil('Lia')).id).toBe(id);

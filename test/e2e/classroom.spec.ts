@@ -114,9 +114,16 @@ test('a full class with the longest names, its code and its menu', async ({ page
   await tap(page, 'Show');
   await sees(page, first);
   await look(page, 'board');
-  await tap(page, 'Back', 'More');
+  await tap(page, 'Back', 'New code', 'Keep the code');
+  await expect(part(page, 'class-code')).toHaveText(first);
+  await tap(page, 'New code', 'Replace the code');
+  await expect(part(page, 'class-code')).not.toHaveText(first);
+  await tap(page, 'More');
   await look(page, 'class-menu');
+  const held = new Promise((resolve) => page.route('**/endCode', resolve));
   await tap(page, 'End the code', 'End the code');
+  await expect(button(page, 'End the code')).toHaveAttribute('aria-busy', 'true');
+  await (await held).continue();
   await sees(page, 'Nobody can join until you make a new code.');
   await tap(page, 'New code');
   await expect(part(page, 'class-code')).toHaveText(new RegExp(`^(?!${first})\\w{3} \\w{3}$`));

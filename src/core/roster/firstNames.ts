@@ -6,9 +6,9 @@ const COMMON = `
   amy ana ananya anna aoife archie aria arjun arlo arthur aryan ava bella ben benjamin bonnie caleb
   callum camila carlos charlie charlotte chloe cian daisy daniel david diego dylan edward eleanor
   elena eli elijah eliza elizabeth ella ellie elsie emilia emily emma erin esme ethan eva evelyn evie
-  ezra fatima felix finley finn florence freddie freya gabriel george grace hamza hannah harriet harry
-  henry holly hugo ibrahim imogen isaac isabel isabella isabelle isla ivy jack jacob jake jakub jayden
-  jessica joe john jose joseph joshua juan jude julia kai katie laura layla lea leah lena leo lia liam
+  ezra fatima felix finley finn florence freddie freya gabriel grace hamza hannah harriet harry
+  holly hugo ibrahim imogen isaac isabel isabella isabelle isla ivy jack jacob jake jakub jayden
+  jessica joe jose joshua juan jude julia kai katie laura layla lea leah lena leo lia liam
   lily lola lottie luca lucas lucia lucy luis luke luna maisie maria mary maryam mateo matilda matthew
   max maya megan mia michael mila millie mohammed molly muhammad nathan niamh noah nora oliver olivia
   ollie omar orla oscar penelope phoebe poppy priya reggie reuben rohan rory rosie ruby sam samuel

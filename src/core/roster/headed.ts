@@ -1,7 +1,7 @@
-import { withoutClutter } from './clutter';
+import { isTitle, withoutClutter } from './clutter';
 import type { FirstNameTest } from './firstNames';
 import { readHeadings, type Columns } from './headings';
-import { isTitle, type Listing } from './listing';
+import type { Listing } from './listing';
 import { nameFromParts, splitName, startWithSurnames, type Name } from './names';
 import { filled, type Row } from './rows';
 
@@ -35,7 +35,7 @@ export function listHeaded(
   function find(row: Row): Listing['found'] {
     if (JSON.stringify(readHeadings(row.cells)) === JSON.stringify(columns)) return 'heading';
     const named = filled({ cells: Object.values(columns).map((place) => row.cells[place] ?? '') });
-    if (!named.some(withoutClutter) || isTitle(named.join(' '), isFirstName)) return 'notAName';
+    if (!named.some(withoutClutter) || isTitle(named.join(' '))) return 'notAName';
     if (/^totals?\b/i.test(row.text)) return 'notAName';
     const name = nameIn(row);
     // With no surname to hold it against, a second word may be one.

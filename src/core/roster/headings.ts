@@ -21,16 +21,28 @@ const HEADINGS = Object.entries({
   pattern: new RegExp(`^(?:${CHILD})?(?:legal)?(?:${words})(?:legal|required)?$`),
 }));
 
+/** Text that is copied from a PDF has only spaces between its columns. */
+const RUN_TOGETHER: typeof HEADINGS = [
+  { kind: 'full', pattern: /(?:first|fore)name.*(?:last|sur)name/ },
+  { kind: 'reversed', pattern: /(?:last|sur)name.*(?:first|fore)name/ },
+];
+const ALSO_SURNAMES = /^(?:childs?|last)$/i;
+
 /** Where a row of headings says that the names are. Null for any other row. */
 export function readHeadings(cells: readonly string[]): Columns | null {
   const columns: Columns = {};
+  const alone = cells.filter(Boolean).length === 1;
   cells.forEach((cell, place) => {
     const bare = cell
       .normalize('NFD')
       .toLowerCase()
       .replace(/[^\p{L}\p{N}]/gu, '');
-    const heading = HEADINGS.find(({ pattern }) => pattern.test(bare));
+    const heading = (alone ? [...HEADINGS, ...RUN_TOGETHER] : HEADINGS).find(({ pattern }) =>
+      pattern.test(bare),
+    );
     if (heading) columns[heading.kind] ??= place;
   });
-  return Object.keys(columns).length > 0 ? columns : null;
+  const places = Object.values(columns);
+  const isSurname = !alone && places.length === 1 && ALSO_SURNAMES.test(cells[places[0]!]!);
+  return places.length > 0 && !isSurname ? columns : null;
 }

@@ -1,7 +1,7 @@
-import { isFootnote, withoutClutter } from './clutter';
+import { isFootnote, isTitle, withoutClutter } from './clutter';
 import type { FirstNameTest } from './firstNames';
 import { readHeadings } from './headings';
-import { isTitle, type Listing } from './listing';
+import type { Listing } from './listing';
 import { isInitial, splitName, startWithSurnames } from './names';
 import { filled, type Row, type Sheet } from './rows';
 
@@ -20,14 +20,27 @@ export function listPlain(
   if (layout === 'unknown' && table.filter((cells) => cells.length > 1).length > 1) return null;
   const surnameFirst = reversed || startWithSurnames(table.flat(), isFirstName);
 
+  function listCell(line: number, cell: string, text = cell): Listing[] {
+    return cell
+      .split(/(?:^| )and /i)
+      .filter(Boolean)
+      .map((name) => ({
+        line,
+        text: name === cell ? text : name,
+        found:
+          name.split(' ').filter(isFirstName).length > 2
+            ? 'oneOrTwo'
+            : splitName(name, surnameFirst),
+      }));
+  }
+
   return rows.flatMap(({ line, text, cells: raw }): Listing[] => {
     const cells = table[named.findIndex((row) => row.line === line)] ?? [];
     const [one, other] = cells;
     if (!one) return [{ line, text, found: readHeadings(raw) ? 'heading' : 'notAName' }];
-    if (!other) return [{ line, text, found: splitName(one, surnameFirst) }];
+    if (!other) return listCell(line, one, text);
     if (layout === 'unknown') return [{ line, text, found: 'oneOrTwo' }];
-    if (layout === 'eachCell')
-      return cells.map((cell) => ({ line, text: cell, found: splitName(cell, surnameFirst) }));
+    if (layout === 'eachCell') return cells.flatMap((cell) => listCell(line, cell));
     const inOrder = layout === 'givenFirst' ? [other, one] : [one, other];
     return [{ line, text, found: splitName(inOrder.join(',')) }];
   });
@@ -35,11 +48,14 @@ export function listPlain(
 
 /** The rows that hold names, with all else in them blanked. */
 function nameRows(rows: Row[], isFirstName: FirstNameTest): Row[] {
+  const isHeading = (cells: string[]) => readHeadings(cells) && !cells.some(isFirstName);
+  // A child's row may start with the name of their class.
+  const isTitleRow = ([first = '', ...rest]: string[]) => isTitle(first) && !rest.some(isFirstName);
   const named = rows
-    .filter(({ text, cells }) => !isFootnote(text) && !readHeadings(cells.slice(0, 1)))
+    .filter(({ text, cells }) => !isFootnote(text) && !isHeading(cells))
+    .filter(({ cells }) => !isTitleRow(cells.filter(withoutClutter)))
     .map((row) => ({ ...row, cells: row.cells.map(withoutClutter) }))
-    .filter((row) => filled(row).length > 0)
-    .filter((row) => row.cells.some(isFirstName) || !isTitle(filled(row)[0]!, isFirstName));
+    .filter((row) => filled(row).length > 0);
 
   // One word that stands apart above whole names, such as "Robins", is what the class is called.
   const [top, ...below] = named;
@@ -83,6 +99,7 @@ function layoutOf(table: string[][], delimiter: string, isFirstName: FirstNameTe
     return mixed && left > 0 ? 'eachCell' : 'unknown';
   }
   if (wide.length === 1) return right > 0 && delimiter === ',' ? 'surnameFirst' : 'unknown';
-  if (left > right * 2) return 'givenFirst';
+  // One surname such as Oliver is too little to overturn the usual meaning of a comma.
+  if (left > right * 2) return left > 1 || delimiter !== ',' ? 'givenFirst' : 'unknown';
   return right > left * 2 || delimiter === ',' ? 'surnameFirst' : 'unknown';
 }

@@ -9,7 +9,8 @@ import { chooseNicknames } from './nicknames';
 import { listPlain } from './plain';
 import { filled, readSheet, type Sheet } from './rows';
 
-export type RosterRefusal = 'empty' | 'tooLong' | 'tooMany' | 'noFirstNames' | 'needsHeading';
+export type RosterRefusal =
+  'empty' | 'tooLong' | 'tooMany' | 'noFirstNames' | 'needsHeading' | 'sideBySide';
 
 /** Room for a full class with every column of a school's register. */
 export const LONGEST_ROSTER = 30_000;
@@ -56,6 +57,8 @@ function list(sheet: Sheet, isFirstName: FirstNameTest): Listing[] | RosterRefus
   const heading = rows[at]!;
   const columns = readHeadings(heading.cells)!;
   if (most === 1 && 'family' in columns) return 'noFirstNames';
+  const names = heading.cells[columns.given ?? columns.full ?? -1];
+  if (heading.cells.filter((cell) => cell === names).length > 1) return 'sideBySide';
 
   // Sorting a sheet can move its heading down among the names.
   const sorted = rows.slice(0, at).some(({ cells }) => isFirstName(cells[columns.given ?? -1]));

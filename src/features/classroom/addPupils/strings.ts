@@ -11,6 +11,7 @@ export const t = addStrings('addPupils', {
     tooLong: 'That is more than {{longest}} characters. Paste just the names of one class.',
     tooMany: 'That is more than a class. Paste {{most}} names at most.',
     noFirstNames: 'There are no first names in this list. Paste the column that has them.',
+    sideBySide: 'Two columns of names have the same heading. Paste one of them at a time.',
     needsHeading:
       'Which of these are the first names? Put headings such as “First name” and “Surname” on top, or paste the first names alone.',
   },
@@ -40,7 +41,7 @@ export const t = addStrings('addPupils', {
   problem: {
     repeated: 'This is in the list twice. Add a letter to tell them apart, or leave one out.',
     overLimit: 'A class takes {{most}} pupils at most.',
-    oneOrTwo: 'One child or two? Type the first name, or go back and give each a line.',
+    oneOrTwo: 'One child or more? Type the first name, or go back and give each a line.',
     whichOne: 'The class has a {{name}} already. Which of these is that pupil?',
   },
   returning: {
