@@ -1,6 +1,9 @@
 import { MOST_CLASS_PUPILS } from '../classroom';
 import { nicknameKey, readNickname, type NicknameProblem } from '../input';
 
+/** Room for a full class with every column of a school's register. */
+export const LONGEST_ROSTER = 30_000;
+
 export type RosterProblem = NicknameProblem | 'repeated' | 'overLimit' | 'oneOrTwo' | 'whichOne';
 
 /** A line of a list, or one of several names on a line, before it is held against the class. */

@@ -1,6 +1,6 @@
 import { MOST_CLASS_PUPILS } from '../classroom';
 import type { Reading } from '../input';
-import { checkRoster, type RosterDraft, type RosterEntry } from './check';
+import { checkRoster, LONGEST_ROSTER, type RosterDraft, type RosterEntry } from './check';
 import { firstNameTest, type FirstNameTest } from './firstNames';
 import { listHeaded } from './headed';
 import { readHeadings } from './headings';
@@ -12,8 +12,6 @@ import { filled, readSheet, type Sheet } from './rows';
 export type RosterRefusal =
   'empty' | 'tooLong' | 'tooMany' | 'noFirstNames' | 'needsHeading' | 'sideBySide';
 
-/** Room for a full class with every column of a school's register. */
-export const LONGEST_ROSTER = 30_000;
 const MOST_ROWS = MOST_CLASS_PUPILS * 3;
 
 /** Turns a pasted class list into nicknames, for a class that already has `takenNicknames`. */

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
-import { LONGEST_ROSTER, MOST_CLASS_PUPILS, readRoster, type RosterDraft } from '@/core';
+import { LONGEST_ROSTER, MOST_CLASS_PUPILS, type RosterDraft } from '@/core';
 import { useAdultLive } from '@/services/accounts';
-import { once } from '@/services/server';
+import { once, useLive } from '@/services/server';
 import { Button, Field, Screen, TitleBar, useLeaveQuestion, Waiting } from '@/ui';
 import { CheckNames } from './CheckNames';
 import { t } from './strings';
@@ -23,8 +23,9 @@ export function AddPupilsScreen({ classId, onBack }: Props): ReactNode {
   const { back, question } = useLeaveQuestion(typed.trim() !== '', onBack);
   const roster = useAdultLive(classId, (server) => server.watchRoster(classId));
   const removed = useAdultLive(classId, (server) => once(server.call('listRemoved', { classId })));
+  const reader = useLive('reader', async () => once(import('@/core/roster/read')));
   const taken = roster.value?.map((pupil) => pupil.nickname);
-  const reading = checking && taken && !corrected ? readRoster(typed, taken) : null;
+  const reading = checking && taken && !corrected ? reader.value?.readRoster(typed, taken) : null;
   const drafts = reading?.ok ? reading.value : corrected;
   const refusal = reading?.ok === false ? reading.reason : null;
 
@@ -68,7 +69,7 @@ export function AddPupilsScreen({ classId, onBack }: Props): ReactNode {
           setCorrected(null);
         }}
       />
-      {checking && !refusal && <Waiting on={[roster, removed]} />}
+      {checking && !refusal && <Waiting on={[roster, removed, reader]} />}
       {question}
     </Screen>
   );

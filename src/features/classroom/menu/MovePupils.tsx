@@ -7,6 +7,7 @@ import {
   Choice,
   Column,
   DialogPage,
+  namesText,
   Problem,
   Section,
   showToast,
@@ -30,10 +31,9 @@ function obstacleText(
   if (!target) return t('move.noClass');
   if (movers.length === 0) return t('ticks.nobody');
   const taken = there.map(({ nickname }) => nicknameKey(nickname));
-  const names = movers
-    .map(({ nickname }) => nickname)
-    .filter((name) => taken.includes(nicknameKey(name)));
-  if (names.length > 0) return t('move.clash', { name: target.name, names: names.join(', ') });
+  const clashing = movers.filter(({ nickname }) => taken.includes(nicknameKey(nickname)));
+  if (clashing.length > 0)
+    return t('move.clash', { name: target.name, names: namesText(clashing) });
   const room = MOST_CLASS_PUPILS - there.length;
   return movers.length > room ? t('move.full', { name: target.name, room }) : null;
 }
