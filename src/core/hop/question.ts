@@ -30,7 +30,7 @@ interface Rule {
 /** The first rule that has a question to offer gives it. */
 function rulesFor(situation: Situation): Rule[] {
   const { answers, tricky, memory } = situation;
-  const pace = paceFor([...memory.facts.values()]);
+  const pace = paceFor(memory.facts);
   const place = answers.length;
   const right = answers.filter(({ correct }) => correct).length;
   const canSpare = (misses: number): boolean =>

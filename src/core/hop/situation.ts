@@ -13,7 +13,7 @@ import {
   type Recall,
 } from '../recall/record';
 import { placeOnPath, STARS_TO_PASS } from '../recall/stars';
-import { skillById, SKILLS, skillsOf, type Skill, type SkillId } from '../skills';
+import { skillById, SKILLS, skillsOf, teaches, type Skill, type SkillId } from '../skills';
 
 /** What a hop is chosen from. It is fixed when the hop starts. */
 export interface HopStart {
@@ -67,18 +67,15 @@ export function situationOf({ recall: before, skills, day, seed, answers }: HopS
   const stretch = ahead[0]?.level ?? Math.max(...path.map(({ level }) => level));
   const reached = SKILLS.filter((skill) => skill.level <= stretch || open.includes(skill));
   const reachedKeys = new Set(reached.flatMap(({ id }) => keysOf(id)));
-  const isReached = (question: Question): boolean => {
-    const teaching = skillsOf(question);
-    if (teaching.length > 0) return teaching.some((skill) => reached.includes(skill));
-    return (
-      stretchOf(question) <= stretch && reached.some(({ operation }) => operation === question.op)
-    );
-  };
-  const entries = [...memory.facts.values()];
-  // Sorted, because a record read from the disk holds its facts in another order than one just folded.
-  const met = entries.filter(({ key }) => reachedKeys.has(key)).sort(byKey);
+  const isReached = (question: Question): boolean =>
+    reached.some((skill) => teaches(skill, question)) ||
+    (skillsOf(question).length === 0 &&
+      stretchOf(question) <= stretch &&
+      reached.some(({ operation }) => operation === question.op));
+  // In a set order, because a record read from the disk holds its facts in another than one just folded.
+  const met = [...reachedKeys].map((key) => memory.facts.get(key)).filter((entry) => !!entry);
   // A miss that a fast clock dated later than today is left to replays, and doesn't hold the hop up.
-  const tricky = entries
+  const tricky = [...memory.facts.values()]
     .filter((entry) => isTricky(entry) && lastMissed(entry) <= today)
     .filter(({ key, question }) => (isByHeart(key) ? reachedKeys.has(key) : isReached(question)))
     .sort(byKey);

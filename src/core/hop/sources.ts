@@ -4,6 +4,7 @@ import { LAST_SEED } from '../dealing/random';
 import { historyOf, isByHeart } from '../recall/facts';
 import {
   isQuick,
+  isSecure,
   lastSeen,
   stateOf,
   wasMissed,
@@ -135,13 +136,19 @@ export const dueMethods: Source = (situation) => {
 
 /** From the first open skill that has something left to meet. Passing leaves none of its facts out. */
 export const unmet: Source = (situation) => {
-  const { open, memory, isPassed } = situation;
+  const { open, memory, isPassed, answers, today } = situation;
+  const asked = answers.map(factKey);
+  const isLeft = (key: string): boolean => {
+    const entry = memory.facts.get(key);
+    // One that a fast clock dated ahead never falls due, and would keep its skill from being passed.
+    return !entry || (lastSeen(entry) > today && !isSecure(entry) && !asked.includes(key));
+  };
   for (const skill of open) {
     if (skill.kind === 'method') {
       if (!isPassed(skill)) return examplesOf(situation, skill);
       continue;
     }
-    const left = factsOf(skill.id).filter((fact) => !memory.facts.has(factKey(fact)));
+    const left = factsOf(skill.id).filter((fact) => isLeft(factKey(fact)));
     if (left.length > 0) return inAnyOrder(situation, left);
   }
   return [];

@@ -1,7 +1,7 @@
 import type { Question } from '../arithmetic';
 import { localDay } from '../days';
 import { NO_RECALL, type Recall } from '../recall';
-import { seenAfter } from '../recall/facts';
+import { dayToFollow } from '../recall/facts';
 import { hasCounters } from '../strategy';
 import { isComplete, MOST_ANSWER_MS, MOST_DIGITS, withNextQuestion, type Round } from './game';
 import { markAnswer, scoreAnswers, type Answer } from './marking';
@@ -90,7 +90,7 @@ function answer(loop: Loop, given: number | null, tick: number, now: number, rec
   const { helped } = loop;
   const ms = thinkingMs(loop, tick);
   const [question, day] = [shownQuestion(loop), localDay(now)];
-  const marked = markAnswer(question, given, ms, day, helped, seenAfter(recall, question, day));
+  const marked = markAnswer(question, given, ms, day, helped, dayToFollow(recall, question, day));
   // A game never ends before it began, even if the date is put back meanwhile.
   const dates = { startedAt: Math.min(now, loop.round.startedAt), playedAt: now };
   const round = { ...loop.round, answers: [...loop.round.answers, marked], ...dates };

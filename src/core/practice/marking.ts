@@ -10,7 +10,7 @@ export interface Answer extends Question {
   day: Day;
   /** The pupil used "Show me" first. */
   helped?: true;
-  /** A later day on which, by a wrong clock, the fact had been answered already. */
+  /** The day that it follows in the recall record, when a wrong clock has dated its fact ahead. */
   after?: Day;
 }
 

@@ -50,12 +50,15 @@ export function historyOf(recall: Recall, fact: Fact): History {
 }
 
 /**
- * The day of a fact's last answer, when a wrong clock has left that later than today. A new answer
- * names it, and so still comes last.
+ * When a wrong clock has dated a fact's last answer later than today, the day that a new answer must
+ * follow so as still to come last.
  */
-export function seenAfter(recall: Recall, fact: Fact, today: Day): Day | undefined {
-  const ahead = lastSeen(historyOf(recall, fact)) - dayNumber(today);
-  return ahead > 0 ? addDays(today, ahead) : undefined;
+export function dayToFollow(recall: Recall, fact: Fact, today: Day): Day | undefined {
+  const history = historyOf(recall, fact);
+  if (lastSeen(history) <= dayNumber(today)) return undefined;
+  const ahead = Math.max(lastSeen(history), lastMissed(history) + 1) - dayNumber(today);
+  // Counting an even number of days ahead keeps today's games on one day, and tomorrow's on the next.
+  return addDays(today, ahead + (ahead % 2) - 1);
 }
 
 export function factState(recall: Recall, fact: Fact): FactState {

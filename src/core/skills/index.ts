@@ -7,6 +7,7 @@ export {
   skillPadText,
   SKILLS,
   skillsOf,
+  teaches,
   type Skill,
   type SkillId,
 } from './skills';

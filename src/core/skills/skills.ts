@@ -37,11 +37,13 @@ export const factsOf = onDemand((id): readonly Question[] => {
   return listed.map(({ a, op, b }) => toQuestion({ a, op, b, gap: sample.gap }));
 });
 
+export function teaches({ id, operation }: Skill, fact: Fact): boolean {
+  return operation === fact.op && holdsFact(skillGrid(id), fact);
+}
+
 /** Every skill that a fact belongs to, whichever way round it is and with or without its gap. */
 export function skillsOf(fact: Fact): Skill[] {
-  return SKILLS.filter(
-    ({ id, operation }) => operation === fact.op && holdsFact(skillGrid(id), fact),
-  );
+  return SKILLS.filter((skill) => teaches(skill, fact));
 }
 
 export function skillName(id: SkillId): string {

@@ -26,14 +26,23 @@ function play(recall, now, ...rights) {
   return v.parse(gameFormat.schema, gameFormat.pack(core.closeRound(loop.round, 'finished')));
 }
 
-test('a miss that a fast clock dated next year is fixed, learnt and missed again like any other', () => {
-  const fold = (played) => played.reduce(core.foldRecall, core.NO_RECALL);
-  const games = [play(core.NO_RECALL, TODAY + 365 * core.DAY_MS, false)];
-  const states = [[true], [true], [false], [true, true], [true]].map((rights, day) => {
-    games.push(play(fold(games), TODAY + day * core.DAY_MS, ...rights));
-    expect(fold(games.toSorted(core.compareGames))).toEqual(fold(games));
-    return core.factState(fold(games), asked);
-  });
-  expect(states).toEqual(['tricky', 'known', 'tricky', 'growing', 'known']);
-  expect(games[1].answers[0].day).toBe(core.localDay(TODAY));
-});
+test.each([30, 365])(
+  'a miss dated %i days ahead is fixed, learnt and missed like any other',
+  (ahead) => {
+    const fold = (played) => played.reduce(core.foldRecall, core.NO_RECALL);
+    const games = [play(core.NO_RECALL, TODAY + ahead * core.DAY_MS, false)];
+    for (const [day, rights, state] of [
+      [0, [true], 'tricky'],
+      [0, [true], 'growing'],
+      [1, [true], 'known'],
+      [2, [false], 'tricky'],
+      [3, [true, true], 'growing'],
+      [4, [true], 'known'],
+    ]) {
+      games.push(play(fold(games), TODAY + day * core.DAY_MS + games.length, ...rights));
+      expect(core.factState(fold(games), asked)).toBe(state);
+      expect(fold(games.toSorted(core.compareGames))).toEqual(fold(games));
+    }
+    expect(games[1].answers[0].day).toBe(core.localDay(TODAY));
+  },
+);
