@@ -13,7 +13,9 @@ test("a hop is sent like any game, and gives the teacher the device's recall rec
   for (let place = 0; place < core.HOP_LENGTH; place += 1) {
     const asked = round.questions[place];
     const day = core.addDays(today, place < 10 ? -1 : 0);
-    const answer = core.markAnswer(asked, place % 6 === 5 ? null : asked.expected, 2000, day);
+    // The date shuffles a hop, so the misses wait until the first skill is sure to be passed.
+    const missed = place > 13 && place % 2 === 1;
+    const answer = core.markAnswer(asked, missed ? null : asked.expected, 2000, day);
     round = core.withNextQuestion({ ...round, answers: [...round.answers, answer] });
   }
   players.saveRound(id, round);
