@@ -1,5 +1,7 @@
 import { call, newAdult, newClass, newTask, outcome } from './server';
 
+jest.mock('firebase-functions/logger');
+
 test('a parent is told the class’s name and their own child’s tasks, and nothing more', async () => {
   const [oak, elm, parent] = await Promise.all([newClass(), newClass(), newAdult('parent')]);
   const [lia, ben] = [await oak.enrol('Lia', parent), await oak.enrol('Ben')];

@@ -66,7 +66,7 @@ export const t = addStrings('classroom', {
   deleteClass: {
     label: 'Delete class',
     warning:
-      'This deletes the class, its tasks and their results. You lose its pupils’ reports, and their profiles leave the devices that you put them on. At home they keep their games. It can’t be undone.',
+      'This deletes the class, its tasks and their results. You lose its pupils’ reports, and their profiles leave the devices that you put them on. Leaving a class deletes none of their games. It can’t be undone.',
     done: '{{name}} is deleted.',
   },
 });
