@@ -41,7 +41,7 @@ const WELL = 44;
 /** A class's day at a glance. */
 export function ClassCard({ schoolClass, hue, broad, onPress }: Props): ReactNode {
   const now = useNow(60_000);
-  const day = useClassDay(schoolClass.id, now);
+  const { value: day, failure } = useClassDay(schoolClass.id, now);
   const size = day && classText('pupils', { count: day.pupils.length });
   const waiting = day && day.requests > 0 && t('requests', { count: day.requests });
   const spoken = [
@@ -74,6 +74,13 @@ export function ClassCard({ schoolClass, hue, broad, onPress }: Props): ReactNod
         </Column>
         <Icon name="chevron-forward" size={20} />
       </Row>
+      {!day && (
+        <Column center style={styles.waiting}>
+          <Txt look="small" soft center>
+            {failure ? t('notLoaded') : `${words('loading')}…`}
+          </Txt>
+        </Column>
+      )}
       {day?.pupils.length === 0 && (
         <>
           <PondScene mood="waving" frogSize={broad ? 180 : 80} style={styles.scene} />
@@ -166,6 +173,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.gap },
   name: { marginLeft: space.xs },
   tags: { rowGap: space.xs },
+  // As tall as what it stands for, so that the next card does not move under a finger.
+  waiting: { flexGrow: 1, minHeight: 208 },
   scene: { flexGrow: 1, minHeight: 110 },
   heading: { justifyContent: 'space-between', rowGap: 0 },
 });

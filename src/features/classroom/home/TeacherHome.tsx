@@ -4,9 +4,11 @@ import { AdultBar, type AdultHomeProps } from '@/features/account';
 import { WorksheetsRow } from '@/features/worksheets';
 import { callAsAdult, useAdultLive } from '@/services/accounts';
 import { randomId } from '@/services/random';
+import { useOnline } from '@/services/server';
 import {
   Button,
   Dialog,
+  InfoCard,
   MenuRow,
   EmptyState,
   PictureWell,
@@ -16,6 +18,7 @@ import {
   Waiting,
 } from '@/ui';
 import { ClassNameForm } from '../ClassNameForm';
+import { t as classText } from '../strings';
 import { ClassCard } from './ClassCard';
 import { t } from './strings';
 
@@ -29,6 +32,7 @@ const CLASS_HUES = ['blue', 'green', 'pink', 'gold', 'purple'] as const;
 export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
   const { width, wide, tight, tablet, sideways } = useViewport();
   const classes = useAdultLive(home.adult.uid, (server) => server.watchClasses);
+  const online = useOnline();
   const inOrder = [...(classes.value ?? [])].sort((one, other) => one.createdAt - other.createdAt);
   const across = wide && !tight ? 2 : 1;
   // Three classes share a sideways tablet's width, and two share an upright one's height.
@@ -56,6 +60,9 @@ export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
       }
     >
       {!classes.value && <Waiting on={[classes]} />}
+      {!online && inOrder.length > 0 && (
+        <InfoCard icon="cloud-offline" text={classText('detail.offline')} />
+      )}
       {classes.value?.length === 0 && (
         <EmptyState mood="waving" title={t('none')} detail={t('noneDetail')} />
       )}

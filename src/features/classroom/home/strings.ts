@@ -10,6 +10,7 @@ export const t = addStrings('teacherHome', {
   familyDetail: 'Follow your own children’s progress',
   noCode: 'No code',
   noPupils: 'Open the class to add your pupils, or to show them its code.',
+  notLoaded: 'Today has not loaded. Open the class to try again.',
   played: 'Played today',
   playedSpoken: '{{part}} of {{whole}} played today',
   done: '{{part}} of {{whole}} done',

@@ -1,6 +1,6 @@
 import { byNickname, byUrgency, localDay } from '@/core';
 import { useAdultLive } from '@/services/accounts';
-import type { ClassTask, Pupil } from '@/services/server';
+import type { ClassTask, Live, Pupil } from '@/services/server';
 import { useStandings } from '../detail/useStandings';
 import { useClassLists } from '../useClassLists';
 
@@ -15,16 +15,17 @@ export interface ClassDay {
 }
 
 /** How a class stands today, from its roster and one task. It reads no summary. */
-export function useClassDay(classId: string, now: number): ClassDay | undefined {
+export function useClassDay(classId: string, now: number): Omit<Live<ClassDay>, 'retry'> {
   const { roster, tasks } = useClassLists(classId);
   const requests = useAdultLive(classId, (server) => server.watchPendingRequests(classId)).value;
   const task = byUrgency(tasks.value ?? [], now).find(({ dueAt }) => dueAt >= now);
   const standings = useStandings(task, roster.value ?? []);
-  if (!roster.value || !tasks.value) return undefined;
+  if (!roster.value || !tasks.value)
+    return { value: undefined, failure: roster.failure ?? tasks.failure };
 
   const pupils = byNickname(roster.value);
   const today = localDay(now);
-  return {
+  const value = {
     pupils,
     played: pupils.filter(({ lastActiveAt: at }) => at !== null && localDay(at) === today),
     task,
@@ -34,4 +35,5 @@ export function useClassDay(classId: string, now: number): ClassDay | undefined 
     },
     requests: requests?.length ?? 0,
   };
+  return { value, failure: null };
 }
