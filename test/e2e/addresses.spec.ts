@@ -22,6 +22,7 @@ test('Back, Forward and reload follow the screens, and Back in a game asks first
   await backPauses();
   await expect.poll(() => storedText(page)).toMatch(/\/round":/);
   await page.reload();
+  await tap(page, 'Carry on');
   await expect(part(page, 'question')).toHaveText(question);
   await backPauses();
   await tap(page, 'Close');

@@ -17,7 +17,10 @@ function stackAt(address: string): Place[] {
 export const linking: LinkingOptions<Routes> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
-  getStateFromPath: (address) => ({ routes: stackAt(address) }),
+  // By its `path`, a Game knows that it was reopened and not just started.
+  getStateFromPath: (path) => ({
+    routes: stackAt(path).map((place) => (place.name === 'Game' ? { ...place, path } : place)),
+  }),
   getPathFromState: ({ routes }) => addressOf(routes.at(-1) as Place),
   // An address stands for a whole stack, and is never pushed onto another.
   getActionFromState: () => undefined,

@@ -102,10 +102,11 @@ export const pupilRoutes = {
   ),
   Pond: forChildren<'Pond'>(withPlayer((props) => <PondScreen {...beforeGame(props)} />)),
   Game: forChildren<'Game'>(
-    withPlayer(({ navigation, player: { id: playerId, round } }) => (
+    withPlayer(({ navigation, route, player: { id: playerId, round } }) => (
       <OpensIf ready={round !== null && !round.challengeId}>
         <GameScreen
           playerId={playerId}
+          reopened={route.path !== undefined}
           onEnded={(outcome) => {
             if (!outcome) return navigation.goBack();
             outcomes.set(playerId, outcome);

@@ -46,6 +46,7 @@ export const t = addStrings('practice', {
     gap: '{{b}} plus what makes {{a}}?',
     correction: '{{question}} is {{expected}}',
   },
+  returning: { title: 'Welcome back', resume: 'Carry on' },
   pause: {
     title: 'Paused',
     resume: 'Keep playing',

@@ -29,22 +29,24 @@ import { useLoop } from './useLoop';
 
 interface Props {
   playerId: string;
+  /** A game that a reload or an address opened waits, since the pupil may not be ready. */
+  reopened: boolean;
   /** Null when nothing was answered, so that there are no results to show. */
   onEnded: (outcome: Outcome | null) => void;
 }
 
 /** Plays the player's game in progress, at their own pace. */
-export function GameScreen({ playerId, onEnded }: Props): ReactNode {
+export function GameScreen({ playerId, ...rest }: Props): ReactNode {
   const [player] = useState(() => players.find(playerId));
-  return player?.round && <SelfPacedGame player={player} round={player.round} onEnded={onEnded} />;
+  return player?.round && <SelfPacedGame player={player} round={player.round} {...rest} />;
 }
 
-interface GameProps extends Pick<Props, 'onEnded'> {
+interface GameProps extends Omit<Props, 'playerId'> {
   player: Player;
   round: Round;
 }
 
-function SelfPacedGame({ player, round, onEnded }: GameProps): ReactNode {
+function SelfPacedGame({ player, round, reopened, onEnded }: GameProps): ReactNode {
   const game = useLoop(player.id, round);
   const { loop, send } = game;
   const { outfitId } = player.profile;
@@ -59,6 +61,15 @@ function SelfPacedGame({ player, round, onEnded }: GameProps): ReactNode {
   useEffect(() => {
     if (loop.stage === 'over') ranOut();
   }, [loop.stage]);
+
+  const [returning, setReturning] = useState(reopened);
+  useEffect(() => {
+    if (returning) send({ type: 'pause' });
+  }, [returning, send]);
+  const resume = (): void => {
+    setReturning(false);
+    send({ type: 'resume' });
+  };
 
   useSystemBack(pause);
   useEffect(() => {
@@ -109,7 +120,8 @@ function SelfPacedGame({ player, round, onEnded }: GameProps): ReactNode {
       {loop.paused && (
         <PauseDialog
           outfit={outfitId}
-          onResume={() => send({ type: 'resume' })}
+          returning={returning}
+          onResume={resume}
           onQuit={() => end('abandoned')}
         />
       )}

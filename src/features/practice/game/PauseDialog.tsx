@@ -5,18 +5,21 @@ import { t } from '../strings';
 
 export function PauseDialog({
   outfit,
+  returning,
   onResume,
   onQuit,
 }: {
   outfit: FrogOutfitId | null;
+  returning: boolean;
   onResume: () => void;
   onQuit: () => void;
 }): ReactNode {
   const [quitting, setQuitting] = useState(false);
   const { low } = useViewport();
-  const resume = <Button icon="play" label={t('pause.resume')} onPress={onResume} />;
+  const greeting = returning ? 'returning' : 'pause';
+  const resume = <Button icon="play" label={t(`${greeting}.resume`)} onPress={onResume} />;
   return (
-    <Dialog title={t(quitting ? 'pause.quitTitle' : 'pause.title')} onClose={onResume}>
+    <Dialog title={t(quitting ? 'pause.quitTitle' : `${greeting}.title`)} onClose={onResume}>
       <Column center>
         {!(low && quitting) && (
           <FrogOnPad
