@@ -56,11 +56,18 @@ export async function deleteAccount(deleteStranded = false): Promise<void> {
   const ask = () => callAsAdult('deleteAccount', { deleteStranded });
   const catchUp = () => sync.checkPupils().catch(logAs('checking pupils'));
   try {
-    // Only the reply may have been lost. Asking again is safe, and tells which it was.
-    await ask().catch((error) => (isTemporary(reasonOf(error)) ? ask() : Promise.reject(error)));
-  } catch (error) {
-    void catchUp();
-    throw error;
+    await ask();
+  } catch (first) {
+    if (!isTemporary(reasonOf(first))) throw first;
+    try {
+      // Only the reply may have been lost. Asking again is safe, and tells which it was.
+      await ask();
+    } catch (second) {
+      // The server says which children have gone. A sign-in that ended just now went with them.
+      await catchUp();
+      if (reasonOf(second) === 'signedOut') return signOutAdult();
+      throw second;
+    }
   }
   if (account.getState().pinOwnerId === uid) account.change({ pinOwnerId: null });
   booklets.change({ recent: booklets.getState().recent.filter(({ ownerId }) => ownerId !== uid) });
