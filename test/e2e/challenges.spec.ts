@@ -125,7 +125,7 @@ test('a short cut or a reload resumes a challenge, and a long cut loses it', asy
   await expect(bar(omar, 'Lia: 1 of 10 answered')).toBeVisible();
 
   const { sum } = await readQuestion(omar);
-  await restart(omar);
+  await omar.reload();
   expect((await race(omar, right(1)))[0].sum).toBe(sum);
   await expect(bar(lia, 'Omar: 3 of 10 answered')).toBeVisible();
 
@@ -146,7 +146,8 @@ test('leaving forfeits, and a refused write returns to the lobby', async ({
   const omar = await newDevice();
   const challenges = await classmates(lia, omar);
   await begin(lia, omar);
-  await tap(omar, 'Leave the challenge');
+  await omar.evaluate(() => history.back());
+  await tap(omar, 'Close', 'Leave the challenge');
   await look(omar, 'challenge-leave');
   await tap(omar, 'Yes, leave');
   await sees(lia, 'Omar left the challenge.');
