@@ -288,24 +288,41 @@ service cloud.firestore {
           && isPupil(request.auth.uid);
       }
 
+      // For the opponent and the result in a Pupil report.
+      function isForAdultOf(pupilId) {
+        return request.auth != null && isAdultOf(get(at('pupils', pupilId)).data);
+      }
+
       allow read: if isPlayer(resource.data);
+      allow get: if resource.data.state in ['finished', 'cancelled']
+        && (isForAdultOf(resource.data.players[0]) || isForAdultOf(resource.data.players[1]));
 
       match /progress/{pupilId} {
+        // Until `closingTime` in src/core/challenge.
         function isRunning(challenge) {
-          return challenge.state == 'live' && request.time.toMillis() <= challenge.endsAt;
+          return challenge.state == 'live' && request.time.toMillis() <= challenge.endsAt + 20000;
         }
 
         // Counts are totals, not increments, so a write can be repeated or skipped.
         function isStep(before, after) {
           return isWhole(after.answered, before.answered, 10)
             && isWhole(after.correct, before.correct, before.correct + after.answered - before.answered)
-            && after.heartbeatAt == request.time
-            && after.doneAt
-              == (before.doneAt == null && after.answered == 10 ? request.time : before.doneAt);
+            && before.tookMs == null
+            && (after.tookMs == null ? after.answered < 10
+              : isWhole(after.tookMs, after.answered == 10 ? 0 : 120000, 120000));
+        }
+
+        // Every write leaves its time for good, so no absence can be hidden afterwards.
+        function addsBeat(before, after) {
+          return after.diff(before).addedKeys().size() == 1
+            && after.diff(before).affectedKeys().size() == 1
+            && request.time in after.values() && !(request.time in before.values())
+            && after.keys().join('').size() <= 6000;
         }
 
         allow read: if isPlayer(get(at('challenges', challengeId)).data);
-        allow update: if changed().hasOnly(['answered', 'correct', 'heartbeatAt', 'doneAt'])
+        allow update: if changed().hasOnly(['answered', 'correct', 'tookMs', 'beats'])
+          && addsBeat(resource.data.beats, request.resource.data.beats)
           && isStep(resource.data, request.resource.data)
           && isLivingPupil(pupilId) && isPupil(pupilId)
           && isRunning(get(at('challenges', challengeId)).data);

@@ -15,5 +15,5 @@ export function useFollowedPupil(playerId: string | undefined): void {
   useEffect(() => {
     if (playerId && pupilId && online) return followPupil(playerId, { pupilId, classId });
   }, [playerId, pupilId, classId, online]);
-  useFollowedChallenges(classId ? pupilId : undefined);
+  useFollowedChallenges(playerId);
 }

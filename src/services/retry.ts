@@ -17,17 +17,20 @@ interface Trying {
   sleep: Clock['sleep'];
   /** Asked before each try. */
   wanted?: () => boolean;
+  /** A try that takes longer is left running, and the next does not wait for it. */
+  patienceMs?: number;
 }
 
 /** Repeats `attempt` for as long as it throws or resolves to false, and is still wanted. */
 export async function keepTrying(
   attempt: () => Promise<unknown>,
-  { during, pace, sleep, wanted = () => true }: Trying,
+  { during, pace, sleep, wanted = () => true, patienceMs }: Trying,
 ): Promise<void> {
   const { firstMs, longestMs } = PACES[pace];
   for (let waitMs = firstMs; wanted(); waitMs = Math.min(waitMs * 2, longestMs)) {
     try {
-      if ((await attempt()) !== false) return;
+      const impatience = patienceMs ? [sleep(patienceMs).then(() => false)] : [];
+      if ((await Promise.race([attempt(), ...impatience])) !== false) return;
     } catch (error) {
       logError(during, error);
     }

@@ -27,10 +27,18 @@ const settle = () => move(ana, 'settleChallenge');
 const wait = (seconds) => (time.now += seconds * 1000);
 const wonBy = (pupil, reason) => ({ state: 'finished', winnerId: pupil?.uid ?? null, reason });
 
-function report(pupil, answered, correct) {
-  const now = Timestamp.fromMillis(time.now);
-  const progress = { answered, correct, heartbeatAt: now, doneAt: answered === 10 ? now : null };
-  return db.doc(`challenges/${challengeId}/progress/${pupil.uid}`).update(progress);
+const progressOf = (pupil) => db.doc(`challenges/${challengeId}/progress/${pupil.uid}`);
+const beatAt = (at) => ({ [`beats.at${at}`]: Timestamp.fromMillis(at) });
+
+function report(pupil, answered, correct, seconds = answered === 10 ? 30 : null) {
+  const tookMs = seconds && seconds * 1000;
+  return progressOf(pupil).update({ answered, correct, tookMs, ...beatAt(time.now) });
+}
+
+/** Time passes, and only these pupils' heartbeats get through. */
+async function pass(seconds, ...connected) {
+  const beats = Array.from({ length: seconds }, () => beatAt(wait(1)));
+  for (const pupil of connected) await progressOf(pupil).update(Object.assign({}, ...beats));
 }
 
 /** Checks how the challenge ended, and that both pupils are free again. */
@@ -117,15 +125,27 @@ describe('an invite', () => {
     await expectEnding({ state: 'expired', seed: null });
   });
 
+  test('that expires takes its pupil out of the lobby', async () => {
+    wait(30);
+    await settle();
+    expect(await outcome(invite(ana, ben))).toBe('opponentAway');
+  });
+
+  test('is played on the first of two devices to accept it', async () => {
+    for (const profileId of ['tablet', 'phone']) {
+      const { challenge } = await call(ben, 'acceptInvite', { challengeId, profileId });
+      expect(challenge.profiles).toEqual({ [ben.uid]: 'tablet' });
+    }
+  });
+
   test('that nobody settles holds nobody up', async () => {
     wait(30);
-    expect((await invite(ana, ben)).challengeId).not.toBe(challengeId);
+    expect((await invite(ben, ana)).challengeId).not.toBe(challengeId);
   });
 
   test('from a pupil who closed the app is won by the other', async () => {
     await move(ben, 'acceptInvite');
-    wait(16);
-    await report(ben, 2, 0);
+    await pass(21, ben);
     await move(ben, 'settleChallenge');
     await expectEnding(wonBy(ben, 'disconnect'));
   });
@@ -146,7 +166,7 @@ describe('a live challenge', () => {
     ]);
 
     expect(hers).toEqual(his);
-    expect(hers.progress[ana.uid]).toEqual({ answered: 10, correct: 7, doneAt: time.now });
+    expect(hers.progress[ana.uid]).toEqual({ answered: 10, correct: 7, tookMs: 30_000 });
     expect(await stored(`summaries/${ben.uid}`)).toMatchObject({
       challengesWon: 1,
       totalCorrect: 3,
@@ -158,31 +178,49 @@ describe('a live challenge', () => {
 
   test('on equal scores goes to the earlier finish, though that pupil has since gone', async () => {
     await report(ana, 10, 8);
-    wait(40);
-    await report(ben, 9, 8);
+    await pass(40, ben);
     expect((await move(ana, 'leaveChallenge')).state).toBe('live');
-    await report(ben, 10, 8);
+    await report(ben, 10, 8, 40);
     await settle();
     await expectEnding(wonBy(ana, 'quicker'));
   });
 
   test('ends after 120 s, in a draw if the scores are level', async () => {
-    wait(119);
-    await Promise.all([report(ana, 9, 6), report(ben, 7, 6)]);
+    await pass(120, ana, ben);
+    await report(ana, 9, 6, 120);
     expect((await settle()).state).toBe('live');
-    wait(1);
+    wait(12);
+    await report(ben, 7, 6, 120);
     await settle();
     await expectEnding(wonBy(null, 'draw'));
   });
 
-  test('survives 14 s of silence, but not 16', async () => {
+  test('survives a 15 s cut that began as a heartbeat fell due, but no longer silence', async () => {
     await report(ben, 9, 9);
-    wait(14);
-    await report(ana, 1, 0);
+    await pass(20, ana);
     expect((await settle()).state).toBe('live');
-    wait(2);
+    await pass(1, ana);
     await settle();
     await expectEnding(wonBy(ana, 'disconnect'));
+  });
+
+  test('is lost by an absence that nobody saw, though that pupil came back to score more', async () => {
+    await report(ana, 10, 9);
+    await pass(30);
+    await report(ben, 10, 10);
+    await move(ben, 'settleChallenge');
+    await expectEnding(wonBy(ana, 'disconnect'));
+  });
+
+  test.each([0, 4, 40])('is not won by being back from a shared cut %i s sooner', async (lead) => {
+    await pass(20);
+    await report(ana, 1, 1);
+    if (lead) await pass(lead, ana);
+    expect((await settle()).state).toBe('live');
+    await report(ana, 10, 8, 60);
+    await report(ben, 10, 8, 19);
+    await settle();
+    await expectEnding(wonBy(ben, 'quicker'));
   });
 
   test('is forfeited by leaving', async () => {
@@ -193,7 +231,7 @@ describe('a live challenge', () => {
   });
 
   test('with both pupils silent is cancelled by the schedule', async () => {
-    wait(60);
+    wait(140);
     await settleOverdue(() => time.now);
     await expectEnding({ state: 'cancelled', reason: 'bothSilent', winnerId: null });
   });

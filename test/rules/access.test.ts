@@ -7,7 +7,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { gameWrites, sampleGame, writeTogether } from '../support/samples';
-import { accepted, allowed, CALLERS, openSchool, SCHOOL } from './school';
+import { accepted, allowed, CALLERS, newBeat, openSchool, SCHOOL } from './school';
 
 const { as, asIssued, seed, change, remove } = openSchool();
 
@@ -80,11 +80,16 @@ const TABLE = {
       ['state', 'in', ['invited', 'live']],
     ],
   },
+  'challenges/run': {
+    get: [...PLAYERS, 'guardian', 'teacher'],
+    list: ['pupil'],
+    filter: [['players', 'array-contains', 'pupil']],
+  },
   'challenges/race/progress/pupil': {
     get: PLAYERS,
     list: PLAYERS,
     update: ['pupil'],
-    edit: { heartbeatAt: serverTimestamp() },
+    edit: newBeat(),
   },
   'claims/code_ABCDEF': {},
   'tombstones/gone': {},
@@ -202,7 +207,7 @@ test.each([
     choose: () => db.doc('pupils/pupil').update({ avatarId: 'owl' }),
     enterLobby: () => db.doc('lobby/pupil').set(lobbyEntry),
     leaveLobby: () => db.doc('lobby/pupil').delete(),
-    race: () => db.doc('challenges/race/progress/pupil').update({ heartbeatAt: serverTimestamp() }),
+    race: () => db.doc('challenges/race/progress/pupil').update(newBeat()),
     sendGame: () => writeTogether(db, gameWrites(sampleGame(), 'pupil')),
   };
   const possible = () => accepted(Object.keys(attempts), (name) => attempts[name]());

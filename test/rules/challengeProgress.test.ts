@@ -1,5 +1,6 @@
 import { deleteField, serverTimestamp } from 'firebase/firestore';
-import { accepted, allowed, openSchool } from './school';
+import { CHALLENGE_MS, closingTime } from '@/core';
+import { accepted, allowed, newBeat, openSchool } from './school';
 
 const { as, change, remove } = openSchool();
 
@@ -7,25 +8,16 @@ const { as, change, remove } = openSchool();
 const report = (edit) =>
   as('pupil')
     .doc('challenges/race/progress/pupil')
-    .update({ heartbeatAt: serverTimestamp(), ...edit });
-const finish = { answered: 10, correct: 9, doneAt: serverTimestamp() };
+    .update({ ...newBeat(), ...edit });
+const finish = { answered: 10, correct: 9, tookMs: 40_000 };
 
 test('heartbeats and answers can be repeated, and can catch up after a cut', async () => {
   const answer = { answered: 5, correct: 4 };
-  const steps = [
-    {},
-    {},
-    answer,
-    answer,
-    { answered: 9, correct: 8 },
-    finish,
-    { answered: 10, correct: 9 },
-    {},
-  ];
+  const steps = [{}, {}, answer, answer, { answered: 9, correct: 8 }, finish];
   expect(await accepted(steps, report)).toEqual(steps);
 });
 
-test('counts only rise, together, to 10, and times are the server’s', async () => {
+test('counts only rise, together, to 10, and a finish has a possible time', async () => {
   const cheats = [
     { answered: 3 },
     { correct: 2 },
@@ -35,23 +27,43 @@ test('counts only rise, together, to 10, and times are the server’s', async ()
     { answered: 4.5 },
     { answered: '5' },
     { answered: 10 },
-    { doneAt: serverTimestamp() },
-    { doneAt: deleteField() },
-    { ...finish, doneAt: new Date(0) },
-    { heartbeatAt: new Date(Date.now() + 60_000) },
+    { tookMs: 40_000 },
+    { tookMs: deleteField() },
+    { ...finish, tookMs: -1 },
+    { ...finish, tookMs: CHALLENGE_MS + 1 },
     { message: 'hello' },
   ];
   expect(await accepted(cheats, report)).toEqual([]);
 });
 
-test('the finish is set once', async () => {
-  await change('challenges/race/progress/pupil', { ...finish, doneAt: new Date(5) });
-  expect(await accepted([finish, { doneAt: null }, { correct: 10 }], report)).toEqual([]);
+test('no write can hide an absence', async () => {
+  const between = new Date(9000);
+  const cheats = [
+    { answered: 5 },
+    { 'beats.next': between },
+    { 'beats.first': serverTimestamp() },
+    { ...newBeat(), 'beats.next': between },
+    { ...newBeat(), 'beats.first': between },
+    { ...newBeat(), 'beats.first': deleteField() },
+    { beats: { next: serverTimestamp() } },
+  ];
+  const write = (edit) => as('pupil').doc('challenges/race/progress/pupil').update(edit);
+  expect(await accepted(cheats, write)).toEqual([]);
+});
+
+test('a final score is set once', async () => {
+  await change('challenges/race/progress/pupil', { tookMs: CHALLENGE_MS });
+  expect(await accepted([finish, { tookMs: null }, { answered: 5 }, {}], report)).toEqual([]);
+});
+
+test('a score can still arrive just after the time is up', async () => {
+  await change('challenges/race', { endsAt: Date.now() - 1000 });
+  expect(await allowed(report({ answered: 7, tookMs: CHALLENGE_MS }))).toBe(true);
 });
 
 test.each([
   ['the challenge has ended', () => change('challenges/race', { state: 'finished' })],
-  ['the time is up', () => change('challenges/race', { endsAt: Date.now() - 1000 })],
+  ['it has closed', () => change('challenges/race', { endsAt: Date.now() - closingTime(1000) })],
   ['the pupil is deleted', () => remove('pupils/pupil')],
 ])('nothing is taken once %s', async (_, happen) => {
   await happen();

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { Firestore } from 'firebase-admin/firestore';
-import { setLogLevel } from 'firebase/firestore';
+import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 import { EMPTY_SUMMARY } from '@/core';
 import '../support/emulators';
 import { format1Writes, sampleGame, sampleTask, writeTogether } from '../support/samples';
@@ -35,7 +36,9 @@ const pupil = (changes = {}) => ({
   joinDigest: null,
   ...changes,
 });
-const progress = { answered: 4, correct: 3, heartbeatAt: new Date(0), doneAt: null };
+const progress = { answered: 4, correct: 3, tookMs: null, beats: { first: new Date(0) } };
+
+export const newBeat = () => ({ [`beats.${randomUUID()}`]: serverTimestamp() });
 
 export const SCHOOL = {
   'adults/teacher': { role: 'teacher', displayName: 'Teacher', createdAt: 1 },
@@ -79,6 +82,7 @@ export const SCHOOL = {
     seed: 1,
     progress: {},
   },
+  'challenges/run': { players: ['rival', 'pupil'], state: 'finished' },
   'challenges/race/progress/pupil': progress,
   'challenges/race/progress/rival': progress,
   'claims/code_ABCDEF': { holderId: 'oak' },

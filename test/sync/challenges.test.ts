@@ -1,14 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Timestamp } from 'firebase-admin/firestore';
+import { closingTime } from '@/core';
 import { stayOnline } from '@/services/challenge';
 import { Failure } from '@/services/errors';
 import { adminDb } from '../support/admin';
 import { seen, until } from '../support/devices';
-import { challengeWhen, joinChallenge, startChallenge, withClient } from '../support/challenges';
+import {
+  challengeWhen,
+  joinChallenge,
+  score,
+  startChallenge,
+  withClient,
+} from '../support/challenges';
 import { newPupil, school } from './school';
 
 const HOUR_MS = 3_600_000;
-const finish = (correct) => ({ answered: 10, correct });
+const finish = (correct) => score(10, correct);
 const sees = ({ client }, { pupilId }, answered) =>
   until(() => client.getState().progress[pupilId]?.answered === answered);
 
@@ -65,8 +72,8 @@ test('a lost reply to the last answer keeps the first finishing time', async () 
   const lost = ana.network.lose('reply', 'commit');
   const feed = joinChallenge(ana, finish(8));
   await lost;
-  await until(() => ana.client.getState().progress[ana.pupilId]?.doneAt);
-  joinChallenge(ben, finish(8));
+  await until(() => ana.client.getState().progress[ana.pupilId]?.tookMs);
+  joinChallenge(ben, score(10, 8, 9001));
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'quicker']);
   expect(feed.refusals).toBe(0);
 });
@@ -79,14 +86,15 @@ test('a last answer that is denied once, as after a failed look-up, is sent agai
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
 });
 
-test('a write refused because time has just run out leads to the result', async () => {
+test('a write refused because the challenge has closed leads to the result', async () => {
   const { ana, ben, stored } = await liveChallenge();
-  const feed = joinChallenge(ana, { answered: 1, correct: 1 });
-  joinChallenge(ben);
-  await sees(ben, ana, 1);
-  await stored.update({ endsAt: Date.now() - 1 });
-  feed.report({ answered: 2, correct: 2 });
-  expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
+  const feed = joinChallenge(ana, score(1, 1));
+  joinChallenge(ben, finish(0));
+  await Promise.all([sees(ben, ana, 1), sees(ana, ben, 10)]);
+  await stored.update({ endsAt: Date.now() - closingTime(1) });
+  feed.report(score(2, 2));
+  await agreedResult(ana, ben);
+  expect(ana.client.getState().challenge.progress[ana.pupilId]).toEqual(score(1, 1));
   expect(feed.refusals).toBe(0);
 });
 
@@ -95,9 +103,9 @@ test.each([
   ['a lost sign-in', ({ own }) => own.signOut(), 4],
 ])('%s is reported as a refusal while the challenge goes on', async (_, spoil, answered) => {
   const { ana, id } = await liveChallenge();
-  await ana.own.sendProgress(id, { answered: 3, correct: 0 });
+  await ana.own.sendProgress(id, score(3, 0));
   await spoil(ana);
-  const feed = joinChallenge(ana, { answered, correct: 0 });
+  const feed = joinChallenge(ana, score(answered, 0));
   await until(() => feed.refusals);
   expect(ana.client.getState().challenge.state).toBe('live');
   ana.client.close();
@@ -108,7 +116,7 @@ test('a short cut resumes, in both directions', async () => {
   const feeds = [joinChallenge(ana), joinChallenge(ben)];
   await sees(ana, ben, 0);
   ana.network.cut();
-  for (const feed of feeds) feed.report({ answered: 4, correct: 4 });
+  for (const feed of feeds) feed.report(score(4, 4));
   await sleep(1500);
   ana.network.mend();
   await Promise.all([sees(ana, ben, 4), sees(ben, ana, 4)]);
@@ -121,9 +129,11 @@ test('a short cut resumes, in both directions', async () => {
 test('a long cut gives the other pupil the win, on both clients', async () => {
   const { ana, ben, stored } = await liveChallenge();
   ana.network.cut();
-  const [feed] = [joinChallenge(ana), joinChallenge(ben)];
-  const heartbeatAt = Timestamp.fromMillis(Date.now() - 14_500);
-  await stored.collection('progress').doc(ana.pupilId).update({ heartbeatAt });
+  const [feed] = [joinChallenge(ana), joinChallenge(ben, finish(0))];
+  await sees(ben, ben, 10);
+  // As if Ana had last been heard 19 s ago.
+  const beats = { last: Timestamp.fromMillis(Date.now() - 19_000) };
+  await stored.collection('progress').doc(ana.pupilId).update({ beats });
   await challengeWhen(ben, 'finished');
 
   ana.network.mend();

@@ -26,8 +26,8 @@ import { settleOverdue } from './settling';
 
 export const sendInvite: Handler<'sendInvite'> = {
   callers: ['pupil'],
-  input: v.strictObject({ toPupil: id, ...topicFields }),
-  async run({ toPupil, ...topic }, { uid: fromPupil, clock }) {
+  input: v.strictObject({ toPupil: id, profileId: v.optional(id), ...topicFields }),
+  async run({ toPupil, profileId, ...topic }, { uid: fromPupil, clock }) {
     const problem = topicProblem(topic);
     if (problem) refuse(problem);
     if (toPupil === fromPupil) refuse('notClassmates');
@@ -53,6 +53,7 @@ export const sendInvite: Handler<'sendInvite'> = {
         toPupil,
         players: [fromPupil, toPupil],
         faces: { [fromPupil]: faceOf(from), [toPupil]: faceOf(to) },
+        profiles: profileId ? { [fromPupil]: profileId } : {},
         ...topicOf(topic),
         state: 'invited',
         createdAt: now,
@@ -72,7 +73,11 @@ export const sendInvite: Handler<'sendInvite'> = {
   },
 };
 
-const faceOf = ({ nickname, avatarId }: Pupil) => ({ nickname, avatarId });
+const faceOf = ({ nickname, avatarId, outfitId = null }: Pupil) => ({
+  nickname,
+  avatarId,
+  outfitId,
+});
 
 async function activeOf(
   tx: Transaction,

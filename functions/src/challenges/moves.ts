@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { Timestamp } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { CHALLENGE_COUNTDOWN_MS, CHALLENGE_MS, opponentOf, topicFields } from '@/core';
+import { CHALLENGE_COUNTDOWN_MS, CHALLENGE_MS, judgeLeaving, topicFields } from '@/core';
 import { ANYONE, refuse, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { playersOf } from '../platform/store';
@@ -27,12 +26,7 @@ function answeringInvite(side: 'fromPupil' | 'toPupil', move: Move): Handler<'se
 }
 
 const begin: Move = ({ challengeId, challenge, now, batch }) => {
-  const unstarted = {
-    answered: 0,
-    correct: 0,
-    heartbeatAt: Timestamp.fromMillis(now),
-    doneAt: null,
-  };
+  const unstarted = { answered: 0, correct: 0, tookMs: null, beats: {} };
   for (const pupilId of challenge.players)
     batch.set(playersOf(challengeId).doc(pupilId), unstarted);
   const startsAt = now + CHALLENGE_COUNTDOWN_MS;
@@ -41,11 +35,14 @@ const begin: Move = ({ challengeId, challenge, now, batch }) => {
 
 export const acceptInvite: Handler<'acceptInvite'> = {
   callers: ['pupil'],
-  input: v.strictObject({ challengeId: id, skills: topicFields.skills }),
-  run({ challengeId, skills = [] }, context) {
-    const accepting = answeringInvite('toPupil', (turn) =>
-      String(skills) === String(turn.challenge.skills ?? []) ? begin(turn) : refuse('badInput'),
-    );
+  input: v.strictObject({ challengeId: id, profileId: v.optional(id), skills: topicFields.skills }),
+  run({ challengeId, profileId, skills = [] }, context) {
+    const accepting = answeringInvite('toPupil', (turn) => {
+      const { challenge, pupilId } = turn;
+      if (String(skills) !== String(challenge.skills ?? [])) refuse('badInput');
+      const profiles = { ...challenge.profiles, ...(profileId && { [pupilId]: profileId }) };
+      return { ...begin(turn), profiles };
+    });
     return accepting.run({ challengeId }, context);
   },
 };
@@ -55,10 +52,8 @@ export const cancelInvite = answeringInvite('fromPupil', () => WITHDRAWN);
 
 export const leaveChallenge = playing(({ challenge, progress, pupilId }) => {
   if (challenge.state === 'invited') return pupilId === challenge.toPupil ? DECLINED : WITHDRAWN;
-  // A pupil who has answered everything is only waiting, and gives nothing up by going.
-  if (progress[pupilId]?.doneAt) return null;
-  const winnerId = opponentOf(challenge, pupilId);
-  return endingOf({ state: 'finished', winnerId, reason: 'forfeit' }, progress);
+  const verdict = judgeLeaving(challenge, progress, pupilId);
+  return verdict && endingOf(verdict, progress);
 });
 
 export const settleChallenge = playing();

@@ -2,20 +2,20 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 import {
   ACTIVE_CHALLENGE_STATES,
   foldSummary,
+  INVITE_MS,
   isChallengeActive,
   judgeChallenge,
   progressInMillis,
   readSummary,
   type ChallengeDoc,
-  type ChallengeProgress,
   type ChallengeReply,
   type ChallengeVerdict,
+  type ProgressByPupil,
 } from '@/core';
 import type { Clock } from '../platform/call';
 import { newBadges } from '../games/rewards';
-import { challenges, db, playersOf, retryOnClash, summaries } from '../platform/store';
+import { challenges, db, lobby, playersOf, retryOnClash, summaries } from '../platform/store';
 
-type ProgressByPupil = Record<string, ChallengeProgress>;
 type Change = Partial<ChallengeDoc>;
 
 /** What a player does to an active challenge on which nothing is due. Null leaves it alone. */
@@ -36,7 +36,7 @@ export async function readProgress(challengeId: string): Promise<ProgressByPupil
 }
 
 export function endingOf(verdict: ChallengeVerdict, progress: ProgressByPupil): Change {
-  const scores = Object.entries(progress).map(([id, { heartbeatAt, ...score }]) => [id, score]);
+  const scores = Object.entries(progress).map(([id, { beats, ...score }]) => [id, score]);
   return { ...verdict, progress: Object.fromEntries(scores) };
 }
 
@@ -70,6 +70,9 @@ export function advanceChallenge(
 
     if (change) {
       batch.update(stored.ref, change, { lastUpdateTime: stored.updateTime });
+      // Most likely their app is closed. If it is open, it lists them again at once.
+      if (change.state === 'expired' && now - challenge.expiresAt < INVITE_MS)
+        batch.delete(lobby.doc(challenge.toPupil));
       if (change.winnerId) await awardWin(batch, change.winnerId, now);
       await batch.commit();
     }

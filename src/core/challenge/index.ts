@@ -1,3 +1,4 @@
 export * from './challenge';
 export * from './judge';
+export * from './result';
 export * from './timing';

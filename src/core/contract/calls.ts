@@ -87,6 +87,8 @@ type Stranding = { deleteStranded?: boolean | null };
 export const MOST_CHECKED_PUPILS = 100;
 
 type Call<Input, Output = null> = { input: Input; output: Output };
+/** The profile that will play. The pupil's other devices stay out of the race. */
+type Entry = { profileId?: string };
 type ChallengeCall = Call<{ challengeId: string }, ChallengeReply>;
 
 /** Every call that the server takes. Each can be sent again after a lost reply. */
@@ -149,9 +151,9 @@ export interface Calls {
 
   serverTime: Call<null, { now: number }>;
   /** If the two already share an active challenge, whoever sent it, the reply is that one. */
-  sendInvite: Call<{ toPupil: string } & Topic, ChallengeReply>;
+  sendInvite: Call<{ toPupil: string } & Entry & Topic, ChallengeReply>;
   /** The device repeats a challenge's focus, to show that it will deal the same questions. */
-  acceptInvite: Call<{ challengeId: string } & Pick<Topic, 'skills'>, ChallengeReply>;
+  acceptInvite: Call<{ challengeId: string } & Entry & Pick<Topic, 'skills'>, ChallengeReply>;
   declineInvite: ChallengeCall;
   /** Takes an invite back. One that was accepted meanwhile stays live. */
   cancelInvite: ChallengeCall;

@@ -1,7 +1,7 @@
 // What Firestore holds. Times are epoch milliseconds, but for those that the rules compare with the
 // server's clock: they have the type `Time`, which is the Timestamp of whichever SDK reads them.
 import type { Fact } from '../arithmetic';
-import type { Challenge, ChallengeProgress } from '../challenge';
+import type { Challenge, ChallengeProgress, ChallengeScore } from '../challenge';
 import type { Task, TaskState } from '../classroom';
 import type { Answer, GameLine, Score } from '../practice';
 import type { BadgeId, Summary } from '../progress';
@@ -149,13 +149,18 @@ export interface LinkRequestDoc {
 export type ChallengeDoc = Challenge;
 
 /** `challenges/{id}/progress/{pupilId}` */
-export type ChallengeProgressDoc<Time> = ChallengeProgress<Time>;
+export interface ChallengeProgressDoc<Time> extends ChallengeScore {
+  /** Each write adds its own time under a new key, and the rules let no write do otherwise. */
+  beats: Record<string, Time>;
+}
 
-/** A progress document with plain times, as the judge takes it. */
+/** A progress document as the judge takes it. One in format 1 reads as silent and unfinished. */
 export function progressInMillis({
-  heartbeatAt,
-  doneAt,
-  ...tally
+  answered,
+  correct,
+  tookMs = null,
+  beats = {},
 }: ChallengeProgressDoc<{ toMillis(): number }>): ChallengeProgress {
-  return { ...tally, heartbeatAt: heartbeatAt.toMillis(), doneAt: doneAt?.toMillis() ?? null };
+  const times = Object.values(beats).map((beat) => beat.toMillis());
+  return { answered, correct, tookMs, beats: times.sort((one, other) => one - other) };
 }

@@ -1,4 +1,5 @@
-export { ChallengeScreen } from './live/ChallengeScreen';
-export { InviteBanner } from './lobby/InviteBanner';
+export { ChallengeScreen } from './ChallengeScreen';
+export { InviteBanner, UnderInvites } from './lobby/InviteBanner';
 export { LobbyTab } from './lobby/LobbyTab';
-export { useChallenges, useFollowedChallenges } from './useChallenges';
+export { useChallenges } from './useChallenges';
+export { useFollowedChallenges } from './useRacing';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { InviteBanner, LobbyTab, useChallenges } from '@/features/challenge';
+import { InviteBanner, LobbyTab, UnderInvites, useChallenges } from '@/features/challenge';
 import { MeTab } from '@/features/progress';
 import { TasksTab, usePupilTasks } from '@/features/tasks';
 import { hasBackend } from '@/services/server';
@@ -67,12 +67,12 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
           <PlayerBar player={player} onSwitch={go.onSwitch} onSettings={go.onSettings}>
             {tabsOnTop && tabs}
           </PlayerBar>
-          {inFront && <InviteBanner />}
+          {inFront && <InviteBanner player={player} />}
         </>
       }
       footer={!tabsOnTop && tabs}
     >
-      {body()}
+      <UnderInvites player={player}>{body()}</UnderInvites>
     </Screen>
   );
 }

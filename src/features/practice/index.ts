@@ -5,6 +5,6 @@ export { useLoop } from './game/useLoop';
 export { RecordTag } from './results/RecordTag';
 export { ResultsLayout } from './results/ResultsLayout';
 export { ResultsScreen } from './results/ResultsScreen';
-export { SavedGameNotice, useStart } from './savedGame';
+export { hasSavedGame, SavedGameNotice, useStart } from './savedGame';
 export { SetupScreen } from './setup/SetupScreen';
 export { startHop, startPractice, startReplay, startSkill, startTask } from './start';

@@ -4,7 +4,7 @@ import { Button, Column, Dialog, FrogOnPad, Row, Tag, Txt, useViewport } from '@
 import { t } from './strings';
 
 /** A game with no answer holds nothing to lose, and a challenge can't be carried on later. */
-function hasSavedGame(player: Player | undefined): boolean {
+export function hasSavedGame(player: Player | undefined): boolean {
   return Boolean(player?.round?.answers.length && !player.round.challengeId);
 }
 

@@ -39,6 +39,13 @@ export const t = addStrings('progress', {
     practice: 'Practice',
     task: 'Task',
     challenge: 'Challenge',
+    race: {
+      won: 'Won against {{name}}',
+      lost: 'Lost to {{name}}',
+      drawn: 'Drawn with {{name}}',
+      stopped: 'With {{name}}, nobody won',
+    },
+    late: 'These came too late for the race, and count only towards rank.',
     namedTask: 'Task: {{title}}',
     deletedTask: 'Deleted task: {{title}}',
     hop: 'Daily hop',

@@ -24,6 +24,8 @@ type Answer = 'declineInvite' | 'cancelInvite' | 'leaveChallenge' | 'settleChall
 /** One pupil's view of their challenges. It asks the server to settle each deadline as it passes. */
 export interface ChallengeClient extends Omit<StoreApi<ClientState>, 'setState'> {
   pupilId: string;
+  /** The pupil's profile on this device. */
+  profileId: string;
   server: PupilServer;
   /** The server's clock, which a device with a wrong clock of its own can still count down by. */
   now(): number;
@@ -39,9 +41,12 @@ export interface ChallengeClient extends Omit<StoreApi<ClientState>, 'setState'>
 const stage = ({ state }: ClassChallenge): number =>
   state === 'invited' ? 0 : state === 'live' ? 1 : 2;
 
+/** For calls in a race. One that a cut leaves hanging must not hold up the next. */
+export const URGENTLY = { pace: 'live', patienceMs: 2000 } as const;
+
 export function openChallengeClient(
   server: PupilServer,
-  pupilId: string,
+  { pupilId, profileId }: Pick<ChallengeClient, 'pupilId' | 'profileId'>,
   clock: CorrectedClock,
 ): ChallengeClient {
   const { setState, ...store } = createStore<ClientState>(() => ({
@@ -49,13 +54,15 @@ export function openChallengeClient(
     progress: {},
   }));
   let closed = false;
-  let alarm = 0;
+  let alarm = { dueAt: null as number | null };
+  /** The server has judged the challenge at this time or later. */
+  let judgedAt = 0;
   const { now, sleep } = clock;
 
   const setClock = (): Promise<void> =>
     keepTrying(() => clock.setBy(server.call('serverTime', null)), {
       during: 'asking the time',
-      pace: 'live',
+      ...URGENTLY,
       sleep,
       wanted: () => !closed && !clock.isSure(),
     });
@@ -71,8 +78,11 @@ export function openChallengeClient(
   }
 
   async function noteReply(request: Promise<ChallengeReply>): Promise<void> {
-    const { challenge, challengeId } = await clock.setBy(request);
-    note({ ...challenge, id: challengeId });
+    const sent = clock.monotonic();
+    const reply = await clock.setBy(request);
+    judgedAt = reply.now - (clock.monotonic() - sent);
+    note({ ...reply.challenge, id: reply.challengeId });
+    void settleWhenDue(store.getState());
   }
 
   async function answer(call: Answer, challengeId: string): Promise<void> {
@@ -98,15 +108,16 @@ export function openChallengeClient(
   }
 
   async function settleWhenDue({ challenge, progress }: ClientState): Promise<void> {
-    const mine = ++alarm;
-    const dueAt = challenge && nextSettleAt(challenge, progress);
+    const dueAt = challenge && nextSettleAt(challenge, progress, judgedAt);
+    if (dueAt === alarm.dueAt) return;
+    const mine = (alarm = { dueAt });
     if (!challenge || dueAt === null) return;
     // The invited device waits a little longer, so that the two seldom ask at once.
     await sleep(Math.max(0, dueAt - now()) + (challenge.fromPupil === pupilId ? 0 : 800));
-    // Whatever settles it changes the state, which sets a new alarm in place of this one.
+    // A reply that settles it, or finds nothing due, sets a new alarm in place of this one.
     await keepTrying(() => answer('settleChallenge', challenge.id).then(() => false), {
       during: 'settling a challenge',
-      pace: 'live',
+      ...URGENTLY,
       sleep,
       wanted: () => mine === alarm && !closed,
     });
@@ -119,14 +130,15 @@ export function openChallengeClient(
   return {
     ...store,
     pupilId,
+    profileId,
     server,
     now,
     setClock,
     answer,
     invite: (toPupil, topic) =>
-      noteReply(server.call('sendInvite', { toPupil, ...topicOf(topic) })),
+      noteReply(server.call('sendInvite', { toPupil, profileId, ...topicOf(topic) })),
     accept: ({ id, skills = [] }) =>
-      noteReply(server.call('acceptInvite', { challengeId: id, skills })),
+      noteReply(server.call('acceptInvite', { challengeId: id, profileId, skills })),
     noteProgress(challengeId, playerId, latest) {
       const { challenge, progress } = store.getState();
       if (challenge?.id === challengeId)

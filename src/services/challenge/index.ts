@@ -1,3 +1,4 @@
-export * from './client';
-export * from './progressFeed';
+export type { ClientState } from './client';
+export { markTold } from './entries';
 export * from './presence';
+export * from './racing';

@@ -7,6 +7,8 @@ import type { LobbyFace } from '../server/types';
 
 // Leaving and coming straight back must reach the server in that order.
 const writes = new WeakMap<PupilServer, Promise<unknown>>();
+// One screen can take over from another before that one has closed.
+const latestStay = new WeakMap<PupilServer, () => void>();
 
 function show(server: PupilServer, face: LobbyFace | null): Promise<FailureReason | void> {
   const earlier = writes.get(server) ?? Promise.resolve();
@@ -29,9 +31,11 @@ export function stayOnline(server: PupilServer, face: LobbyFace, clock: Clock): 
       await clock.sleep(LOBBY_HEARTBEAT_MS);
     }
   })();
-  return () => {
+  function leave(): void {
     present = false;
     // If this is missed it needs no retry: the lobby hides anyone who has gone silent.
-    void show(server, null);
-  };
+    if (latestStay.get(server) === leave) void show(server, null);
+  }
+  latestStay.set(server, leave);
+  return leave;
 }

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   closeRound,
-  foldSummary,
   type Choices,
   type Game,
   type GameEnding,
@@ -54,7 +53,9 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   /** Takes a round at no cost, to be saved by `saveHeldRound` or when its game ends. */
   holdRound(id: string, round: Round): void;
   saveHeldRound(id: string): void;
-  endRound(id: string, ending: GameEnding, wonChallenge?: boolean): Outcome | null;
+  endRound(id: string, ending: GameEnding): Outcome | null;
+  /** Records a game that was over before it began, and leaves any saved game as it is. */
+  addUnplayed(id: string, plan: RoundPlan): void;
   /** Null when the record is damaged. */
   readGame(id: string, slot: number): Promise<Game | null>;
   /** Recounts after late games, and packs full pages. Loading and ending a game set it going. */
@@ -155,21 +156,28 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
 
   // The game is written first, then the ledger, then the round's removal. Loading completes the
   // sequence from any point.
-  function endRound(id: string, ending: GameEnding, wonChallenge = false): Outcome | null {
+  function record(player: Player, game: Game, round: Round | null): Ledger {
+    const counted = enterGame(player.ledger, game);
+    games.write(player.id, player.ledger.games, game);
+    update(player.id, () => ({ ledger: withRewards(player.ledger, counted.ledger), round }));
+    if (!player.profile.enrolment) saveCheckpoints(storage, player.id, counted);
+    void tidy();
+    return counted.ledger;
+  }
+
+  function endRound(id: string, ending: GameEnding): Outcome | null {
     saveHeldRound(id);
     const player = find(id);
     if (!player?.round) return null;
     const game = closeRound(player.round, ending);
-    const counted = enterGame(player.ledger, game);
-    const { ledger } = counted;
-    if (wonChallenge)
-      ledger.summary = foldSummary(ledger.summary, { kind: 'challengeWon', at: clock.now() });
+    const { summary } = record(player, game, null);
+    return outcomeOf(player.round, game, player.ledger.summary, summary);
+  }
 
-    games.write(id, player.ledger.games, game);
-    update(id, () => ({ ledger: withRewards(player.ledger, ledger), round: null }));
-    if (!player.profile.enrolment) saveCheckpoints(storage, id, counted);
-    void tidy();
-    return outcomeOf(player.round, game, player.ledger.summary, ledger.summary);
+  function newRound(plan: RoundPlan, { summary }: Ledger): Round {
+    const now = clock.now();
+    const unplayed = { startedAt: now, playedAt: now, answers: [] };
+    return { ...plan, ...unplayed, id: newId(), recordToBeat: summary.bestStreak };
   }
 
   return {
@@ -227,17 +235,13 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
 
     startRound(id, plan) {
       endRound(id, 'abandoned');
-      const now = clock.now();
-      update(id, ({ ledger }) => ({
-        round: {
-          ...plan,
-          id: newId(),
-          startedAt: now,
-          playedAt: now,
-          recordToBeat: ledger.summary.bestStreak,
-          answers: [],
-        },
-      }));
+      update(id, ({ ledger }) => ({ round: newRound(plan, ledger) }));
+    },
+
+    addUnplayed(id, plan) {
+      const player = find(id);
+      if (player)
+        record(player, closeRound(newRound(plan, player.ledger), 'abandoned'), player.round);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { logError, reasonOf, type FailureReason } from '../errors';
 import type { PupilRecords } from '../server/pupilServer';
 import type { HistoryLine } from '../server/types';
+import { entryOf } from './challengeEntry';
 import type { Players } from './createPlayers';
 
 /** Gives a pupil's newest `count` games, or all that it has. */
@@ -23,7 +24,10 @@ export function deviceGames(players: Players, playerId: string): GameSource {
       const games = await Promise.all(slots.map((slot) => players.readGame(playerId, slot)));
       lines.push(...games.filter((game) => game !== null));
     }
-    return lines;
+    return lines.map((line) => {
+      const result = entryOf(players.find(playerId), line.challengeId)?.result;
+      return result ? { ...line, result } : line;
+    });
   };
 }
 
@@ -38,10 +42,10 @@ export function serverGames(records: () => Promise<PupilRecords>): GameSource {
   };
 }
 
-/** A game left with no answer is no part of the history, so older ones make up the count. */
+/** A game left with no answer or result is no part of the history, so older ones make up the count. */
 async function playedGames(source: GameSource, count: number, extra = 0): Promise<HistoryLine[]> {
   const lines = await source(count + extra);
-  const played = lines.filter(({ answered }) => answered > 0);
+  const played = lines.filter(({ answered, result }) => answered > 0 || result);
   const enough = played.length >= count || lines.length < count + extra;
   return enough ? played : playedGames(source, count, 2 * (lines.length - played.length));
 }

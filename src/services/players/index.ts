@@ -1,3 +1,4 @@
+export { entryOf, type ChallengeEntry } from './challengeEntry';
 export * from './classTasks';
 export * from './devicePlayers';
 export * from './history';

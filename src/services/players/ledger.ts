@@ -18,6 +18,7 @@ import {
 } from '@/core';
 import * as field from '../storage/fields';
 import type { RecordFormat } from '../storage/format';
+import { challengeEntrySchema } from './challengeEntry';
 import { ledgerFrom1 } from './format1';
 
 const { count } = field;
@@ -35,6 +36,8 @@ const ledgerSchema = v.object({
   lastGameId: field.textOrNull,
   /** A challenge whose game has ended here is not played again, even if it is still live. */
   lastChallengeId: field.textOrNull,
+  /** The latest challenges played here, oldest first. */
+  challenges: v.fallback(v.array(challengeEntrySchema), []),
   summary: v.pipe(v.optional(v.unknown(), null), v.transform(readSummary)),
   /** The earliest game that was counted out of order, as after a clock was put back. */
   lateGame: v.optional(v.nullable(v.object({ finishedAt: field.time, id: v.string() })), null),
@@ -67,6 +70,7 @@ export const EMPTY_LEDGER: Ledger = {
   pages: 0,
   lastGameId: null,
   lastChallengeId: null,
+  challenges: [],
   summary: EMPTY_SUMMARY,
   lateGame: null,
   unseen: [],

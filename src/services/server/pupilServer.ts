@@ -2,9 +2,9 @@ import type {
   Answer,
   Choices,
   ChallengeProgress,
+  ChallengeScore,
   Game,
   Summary,
-  Tally,
   TaskProgressDoc,
 } from '@/core';
 import type {
@@ -54,5 +54,5 @@ export interface PupilServer extends PupilRecords {
   watchLatestChallenge: Watch<ClassChallenge[]>;
   watchChallenge(challengeId: string): Watch<ClassChallenge | null>;
   watchProgress(challengeId: string, pupilId: string): Watch<ChallengeProgress | null>;
-  sendProgress(challengeId: string, tally: Tally): Promise<void>;
+  sendProgress(challengeId: string, score: ChallengeScore): Promise<void>;
 }

@@ -3,6 +3,7 @@ import type {
   CallName,
   Calls,
   ChallengeDoc,
+  ChallengeResult,
   ClassDoc,
   GameLine,
   LinkRequestDoc,
@@ -35,6 +36,8 @@ export type ClassChallenge = WithId<ChallengeDoc>;
 
 export interface HistoryLine extends GameLine {
   taskDeleted?: true;
+  /** For the game of a challenge that has ended. */
+  result?: ChallengeResult;
   /** Present when the game is on this device. */
   answers?: Answer[];
 }

@@ -85,10 +85,9 @@ export async function takeSummary(
 
   const player = players.find(playerId);
   if (!player) return;
-  const { ledger, round } = player;
+  const { ledger } = player;
   const covered = ledger.stamped === ledger.games && summary.revision >= ledger.stampRevision;
-  // The server counts a win before the device ends that game, and the device would count it again.
-  if (!covered || ledger.refused.length !== slots.length || round?.type === 'challenge') return;
+  if (!covered || ledger.refused.length !== slots.length) return;
 
   players.changeLedger(playerId, () => ({
     summary: adoptSummary(

@@ -41,7 +41,9 @@ test('a format 1 game’s answers are marked again, and take its day', async () 
 
 test('progress timestamps become milliseconds', () => {
   const at = (time) => ({ toMillis: () => time });
-  const playing = { answered: 4, correct: 3, heartbeatAt: at(50), doneAt: null };
-  expect(progressInMillis(playing)).toEqual({ ...playing, heartbeatAt: 50 });
-  expect(progressInMillis({ ...playing, doneAt: at(40) }).doneAt).toBe(40);
+  const score = { answered: 4, correct: 3, tookMs: null };
+  const beats = { a: at(100), b: at(50) };
+  expect(progressInMillis({ ...score, beats })).toEqual({ ...score, beats: [50, 100] });
+  const format1 = { answered: 4, correct: 3, heartbeatAt: at(50), doneAt: null };
+  expect(progressInMillis(format1)).toEqual({ ...score, beats: [] });
 });

@@ -1,68 +1,113 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CHALLENGE_COUNTDOWN_MS, topicLabel, type Topic } from '@/core';
-import type { Identity } from '@/services/players';
+import { CHALLENGE_COUNTDOWN_MS, topicLabel, type ChallengeFace, type Topic } from '@/core';
 import { playSound } from '@/services/sound';
 import {
   Avatar,
+  Card,
   Column,
+  hues,
+  measure,
   Motion,
   moves,
-  Picture,
+  palette,
+  PondBackdrop,
+  radius,
   Row,
   Screen,
-  Shore,
+  space,
   Txt,
   useAnnouncement,
   useViewport,
 } from '@/ui';
+import { Racer } from '../Racer';
 import { t } from '../strings';
 
 interface Props {
   seconds: number;
   topic: Topic;
-  faces: [Identity, Identity];
+  me: ChallengeFace;
+  rival: ChallengeFace;
 }
 
-export function Countdown({ seconds, topic, faces: [me, rival] }: Props): ReactNode {
-  const { low } = useViewport();
+/** By the second, as traffic lights go. */
+const LIGHTS = [hues.green, hues.gold, hues.coral];
+
+export function Countdown({ seconds, topic, me, rival }: Props): ReactNode {
+  const { low, width, height } = useViewport();
   const shown = Math.min(seconds, CHALLENGE_COUNTDOWN_MS / 1000);
   useAnnouncement(String(shown));
   useEffect(() => playSound('tick'), [shown]);
 
-  const face = ({ avatarId, nickname }: Identity): ReactNode => (
+  const dial = Math.min(height * 0.22, 200);
+  const light = LIGHTS[shown - 1]!;
+  const racer = (face: ChallengeFace): ReactNode => (
     <Column grow center gap="xs">
-      <Avatar id={avatarId} size={low ? 72 : 104} />
-      <Txt look="name" center numberOfLines={1} style={styles.stretch}>
-        {nickname}
-      </Txt>
+      <Racer
+        face={face}
+        rival={face === rival}
+        mood="waving"
+        size={Math.min(width * 0.3, height * 0.26, 220)}
+      />
+      <Row gap="xs" style={styles.name}>
+        <Avatar id={face.avatarId} size={30} />
+        <Txt look="strong" numberOfLines={1} style={styles.shrink}>
+          {face.nickname}
+        </Txt>
+      </Row>
     </Column>
   );
 
   return (
-    <Screen fixed column backdrop={<Shore />}>
-      <Column grow center gap={low ? 'xs' : 'md'}>
-        <Column gap="none">
-          <Txt role="heading" look="hero" center>
-            {t('live.ready')}
-          </Txt>
-          <Txt soft center>
-            {topicLabel(topic)}
-          </Txt>
-        </Column>
-        <Row style={styles.stretch}>
-          {face(me)}
-          <Picture name="bolt" size={48} />
-          {face(rival)}
+    <Screen fixed backdrop={<PondBackdrop level={topic.level} horizon="56%" zoom={1} />}>
+      <Column grow gap="xs" style={styles.spread}>
+        <Card center style={[styles.card, low && styles.across]}>
+          <Column gap="none" style={styles.shrink}>
+            <Txt role="heading" look="hero" center>
+              {t('live.ready')}
+            </Txt>
+            <Txt soft center>
+              {topicLabel(topic)}
+            </Txt>
+          </Column>
+          <Motion
+            key={shown}
+            move={moves.pop}
+            style={[
+              styles.dial,
+              { width: dial, height: dial, backgroundColor: light.tint, borderColor: light.face },
+            ]}
+          >
+            <Txt look="giant" zoom={dial / 100}>
+              {shown}
+            </Txt>
+          </Motion>
+        </Card>
+        <Row>
+          {racer(me)}
+          {racer(rival)}
         </Row>
-        <Motion key={shown} move={moves.pop}>
-          <Txt look="giant" zoom={low ? 1.4 : 2}>
-            {shown}
-          </Txt>
-        </Motion>
       </Column>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ stretch: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-evenly' },
+  card: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
+  across: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: space.sm },
+  dial: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 6,
+  },
+  name: {
+    maxWidth: '100%',
+    padding: space.xs,
+    paddingRight: space.gap,
+    borderRadius: radius.round,
+    backgroundColor: palette.card,
+  },
+  shrink: { flexShrink: 1 },
+});

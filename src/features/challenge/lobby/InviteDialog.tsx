@@ -1,24 +1,33 @@
 import { useState, type ReactNode } from 'react';
 import { offeredTopic, type Topic } from '@/core';
-import { SavedGameNotice } from '@/features/practice';
-import type { ChallengeClient } from '@/services/challenge';
-import { players } from '@/services/players';
+import type { Racing } from '@/services/challenge';
+import type { Player } from '@/services/players';
 import type { Classmate } from '@/services/server';
 import { Button, Dialog, Problem, TopicPicker, useAction } from '@/ui';
+import { useAskFirst } from '../savedGame';
 import { t } from '../strings';
 
 interface Props {
-  client: ChallengeClient;
+  player: Player;
+  racing: Racing;
   mate: Classmate;
   starting: Topic;
   onClose: () => void;
 }
 
-export function InviteDialog({ client, mate, starting, onClose }: Props): ReactNode {
+export function InviteDialog({ player, racing, mate, starting, onClose }: Props): ReactNode {
   const [topic, setTopic] = useState(() => offeredTopic(starting));
   const action = useAction();
-  const send = (): void => action.run(() => client.invite(mate.id, topic).then(onClose));
+  const send = (): void => action.run(() => racing.invite(mate.id, topic).then(onClose));
+  const { start, question } = useAskFirst(player, send, onClose);
 
+  if (question) {
+    return (
+      <Dialog title={t('saved.title')} onClose={onClose}>
+        {question}
+      </Dialog>
+    );
+  }
   return (
     <Dialog
       named
@@ -26,9 +35,8 @@ export function InviteDialog({ client, mate, starting, onClose }: Props): ReactN
       onClose={onClose}
       footer={
         <>
-          <SavedGameNotice player={players.findPupil(client.pupilId)} />
           <Problem text={action.problem} />
-          <Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={send} />
+          <Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={start} />
         </>
       }
     >

@@ -1,27 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { byNickname, FIRST_SETTINGS, isInLobby } from '@/core';
-import type { ChallengeClient } from '@/services/challenge';
-import type { Player } from '@/services/players';
+import { byNickname, FIRST_SETTINGS, isInLobby, opponentOf } from '@/core';
+import type { Racing } from '@/services/challenge';
+import { entryOf, type Player } from '@/services/players';
 import { useLive, useOnline, type Classmate } from '@/services/server';
-import {
-  Avatar,
-  Loading,
-  EmptyState,
-  Section,
-  space,
-  surfaces,
-  Tag,
-  Tappable,
-  Tiles,
-  Txt,
-  useNow,
-  useViewport,
-  Waiting,
-} from '@/ui';
+import { EmptyState, Loading, Section, Tiles, useNow, useViewport, Waiting } from '@/ui';
 import { t } from '../strings';
-import { useChallengeClient } from '../useChallenges';
+import { useLatestChallenge, useRacing } from '../useRacing';
 import { InviteDialog } from './InviteDialog';
+import { MateTile } from './MateTile';
 
 interface Props {
   player: Player;
@@ -30,25 +16,37 @@ interface Props {
 
 /** Listens to the class only while it is mounted. */
 export function LobbyTab(props: Props): ReactNode {
-  const client = useChallengeClient();
+  const racing = useRacing(props.player);
+  const latest = useLatestChallenge(racing);
   if (!useOnline())
     return (
       <EmptyState mood="asleep" title={t('lobby.offline')} detail={t('lobby.offlineDetail')} />
     );
-  return client ? <Classmates {...props} client={client} /> : <Loading />;
+  if (!racing) return <Loading />;
+  if (latest?.state !== 'live') return <Classmates {...props} racing={racing} />;
+
+  const { nickname: name } = latest.faces[opponentOf(latest, racing.pupilId)]!;
+  const where = entryOf(props.player, latest.id) ? 'awaited' : 'elsewhere';
+  return (
+    <EmptyState
+      mood="happy"
+      title={t(`lobby.${where}`)}
+      detail={t(`lobby.${where}Detail`, { name })}
+    />
+  );
 }
 
-function Classmates({ player, classId, client }: Props & { client: ChallengeClient }): ReactNode {
+function Classmates({ player, classId, racing }: Props & { racing: Racing }): ReactNode {
   const { width } = useViewport();
   const [chosen, setChosen] = useState<Classmate | null>(null);
   const live = useLive(classId, () =>
-    client.setClock().then(() => client.server.watchClassmates(classId)),
+    racing.setClock().then(() => racing.server.watchClassmates(classId)),
   );
-  const now = useNow(10_000, client.now);
+  const now = useNow(5000, racing.now);
   if (!live.value) return <Waiting on={[live]} />;
 
   const here = byNickname(live.value).filter(
-    (pupil) => pupil.id !== client.pupilId && isInLobby(pupil.seenAt, now),
+    (pupil) => pupil.id !== racing.pupilId && isInLobby(pupil.seenAt, now),
   );
 
   return (
@@ -59,39 +57,22 @@ function Classmates({ player, classId, client }: Props & { client: ChallengeClie
         <Section large title={t('lobby.title')}>
           <Tiles columns={Math.min(6, Math.max(2, Math.floor(width / 180)))}>
             {here.map((pupil) => (
-              <Tappable
-                key={pupil.id}
-                aria-label={t('lobby.challengeName', { name: pupil.nickname })}
-                onPress={() => setChosen(pupil)}
-                style={[surfaces.card, styles.mate]}
-              >
-                <Avatar id={pupil.avatarId} size={84} />
-                <Txt
-                  look={pupil.nickname.length > 10 ? 'strong' : 'name'}
-                  center
-                  style={styles.name}
-                >
-                  {pupil.nickname}
-                </Txt>
-                <Tag hue="gold" icon="flash" label={t('lobby.challenge')} />
-              </Tappable>
+              <MateTile key={pupil.id} mate={pupil} onPress={() => setChosen(pupil)} />
             ))}
           </Tiles>
         </Section>
       )}
       {chosen && (
         <InviteDialog
-          client={client}
+          player={player}
+          racing={racing}
           mate={chosen}
-          starting={player.profile.lastSettings ?? FIRST_SETTINGS}
+          starting={
+            player.ledger.challenges.at(-1) ?? player.profile.lastSettings ?? FIRST_SETTINGS
+          }
           onClose={() => setChosen(null)}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  mate: { flexGrow: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
-  name: { alignSelf: 'stretch', flexGrow: 1 },
-});

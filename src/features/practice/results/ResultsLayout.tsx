@@ -4,18 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Level, Question, SkillId } from '@/core';
 import type { Player } from '@/services/players';
 import { playSound } from '@/services/sound';
-import {
-  clamp,
-  Column,
-  Confetti,
-  PondBackdrop,
-  Screen,
-  space,
-  TapGuard,
-  useViewport,
-  type FrogMood,
-} from '@/ui';
-import { FrogAmongLilies } from './FrogAmongLilies';
+import { clamp, Column, Confetti, PondBackdrop, Screen, space, TapGuard, useViewport } from '@/ui';
 import { GrowthCard } from './GrowthCard';
 import { RewardMoment } from './RewardMoment';
 import { RewardTiles } from './RewardTiles';
@@ -24,7 +13,8 @@ import { useUnseenRewards } from './useUnseenRewards';
 interface Props {
   player: Player;
   level: Level;
-  mood: FrogMood;
+  /** Who stands on the water, given the width of a frog. */
+  frogs: (size: number) => ReactNode;
   /** A record or a win. */
   triumph: boolean;
   /** The facts that became known. */
@@ -43,7 +33,7 @@ const OVERLAP = 44;
 
 /** The end of any game: a moment for each reward, then the score, what grew, and where to go next. */
 export function ResultsLayout(props: Props): ReactNode {
-  const { player, level, mood, triumph, known, focus, more, actions, children } = props;
+  const { player, level, frogs, triumph, known, focus, more, actions, children } = props;
   const { wide, sideways, tablet, width, height } = useViewport();
   const { top } = useSafeAreaInsets();
   const { won, moment, moveOn } = useUnseenRewards(player.id);
@@ -62,9 +52,6 @@ export function ResultsLayout(props: Props): ReactNode {
     </>
   );
   const buttons = <Column gap="sm">{actions}</Column>;
-  const frog = (size: number): ReactNode => (
-    <FrogAmongLilies mood={mood} outfit={player.profile.outfitId} size={size} />
-  );
   const scene = clamp(92, (height - top) * 0.52 - 204, 340);
 
   return (
@@ -78,7 +65,7 @@ export function ResultsLayout(props: Props): ReactNode {
         >
           <Column grow gap="lg" style={styles.sideways}>
             <Column grow gap={tablet ? 'xl' : 'sm'} style={styles.middle}>
-              {frog(Math.min(height * 0.46 - 52, width * 0.19, 220))}
+              {frogs(Math.min(height * 0.46 - 52, width * 0.19, 220))}
               {buttons}
             </Column>
             <Column grow>
@@ -95,7 +82,7 @@ export function ResultsLayout(props: Props): ReactNode {
           backdrop={
             <View style={[styles.scene, { height: top + scene + OVERLAP }]}>
               <PondBackdrop level={level} horizon={top + scene * 0.66} zoom={scene / 240} />
-              {frog(scene * 0.56)}
+              {frogs(scene * 0.56)}
             </View>
           }
         >

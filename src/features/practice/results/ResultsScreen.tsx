@@ -16,6 +16,7 @@ import { players, type Outcome, type Player } from '@/services/players';
 import { Button, Card, MenuRow, Picture, Row, useToday, useViewport, WeekRow, words } from '@/ui';
 import { startAgain, startPractice, startReplay } from '../start';
 import { t } from '../strings';
+import { FrogAmongLilies } from './FrogAmongLilies';
 import { ResultsLayout } from './ResultsLayout';
 import { ScoreCard } from './ScoreCard';
 
@@ -97,7 +98,9 @@ export function ResultsScreen({
     <ResultsLayout
       player={player}
       level={game.level}
-      mood={MOODS[toneOf(game)]}
+      frogs={(size) => (
+        <FrogAmongLilies mood={MOODS[toneOf(game)]} outfit={player.profile.outfitId} size={size} />
+      )}
       triumph={record}
       known={known}
       focus={

@@ -3,7 +3,7 @@ import { equationText, type Answer } from '@/core';
 import { once, useLive, type HistoryLine, type PupilRecords } from '@/services/server';
 import { Card, Dialog, Row, Tag, Txt, Waiting } from '@/ui';
 import { t } from '../strings';
-import { gameHeading } from './gameText';
+import { gameHeading, gameScore } from './gameText';
 
 interface Props {
   line: HistoryLine;
@@ -17,6 +17,8 @@ export function AnswersDialog({ line, about, records, onClose }: Props): ReactNo
     (await records?.())?.readAnswers(line.id) ?? [];
   const fetched = useLive(line.answers ? null : line.id, async () => once(fetchAnswers()));
   const answers = line.answers ?? fetched.value;
+  const score = gameScore(line);
+  const scored = line.result?.own.answered ?? line.answered;
 
   return (
     <Dialog title={gameHeading(line)} onClose={onClose}>
@@ -25,30 +27,43 @@ export function AnswersDialog({ line, about, records, onClose }: Props): ReactNo
           {about}
         </Txt>
         <Txt look="name">
-          {line.correct}/{line.answered}
+          {score.part}/{score.whole}
         </Txt>
       </Row>
       {!answers && <Waiting on={[fetched]} />}
-      {answers && answers.length > 0 && (
-        <Card role="list">
-          {answers.map(({ given, correct, expected, ...fact }, index) => (
-            <Row key={index} role="listitem">
-              <Txt look="strong" grow>
-                {equationText(fact, expected)}
-              </Txt>
-              {correct ? (
-                <Tag hue="green" icon="checkmark-circle" label={t('history.right')} />
-              ) : (
-                <Tag
-                  hue="coral"
-                  icon="close-circle"
-                  label={given === null ? t('history.skipped') : t('history.said', { given })}
-                />
-              )}
-            </Row>
-          ))}
-        </Card>
+      <AnswerList answers={answers?.slice(0, scored) ?? []} />
+      {answers && answers.length > scored && (
+        <>
+          <Txt look="small" soft>
+            {t('history.late')}
+          </Txt>
+          <AnswerList answers={answers.slice(scored)} />
+        </>
       )}
     </Dialog>
+  );
+}
+
+function AnswerList({ answers }: { answers: Answer[] }): ReactNode {
+  if (answers.length === 0) return null;
+  return (
+    <Card role="list">
+      {answers.map(({ given, correct, expected, ...fact }, index) => (
+        <Row key={index} role="listitem">
+          <Txt look="strong" grow>
+            {equationText(fact, expected)}
+          </Txt>
+          {correct ? (
+            <Tag hue="green" icon="checkmark-circle" label={t('history.right')} />
+          ) : (
+            <Tag
+              hue="coral"
+              icon="close-circle"
+              label={given === null ? t('history.skipped') : t('history.said', { given })}
+            />
+          )}
+        </Row>
+      ))}
+    </Card>
   );
 }

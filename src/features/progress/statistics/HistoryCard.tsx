@@ -17,7 +17,7 @@ import {
 } from '@/ui';
 import { t } from '../strings';
 import { AnswersDialog } from './AnswersDialog';
-import { aboutGame, gameHeading } from './gameText';
+import { aboutGame, gameHeading, gameScore } from './gameText';
 import { GameWell } from './GameWell';
 
 export interface HistoryProps {
@@ -87,11 +87,11 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
 
 function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void }): ReactNode {
   const [topic, about] = [gameHeading(line), aboutGame(line, useToday())];
-  const score = words('outOf', { part: line.correct, whole: line.answered });
+  const score = gameScore(line);
   return (
     <Tappable
       testID="history-row"
-      aria-label={`${topic}, ${about}, ${score}`}
+      aria-label={`${topic}, ${about}, ${words('outOf', score)}`}
       onPress={onPress}
       style={styles.row}
     >
@@ -103,7 +103,7 @@ function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void 
         </Txt>
       </Column>
       <Txt look="name">
-        {line.correct}/{line.answered}
+        {score.part}/{score.whole}
       </Txt>
     </Tappable>
   );

@@ -10,12 +10,24 @@ export function gameHeading(game: GameBasics): string {
 }
 
 export function aboutGame(line: HistoryLine, today: Day): string {
-  const { taskTitle: title, answered, questionCount } = line;
+  const { taskTitle: title, answered, questionCount, result } = line;
   const kind =
     title === null
       ? t(`history.${line.type}`)
       : t(line.taskDeleted ? 'history.deletedTask' : 'history.namedTask', { title });
   // Free play has no length to fall short of.
   const stopped = answered < questionCount && t('history.stopped', { answered, questionCount });
-  return [dayText(line.day, today), kind, stopped].filter(Boolean).join(' · ');
+  const ending = result
+    ? t(`history.race.${result.end}`, { name: result.rival.nickname })
+    : stopped;
+  return [dayText(line.day, today), kind, ending].filter(Boolean).join(' · ');
+}
+
+/** A challenge scores as its result did: what the server had when it judged, out of every question. */
+export function gameScore(line: HistoryLine): { part: number; whole: number } {
+  const { type, result, correct, answered, questionCount } = line;
+  return {
+    part: result?.own.correct ?? correct,
+    whole: type === 'challenge' ? questionCount : answered,
+  };
 }

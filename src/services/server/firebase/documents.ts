@@ -5,12 +5,14 @@ import * as v from 'valibot';
 import {
   ADULT_ROLES,
   AVATAR_IDS,
+  CHALLENGE_REASONS,
   GAME_ENDINGS,
   GAME_FORMATS,
   GAME_TYPES,
   isSkillId,
   OPERATIONS,
   OUTFIT_IDS,
+  progressInMillis,
   RANKS,
   readSummary,
   topicFields,
@@ -37,7 +39,8 @@ const timestamp = v.pipe(
 const summary = v.pipe(v.unknown(), v.transform(readSummary));
 const challenge = v.looseObject({
   ...topicFields,
-  faces: v.record(text, v.looseObject({ nickname: text, avatarId })),
+  faces: v.record(text, v.looseObject({ nickname: text, avatarId, outfitId: choices.outfitId })),
+  reason: v.fallback(v.nullable(v.picklist(CHALLENGE_REASONS)), null),
   state: choiceOr('cancelled', ['invited', 'declined', 'expired', 'live', 'finished']),
 });
 
@@ -70,7 +73,7 @@ const DOCUMENTS: Record<string, v.GenericSchema> = {
   taskProgress: v.looseObject({ finishedAt: v.nullable(number) }),
   linkRequests: v.looseObject({ state: choiceOr('declined', ['pending', 'approved']) }),
   challenges: challenge,
-  progress: v.looseObject({ heartbeatAt: timestamp, doneAt: v.nullable(timestamp) }),
+  progress: v.pipe(v.any(), v.transform(progressInMillis)),
 };
 
 /** Null if this release can't understand it. */

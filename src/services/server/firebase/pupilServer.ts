@@ -1,6 +1,7 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { limit, orderBy, where } from 'firebase/firestore';
 import {
+  collection,
   deleteDoc,
   doc,
   getDoc,
@@ -8,7 +9,7 @@ import {
   setDoc,
   updateDoc,
 } from 'firebase/firestore/lite';
-import { CHALLENGE_QUESTIONS, gameDocument, type GameDoc, type Summary } from '@/core';
+import { gameDocument, type GameDoc, type Summary } from '@/core';
 import { Failure } from '../../errors';
 import type { PupilServer } from '../pupilServer';
 import type { Connection } from './connection';
@@ -16,7 +17,7 @@ import { readDocument } from './documents';
 import { pupilRecords } from './records';
 import { watchByDue } from './watchByDue';
 
-// Several tries have to fit into the silence that loses a challenge.
+// A write that fails is how the listeners learn of a cut, and so reconnect at its end.
 const PROGRESS_PATIENCE_MS = 4000;
 
 export function pupilServer(connection: Connection, pupilId: string): PupilServer {
@@ -66,16 +67,11 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
     watchChallenge: (challengeId) => watchDocument(`challenges/${challengeId}`),
     watchProgress: (challengeId, playerId) =>
       watchDocument(`challenges/${challengeId}/progress/${playerId}`),
-    sendProgress: (challengeId, { answered, correct }) =>
-      request(
-        (db) =>
-          updateDoc(doc(db, 'challenges', challengeId, 'progress', pupilId), {
-            answered,
-            correct,
-            heartbeatAt: serverTimestamp(),
-            ...(answered === CHALLENGE_QUESTIONS && { doneAt: serverTimestamp() }),
-          }),
-        PROGRESS_PATIENCE_MS,
-      ),
+    sendProgress: (challengeId, { answered, correct, tookMs }) =>
+      request((db) => {
+        const players = collection(db, 'challenges', challengeId, 'progress');
+        const beat = { [`beats.${doc(players).id}`]: serverTimestamp() };
+        return updateDoc(doc(players, pupilId), { answered, correct, tookMs, ...beat });
+      }, PROGRESS_PATIENCE_MS),
   };
 }

@@ -10,14 +10,31 @@ import {
   startAfter,
   where,
 } from 'firebase/firestore/lite';
-import { gameAnswers, type AnswerDoc, type GameDoc } from '@/core';
+import { gameAnswers, resultFor, type AnswerDoc, type GameDoc } from '@/core';
+import { reasonOf } from '../../errors';
 import type { PupilRecords } from '../pupilServer';
+import type { ClassChallenge, HistoryLine } from '../types';
 import type { Connection } from './connection';
 import { readDocument } from './documents';
 import { watchWholeSummary } from './wholeSummary';
 
 export function pupilRecords(connection: Connection, pupilId: string): PupilRecords {
   const { request, watchDocument } = connection;
+
+  /** The result is read from the challenge itself, so that there is one record of it. */
+  async function withResult(line: HistoryLine): Promise<HistoryLine> {
+    const { challengeId } = line;
+    if (!challengeId) return line;
+    const challenge = await request(async (db) =>
+      readDocument<ClassChallenge>(await getDoc(doc(db, 'challenges', challengeId))),
+    ).catch((error: unknown) => {
+      // A challenge is erased when one of its players is deleted.
+      if (reasonOf(error) !== 'denied') throw error;
+    });
+    const result = challenge && resultFor(challenge, pupilId);
+    return result ? { ...line, result } : line;
+  }
+
   return {
     watchPupil: watchDocument(`pupils/${pupilId}`),
     watchSummary: watchWholeSummary(connection, pupilId),
@@ -35,7 +52,7 @@ export function pupilRecords(connection: Connection, pupilId: string): PupilReco
           // The server's marking stands over the score that the device sent.
           return { ...game, ...stamp, id: found.id };
         });
-      }),
+      }).then((lines) => Promise.all(lines.map(withResult))),
 
     readAnswers: (gameId) =>
       request(async (db) => {

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Classmate } from '@/services/server';
+import { Avatar, LilyPad, palette, radius, Reeds, space, surfaces, Tag, Tappable, Txt } from '@/ui';
+import { t } from '../strings';
+
+/** A classmate, waiting on a lily pad. */
+export function MateTile({ mate, onPress }: { mate: Classmate; onPress: () => void }): ReactNode {
+  const { nickname: name, avatarId } = mate;
+  return (
+    <Tappable
+      aria-label={t('lobby.challengeName', { name })}
+      onPress={onPress}
+      style={[surfaces.card, styles.tile]}
+    >
+      <View style={styles.water}>
+        <View style={styles.reeds}>
+          <Reeds width={26} />
+        </View>
+        <LilyPad width={104} />
+        <View style={styles.sitting}>
+          <Avatar id={avatarId} size={64} />
+        </View>
+      </View>
+      <Txt look={name.length > 10 ? 'strong' : 'name'} center style={styles.name}>
+        {name}
+      </Txt>
+      <Tag hue="gold" icon="flash" label={t('lobby.challenge')} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    paddingBottom: space.gap,
+  },
+  water: {
+    alignSelf: 'stretch',
+    height: 100,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: palette.water,
+  },
+  reeds: { position: 'absolute', left: space.xs, top: space.gap },
+  sitting: {
+    position: 'absolute',
+    bottom: space.lg,
+    padding: 2,
+    borderRadius: radius.round,
+    backgroundColor: palette.card,
+  },
+  name: { alignSelf: 'stretch', flexGrow: 1 },
+});
