@@ -1,8 +1,5 @@
 import { useAdultLive } from '@/services/accounts';
-import type { ClassTask, Live, Pupil } from '@/services/server';
-
-// Older tasks are read only when asked for, so a class opens as cheaply in July as in September.
-const LATEST_TASKS = 5;
+import { classWatches, type ClassTask, type Live, type Pupil } from '@/services/server';
 
 /** Screens that follow one class make the same two queries, which the server then answers once. */
 export function useClassLists(classId: string): {
@@ -10,7 +7,7 @@ export function useClassLists(classId: string): {
   tasks: Live<ClassTask[]>;
 } {
   return {
-    roster: useAdultLive(classId, (server) => server.watchRoster(classId)),
-    tasks: useAdultLive(classId, (server) => server.watchTasks(classId, LATEST_TASKS)),
+    roster: useAdultLive(classId, classWatches(classId).roster),
+    tasks: useAdultLive(classId, classWatches(classId).tasks),
   };
 }

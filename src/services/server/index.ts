@@ -3,6 +3,7 @@ export type * from './firebase/settings';
 export type * from './pupilServer';
 export type * from './server';
 export type * from './types';
+export * from './lessonWatches';
 export * from './online';
 export * from './schoolwork';
 export * from './setup';

@@ -5,15 +5,13 @@ import { noteClassTasks } from '../players/classTasks';
 import { players } from '../players/devicePlayers';
 import type { Enrolment } from '../players/profile';
 import { firstValue } from '../server/firstValue';
+import { FIRST_PAST_TASKS, pupilWatches } from '../server/lessonWatches';
 import type { PupilServer } from '../server/pupilServer';
 import { reachAsPupil, watchWhenReady } from '../server/setup';
 import type { ClassTask, Pupil, Watch } from '../server/types';
-import { watchBoth } from '../server/watchBoth';
 import { sync } from './deviceSync';
 import { noteFacts } from './enrolments';
 import { takeSummary } from './sendQueue';
-
-const FIRST_PAST_TASKS = 10;
 
 /** How many tasks whose due date has passed are followed, for the pupil who is playing. */
 export const usePastTaskCount = create<number>(() => FIRST_PAST_TASKS);
@@ -35,19 +33,18 @@ export function followPupil(
   ) => watchWhenReady(server.then(pick))(onValue, turnedAway);
 
   const stops = [
-    follow(
-      (loaded) => loaded.watchPupil,
-      (pupil) => (pupil ? notePupil(playerId, pupil) : turnedAway(new Failure('denied'))),
+    follow(pupilWatches.pupil, (pupil) =>
+      pupil ? notePupil(playerId, pupil) : turnedAway(new Failure('denied')),
     ),
     follow(
-      (loaded) => loaded.watchSummary,
+      pupilWatches.summary,
       (summary) => summary && void takeSummary(players, playerId, summary),
     ),
   ];
   if (classId) {
     const followTasks = (pastCount: number) =>
       follow(
-        (loaded) => watchWork(loaded, classId, pastCount),
+        (loaded) => pupilWatches.work(loaded, classId, pastCount),
         ([tasks, progress]) => {
           noteTaskProgress(playerId, progress);
           noteClassTasks(classId, tasks, pastCount);
@@ -69,16 +66,12 @@ export function followPupil(
 /** Copies a pupil's tasks to the device once, without their profile being opened. */
 export async function fetchTasks(pupilId: string, classId: string): Promise<ClassTask[]> {
   const server = await reachAsPupil(pupilId);
-  const [tasks, progress] = await firstValue(watchWork(server, classId, FIRST_PAST_TASKS));
+  const [tasks, progress] = await firstValue(pupilWatches.work(server, classId));
   const player = players.findPupil(pupilId);
   if (player) noteTaskProgress(player.id, progress);
   noteClassTasks(classId, tasks, FIRST_PAST_TASKS);
   return tasks;
 }
-
-// Together, or a task that was done on another device would show as missed at first.
-const watchWork = (server: PupilServer, classId: string, pastCount: number) =>
-  watchBoth(server.watchTasks(classId, pastCount), server.watchTaskProgress(classId, pastCount));
 
 function notePupil(playerId: string, pupil: Pupil): void {
   const version = pupil.pastVersions?.length ?? 0;

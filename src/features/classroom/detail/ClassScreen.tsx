@@ -1,7 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { classNeeds } from '@/core';
 import { useAdultLive } from '@/services/accounts';
-import { useOnline, type ClassTask, type Pupil, type SchoolClass } from '@/services/server';
+import {
+  classWatches,
+  useOnline,
+  type ClassTask,
+  type Pupil,
+  type SchoolClass,
+} from '@/services/server';
 import {
   Button,
   InfoCard,
@@ -29,7 +35,7 @@ interface Actions extends OverviewActions, NeedsActions {
 }
 
 export function ClassScreen({ classId, ...go }: Actions & { classId: string }): ReactNode {
-  const schoolClass = useAdultLive(classId, (server) => server.watchClass(classId));
+  const schoolClass = useAdultLive(classId, classWatches(classId).schoolClass);
   const { roster, tasks } = useClassLists(classId);
 
   return schoolClass.value && roster.value && tasks.value ? (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { plainRequests } from '@/core';
 import { callAsAdult, useAdultLive } from '@/services/accounts';
-import type { LinkRequest, Pupil } from '@/services/server';
+import { classWatches, type LinkRequest, type Pupil } from '@/services/server';
 import { InfoCard, PillButton, useAction } from '@/ui';
 import { t } from '../strings';
 
@@ -15,8 +15,7 @@ const whoAsks = (request: LinkRequest): { parent: string; name: string } => ({
 
 /** Parents who are waiting for the teacher's approval to follow a pupil. */
 export function LinkRequests({ classId, pupils }: { classId: string; pupils: Pupil[] }): ReactNode {
-  const requests =
-    useAdultLive(classId, (server) => server.watchPendingRequests(classId)).value ?? [];
+  const requests = useAdultLive(classId, classWatches(classId).requests).value ?? [];
   const [singly, setSingly] = useState(false);
   const approving = useAction();
   const plain = singly ? [] : plainRequests(requests, pupils);
