@@ -64,7 +64,9 @@ async function addListed(
   const roster = await rosterOf(classId);
   requireFreeNicknames(roster, nicknames);
   const seats = pickSeats(roster, nicknames.length);
-  const avatars = roster.map(({ avatarId }) => avatarId);
+  const avatars = [...roster, ...returning.map(({ pupil }) => pupil)].map(
+    ({ avatarId }) => avatarId,
+  );
   const inClass = { classId, teacherId: uid, joinedAt: clock() };
 
   for (const { pupilId, pupil, nickname } of returning) {

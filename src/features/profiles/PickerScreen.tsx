@@ -49,7 +49,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
   useEffect(() => (inUse ? pollPupils() : undefined), [inUse]);
 
   // A whole class gets smaller tiles, so that a child finds their own without much scrolling.
-  const dense = everyone.length >= CROWD && !largeText;
+  const dense = (everyone.length >= CROWD || parts.length > 1) && !largeText;
   const fitting = Math.max(
     2,
     Math.floor(Math.min(width, 1100) / (dense ? (wide ? 140 : 125) : 190)),
@@ -88,7 +88,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
         </Column>
       )}
       <Departures />
-      {headed && dense && groups.length > 1 && (
+      {parts.length > 1 && everyone.length >= CROWD && (
         <Row wrap style={styles.jumps}>
           {groups.map(({ title }, place) => (
             <PillButton

@@ -62,7 +62,7 @@ export function NameRow({ entry, onChange, children }: Props): ReactNode {
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Column gap="sm" style={!largeText && styles.beside}>
         <Txt look="small" soft numberOfLines={2} style={!largeText && styles.pasted}>
           {text}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { skillById, SKILLS, type SkillId } from '@/core';
 import { StartSkillPicker } from '@/features/progress';
 import { callAsAdult, useAdultLive } from '@/services/accounts';
-import { Button, DialogPage, Problem, showToast, Txt, useAction, Waiting, words } from '@/ui';
+import { Button, DialogPage, Problem, Txt, useAction, useAnnouncement, Waiting, words } from '@/ui';
 import { PupilTicks } from './PupilTicks';
 import { t } from './strings';
 
@@ -18,6 +18,9 @@ export function StartingPoints({
   const [ticked, setTicked] = useState<string[]>([]);
   const [tried, setTried] = useState(false);
   const [skill, setSkill] = useState<SkillId | null>(null);
+  // The list shows a save to those who can see it.
+  const [saved, setSaved] = useState<string>();
+  useAnnouncement(saved);
   const action = useAction();
   const chosen = roster.value?.filter(({ id }) => ticked.includes(id)) ?? [];
 
@@ -28,7 +31,7 @@ export function StartingPoints({
 
   async function save(startSkill: SkillId): Promise<void> {
     await callAsAdult('setStartSkill', { pupilIds: chosen.map(({ id }) => id), startSkill });
-    showToast(t('start.saved', { count: chosen.length, skill: skillById(startSkill).name }));
+    setSaved(t('start.saved', { count: chosen.length, skill: skillById(startSkill).name }));
     setTicked([]);
     setSkill(null);
   }
