@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { version } from './package.json';
 
 const APP_ID = 'app.tallyhop';
 const PAGE = '#FBF3E6';
@@ -7,15 +7,15 @@ const PAGE = '#FBF3E6';
 const config: ExpoConfig = {
   name: 'Tallyhop',
   slug: 'tallyhop',
-  version: '1.0.0',
-  // Google returns from sign-in to a URL whose scheme is the app's id.
-  scheme: APP_ID,
+  version,
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: PAGE,
   ios: {
     bundleIdentifier: APP_ID,
+    // Google returns from sign-in to a URL whose scheme is the app's id.
+    scheme: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -25,8 +25,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: 2,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#CDEAF6' },
-    // A device-only profile must not leave the device, in a backup either.
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     blockedPermissions: [
@@ -34,10 +34,16 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // Comes with expo-application, which is used only for the app's id.
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   web: { favicon: './assets/favicon.png', lang: 'en-GB', themeColor: PAGE },
   plugins: [
+    './plugins/withAndroidStorage',
+    // An app built with the iOS 27 SDK does not start without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-local-authentication', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: PAGE },
@@ -49,12 +55,4 @@ const config: ExpoConfig = {
   ],
 };
 
-// Android caps AsyncStorage at 6 MB, which a class tablet would fill within a year.
-export default withGradleProperties(config, (gradle) => {
-  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-    gradle.modResults,
-    'AsyncStorage_db_size_in_MB',
-    '256',
-  );
-  return gradle;
-});
+export default config;

@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
+import { PNG } from 'pngjs';
+import config from '../../app.config';
 import { dependencies } from '../../package.json';
 
 // Introspection runs every config plugin on a stock project, and needs no platform SDK.
@@ -33,8 +35,14 @@ test('Android is asked for no microphone, camera, location or storage, by the ap
     'ACCESS_WIFI_STATE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'VIBRATE',
   ]);
+  expect(listed).toContainEqual({
+    'android:name': expect.stringContaining('INSTALL_REFERRER'),
+    'tools:node': 'remove',
+  });
 });
 
 test('iOS is asked for no permission, and nothing runs in the background', () => {
@@ -59,12 +67,30 @@ test('Android’s storage cap is raised, and its backups leave the profiles out'
     value: '256',
   });
   expect(application.$['android:allowBackup']).toBe('false');
+  expect(application.$['android:dataExtractionRules']).toBe('@xml/data_extraction_rules');
 });
 
-test('both phones open the address to which Google returns', () => {
-  const schemes = application.activity[0]['intent-filter'].flatMap(({ data = [] }) =>
-    data.map(({ $ }) => $['android:scheme']),
-  );
-  expect(schemes).toContain(manifest.$.package);
+test('iOS starts as one scene, and opens the address to which Google returns', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UIApplicationSupportsMultipleScenes).toBe(false);
   expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(manifest.$.package);
+});
+
+test('no link opens the app on Android', () => {
+  expect(application.activity[0]['intent-filter'].flatMap(({ data = [] }) => data)).toEqual([]);
+});
+
+const [, splash] = config.plugins.find(([name]) => name === 'expo-splash-screen');
+
+test.each([
+  [splash.image, splash.imageWidth, 192],
+  [config.android.adaptiveIcon.foregroundImage, 108, 66],
+])('%s, drawn %i dp wide, is whole in Android’s circle of %i dp', (file, drawn, circle) => {
+  const { width, data } = PNG.sync.read(readFileSync(file));
+  let reach = 0;
+  for (let pixel = 0; pixel < width * width; pixel++) {
+    const [across, down] = [pixel % width, Math.floor(pixel / width)];
+    if (data[pixel * 4 + 3])
+      reach = Math.max(reach, Math.hypot(across - width / 2, down - width / 2));
+  }
+  expect((2 * reach * drawn) / width).toBeLessThan(circle);
 });
