@@ -87,6 +87,7 @@ export function FrogScene({ label, recall, choices, minHeight }: Props): ReactNo
         return (
           <View
             key={level}
+            collapsable={false}
             style={[
               styles.placed,
               { left, bottom: floor + up * friend * 2 },

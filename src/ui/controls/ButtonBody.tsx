@@ -24,6 +24,7 @@ export function ButtonBody({ hue, style, faceStyle, children, ...pressable }: Pr
         <>
           <View style={[styles.edge, { backgroundColor: hues[hue].edge }]} />
           <View
+            collapsable={false}
             style={[
               styles.face,
               { backgroundColor: hues[hue].face },

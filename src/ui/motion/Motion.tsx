@@ -36,7 +36,7 @@ export function Motion({ move, glide, style, ...view }: Props): ReactNode {
   // Chosen once: changing the kind of view would remount its children.
   const [Moving] = useState(() => movingView);
   const calm = useCalmMotion();
-  if (!Moving) return <View style={style} {...view} />;
+  if (!Moving) return <View collapsable={false} style={style} {...view} />;
 
   const motion = {
     ...(move && {

@@ -42,7 +42,7 @@ export function GrownUpsOnly({ inFront, onBack, children }: Props): ReactNode {
     <>
       {inFront && step}
       {opened && (
-        <View style={step ? styles.hidden : styles.shown}>
+        <View collapsable={false} style={step ? styles.hidden : styles.shown}>
           <ScreenInUse value={inFront && !step}>{children}</ScreenInUse>
         </View>
       )}

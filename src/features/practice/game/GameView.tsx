@@ -75,7 +75,10 @@ export function GameView({
         <Column grow gap={gap}>
           {!acrossTheTop && status}
           <QuestionCard game={game} teaches={teaches} />
-          <View style={[styles.pond, { minHeight: pond.height }, overPond && styles.away]}>
+          <View
+            collapsable={false}
+            style={[styles.pond, { minHeight: pond.height }, overPond && styles.away]}
+          >
             {progress}
           </View>
         </Column>
@@ -88,7 +91,7 @@ export function GameView({
           ]}
         >
           {/* It stays mounted behind a correction, since twelve keys are slow to build again. */}
-          <Column grow style={explaining && styles.away}>
+          <Column grow collapsable={false} style={explaining && styles.away}>
             <Keypad onKey={send} />
           </Column>
           {explaining && (
