@@ -1,16 +1,25 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 import { speak, speaking, stopSpeaking } from '..';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 
 beforeEach(() => jest.clearAllMocks());
 
-test('it reads slowly in British English, apart from the sound effects', () => {
-  speak('7 times 8');
-  expect(Speech.speak.mock.calls).toMatchObject([
-    ['7 times 8', { language: 'en-GB', rate: 0.85, useApplicationAudioSession: false }],
-  ]);
-});
+test.each([
+  ['en-GB', undefined],
+  ['pl-PL', 'en'],
+])(
+  'on a device set to %s it reads slowly in English, apart from the sound effects',
+  (locale, android) => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockReturnValue({ resolvedOptions: () => ({ locale }) });
+    speak('7 times 8');
+    const language = Platform.OS === 'android' ? android : 'en-GB';
+    expect(Speech.speak.mock.calls).toMatchObject([
+      ['7 times 8', { language, rate: 0.85, useApplicationAudioSession: false }],
+    ]);
+  },
+);
 
 test('it stops before it speaks, since the phone would queue the text', () => {
   speak('7 times 8');
