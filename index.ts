@@ -8,7 +8,6 @@ const project = {
 };
 const clientIds = {
   ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
-  android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
   web: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
 };
 const backend = { firebase: { project }, askGoogle: () => askGoogle(clientIds) };

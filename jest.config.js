@@ -11,22 +11,24 @@ const node = {
   transform: { '\\.tsx?$': 'babel-jest' },
 };
 
-// These ship untranspiled, or as ES modules only.
-const transpiled = [
-  '(jest-)?react-native',
-  '@react-native',
-  '@react-navigation',
-  '@?expo',
-  '@iconify-icons',
+const UNTRANSPILED = '(jest-)?react-native|@react-native|@?expo';
+// These need only their imports rewritten, which esbuild does far faster than Babel.
+const PLAIN = [
   '@?firebase',
-];
+  '@react-navigation',
+  '@iconify-icons',
+  'react-native/Libraries/Renderer/implementations',
+].join('|');
 
 const SOURCE = '\\.[jt]sx?$';
 
 function phoneTransform(platform) {
   const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE];
   const plugins = [require.resolve('./test/phone/importAsRequire')];
-  return { [SOURCE]: [babel, { ...options, plugins }], '\\.mjs$': babel };
+  return {
+    [`/node_modules/(${PLAIN})/.*\\.m?js$`]: '<rootDir>/test/phone/toCommonJs.js',
+    [SOURCE]: [babel, { ...options, plugins }],
+  };
 }
 
 const phone = (platform) => ({
@@ -36,8 +38,10 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.phone.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  // No test waits on the clock, and no timer that a library leaves behind can hold Jest open.
+  fakeTimers: { enableGlobally: true },
   transform: phoneTransform(platform),
-  transformIgnorePatterns: [`/node_modules/(?!${transpiled.join('|')})`],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED}|${PLAIN})`],
 });
 
 module.exports = {

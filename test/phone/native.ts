@@ -1,5 +1,5 @@
 import { createHash, randomFillSync } from 'node:crypto';
-import { NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 const resolving = (value = undefined) => jest.fn(async () => value);
 const emitter = {
@@ -8,7 +8,7 @@ const emitter = {
   listenerCount: () => 0,
 };
 
-/** Stand-ins for the Swift and Kotlin halves of Expo's modules. Their JavaScript runs for real. */
+/** Stand-ins for the Swift and Kotlin halves of native modules. Their JavaScript runs for real. */
 export const native = {
   ExpoApplication: { applicationId: 'app.tallyhop' },
   ExpoAsset: { downloadAsync: resolving('file:///mock/bundle/font.ttf') },
@@ -22,11 +22,21 @@ export const native = {
     impactAsync: resolving(),
     notificationAsync: resolving(),
   },
-  ExpoNetwork: { ...emitter, getNetworkStateAsync: resolving({ isConnected: true }) },
+  ExpoLocalAuthentication: { authenticateAsync: resolving({ success: true }) },
+  ExpoNetwork: {
+    addListener: (event, listener) => DeviceEventEmitter.addListener(event, listener),
+    getNetworkStateAsync: resolving({ isConnected: true }),
+  },
   ExpoPrint: { print: resolving(), printToFileAsync: jest.fn() },
   ExpoSharing: { shareAsync: resolving() },
   ExpoSpeech: { ...emitter, speak: resolving(), stop: resolving() },
-  ExpoWebBrowser: { openAuthSessionAsync: jest.fn(), openBrowserAsync: jest.fn() },
+  ExpoWebBrowser: { openAuthSessionAsync: jest.fn() },
+  NitroGoogleSignin: {
+    configure: jest.fn(),
+    checkPlayServices: resolving(),
+    presentExplicitSignIn: jest.fn(),
+    signOut: resolving(),
+  },
 };
 
 export function installNativeModules() {

@@ -1,7 +1,5 @@
-import { setUpTests } from 'react-native-reanimated';
 import { installNativeModules } from './native';
 
-setUpTests();
 installNativeModules();
 
 // No test reaches the network. One that expects a request says what the reply is.
@@ -24,4 +22,9 @@ jest.mock('expo-audio', () => ({
     pause: jest.fn(),
     seekTo: jest.fn(async () => {}),
   })),
+}));
+
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: { createHybridObject: (name) => jest.requireActual('./native').native[name] },
+  getHostComponent: (name) => name,
 }));

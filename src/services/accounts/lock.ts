@@ -41,14 +41,15 @@ function admit(adult: Adult, proven: boolean): void {
 /** Anyone may sign in, but that takes the place of a PIN only for the account that set it. */
 export async function signInWithGoogle(): Promise<void> {
   const idToken = await askForGoogleToken();
+  const remembered = hasPin() && (await wasRemembered(idToken));
   const adult = await (await reachServer()).signInAdult(idToken);
-  admit(adult, !hasPin() || (mayResetPin(adult) && !wasRemembered(idToken)));
+  admit(adult, !hasPin() || (mayResetPin(adult) && !remembered));
 }
 
 /** Lets the PIN's own account in, to choose a new one. Any other changes nothing. */
 export async function recoverPin(): Promise<void> {
   const idToken = await askForGoogleToken();
-  if (wasRemembered(idToken)) throw new Failure('signInRemembered');
+  if (await wasRemembered(idToken)) throw new Failure('signInRemembered');
   const server = await reachServer();
   const adult = await server.signInAdult(idToken, (applicant) => {
     if (!mayResetPin(applicant)) throw new Failure('notPinOwner');

@@ -1,14 +1,13 @@
 import { applicationId } from 'expo-application';
 import { exchangeCodeAsync, TokenError } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
-import { Platform } from 'react-native';
 import { Failure } from '../errors';
 import { promptGoogle, type GoogleClientIds } from './prompt';
 
-/** Phones get a code from Google and exchange it, with PKCE in place of a client secret. */
+/** iOS gets a code from Google and exchanges it, with PKCE in place of a client secret. */
 export async function askGoogle(clientIds: GoogleClientIds): Promise<string | null> {
   const redirectUri = `${applicationId}:/oauthredirect`;
-  const consent = await promptGoogle(Platform.select(clientIds), { redirectUri });
+  const consent = await promptGoogle(clientIds.ios, { redirectUri });
   if (!consent) return null;
 
   const { clientId, codeVerifier = '' } = consent.request;
@@ -25,9 +24,4 @@ export async function askGoogle(clientIds: GoogleClientIds): Promise<string | nu
   });
   if (!idToken) throw new Failure('signInRefused');
   return idToken;
-}
-
-/** True in the pop-up window that a browser opens for Google. Phones have none. */
-export function closesSignInWindow(): boolean {
-  return false;
 }

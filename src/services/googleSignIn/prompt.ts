@@ -4,7 +4,7 @@ import { Failure } from '../errors';
 
 export interface GoogleClientIds {
   ios?: string;
-  android?: string;
+  /** Android's tokens are made out to this one too. */
   web?: string;
 }
 

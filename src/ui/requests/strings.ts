@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { addStrings } from '../text/strings';
 
 export const t = addStrings('requests', {
@@ -11,7 +12,9 @@ export const t = addStrings('requests', {
     signInCancelled: 'Sign-in was cancelled. Try again when you are ready.',
     signInRefused: "Google didn't accept that sign-in. Try again, or use another account.",
     signInRemembered:
-      'Google didn’t ask for a password, so this could be anyone. Sign out of Google in this device’s browser, then try again.',
+      Platform.OS === 'android'
+        ? 'Google didn’t ask for a password, so this could be anyone. Try again and give this device’s screen lock. If it has none, set one first.'
+        : 'Google didn’t ask for a password, so this could be anyone. Sign out of Google in this device’s browser, then try again.',
     notPinOwner: 'That account didn’t set this PIN. Sign in with the one that did.',
     signedOut: 'This device has been signed out. A grown-up needs to sign in again.',
     signInNeeded: 'A grown-up needs to sign in first.',

@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteApp, getApp, getApps } from 'firebase/app';
 import * as listening from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { Linking, Platform } from 'react-native';
 import {
   account,
   lockGrownUps,
@@ -17,48 +16,28 @@ import {
 import { askGoogle } from '@/services/googleSignIn';
 import { provideBackend } from '@/services/server';
 import { createServer, persistence } from '@/services/server/firebase';
+import { googleGives, googleReturns, REDIRECT } from '../../../../test/phone/google';
 import { native } from '../../../../test/phone/native';
-import { setAppState } from '../../../../test/phone/system';
+import { ANDROID } from '../../../../test/phone/system';
 
 const firebase = { project: { projectId: 'demo-phone', apiKey: 'demo-key' } };
-const CLIENT_IDS = { ios: 'ios-client', android: 'android-client', web: 'web-client' };
-const REDIRECT = 'app.tallyhop:/oauthredirect';
+const CLIENT_IDS = { ios: 'ios-client', web: 'web-client' };
 const SESSION_KEY = 'firebase:authUser:demo-key:tallyhop-adult';
 
-let consentPage, replies;
+const { openAuthSessionAsync } = native.ExpoWebBrowser;
+const credentials = native.NitroGoogleSignin;
 
-/** Google's page returns to the app with this query, or is closed if it is null. */
-function googleReturns(query) {
-  const returnFrom = (page) => {
-    consentPage = new URL(page);
-    const state = consentPage.searchParams.get('state');
-    return query && `${REDIRECT}?${new URLSearchParams({ state, ...query })}`;
-  };
-  native.ExpoWebBrowser.openAuthSessionAsync.mockImplementation(async (page) => {
-    const url = returnFrom(page);
-    return url ? { type: 'success', url } : { type: 'cancel' };
-  });
-  // Android has only a browser tab: the link arrives, if there is one, and then the app resumes.
-  Linking.addEventListener.mockReturnValue({ remove() {} });
-  native.ExpoWebBrowser.openBrowserAsync.mockImplementation(async (page) => {
-    const url = returnFrom(page);
-    setTimeout(() => {
-      if (url) Linking.addEventListener.mock.lastCall[1]({ url });
-      setAppState('active');
-    });
-    return { type: 'opened' };
-  });
-}
+let replies;
 
+const consentPage = () => new URL(openAuthSessionAsync.mock.lastCall[0]);
 const sentTo = (address) => fetch.mock.calls.findLast(([url]) => url.includes(address))[1];
 
 beforeEach(() => {
   jest.clearAllMocks();
   account.change({ adult: null });
   provideBackend({ firebase, askGoogle: () => askGoogle(CLIENT_IDS) });
-  googleReturns({ code: 'one-time-code' });
   replies = {
-    'oauth2.googleapis.com/token': { access_token: 'access', id_token: 'google-token' },
+    ...googleGives('google-token'),
     'accounts:signInWithIdp': {
       localId: 'adult',
       idToken: 'session',
@@ -85,7 +64,10 @@ afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 const exchangeGives = (reply) => () => (replies['oauth2.googleapis.com/token'] = reply);
 
-test.each([
+const chooserGives = (type) => () => credentials.presentExplicitSignIn.mockResolvedValue({ type });
+const fails = (step) => () => step.mockRejectedValueOnce(new Error('From Kotlin'));
+
+const IOS_MISHAPS = [
   ['closing Google’s page', 'signInCancelled', () => googleReturns(null)],
   ['a refusal', 'signInRefused', () => googleReturns({ error: 'access_denied' })],
   [
@@ -96,11 +78,17 @@ test.each([
   ['a refused exchange', 'signInRefused', exchangeGives({ error: 'invalid_grant' })],
   ['an exchange with no ID token', 'signInRefused', exchangeGives({ access_token: 'access' })],
   ['an exchange with no reply', 'offline', exchangeGives(null)],
-  [
-    'no client id for this phone',
-    'notSetUp',
-    () => provideBackend({ firebase, askGoogle: () => askGoogle({ web: 'web-client' }) }),
-  ],
+];
+const ANDROID_MISHAPS = [
+  ['closing the list of accounts', 'signInCancelled', chooserGives('cancelled')],
+  ['no account to offer', 'signInRefused', chooserGives('noSavedCredentialFound')],
+  ['a refusal', 'signInRefused', fails(credentials.presentExplicitSignIn)],
+  ['no Play services', 'signInRefused', fails(credentials.checkPlayServices)],
+];
+
+test.each([
+  ...(ANDROID ? ANDROID_MISHAPS : IOS_MISHAPS),
+  ['no client id', 'notSetUp', () => provideBackend({ firebase, askGoogle: () => askGoogle({}) })],
 ])('%s is reported as %s, and signs nobody in', async (_, reason, arrange) => {
   arrange();
   await expect(signInWithGoogle()).rejects.toMatchObject({ reason });
@@ -108,17 +96,32 @@ test.each([
   expect(await AsyncStorage.getItem(SESSION_KEY)).toBeNull();
 });
 
-test('the code is exchanged with PKCE, and Google’s token opens a session until sign-out', async () => {
-  await signInWithGoogle();
-  const exchange = Object.fromEntries(new URLSearchParams(sentTo('oauth2').body));
-  const client = { client_id: CLIENT_IDS[Platform.OS], redirect_uri: REDIRECT };
-  expect(consentPage.origin).toBe('https://accounts.google.com');
-  expect(exchange).toMatchObject({ ...client, code: 'one-time-code' });
-  expect(Object.fromEntries(consentPage.searchParams)).toMatchObject({
-    ...client,
-    response_type: 'code',
-    code_challenge: createHash('sha256').update(exchange.code_verifier).digest('base64url'),
+if (ANDROID) {
+  test('the token is for the web client, and the library keeps no account', async () => {
+    await signInWithGoogle();
+    expect(credentials.configure.mock.calls).toEqual([[{ webClientId: 'web-client' }]]);
+    expect(credentials.signOut).toHaveBeenCalledTimes(1);
+    expect(native.ExpoLocalAuthentication.authenticateAsync).not.toHaveBeenCalled();
   });
+} else {
+  test('the code comes from a private session, and is exchanged with PKCE', async () => {
+    await signInWithGoogle();
+    const exchange = Object.fromEntries(new URLSearchParams(sentTo('oauth2').body));
+    const client = { client_id: 'ios-client', redirect_uri: REDIRECT };
+    expect(consentPage().origin).toBe('https://accounts.google.com');
+    expect(openAuthSessionAsync.mock.lastCall[2]).toMatchObject({ preferEphemeralSession: true });
+    expect(exchange).toMatchObject({ ...client, code: 'one-time-code' });
+    expect(Object.fromEntries(consentPage().searchParams)).toMatchObject({
+      ...client,
+      response_type: 'code',
+      claims: expect.stringContaining('auth_time'),
+      code_challenge: createHash('sha256').update(exchange.code_verifier).digest('base64url'),
+    });
+  });
+}
+
+test('Google’s token opens a session until sign-out', async () => {
+  await signInWithGoogle();
   expect(sentTo('signInWithIdp').body).toContain('id_token=google-token');
   expect(account.getState().adult).toEqual({ uid: 'adult', displayName: 'Teacher', role: null });
 
@@ -127,20 +130,33 @@ test('the code is exchanged with PKCE, and Google’s token opens a session unti
   expect(await AsyncStorage.getItem(SESSION_KEY)).toBeNull();
 });
 
-test.each([
-  ['has just asked for the password', 20, true],
-  ['remembered from yesterday', 86_400, false],
-])('a sign-in that Google %s (%i s) stands in for the PIN: %s', async (_, age, passes) => {
+function passwordGiven(secondsAgo) {
+  const claims = { name: 'Łucja ~~~???', iat: 100_000, auth_time: 100_000 - secondsAgo };
+  const payload = Buffer.from(JSON.stringify(claims)).toString('base64url');
+  return () => Object.assign(replies, googleGives(`head.${payload}.seal`));
+}
+const screenLockGives = (result) => () =>
+  native.ExpoLocalAuthentication.authenticateAsync.mockResolvedValue(result);
+
+test.each(
+  ANDROID
+    ? [
+        ['no screen lock', false, screenLockGives({ success: false, error: 'not_enrolled' })],
+        [
+          'a screen lock not given',
+          false,
+          screenLockGives({ success: false, error: 'user_cancel' }),
+        ],
+        ['the screen lock', true, screenLockGives({ success: true })],
+      ]
+    : [
+        ['a password just given', true, passwordGiven(20)],
+        ['yesterday’s session', false, passwordGiven(86_400)],
+      ],
+)('a sign-in with %s stands in for the PIN: %s', async (_, passes, arrange) => {
   await signInWithGoogle();
-  expect(consentPage.searchParams.get('claims')).toContain('auth_time');
   await savePin('2580');
-  const claims = Buffer.from(
-    JSON.stringify({ name: 'Łucja ~~~???', iat: 100_000, auth_time: 100_000 - age }),
-  );
-  exchangeGives({
-    access_token: 'access',
-    id_token: `head.${claims.toString('base64url')}.seal`,
-  })();
+  arrange();
 
   for (const signIn of [recoverPin, signInWithGoogle]) {
     lockGrownUps();

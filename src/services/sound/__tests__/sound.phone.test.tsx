@@ -1,6 +1,6 @@
 let audio, sound;
 
-const settle = () => new Promise((resolve) => setImmediate(resolve));
+const settle = () => jest.advanceTimersByTimeAsync(0);
 const players = () => audio.createAudioPlayer.mock.results.map(({ value }) => value);
 
 async function play(cue) {
