@@ -50,6 +50,16 @@ test('upkeep gives pupils who never play again their record, locks tasks with re
   }
 });
 
+test('upkeep gives a pupil the result that 1.0 withheld while they were unticked', async () => {
+  const [path, result] = Object.entries(documents).find(
+    ([at, { gameId }]) => at.startsWith('taskProgress/') && gameId,
+  );
+  await db.doc(path).delete();
+  await doUpkeep(time.now);
+  expect(await stored(path)).toMatchObject(result);
+  expect((await summaryOf({ uid: result.pupilId })).tasksCompleted).toBe(1);
+});
+
 test('a report or a device that asks before then is given the whole summary', async () => {
   expectWhole(await call(teacher, 'repairSummary', { pupilId: lia.uid }), lia);
   const { passes } = await call(teacher, 'issuePasses', { classId: lia.classId });

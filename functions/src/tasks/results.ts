@@ -44,7 +44,7 @@ export async function judgeGame(
     const record = () => tx.update(games.doc(game.id), { taskDeleted: true });
     return { verdict: { unassigned: true }, record };
   }
-  if (finishedTask(game) === null) return { verdict: {} };
+  if (finishedTask(game) === null || earlier?.gameId === game.id) return { verdict: {} };
   if (!completesTask(game, task, pupil)) return { verdict: { unassigned: true, receivedAt } };
 
   const finishedAt = Math.min(game.finishedAt, receivedAt);

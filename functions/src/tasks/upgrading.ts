@@ -2,6 +2,7 @@ import { missedFacts, SERVER_FORMAT } from '@/core';
 import { readGame } from '../games/storedGame';
 import { db, games, read, readAll, taskProgress, tasks } from '../platform/store';
 import { upgradeAll } from '../platform/upgrading';
+import { rejudgeGames } from './rejudging';
 import { LOCKED } from './results';
 
 export function upgradeTasks(): Promise<void> {
@@ -26,4 +27,17 @@ async function upgradeTask(taskId: string): Promise<void> {
       if (!task.locked) tx.update(tasks.doc(taskId), LOCKED);
     });
   }
+  const withResults = docs.filter((doc) => doc.data().gameId).map((doc) => doc.data().pupilId);
+  await judgePassedOver(taskId, withResults);
+}
+
+/** Format 1 gave no result to a pupil who was unticked or removed mid-game, and left no mark. */
+async function judgePassedOver(taskId: string, withResults: string[]): Promise<void> {
+  const played = games.where('taskId', '==', taskId);
+  const passedOver = (await played.get()).docs.filter((doc) => {
+    const { v, stamp, status, pupilId } = doc.data();
+    return !v && stamp && status === 'finished' && !withResults.includes(pupilId);
+  });
+  await Promise.all(passedOver.map(({ ref }) => ref.update({ 'stamp.unassigned': true })));
+  await rejudgeGames(played);
 }

@@ -26,7 +26,7 @@ import { t } from './strings';
 export interface TaskActions {
   onChoose: (taskId: string) => void;
   onEdit: (task: ClassTask) => void;
-  onSetAgain?: (task: ClassTask) => void;
+  onSetAgain: (task: ClassTask) => void;
 }
 
 interface Props extends TaskActions {
@@ -95,14 +95,12 @@ export function TaskCard(props: Props): ReactNode {
         )}
       </Choice>
       <Row wrap style={styles.actions}>
-        {onSetAgain && (
-          <PillButton
-            icon="refresh"
-            label={t('again.label')}
-            spoken={t('again.spoken', { title })}
-            onPress={() => onSetAgain(task)}
-          />
-        )}
+        <PillButton
+          icon="refresh"
+          label={t('again.label')}
+          spoken={t('again.spoken', { title })}
+          onPress={() => onSetAgain(task)}
+        />
         <PillButton
           icon="pencil"
           label={t('edit.label')}
