@@ -22,6 +22,7 @@ export const t = addStrings('app', {
     Statistics: 'Statistics',
     Challenge: 'Challenge',
     GrownUpSettings: 'For grown-ups',
+    Privacy: 'Privacy policy',
     RemoveProfile: 'Remove a profile',
     Worksheets: 'Worksheets',
     Preview: 'Booklet',

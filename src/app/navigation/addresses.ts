@@ -37,6 +37,7 @@ export const CHILDREN_ADDRESSES = {
 /** Every one of these is behind the grown-ups check, and a browser test tries each. */
 export const GROWN_UP_ADDRESSES = {
   GrownUpSettings: { page: 'grown-ups', params: {}, under: 'Picker' },
+  Privacy: { page: 'privacy', params: {}, under: 'GrownUpSettings' },
   RemoveProfile: { page: 'remove-profile', params: player, under: 'Picker' },
   Worksheets: { page: 'worksheets', params: {}, under: 'GrownUpSettings' },
   Preview: { page: 'booklet', params: { bookletId: id }, under: 'Worksheets' },

@@ -13,7 +13,7 @@ import {
 import { AddChildScreen, JoinChildScreen, ParentHome, type Joiner } from '@/features/family';
 import { RemoveProfileScreen } from '@/features/profiles';
 import { ReportScreen } from '@/features/progress';
-import { GrownUpSettings } from '@/features/settings';
+import { GrownUpSettings, PrivacyScreen } from '@/features/settings';
 import {
   findBooklet,
   makeTailoredBooklet,
@@ -59,9 +59,13 @@ export const adultRoutes = {
       onAdultHome={() => startAt(navigation, { name: 'AdultHome' })}
       onWorksheets={() => navigation.navigate('Worksheets')}
       onRemove={(playerId) => navigation.navigate('RemoveProfile', { playerId })}
+      onPrivacy={() => navigation.navigate('Privacy')}
       onSignedOut={() => startAt(navigation, playersDoor())}
       onBack={backFrom(navigation)}
     />
+  )),
+  Privacy: forGrownUps<'Privacy'>(({ navigation }) => (
+    <PrivacyScreen onBack={backFrom(navigation)} />
   )),
   RemoveProfile: forGrownUps<'RemoveProfile'>(
     withPlayer(({ navigation, player }) => (

@@ -28,6 +28,7 @@ interface Props {
   onAdultHome: () => void;
   onWorksheets: () => void;
   onRemove: (playerId: string) => void;
+  onPrivacy: () => void;
   onSignedOut: () => void;
   onBack: () => void;
 }
@@ -36,6 +37,7 @@ export function GrownUpSettings({
   onAdultHome,
   onWorksheets,
   onRemove,
+  onPrivacy,
   onSignedOut,
   onBack,
 }: Props): ReactNode {
@@ -49,6 +51,12 @@ export function GrownUpSettings({
           <RemovedProfiles />
           <Section title={t('account.title')}>
             <AccountRows onAdultHome={onAdultHome} onSignedOut={onSignedOut} />
+            <MenuRow
+              lead={<PictureWell name="lock" hue="gold" size={44} />}
+              label={t('privacy')}
+              detail={t('privacyDetail')}
+              onPress={onPrivacy}
+            />
           </Section>
           <StartingPointRows everyone={everyone} />
         </Column>

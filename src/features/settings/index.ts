@@ -1,2 +1,3 @@
 export { GrownUpSettings } from './GrownUpSettings';
+export { PrivacyScreen } from './PrivacyScreen';
 export { SettingsScreen } from './SettingsScreen';

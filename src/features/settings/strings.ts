@@ -11,6 +11,8 @@ export const t = addStrings('settings', {
   grownUps: 'For grown-ups',
   grownUpsDetail: 'Account, worksheets and removing profiles',
   version: 'Tallyhop {{version}}',
+  privacy: 'Privacy policy',
+  privacyDetail: 'What is kept, who sees it and how to delete it',
   device: 'On this device',
   profiles: 'Profiles',
   remove: 'Remove {{name}}',
