@@ -1,3 +1,4 @@
+import { resultFor } from '@/core';
 import { format1Writes, sampleGame } from '../support/samples';
 import {
   auth,
@@ -32,6 +33,7 @@ async function win(pupil, schoolClass) {
   const rival = await schoolClass.enrol('Ben');
   const { challengeId } = await startChallenge(pupil, rival);
   await call(rival, 'leaveChallenge', { challengeId });
+  return challengeId;
 }
 
 const follow = async (pupil) => signInWith(await call(pupil, 'checkSignIn'));
@@ -117,6 +119,19 @@ test('a task that named the child names the pupil, with the earlier of their two
   await approve();
   expect(await both.progressOf(school)).toMatchObject({ score: 1, teacherId: oak.teacher.uid });
   expect((await stored(`tasks/${own.game.taskId}`)).assignees).toEqual([school.uid]);
+});
+
+test('the child’s challenges keep their opponent and result in the pupil’s History', async () => {
+  const { elm, home, school, approve } = await twoOfMia();
+  const path = `challenges/${await win(home, elm)}`;
+  const before = await stored(path);
+  await approve();
+  const after = await stored(path);
+
+  expect(after).toMatchObject({ players: [school.uid, before.toPupil], winnerId: school.uid });
+  expect(resultFor(after, school.uid)).toEqual(resultFor(before, home.uid));
+  expect(JSON.stringify(after)).not.toContain(home.uid);
+  expect(await stored(`${path}/progress/${home.uid}`)).toBeUndefined();
 });
 
 test('deleting the pupil deletes the child who was merged into them', async () => {

@@ -10,6 +10,7 @@ import {
   type GameDoc,
   type Grant,
 } from '@/core';
+import { handOverChallenge } from '../challenges/handOver';
 import { cutClassTies } from '../classes/ties';
 import { writePupil } from '../classes/places';
 import { countGame } from '../games/counting';
@@ -17,6 +18,7 @@ import { rebuildPupil } from '../games/rebuilding';
 import type { Standing } from '../games/standing';
 import {
   answersOf,
+  challenges,
   db,
   deleteAll,
   games,
@@ -50,11 +52,12 @@ export async function startMerge(tx: Transaction, child: Standing, heir: Standin
   const [from, into] = [child.pupil, heir.pupil];
   if (from.classId) await cutClassTies(tx, child.pupilId);
 
-  const { parent, teacher } = from.terms ?? FIRST_TERMS;
+  const before = from.terms ?? FIRST_TERMS;
+  const terms = { ...before, teacher: before.teacher + 1 };
   const grant: Grant = { by: 'parent', term: (into.terms ?? FIRST_TERMS).parent };
   buryPupil(tx, child.pupilId, from, {
     pendingFor: null,
-    merged: { into: heir.pupilId, terms: { parent, teacher: teacher + 1 }, grant, done: false },
+    merged: { into: heir.pupilId, terms, grant, done: false },
   });
 
   const activeAt = (pupil: Pupil) => pupil.lastActiveAt?.toMillis() ?? -Infinity;
@@ -113,6 +116,9 @@ export async function finishMerge(childId: string): Promise<void> {
   }
   const heirId = await withHeir(childId, (tx, heir) => moveTasks(tx, childId, heir));
   if (!heirId) return;
+  const raced = await challenges.where('players', 'array-contains', childId).select().get();
+  for (const { id } of raced.docs)
+    await withHeir(childId, (tx, heir) => handOverChallenge(tx, id, childId, heir.pupilId));
   await rebuildPupil(heirId);
   await rejudgeGames(games.where('pupilId', '==', heirId));
   await deleteAll(pupilBadges.where('pupilId', '==', childId));
