@@ -20,13 +20,16 @@ service cloud.firestore {
     // A sign-in that an adult issued lasts until the pupil parts from that adult. After that it can
     // only send games. `grantHolds` in src/core/contract is the same.
     function signInHolds(pupil) {
-      return !('grant' in request.auth.token) || request.auth.token.grant.term
-        == pupil.get('terms', {}).get(request.auth.token.grant.by, 0);
+      let terms = pupil.get('terms', {});
+      let grant = request.auth.token.get('grant', {'by': 'child'});
+      return grant.by == 'child'
+        ? (!('ownBefore' in terms)
+          || grant.get('since', request.auth.token.auth_time) < terms.ownBefore)
+        : grant.term == terms.get(grant.by, 0);
     }
 
     function isPupil(id) {
-      return isMe(id)
-        && (!('grant' in request.auth.token) || signInHolds(get(at('pupils', id)).data));
+      return isMe(id) && signInHolds(get(at('pupils', id)).data);
     }
 
     function isAdultOf(pupil) {

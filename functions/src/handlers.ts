@@ -1,4 +1,4 @@
-export { deleteAccount, setRole } from './adults/account';
+export { checkAccount, deleteAccount, setRole } from './adults/account';
 export { addToFamily, answerLink, dismissLink, requestLink, undoLink } from './adults/links';
 export { readSchoolwork } from './adults/schoolwork';
 export { sendInvite } from './challenges/invite';

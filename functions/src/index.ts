@@ -1,7 +1,14 @@
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { callAt, FUNCTIONS_REGION, type CallGroup, type CallName, type GameDoc } from '@/core';
+import {
+  callAt,
+  FUNCTIONS_REGION,
+  grantOf,
+  type CallGroup,
+  type CallName,
+  type GameDoc,
+} from '@/core';
 import { settleOverdue } from './challenges/settling';
 import { countGame } from './games/counting';
 import * as written from './handlers';
@@ -18,7 +25,11 @@ function callable(group: CallGroup) {
     const name = callAt(group, rawRequest.path) ?? refuse('badInput');
     return runCall(handlers[name] as Handler<CallName>, data, {
       signIn: auth
-        ? { uid: auth.uid, provider: auth.token.firebase.sign_in_provider, grant: auth.token.grant }
+        ? {
+            uid: auth.uid,
+            provider: auth.token.firebase.sign_in_provider,
+            grant: grantOf(auth.token),
+          }
         : null,
       address: callerAddress(rawRequest.header('x-forwarded-for')),
       clock: Date.now,

@@ -54,6 +54,7 @@ async function newSchool() {
       code,
       linkId,
       challengeId,
+      adultId: guardian.uid,
       gameId: 'played',
       pupilToken: await idTokenOf(rival),
       pupilId: pupil.uid,
@@ -79,6 +80,7 @@ async function newSchool() {
 const TABLE = [
   ['serverTime', [], CALLERS],
   ['checkPupils', ['pupils'], CALLERS],
+  ['checkAccount', ['adultId'], CALLERS],
   ['checkSignIn', [], PUPILS],
   ['nameMyClass', [], ['pupil', 'rival', 'classmate', 'outsider']],
   ['checkGame', ['gameId'], PUPILS],

@@ -1,4 +1,4 @@
-import { call, newAdult, newClass, outcome, stored } from './server';
+import { call, db, newAdult, newClass, outcome, stored } from './server';
 
 let oak;
 let lia;
@@ -67,4 +67,13 @@ test('removing the pupil declines the request and takes it from the teacher', as
   await call(oak.teacher, 'removeFromClass', { classId: oak.classId, pupilId: lia.uid });
   expect(await link()).toMatchObject({ state: 'declined', teacherId: null });
   expect(await outcome(answer(true))).toBe('notAllowed');
+});
+
+test('a format 1 approval waits for its profile’s device, though dismissed on another', async () => {
+  await db.doc(`linkRequests/${linkId}`).update({ profileId: 'at-home' });
+  await answer(true);
+  await call(parent, 'dismissLink', { linkId });
+  expect(await link()).toMatchObject({ state: 'approved', profileId: 'at-home', dismissed: true });
+  await call(parent, 'dismissLink', { linkId, profileId: 'at-home' });
+  expect(await link()).toBeUndefined();
 });

@@ -1,6 +1,8 @@
-import { DAY_MS } from '@/core';
+import { FieldValue } from 'firebase-admin/firestore';
+import { DAY_MS, grantOf } from '@/core';
 import {
   call,
+  db,
   doUpkeep,
   found,
   goOnline,
@@ -25,6 +27,7 @@ beforeEach(async () => {
 
 const issuedBy = async (adult) =>
   signInWith((await call(adult, 'issuePasses', { pupilIds: [lia.uid] })).passes[0]);
+const signedInAt = (at) => ({ ...lia, grant: grantOf({ auth_time: at / 1000 }) });
 const stateOf = async (signIn) => (await call(signIn, 'checkSignIn')).kind;
 const exists = async ({ uid }) => (await stored(`pupils/${uid}`)) !== undefined;
 const remove = (pupil, more) =>
@@ -63,6 +66,45 @@ test('undoing a link ends that parent’s sign-ins, even if they are linked agai
   expect(await found('linkRequests', 'parentId', parent.uid)).toEqual([]);
   await link();
   expect(await Promise.all([phone, tablet].map(stateOf))).toEqual(['ended', 'holds']);
+});
+
+describe('undoing the link of a pupil from 1.0', () => {
+  const storeAsFormat1 = (guardianId) =>
+    db.doc(`pupils/${lia.uid}`).update({ madeBy: FieldValue.delete(), guardianId });
+  const undo = () => call(oak.teacher, 'undoLink', { pupilId: lia.uid });
+
+  test('ends each sign-in that could be the parent’s, and any that it was exchanged for', async () => {
+    await storeAsFormat1(parent.uid);
+    const [older, newer] = [signedInAt(time.now - DAY_MS), signedInAt(time.now)];
+    const exchanged = await join(newer, { code: oak.code });
+    await undo();
+    await remove(lia);
+    expect(await outcome(adopt(parent, newer))).toBe('notAllowed');
+
+    const rejoined = await join(older, { code: oak.code });
+    const states = await Promise.all([newer, exchanged, older, rejoined].map(stateOf));
+    expect(states).toEqual(['ended', 'ended', 'holds', 'holds']);
+  });
+
+  test('ends none of 1.0’s sign-ins if the link was made since', async () => {
+    await storeAsFormat1(null);
+    await link();
+    await undo();
+    expect(await stateOf(signedInAt(time.now))).toBe('holds');
+  });
+});
+
+test('a pupil with no adult can be deleted from their own device, and the call repeated', async () => {
+  const erase = () => outcome(call(signedInAt(time.now), 'deletePupil', { pupilId: lia.uid }));
+  await remove(lia);
+  expect([await erase(), await erase(), await exists(lia)]).toEqual(['ok', 'ok', false]);
+});
+
+test('an adult whose sign-in has ended can learn whether their account went with it', async () => {
+  const fate = () => call(null, 'checkAccount', { adultId: parent.uid });
+  expect(await fate()).toBe('exists');
+  await call(parent, 'deleteAccount');
+  expect(await fate()).toBe('gone');
 });
 
 test('a teacher can’t take a child from the parent who made the profile', async () => {
@@ -118,10 +160,13 @@ describe('adding to a family from a device', () => {
   });
 });
 
-test('only a pupil with no adult and no game for 12 months is erased', async () => {
+test('a pupil is erased only after 12 months with no adult and no game', async () => {
   const others = await Promise.all([oak.enrol('Ben'), oak.enrol('Cy'), oak.enrol('Sam', parent)]);
   const [, cy, sam] = others;
-  for (const pupil of [lia, ...others]) await play(pupil, '1');
+  // The database notes a change by its own clock.
+  time.now = Date.now();
+  const longAgo = { finishedAt: time.now - 400 * DAY_MS };
+  for (const pupil of [lia, ...others]) await play(pupil, '1', longAgo);
   for (const pupil of [lia, cy, sam]) await remove(pupil);
 
   time.now += 365 * DAY_MS;

@@ -218,3 +218,18 @@ test.each([
   await change('pupils/pupil', { terms: { [by]: 1, [other]: 0 } });
   expect(await possible()).toEqual(['sendGame']);
 });
+
+test('a sign-in that names no adult ends if it could be from a parent of 1.0', async () => {
+  await change('pupils/pupil', { terms: { parent: 1, teacher: 0, ownBefore: 100 } });
+  const signIns = {
+    older: asIssued(undefined, 99),
+    newer: asIssued(undefined, 100),
+    olderExchanged: asIssued({ by: 'child', since: 99 }, 200),
+    newerExchanged: asIssued({ by: 'child', since: 100 }, 200),
+    classTablet: asIssued({ by: 'teacher', term: 0 }, 200),
+  };
+  for (const path of ['pupils/pupil', 'summaries/pupil', 'games/played', 'tasks/bonds']) {
+    const readers = await accepted(Object.keys(signIns), (name) => signIns[name].doc(path).get());
+    expect(readers).toEqual(['older', 'olderExchanged', 'classTablet']);
+  }
+});

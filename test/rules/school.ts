@@ -115,8 +115,9 @@ export function openSchool() {
     seed,
     change: (path, changes) => admin.doc(path).update(changes),
     remove: (path) => admin.doc(path).delete(),
-    /** `pupil`, on a device where an adult put them. */
-    asIssued: (grant) => environment.authenticatedContext('pupil', { grant }).firestore(),
+    /** `pupil`, with the claims of a particular sign-in. */
+    asIssued: (grant, signedInAt = 0) =>
+      environment.authenticatedContext('pupil', { grant, auth_time: signedInAt }).firestore(),
     as: (caller) =>
       (clients[caller] ??= (
         caller === 'nobody'

@@ -1,6 +1,7 @@
 // Lets real devices use the real rules, with the functions in this process. So a test decides when
 // each trigger runs, and which reply is lost.
 import '../functions/ownProject';
+import { grantOf } from '@/core';
 import { countGame } from '../../functions/src/games/counting';
 import * as handlers from '../../functions/src/handlers';
 import { runCall } from '../../functions/src/platform/call';
@@ -9,7 +10,7 @@ import { auth, db } from '../../functions/src/platform/store';
 function signInOf(authorization) {
   if (!authorization) return null;
   const claims = JSON.parse(Buffer.from(authorization.split('.')[1], 'base64url'));
-  return { uid: claims.sub, provider: claims.firebase.sign_in_provider, grant: claims.grant };
+  return { uid: claims.sub, provider: claims.firebase.sign_in_provider, grant: grantOf(claims) };
 }
 
 /** Answers a request that a device's SDK has addressed to a function. */

@@ -1,6 +1,7 @@
 // Random lives of profiles on real devices, held against a model of who should have what.
 import { countStoredGames, serveCall } from '../support/servedHere';
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@/core';
 import { randomFrom } from '@/core/dealing/random';
 import { isLeaving } from '@/services/players/profile';
 import { auth, db } from '../../functions/src/platform/store';
@@ -303,8 +304,7 @@ test('an expired pupil stays on their device, and can join a class again with th
   await device.sync.run();
 
   await teacher.call('deleteClass', { classId: made.classId });
-  await db.doc(`pupils/${pass.pupilId}`).update({ lastActiveAt: new Date(0) });
-  await expirePupils(Date.now());
+  await expirePupils(Date.now() + 367 * DAY_MS);
   await catchUp(device);
   expect(device.players.find(id)).toMatchObject({
     profile: { enrolment: null },

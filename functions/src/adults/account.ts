@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { ADULT_ROLES, tidyText, type AdultDoc } from '@/core';
 import { closeClass } from '../classes/leaving';
-import { ADULTS, refuse, type Handler } from '../platform/call';
-import { deleteStranded } from '../platform/fields';
+import { ADULTS, ANYONE, refuse, type Handler } from '../platform/call';
+import { deleteStranded, id } from '../platform/fields';
 import { deleteSignIn, findSignIn } from '../platform/signIns';
 import {
   adults,
@@ -54,4 +54,11 @@ export const deleteAccount: Handler<'deleteAccount'> = {
     await deleteSignIn(uid);
     return null;
   },
+};
+
+/** Open to anyone, because a deleted account has no sign-in left to ask with. */
+export const checkAccount: Handler<'checkAccount'> = {
+  callers: ANYONE,
+  input: v.strictObject({ adultId: id }),
+  run: async ({ adultId }) => ((await findSignIn(adultId)) ? 'exists' : 'gone'),
 };

@@ -1,6 +1,14 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { grantHolds, may, nicknameKey, type Calls, type Grant, type LinkRequestDoc } from '@/core';
+import {
+  FIRST_TERMS,
+  grantHolds,
+  grantOf,
+  may,
+  nicknameKey,
+  type Calls,
+  type LinkRequestDoc,
+} from '@/core';
 import { classIdForCode } from '../classes/codes';
 import { cleanNickname, rosterOf, writePupil } from '../classes/places';
 import { wholeSummary } from '../games/repair';
@@ -83,13 +91,12 @@ export const addToFamily: Handler<'addToFamily'> = {
   async run({ pupilToken }, context) {
     const signIn = await auth.verifyIdToken(pupilToken).catch(() => refuse('notAllowed'));
     const { uid: pupilId } = signIn;
-    const grant: Grant | undefined = signIn.grant;
+    const grant = grantOf(signIn);
 
     return db.runTransaction(async (tx) => {
       const [pupil] = await readAll(tx, pupils.doc(pupilId));
       // A copy that the teacher put on a device does not make it the child's own.
-      if (!pupil || grant?.by === 'teacher' || !grantHolds(grant, pupil.terms))
-        refuse('notAllowed');
+      if (!pupil || grant.by === 'teacher' || !grantHolds(grant, pupil.terms)) refuse('notAllowed');
       if (pupil.guardianId === context.uid) return 'added';
       if (!may(pupilId, 'addToFamily', { ...pupil, id: pupilId })) refuse('hasGuardian');
 
@@ -148,20 +155,27 @@ export const undoLink: Handler<'undoLink'> = {
       const [found] = await readAll(tx, pupils.doc(pupilId));
       if (found?.teacherId === uid && !found.guardianId) return null;
       const pupil = permitted(uid, 'undoLink', pupilId, found);
+      const [parent] = await readAll(tx, adults.doc(pupil.guardianId!));
+      const terms = { ...FIRST_TERMS, ...pupil.terms };
+      // Format 1's sign-ins name nobody. Only those older than the parent's account can't be theirs.
+      if (!pupil.madeBy && parent) terms.ownBefore = Math.floor(parent.createdAt / 1000);
       tx.delete(linkRequests.doc(linkIdFor(pupil.guardianId!, pupilId)));
-      writePupil(tx, pupilId, pupil, { ...pupil, guardianId: null });
+      writePupil(tx, pupilId, pupil, { ...pupil, terms, guardianId: null });
       return null;
     }),
 };
 
 export const dismissLink: Handler<'dismissLink'> = {
   callers: ADULTS,
-  input: v.strictObject({ linkId: id }),
-  async run({ linkId }, { uid }) {
-    const link = await read(linkRequests.doc(linkId));
+  input: v.strictObject({ linkId: id, profileId: v.nullish(id) }),
+  async run({ linkId, profileId }, { uid }) {
+    const ref = linkRequests.doc(linkId);
+    const link = await read(ref);
     if (!link) return null;
     if (link.parentId !== uid) refuse('notAllowed');
-    await linkRequests.doc(linkId).delete();
+    // The device that holds a format 1 request's profile has yet to act on its approval.
+    const awaited = link.state === 'approved' && link.profileId && link.profileId !== profileId;
+    await (awaited ? ref.update({ dismissed: true }) : ref.delete());
     return null;
   },
 };

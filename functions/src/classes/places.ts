@@ -84,10 +84,17 @@ function noteChanges(pupilId: string, before: Pupil, after: Pupil): Pupil {
 
   const parted = (field: 'guardianId' | 'teacherId') => (before[field] && changed(field) ? 1 : 0);
   const { parent, teacher } = before.terms ?? FIRST_TERMS;
-  const terms = { parent: parent + parted('guardianId'), teacher: teacher + parted('teacherId') };
+  const terms = {
+    ...after.terms,
+    parent: parent + parted('guardianId'),
+    teacher: teacher + parted('teacherId'),
+  };
   return nextVersion(pupilId, {
     ...after,
     terms,
+    // So a pupil who has a parent and no maker has had that parent since format 1.
+    ...(!before.madeBy &&
+      !before.guardianId && { madeBy: before.joinDigest ? 'child' : 'teacher' }),
     ...(after.removal && after.classId && { removal: null }),
   });
 }

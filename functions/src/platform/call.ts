@@ -89,7 +89,9 @@ export async function runCall<Name extends CallName>(
 async function pupilKind({ uid, grant }: NonNullable<Visit['signIn']>): Promise<CallerKind> {
   if (!grant) return 'pupil';
   const pupil = await read(pupils.doc(uid));
-  return pupil && grantHolds(grant, pupil.terms) ? 'pupil' : 'formerPupil';
+  // A child's own sign-in can repeat the call that deleted them.
+  const holds = pupil ? grantHolds(grant, pupil.terms) : grant.by === 'child';
+  return holds ? 'pupil' : 'formerPupil';
 }
 
 async function adultKind({ uid, provider }: NonNullable<Visit['signIn']>): Promise<CallerKind> {

@@ -15,9 +15,13 @@ export async function expirePupils(now: number): Promise<void> {
     alone.where('lastActiveAt', '<', cutoff).get(),
     alone.where('lastActiveAt', '==', null).get(),
   ]);
-  const unused = neverPlayed.docs.filter((doc) => doc.createTime.toMillis() < cutoff.toMillis());
+  // A game's own time can be old, or wrong. The database's is neither, and it moves when a game
+  // arrives, when the pupil is made, and when they lose their last adult.
+  const untouched = [...idle.docs, ...neverPlayed.docs].filter(
+    (doc) => doc.updateTime.toMillis() < cutoff.toMillis(),
+  );
 
-  for (const { id, updateTime } of [...idle.docs, ...unused]) {
+  for (const { id, updateTime } of untouched) {
     const buried = await db.runTransaction(async (tx) => {
       const stored = await tx.get(pupils.doc(id));
       // They may have played, or been given an adult, since the query.

@@ -3,6 +3,7 @@ import {
   FIRST_TERMS,
   MOST_CLASS_PUPILS,
   type Grant,
+  type Issuer,
   type PupilFacts,
   type PupilPass,
 } from '@/core';
@@ -13,7 +14,7 @@ import { id } from '../platform/fields';
 import { auth, db, pupils, read, type Pupil } from '../platform/store';
 import { permitted } from './permission';
 
-export function grantFrom(by: Grant['by'], { terms = FIRST_TERMS }: Pupil): Grant {
+export function grantFrom(by: Issuer, { terms = FIRST_TERMS }: Pupil): Grant {
   return { by, term: terms[by] };
 }
 

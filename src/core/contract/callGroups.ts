@@ -9,6 +9,7 @@ export const CALL_GROUPS = {
 
   setRole: 'adults',
   deleteAccount: 'adults',
+  checkAccount: 'adults',
   createClass: 'adults',
   renewCode: 'adults',
   endCode: 'adults',

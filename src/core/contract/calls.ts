@@ -96,6 +96,7 @@ export interface Calls {
   /** Creates the adult, or makes a parent a teacher. A teacher stays one. */
   setRole: Call<{ role: AdultRole }, AdultDoc>;
   deleteAccount: Call<Stranding | null>;
+  checkAccount: Call<{ adultId: string }, 'exists' | 'gone'>;
 
   createClass: Call<{ requestId: string; name: string }, ClassReply>;
   renewCode: Call<{ classId: string }, ClassReply>;
@@ -135,8 +136,11 @@ export interface Calls {
     { linkId: string; link: LinkRequestDoc }
   >;
   answerLink: Call<{ linkId: string; approve: boolean }>;
-  /** The parent withdraws a pending request, or clears an answered one away. */
-  dismissLink: Call<{ linkId: string }>;
+  /**
+   * The parent withdraws a pending request, or clears an answered one away. A device that holds a
+   * format 1 request's profile names it.
+   */
+  dismissLink: Call<{ linkId: string; profileId?: string | null }>;
   undoLink: Call<{ pupilId: string }>;
   /**
    * The pupil's ID token shows that the caller is at their device. For a pupil in a class, the

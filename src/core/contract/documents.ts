@@ -141,6 +141,8 @@ export interface LinkRequestDoc {
   childName?: string | null;
   /** Format 1 only: the device-only profile that becomes this pupil on approval. */
   profileId?: string | null;
+  /** Such a request was cleared away on another device, and is kept for the one with the profile. */
+  dismissed?: true;
   state: 'pending' | 'approved' | 'declined';
   createdAt: number;
 }

@@ -15,7 +15,9 @@ export function RequestCard({ request }: { request: LinkRequest }): ReactNode {
 
   const finish = (): void =>
     action.run(() =>
-      toMerge ? completeLink(request, toMerge) : callAsAdult('dismissLink', { linkId }),
+      toMerge
+        ? completeLink(request, toMerge)
+        : callAsAdult('dismissLink', { linkId, profileId: asker?.id ?? null }),
     );
   const merge = useEffectEvent(finish);
   const merging = toMerge !== undefined;
@@ -23,6 +25,7 @@ export function RequestCard({ request }: { request: LinkRequest }): ReactNode {
     if (merging) merge();
   }, [merging]);
 
+  if (request.dismissed && !merging) return null;
   const label = merging
     ? words('retry')
     : t(state === 'pending' ? 'link.withdraw' : 'link.dismiss');

@@ -7,7 +7,7 @@ import {
   readBookletTitle,
   topicOf,
 } from '@/core';
-import { useAdult } from '@/services/accounts';
+import { eraseLostBooklets, useAdult } from '@/services/accounts';
 import { randomSeed } from '@/services/random';
 import { booklets, type BookletRecord } from '@/services/settings';
 import {
@@ -43,6 +43,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
   const [withAnswers, setWithAnswers] = useState(recent[0]?.withAnswers ?? false);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   useEffect(() => loadPaperFonts(), []);
+  useEffect(() => void eraseLostBooklets(), []);
 
   const shownTitle = typedTitle ?? t(`usualTitle.${topic.operation}`);
   const title = readBookletTitle(shownTitle);

@@ -20,7 +20,7 @@ export function findBooklet(bookletId: string): BookletRecord | undefined {
 }
 
 /** Adds to the recent booklets. Only the same account's oldest makes way. */
-export function keepBooklet(booklet: Booklet): BookletRecord {
+export function keepBooklet(booklet: Booklet & Pick<BookletRecord, 'pupilId'>): BookletRecord {
   const ownerId = signedIn();
   const kept = { ...booklet, id: randomId(), ownerId, createdAt: deviceClock.now() };
   const all = [kept, ...booklets.getState().recent];
@@ -31,7 +31,7 @@ export function keepBooklet(booklet: Booklet): BookletRecord {
 
 /** Makes a booklet of these pupils' own facts, and gives its id. */
 export function makeTailoredBooklet(
-  pupils: (Pick<Pupil, 'nickname' | 'startSkill'> & { summary: Summary })[],
+  pupils: (Pick<Pupil, 'id' | 'nickname' | 'startSkill'> & { summary: Summary })[],
   skill?: SkillId,
 ): string {
   const seed = randomSeed();
@@ -39,8 +39,10 @@ export function makeTailoredBooklet(
     recall: summary.recall,
     startSkill,
   }));
+  const { id: pupilId, nickname: name } = pupils[0]!;
   // A group's booklet goes home in several bags, so it names nobody.
-  const title = pupils.length > 1 ? t('forGroup') : t('forOne', { name: pupils[0]!.nickname });
-  return keepBooklet({ title, withAnswers: true, seed, ...tailorBooklet(children, seed, skill) })
+  const whose =
+    pupils.length > 1 ? { title: t('forGroup') } : { title: t('forOne', { name }), pupilId };
+  return keepBooklet({ ...whose, withAnswers: true, seed, ...tailorBooklet(children, seed, skill) })
     .id;
 }

@@ -2,9 +2,10 @@ import type { AdultRole } from '@/core';
 import { Failure, isTemporary, logAs, reasonOf } from '../errors';
 import { players } from '../players/devicePlayers';
 import type { AdultServer } from '../server/adultServer';
+import { firstValue } from '../server/firstValue';
 import { useOnline } from '../server/online';
 import { backendSetup, reachServer } from '../server/setup';
-import { booklets } from '../settings/booklets';
+import { booklets, type BookletRecord } from '../settings/booklets';
 import { sync } from '../sync/deviceSync';
 import { account } from './account';
 
@@ -44,11 +45,37 @@ export async function chooseRole(role: AdultRole): Promise<void> {
   noteRole((await callAsAdult('setRole', { role })).role);
 }
 
+function eraseBooklets(goes: (booklet: BookletRecord) => boolean): void {
+  booklets.change({ recent: booklets.getState().recent.filter((booklet) => !goes(booklet)) });
+}
+
+/** Erases this adult's booklets of any child who has been deleted or merged, or has left them. */
+export async function eraseLostBooklets(): Promise<void> {
+  const uid = account.getState().adult?.uid;
+  const named = booklets
+    .getState()
+    .recent.flatMap(({ ownerId, pupilId }) => (ownerId === uid && pupilId ? pupilId : []));
+  await Promise.all(
+    [...new Set(named)].map(async (pupilId) => {
+      try {
+        await firstValue((await reachAsAdult()).recordsOf(pupilId).watchPupil);
+      } catch (error) {
+        if (reasonOf(error) === 'denied') eraseBooklets((booklet) => booklet.pupilId === pupilId);
+      }
+    }),
+  );
+}
+
 export async function deletePupil(pupilId: string): Promise<void> {
   await callAsAdult('deletePupil', { pupilId });
+  eraseBooklets((booklet) => booklet.pupilId === pupilId);
   for (const { id, profile } of players.getState()) {
     if (profile.enrolment?.pupilId === pupilId) await sync.forget(id);
   }
+}
+
+async function isGone(adultId: string): Promise<boolean> {
+  return (await (await reachServer()).callSignedOut('checkAccount', { adultId })) === 'gone';
 }
 
 export async function deleteAccount(deleteStranded = false): Promise<void> {
@@ -56,21 +83,15 @@ export async function deleteAccount(deleteStranded = false): Promise<void> {
   const ask = () => callAsAdult('deleteAccount', { deleteStranded });
   const catchUp = () => sync.checkPupils().catch(logAs('checking pupils'));
   try {
-    await ask();
-  } catch (first) {
-    if (!isTemporary(reasonOf(first))) throw first;
-    try {
-      // Only the reply may have been lost. Asking again is safe, and tells which it was.
-      await ask();
-    } catch (second) {
-      // The server says which children have gone. A sign-in that ended just now went with them.
-      await catchUp();
-      if (reasonOf(second) === 'signedOut') return signOutAdult();
-      throw second;
-    }
+    // Only the reply may have been lost. Asking again is safe, and tells which it was.
+    await ask().catch((first) => (isTemporary(reasonOf(first)) ? ask() : Promise.reject(first)));
+  } catch (error) {
+    await catchUp();
+    // A sign-in ends with its account, but can end without it too.
+    if (!uid || reasonOf(error) !== 'signedOut' || !(await isGone(uid))) throw error;
   }
   if (account.getState().pinOwnerId === uid) account.change({ pinOwnerId: null });
-  booklets.change({ recent: booklets.getState().recent.filter(({ ownerId }) => ownerId !== uid) });
+  eraseBooklets(({ ownerId }) => ownerId === uid);
   for (const { id, profile } of players.getState()) {
     if (profile.enrolment && profile.enrolment.guardianId === uid) await sync.forget(id);
   }

@@ -126,5 +126,5 @@ export async function addToDevice(
 export async function completeLink(request: LinkRequest, player: Player): Promise<void> {
   const { passes } = await callAsAdult('issuePasses', { pupilIds: [request.pupilId] });
   for (const pass of passes) await sync.redeem(pass, player.id);
-  await callAsAdult('dismissLink', { linkId: request.id });
+  await callAsAdult('dismissLink', { linkId: request.id, profileId: player.id });
 }

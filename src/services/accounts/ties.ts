@@ -4,12 +4,13 @@ import { logAs } from '../errors';
 import type { Player } from '../players/player';
 import { reachAsPupil } from '../server/setup';
 import { sync } from '../sync/deviceSync';
-import { callAsAdult } from './adult';
+import { callAsAdult, eraseLostBooklets } from './adult';
 import { adoptProfile } from './enrol';
 
 /** The profiles here follow as those on any other device do, only at once. */
 const callAndFollow: typeof callAsAdult = async (name, input) => {
   const reply = await callAsAdult(name, input);
+  void eraseLostBooklets();
   await sync.checkPupils().catch(logAs('checking pupils'));
   return reply;
 };

@@ -12,6 +12,8 @@ const bookletSchema = v.object({
   id: v.string(),
   /** The adult who was signed in, if one was. */
   ownerId: field.textOrNull,
+  /** The child whom the title names. */
+  pupilId: v.optional(v.string()),
   title: v.string(),
   ...topicFields,
   withAnswers: v.boolean(),
