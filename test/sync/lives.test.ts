@@ -7,7 +7,7 @@ import { isLeaving } from '@/services/players/profile';
 import { auth, db } from '../../functions/src/platform/store';
 import { expirePupils } from '../../functions/src/pupils/expiry';
 import { adminAuth } from '../support/admin';
-import { closeDevices, openAdult, openDevice } from '../support/devices';
+import { closeDevices, openAdult, openClass, openDevice } from '../support/devices';
 import { sampleNicknames } from '../support/samples';
 
 const STEPS = 60;
@@ -290,6 +290,34 @@ test.each([1, 2])(
 
 test('between them, the seeds took every kind of step', () => {
   expect(taken.size).toBe(14);
+});
+
+test('a family’s profile that merges into a class copy on its device outlasts the class', async () => {
+  const [teacher, parent] = await Promise.all([
+    openAdult('teacher', options),
+    openAdult('parent', options),
+  ]);
+  const { device } = parent;
+  const { classId, code, passes } = await openClass(teacher, ['Mimi']);
+  const home = await parent.call('joinClass', {
+    requestId: randomUUID(),
+    nickname: 'Mia',
+    avatarId: 'owl',
+  });
+  for (const pass of [...passes, home]) await device.sync.redeem(pass);
+
+  const { linkId } = await parent.call('requestLink', {
+    code,
+    nickname: 'Mimi',
+    childId: home.pupilId,
+  });
+  await teacher.call('answerLink', { linkId, approve: true });
+  await catchUp(device);
+  await teacher.call('deleteClass', { classId });
+  await catchUp(device);
+  expect(device.players.getState().map(({ profile }) => profile.enrolment)).toMatchObject([
+    { pupilId: passes[0].pupilId, classId: null, placedBy: 'parent' },
+  ]);
 });
 
 test('an expired pupil stays on their device, and can join a class again with their games', async () => {

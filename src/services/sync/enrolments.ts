@@ -122,9 +122,11 @@ export function createEnrolments(players: Players, reachServer: () => Promise<Se
 
   async function moveTo(heirId: string, token: string, formerId: string): Promise<void> {
     const held = players.findPupil(heirId)?.profile.enrolment;
-    if (!held || !(await stillHolds(heirId))) await (await asPupil(heirId)).signIn(token);
-
     const own = players.findPupil(formerId)?.profile.enrolment?.placedBy ?? null;
+    // A family's profile must not rest on a teacher's sign-in, which ends with the class.
+    const replaces = !held || (held.placedBy === 'teacher' && outranks(own, 'teacher'));
+    if (replaces || !(await stillHolds(heirId))) await (await asPupil(heirId)).signIn(token);
+
     // A refused game may be one that the heir has already, and it must not be counted on top.
     for (const { id } of profilesOf(formerId))
       players.changeLedger(id, ({ refused }) =>
