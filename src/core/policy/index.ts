@@ -45,7 +45,7 @@ const SECTIONS: PolicySection[] = [
     paragraphs: [
       'A child’s work is seen by the child, their parent and the teacher of their current class. Profiles have no password, so whoever holds a device can open those on it.',
       'Classmates see a child’s nickname and picture while the child has Tallyhop open. After a challenge, both children and their adults can see both nicknames, pictures, outfits and scores.',
-      'When a child leaves a class, the teacher’s access ends at once.',
+      'When a child leaves a class, the teacher’s access ends at once. For 30 days, a teacher can bring back a pupil whom they took out.',
     ],
   },
   {
@@ -61,7 +61,7 @@ const SECTIONS: PolicySection[] = [
     id: 'pupils',
     title: 'Deleting a child’s profile',
     paragraphs: [
-      'A parent can delete their child from the menu on the child’s report. If no parent is linked, the teacher can. A child with neither is erased online after 12 months without a game.',
+      'A parent can delete their child from the menu on the child’s report. If no parent is linked, the teacher can. A child is erased online after 12 months with neither, and without a game.',
       'All that remains online is a random id, which tells other devices that the profile has gone. A classmate’s device may still list the nickname among its last 15 challenges.',
       'A profile that was only ever on the device is removed in Settings, and erased 30 days later.',
     ],
