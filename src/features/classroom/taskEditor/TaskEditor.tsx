@@ -108,12 +108,6 @@ export function TaskEditor({ classId, task: opened, outline, onBack }: Props): R
       {saving.locked && <InfoCard icon="lock-closed" text={t('lockNotice')} />}
       <Spread short>
         <Column>
-          {mode === 'again' && (
-            <ClassPicker
-              classId={form.classId}
-              onChange={(chosen) => change({ classId: chosen, assignees: 'all' })}
-            />
-          )}
           <TopicPicker topic={form} onChange={change} />
         </Column>
         <Column>
@@ -139,6 +133,12 @@ export function TaskEditor({ classId, task: opened, outline, onBack }: Props): R
             earliest={today}
             onChange={changeDue}
           />
+          {mode === 'again' && (
+            <ClassPicker
+              classId={form.classId}
+              onChange={(chosen) => change({ classId: chosen, assignees: 'all' })}
+            />
+          )}
           <AssigneePicker
             roster={roster}
             assignees={form.assignees}

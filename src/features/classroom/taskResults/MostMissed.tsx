@@ -5,7 +5,7 @@ import { Column, hues, radius, Row, space, Txt } from '@/ui';
 import type { Standings } from '../detail/useStandings';
 import { t } from './strings';
 
-const MOST_SHOWN = 6;
+const MOST_SHOWN = 5;
 
 /** The facts that most pupils got wrong in a task. Draws nothing until one has been. */
 export function MostMissed({
