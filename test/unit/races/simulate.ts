@@ -3,8 +3,6 @@ import { fairVerdicts } from './oracle';
 import { dice, END, tellStory } from './stories';
 import { createTime, stageRace } from './world';
 
-const AT_ONCE = 200;
-
 /** How long a pupil who was connected waited, after the last thing that could decide the race. */
 function longestWait({ story, pupils }) {
   const backAt = ({ outages }) => outages.at(-1)?.to ?? 0;
@@ -18,10 +16,9 @@ async function simulate(count, seed) {
   const found = { races: 0, open: 0, reasons: {}, split: [], unfair: [], stuck: [], quiet: true };
   while (found.races < count) {
     const time = createTime();
-    const races = Array.from({ length: AT_ONCE }, () => stageRace(tellStory(chance), time, chance));
+    const race = stageRace(tellStory(chance), time, chance);
     if (!(await time.runUntil(15 * 60_000))) found.quiet = false;
 
-    for (const race of races) {
       const { story, pupils } = race;
       const seen = [...new Set(pupils.flatMap(({ verdicts }) => [...verdicts]))];
       const fair = fairVerdicts(story);
@@ -33,7 +30,6 @@ async function simulate(count, seed) {
       if (seen.length !== 1) note(found.split);
       if (!fair.includes(seen[0])) note(found.unfair);
       if (longestWait(race) > 10_000 || pupils.some(({ refused }) => refused)) note(found.stuck);
-    }
   }
   return found;
 }

@@ -1,5 +1,4 @@
 // Runs the app's own client, feed and judge through a story, on a clock that skips the waiting.
-import { setImmediate as settled } from 'node:timers/promises';
 import { closingTime, judgeChallenge, judgeLeaving } from '@/core/challenge';
 import { openChallengeClient } from '@/services/challenge/client';
 import { openProgressFeed } from '@/services/challenge/progressFeed';
@@ -10,6 +9,9 @@ const PLAYERS = ['ana', 'ben'];
 const [OFFLINE, DENIED] = [new Failure('offline'), new Failure('denied')];
 const PATIENCE_MS = { write: 4000, call: 60_000 };
 const SWEEP_MS = 60_000;
+
+/** Resolves once every promise that can go on has done so. */
+const settled = () => new Promise((resolve) => process.nextTick(resolve));
 
 export function createTime() {
   const due = [];
@@ -25,6 +27,7 @@ export function createTime() {
     isSure: () => true,
     /** False if something is still going on by then. */
     async runUntil(end) {
+      await settled();
       for (; tick < due.length && now() < end; tick += 1) {
         if (!due[tick]) continue;
         due[tick].forEach((act) => act());
