@@ -65,6 +65,8 @@ export const t = addStrings('challenge', {
     late_one: 'One more right answer came too late for the race. It counts towards your rank.',
     late_other:
       '{{count}} more right answers came too late for the race. They count towards your rank.',
+    remember: 'For next time',
+    noSplash: 'Not one splash!',
     news: {
       won: 'You won your race with {{name}}!',
       lost: '{{name}} won your race. Well played!',

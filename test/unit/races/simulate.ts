@@ -19,17 +19,17 @@ async function simulate(count, seed) {
     const race = stageRace(tellStory(chance), time, chance);
     if (!(await time.runUntil(15 * 60_000))) found.quiet = false;
 
-      const { story, pupils } = race;
-      const seen = [...new Set(pupils.flatMap(({ verdicts }) => [...verdicts]))];
-      const fair = fairVerdicts(story);
-      const reason = seen[0]?.split(' ')[1];
-      const note = (faults) => faults.push(JSON.stringify({ seen, fair, pupils, story }));
-      found.races += 1;
-      found.open += fair.length > 1;
-      found.reasons[reason] = (found.reasons[reason] ?? 0) + 1;
-      if (seen.length !== 1) note(found.split);
-      if (!fair.includes(seen[0])) note(found.unfair);
-      if (longestWait(race) > 10_000 || pupils.some(({ refused }) => refused)) note(found.stuck);
+    const { story, pupils } = race;
+    const seen = [...new Set(pupils.flatMap(({ verdicts }) => [...verdicts]))];
+    const fair = fairVerdicts(story);
+    const reason = seen[0]?.split(' ')[1];
+    const note = (faults) => faults.push(JSON.stringify({ seen, fair, pupils, story }));
+    found.races += 1;
+    found.open += fair.length > 1;
+    found.reasons[reason] = (found.reasons[reason] ?? 0) + 1;
+    if (seen.length !== 1) note(found.split);
+    if (!fair.includes(seen[0])) note(found.unfair);
+    if (longestWait(race) > 10_000 || pupils.some(({ refused }) => refused)) note(found.stuck);
   }
   return found;
 }

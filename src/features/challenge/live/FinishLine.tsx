@@ -42,7 +42,7 @@ export function FinishLine({ children, ...lanes }: Props): ReactNode {
         <Card center gap="xs" style={styles.card}>
           {!low && (
             <Motion move={moves.pop}>
-              <Picture name={finished ? 'flag' : 'stopwatch'} size={height * 0.12} />
+              <Picture name={finished ? 'medal' : 'stopwatch'} size={height * 0.12} />
             </Motion>
           )}
           <Txt role="heading" look="title" center>

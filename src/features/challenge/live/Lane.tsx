@@ -10,13 +10,13 @@ import {
   Motion,
   moves,
   palette,
-  Picture,
   radius,
   Row,
   space,
   Txt,
 } from '@/ui';
 import { t } from '../strings';
+import { FinishFlag } from './FinishFlag';
 
 interface Props {
   face: ChallengeFace;
@@ -63,7 +63,7 @@ export const Lane = memo(function Lane(props: Props): ReactNode {
         </View>
       ))}
       <Motion move={answered === total && moves.pulse} style={[styles.afloat, styles.flag]}>
-        <Picture name="flag" size={end * 0.8} />
+        <FinishFlag size={end * 0.75} />
       </Motion>
       <Motion
         glide={GLIDE}
