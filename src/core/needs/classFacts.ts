@@ -11,7 +11,7 @@ export interface FactCount extends Record<FactState, number> {
 /** A class's fact map. */
 export interface ClassFacts {
   stateOf: (fact: Fact) => FactState;
-  /** The facts that are tricky for anyone, those for the most pupils first. */
+  /** The facts that are tricky for anyone, those that the map marks first, and then by how many. */
   trickiest: FactCount[];
   /** The operation with most to show. */
   opening: Op;
@@ -44,17 +44,19 @@ export function classFacts(recalls: readonly Recall[]): ClassFacts {
   const toLearn = (op: Op): number =>
     met.reduce((sum, each) => sum + (each.fact.op === op ? each.tricky + each.growing : 0), 0);
 
+  function classState(count: FactCount | undefined): FactState {
+    if (!count) return 'new';
+    const many = Math.max(Math.min(2, played.length), (played.length - count.new) * MANY);
+    if (count.tricky >= many) return 'tricky';
+    return count.known * 2 > played.length ? 'known' : 'growing';
+  }
+  const marked = (count: FactCount): number => Number(classState(count) === 'tricky');
+
   return {
-    stateOf(fact) {
-      const count = counts.get(factKey(fact));
-      if (!count) return 'new';
-      const many = Math.max(Math.min(2, played.length), (played.length - count.new) * MANY);
-      if (count.tricky >= many) return 'tricky';
-      return count.known * 2 > played.length ? 'known' : 'growing';
-    },
+    stateOf: (fact) => classState(counts.get(factKey(fact))),
     trickiest: met
       .filter(({ tricky }) => tricky > 0)
-      .sort((one, other) => other.tricky - one.tricky),
+      .sort((one, other) => marked(other) - marked(one) || other.tricky - one.tricky),
     opening: OPS.reduce((most, op) => (toLearn(op) > toLearn(most) ? op : most)),
   };
 }

@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   choices: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
-  half: { width: '44%', marginRight: '4%' },
+  half: { width: '44%', marginRight: '4%', marginTop: size.button },
   back: { position: 'absolute', top: 0, left: 0 },
   corner: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { plainRequests } from '@/core';
+import { byNickname, plainRequests } from '@/core';
 import { callAsAdult, useAdultLive } from '@/services/accounts';
 import { classWatches, type LinkRequest, type Pupil } from '@/services/server';
 import { InfoCard, PillButton, useAction } from '@/ui';
@@ -18,7 +18,7 @@ export function LinkRequests({ classId, pupils }: { classId: string; pupils: Pup
   const requests = useAdultLive(classId, classWatches(classId).requests).value ?? [];
   const [singly, setSingly] = useState(false);
   const approving = useAction();
-  const plain = singly ? [] : plainRequests(requests, pupils);
+  const plain = singly ? [] : byNickname(plainRequests(requests, pupils));
   // The card stays to the end of its work, and to say what went wrong.
   const together = plain.length > 1 || approving.busy || approving.failure ? plain : [];
 
@@ -42,7 +42,6 @@ export function LinkRequests({ classId, pupils }: { classId: string; pupils: Pup
         >
           <PillButton
             hue="green"
-            icon="checkmark"
             label={t('request.approveAll')}
             busy={approving.busy}
             onPress={() => approving.run(approveAll)}

@@ -22,9 +22,9 @@ import {
   words,
   type Hue,
 } from '@/ui';
+import { ClassPond } from '../ClassPond';
 import { workingCode } from '../joinCode';
 import { t as classText } from '../strings';
-import { ClassPond } from './ClassPond';
 import { t } from './strings';
 import { useClassDay, type ClassDay } from './useClassDay';
 
@@ -91,7 +91,7 @@ export function ClassCard({ schoolClass, hue, broad, onPress }: Props): ReactNod
       )}
       {day && day.pupils.length > 0 && (
         <>
-          <ClassPond day={day} />
+          <ClassPond pupils={day.pupils} seated={day.played} />
           <Tiles columns={broad ? 2 : 1} gap={broad ? 'lg' : 'gap'}>
             <Played day={day} />
             <NextTask day={day} now={now} />
@@ -174,7 +174,7 @@ const styles = StyleSheet.create({
   name: { marginLeft: space.xs },
   tags: { rowGap: space.xs },
   // As tall as what it stands for, so that the next card does not move under a finger.
-  waiting: { flexGrow: 1, minHeight: 208 },
+  waiting: { flexGrow: 1, minHeight: 228 },
   scene: { flexGrow: 1, minHeight: 110 },
   heading: { justifyContent: 'space-between', rowGap: 0 },
 });

@@ -30,7 +30,7 @@ interface Props extends AdultHomeProps {
 const CLASS_HUES = ['blue', 'green', 'pink', 'gold', 'purple'] as const;
 
 export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
-  const { width, wide, tight, tablet, sideways } = useViewport();
+  const { width, wide, tight, sideways } = useViewport();
   const classes = useAdultLive(home.adult.uid, (server) => server.watchClasses);
   const online = useOnline();
   const inOrder = [...(classes.value ?? [])].sort((one, other) => one.createdAt - other.createdAt);
@@ -38,6 +38,9 @@ export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
   // Three classes share a sideways tablet's width, and two share an upright one's height.
   const fitting = sideways && across > 1 && width >= 1000 && inOrder.length === 3 ? 3 : across;
   const columns = inOrder.length <= (sideways ? 1 : 2) ? 1 : fitting;
+  const rows = inOrder.flatMap((_, place) =>
+    place % columns ? [] : [inOrder.slice(place, place + columns)],
+  );
   // Made when the dialog opens, so that a retry can't create a second class.
   const [requestId, setRequestId] = useState<string | null>(null);
 
@@ -66,19 +69,19 @@ export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
       {classes.value?.length === 0 && (
         <EmptyState mood="waving" title={t('none')} detail={t('noneDetail')} />
       )}
-      {inOrder.length > 0 && (
-        <Tiles columns={columns} style={tablet && styles.fill}>
-          {inOrder.map((each, place) => (
+      {rows.map((row, above) => (
+        <Tiles key={above} columns={row.length} style={styles.fill}>
+          {row.map((each) => (
             <ClassCard
               key={each.id}
               schoolClass={each}
-              hue={CLASS_HUES[place % CLASS_HUES.length]!}
-              broad={columns < across}
+              hue={CLASS_HUES[inOrder.indexOf(each) % CLASS_HUES.length]!}
+              broad={row.length < across}
               onPress={() => onClass(each.id)}
             />
           ))}
         </Tiles>
-      )}
+      ))}
       <Tiles columns={across}>
         <WorksheetsRow onPress={home.onWorksheets} />
         <MenuRow

@@ -5,7 +5,7 @@ import { Card, Column, FactMap, hues, radius, Section, space, Txt } from '@/ui';
 import { t } from './strings';
 import type { SummedPupil } from './useSummaries';
 
-const MOST_NAMED = 3;
+const MOST_NAMED = 2;
 
 export function ClassMap({
   pupils,

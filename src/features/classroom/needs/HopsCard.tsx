@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
 import type { ClassNeeds } from '@/core';
 import type { Pupil } from '@/services/server';
 import { Card, Meter, namesText, Section, Txt, words } from '@/ui';
+import { ClassPond } from '../ClassPond';
 import { t } from './strings';
 
 interface Props {
   needs: ClassNeeds<Pupil>;
-  style: ViewStyle;
+  /** It has spare height, which a pond then fills. */
+  tall: boolean;
 }
 
 /** Who has finished a Daily hop today, and who has not. */
-export function HopsCard({ needs: { counted, hopped }, style }: Props): ReactNode {
+export function HopsCard({ needs: { counted, hopped }, tall }: Props): ReactNode {
   const lists = { done: hopped, notYet: counted.filter((pupil) => !hopped.includes(pupil)) };
   return (
-    <Card testID="hops" style={style}>
+    <Card testID="hops" style={tall && { flexGrow: 1 }}>
       <Section
         title={t('hops.title')}
         aside={words('outOf', { part: hopped.length, whole: counted.length })}
@@ -29,6 +30,7 @@ export function HopsCard({ needs: { counted, hopped }, style }: Props): ReactNod
             ),
         )}
       </Section>
+      {tall && <ClassPond pupils={counted} seated={hopped} />}
     </Card>
   );
 }

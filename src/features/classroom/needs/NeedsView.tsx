@@ -41,7 +41,7 @@ function NeedsCards({ needs, go }: Props): ReactNode {
   const { wide, sideways } = useViewport();
   // The map is as tall as it is wide, so only an upright tablet has room under it.
   const hopsUnderMap = wide && !sideways;
-  const hops = <HopsCard needs={needs} style={hopsUnderMap ? styles.fill : {}} />;
+  const hops = <HopsCard needs={needs} tall={hopsUnderMap} />;
   return (
     <Column gap={wide ? 'md' : 'gap'} style={wide && styles.beside}>
       <Column grow={wide}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { focusOn, shownOperation, skillName, type Concern, type SkillId } from '@/core';
 import type { Pupil } from '@/services/server';
 import {
@@ -15,6 +15,7 @@ import {
   space,
   Tappable,
   Txt,
+  useViewport,
 } from '@/ui';
 import { t } from './strings';
 
@@ -26,10 +27,21 @@ interface GroupProps {
 }
 
 export function GroupRow({ skill: id, pupils, onTask, onBooklet }: GroupProps): ReactNode {
+  const { width, largeText } = useViewport();
   const skill = skillName(id);
+  const oneLine = width >= 960 && !largeText;
+  const bookletOn = t('stuck.bookletOn', { skill });
+  const task = (
+    <PillButton
+      icon="add"
+      label={t('stuck.task')}
+      spoken={t('stuck.taskOn', { skill })}
+      onPress={onTask}
+    />
+  );
   return (
-    <Row wrap testID="stuck-group" style={styles.group}>
-      <Row gap="gap" style={styles.about}>
+    <Column testID="stuck-group" gap="sm" style={styles.group}>
+      <Row>
         <OperationWell operation={shownOperation(focusOn([id]))} size={size.touch} />
         <Column grow gap="none">
           <Txt look="strong">{skill}</Txt>
@@ -37,22 +49,23 @@ export function GroupRow({ skill: id, pupils, onTask, onBooklet }: GroupProps): 
             {namesText(pupils)}
           </Txt>
         </Column>
+        {oneLine && <RoundButton hue="sand" icon="print" label={bookletOn} onPress={onBooklet} />}
+        {oneLine && task}
       </Row>
-      <Row wrap style={styles.buttons}>
-        <RoundButton
-          hue="sand"
-          icon="print"
-          label={t('stuck.bookletOn', { skill })}
-          onPress={onBooklet}
-        />
-        <PillButton
-          icon="add"
-          label={t('stuck.task')}
-          spoken={t('stuck.taskOn', { skill })}
-          onPress={onTask}
-        />
-      </Row>
-    </Row>
+      {!oneLine && (
+        <Row wrap>
+          <View style={styles.share}>
+            <PillButton
+              icon="print"
+              label={t('stuck.booklet')}
+              spoken={bookletOn}
+              onPress={onBooklet}
+            />
+          </View>
+          <View style={styles.share}>{task}</View>
+        </Row>
+      )}
+    </Column>
   );
 }
 
@@ -91,8 +104,7 @@ export function WorryRow({ pupil, concerns, onPress }: WorryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { justifyContent: 'flex-end', paddingVertical: 2 },
-  about: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
-  buttons: { flexShrink: 1 },
+  group: { paddingVertical: space.xs },
+  share: { flexGrow: 1 },
   worry: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: size.touch },
 });

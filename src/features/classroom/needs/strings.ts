@@ -10,6 +10,7 @@ export const t = addStrings('needs', {
     none: 'No two pupils are stuck on the same skill.',
     task: 'Set a task',
     taskOn: 'Set a task on {{skill}}',
+    booklet: 'Booklet',
     bookletOn: 'Make a booklet on {{skill}}',
   },
   word: {

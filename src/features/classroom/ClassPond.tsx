@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Pupil } from '@/services/server';
 import { Avatar, Column, LilyPad, palette, radius, space, Txt, useBox, type Box } from '@/ui';
-import type { ClassDay } from './useClassDay';
 
 const WIDEST_PLACE = 132;
 /** A narrower place has no room for a name. */
@@ -16,8 +16,8 @@ function placeWidth(count: number, { width, height }: Box): number {
   return Math.floor(Math.min(WIDEST_PLACE, Math.max(...widths)));
 }
 
-/** A pad for each pupil, fitted to whatever room the card has. Those who have played today sit on theirs. */
-export function ClassPond({ day: { pupils, played } }: { day: ClassDay }): ReactNode {
+/** A pad for each pupil, fitted to whatever room the card has. All but the `seated` leave theirs empty. */
+export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[] }): ReactNode {
   const [box, onLayout] = useBox();
   const side = box ? placeWidth(pupils.length, box) : 0;
   const named = side >= NAMED_FROM;
@@ -29,8 +29,8 @@ export function ClassPond({ day: { pupils, played } }: { day: ClassDay }): React
           pupils.map((pupil) => (
             <Column key={pupil.id} center gap="none" style={{ width: side, height: side }}>
               <View style={[styles.pad, { height: picture }]}>
-                <LilyPad width={picture} pale={!played.includes(pupil)} />
-                {played.includes(pupil) && (
+                <LilyPad width={picture} pale={!seated.includes(pupil)} />
+                {seated.includes(pupil) && (
                   <View style={[styles.sitter, { top: picture * 0.1 }]}>
                     <Avatar id={pupil.avatarId} size={picture * 0.72} />
                   </View>
@@ -55,7 +55,7 @@ export function ClassPond({ day: { pupils, played } }: { day: ClassDay }): React
 }
 
 const styles = StyleSheet.create({
-  water: { flexGrow: 1, minHeight: 96, borderRadius: radius.md, backgroundColor: palette.water },
+  water: { flexGrow: 1, minHeight: 116, borderRadius: radius.md, backgroundColor: palette.water },
   places: {
     position: 'absolute',
     inset: space.sm,
