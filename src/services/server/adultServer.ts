@@ -16,7 +16,6 @@ export interface AdultServer {
   watchClasses: Watch<SchoolClass[]>;
   watchClass(classId: string): Watch<SchoolClass | null>;
   renameClass(classId: string, name: string): Promise<void>;
-  countPupils(classId: string): Promise<number>;
   /** The pupils of all of this teacher's classes. */
   watchTaught: Watch<Pupil[]>;
   watchRoster(classId: string): Watch<Pupil[]>;

@@ -53,7 +53,6 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
     watchClass: (classId) => watchDocument(`classes/${classId}`),
     renameClass: (classId, name) =>
       request((db) => updateDoc(doc(db, 'classes', classId), { name })),
-    countPupils: (classId) => countTaught('pupils', whereOnce('classId', '==', classId)),
     watchTaught: watchList('pupils', matching({ teacherId: uid })),
     watchRoster: (classId) => watchList('pupils', matching({ teacherId: uid, classId })),
     watchSummaries: (pupilIds) => watchSummaries(connection, pupilIds),
