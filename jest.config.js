@@ -54,6 +54,8 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/src/**/*.test.ts', '<rootDir>/test/unit/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
+      // Looking up a global is slow in Jest's sandbox, and property tests do so millions of times.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
     },
     phone('ios'),
     phone('android'),

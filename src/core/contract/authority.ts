@@ -1,12 +1,16 @@
 // Who may do what to a pupil. The functions and the screens ask here, the rules repeat the `read`
 // row, and docs/profiles.md prints the table.
-import type { PupilDoc } from './documents';
 
 /** `child` is any device whose sign-in as the pupil still holds. */
 export const PARTIES = ['child', 'parent', 'teacher'] as const;
 export type Party = (typeof PARTIES)[number];
 
-export type Ties = { id: string } & Pick<PupilDoc<never>, 'guardianId' | 'teacherId' | 'madeBy'>;
+export interface Ties {
+  id: string;
+  guardianId: string | null;
+  teacherId: string | null;
+  madeBy?: Party;
+}
 
 const CONDITIONS = {
   always: () => true,
