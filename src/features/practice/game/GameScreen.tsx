@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import {
   elapsedMs,
@@ -79,11 +79,8 @@ function SelfPacedGame({ player, round, reopened, onEnded }: GameProps): ReactNo
     return () => watching.remove();
   }, [send]);
 
-  // The frog moves just after the card has shown its verdict.
-  const {
-    stage,
-    round: { answers },
-  } = useDeferredValue(loop);
+  const { stage } = loop;
+  const { answers } = loop.round;
   const free = round.format === 'free';
   const number = shownIndex(loop) + 1;
   const total = roundLength(round);

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { currentStreak, shownQuestion } from '@/core';
 import {
@@ -49,9 +49,7 @@ export function GameView({
   const { sideways, tablet } = useViewport();
   const { cramped, gap, keypad, pond, horizon, sceneryZoom } = useGameLayout();
   const streak = currentStreak(loop.round.answers);
-  const correcting = teaches && loop.stage !== 'asking' && streak === 0;
-  // The working follows just after the card's verdict, and leaves with it.
-  const explaining = useDeferredValue(correcting) && correcting;
+  const explaining = teaches && loop.stage !== 'asking' && streak === 0;
   const overPond = explaining && cramped;
   const acrossTheTop = sideways && tablet;
 

@@ -28,7 +28,7 @@ import { useVoice } from '../useVoice';
 import { Counters } from './Counters';
 import { spokenQuestion, spokenVerdict } from './spoken';
 import { Sum } from './Sum';
-import type { RunningLoop } from './useLoop';
+import { useLoopAtOnce, type RunningLoop } from './useLoop';
 
 const VERDICT_HEIGHT = 34;
 
@@ -39,7 +39,8 @@ export function QuestionCard({
   game: RunningLoop;
   teaches?: boolean;
 }): ReactNode {
-  const { loop, store, send } = game;
+  const { store, send } = game;
+  const loop = useLoopAtOnce(store);
   const [box, onLayout] = useBox();
 
   const question = shownQuestion(loop);

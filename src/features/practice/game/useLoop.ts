@@ -1,18 +1,26 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import type { Round, ShownLoop } from '@/core';
+import { shallow, useShallow } from 'zustand/shallow';
+import type { Loop, Round, ShownLoop } from '@/core';
 import { prepareSounds } from '@/services/sound';
 import { speaking, stopSpeaking } from '@/services/speech';
 import { runLoop, type LoopRunner } from './runLoop';
 
 export interface RunningLoop extends Pick<LoopRunner, 'playerId' | 'store' | 'send'> {
-  /** It leaves out the entry, so that a digit redraws only what reads that from the store. */
+  /** It hears of an answer just after the question card has shown the verdict. */
   loop: ShownLoop;
 }
 
 const RIGHT_SHOWN_MS = 280;
+
+/** Leaves out the entry, so that a digit redraws only what reads that from the store. */
+const shownPart = ({ entry, ...shown }: Loop): ShownLoop => shown;
+
+/** The loop with no delay, for the little that a child waits to see. */
+export function useLoopAtOnce(store: LoopRunner['store']): ShownLoop {
+  return useStore(store, useShallow(shownPart));
+}
 
 /**
  * Runs the Game loop for a round, and moves on after a right answer. A correction waits for the
@@ -20,9 +28,15 @@ const RIGHT_SHOWN_MS = 280;
  */
 export function useLoop(playerId: string, round: Round, correctionMs?: number): RunningLoop {
   const [{ store, send, save }] = useState(() => runLoop(playerId, round));
-  const loop = useStore(
-    store,
-    useShallow(({ entry, ...shown }) => shown),
+  const [loop, setLoop] = useState(() => shownPart(store.getState()));
+  useLayoutEffect(
+    () =>
+      store.subscribe((now, before) => {
+        const show = (): void => setLoop(shownPart(now));
+        if (now.round.answers !== before.round.answers) startTransition(show);
+        else if (!shallow(shownPart(now), shownPart(before))) show();
+      }),
+    [store],
   );
 
   useEffect(() => {
