@@ -13,6 +13,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Chromium compiles a function in brackets while its script downloads, off the main thread.
+config.transformer.minifierConfig.output.wrap_func_args = true;
+
 // TALLYHOP_ENTRY=dev swaps the entry for the one that talks to the emulators.
 if (process.env.TALLYHOP_ENTRY === 'dev') {
   config.resolver.resolveRequest = (context, name, platform) => {

@@ -29,7 +29,8 @@ export async function makeIconFont() {
   const wholeFont = await readFile(require.resolve(`${ICON_SETS}/Fonts/Ionicons.ttf`));
   const characters = String.fromCodePoint(...Object.values(glyphMap));
   return {
-    'fonts/icons.ttf': await subsetFont(wholeFont, characters, { targetFormat: 'sfnt' }),
-    'fonts/icons.json': `${JSON.stringify(glyphMap, null, 2)}\n`,
+    'assets/fonts/icons.ttf': await subsetFont(wholeFont, characters, { targetFormat: 'sfnt' }),
+    'assets/fonts/icons.json': `${JSON.stringify(glyphMap, null, 2)}\n`,
+    'public/fonts/icons.woff2': await subsetFont(wholeFont, characters, { targetFormat: 'woff2' }),
   };
 }

@@ -1,7 +1,7 @@
-import { hideAsync } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { logError } from '@/services/errors';
 import { Button, EmptyState, Screen, words } from '@/ui';
+import { hideSplash } from './splash';
 import { t } from './strings';
 
 /** Turns a crash into a way to start again. Games are saved answer by answer, so none is lost. */
@@ -14,7 +14,7 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
   override componentDidCatch(error: Error): void {
     logError('drawing a screen', error);
-    void hideAsync();
+    void hideSplash();
   }
 
   override render(): ReactNode {

@@ -1,15 +1,14 @@
-import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { logAs } from '@/services/errors';
 import { storage } from '@/services/storage';
 import { startSync } from '@/services/sync';
-import { loadMotion, EmptyState, Screen, TapShield, ToastHost } from '@/ui';
+import { EmptyState, Screen, TapShield, ToastHost } from '@/ui';
 import { CrashGuard } from './CrashGuard';
 import { AppNavigator } from './navigation/AppNavigator';
 import { SlowStart } from './SlowStart';
+import { hideSplash } from './splash';
 import { t } from './strings';
 import { useStartup } from './useStartup';
 
@@ -20,11 +19,9 @@ let started = false;
 function afterFirstScreen(): void {
   if (started) return;
   started = true;
-  void hideAsync();
+  void hideSplash();
   setTimeout(() => {
     startSync();
-    // If a browser can't fetch it, the app is whole but still.
-    loadMotion().catch(logAs('loading animations'));
   }, FIRST_PAINT_MS);
 }
 

@@ -1,33 +1,42 @@
-import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
+import { logAs } from '@/services/errors';
 import { storage, whenClosing, whenOpenedElsewhere } from '@/services/storage';
-import { fontFiles, iconFont } from '@/ui';
+import { followCalmMotion, loadFonts } from '@/ui';
 import { loadDevice } from './loadDevice';
 
 type Startup = 'loading' | 'ready' | 'openElsewhere';
 
 // Kept outside React, so that starting again after a crash does not read over unsaved changes.
-const useStorage = create<Startup>(() => 'loading');
+const useStage = create<Startup>(() => 'loading');
+let starting: Promise<void> | null = null;
 
-async function openStorage(): Promise<void> {
-  if (useStorage.getState() !== 'loading') return;
+async function load(): Promise<void> {
   whenClosing(storage.hurry);
   whenOpenedElsewhere(() => {
     storage.halt();
-    useStorage.setState('openElsewhere');
+    useStage.setState('openElsewhere');
   });
-  await loadDevice();
-  useStorage.setState((stage) => (stage === 'loading' ? 'ready' : stage));
+  // Without its fonts the app is whole, in the device's own type.
+  await Promise.all([loadDevice(), loadFonts().catch(logAs('loading fonts')), followCalmMotion()]);
+  useStage.setState((stage) => (stage === 'loading' ? 'ready' : stage));
 }
 
-/** Loads the fonts and the stored state side by side. Throws if storage can't be read at all. */
+/** Loads the fonts and the stored state side by side, while React gets ready to draw. */
+export function beginStartup(): Promise<void> {
+  if (!starting) {
+    starting = load();
+    starting.catch(() => (starting = null));
+  }
+  return starting;
+}
+
+/** Throws if storage can't be read at all. */
 export function useStartup(): Startup {
-  const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
   const [storageError, setStorageError] = useState<unknown>();
-  const storage = useStorage();
-  useEffect(() => void openStorage().catch(setStorageError), []);
+  const stage = useStage();
+  useEffect(() => void beginStartup().catch(setStorageError), []);
 
   if (storageError) throw storageError;
-  return fontsLoaded || fontError ? storage : 'loading';
+  return stage;
 }

@@ -4,7 +4,6 @@ import { loadDevice } from '@/app/loadDevice';
 import { Tallyhop } from '@/app/Tallyhop';
 import { players } from '@/services/players';
 import { storage } from '@/services/storage';
-import { loadMotion } from '@/ui';
 import { tap, wait } from './system';
 
 export { savePin } from '@/services/accounts';
@@ -12,7 +11,6 @@ export { savePin } from '@/services/accounts';
 jest.useFakeTimers();
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
-beforeAll(loadMotion);
 afterEach(async () => {
   const heard = complaints.flatMap((spy) => spy.mock.calls);
   await storage.settled();

@@ -4,7 +4,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { lockGrownUps } from '@/services/accounts';
 import { players } from '@/services/players';
@@ -15,10 +14,10 @@ import { adultRoutes } from './adultRoutes';
 import { linking } from './linking';
 import { pupilRoutes } from './pupilRoutes';
 import { openingPlace, playerIn, type Routes } from './routes';
+import { Stack } from './Stack';
 import { useBackButtons } from './useBackButtons';
 import { useLongAbsence } from './useLongAbsence';
 
-const Stack = createNativeStackNavigator<Routes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 const SCREENS: Record<keyof Routes, unknown> = { ...pupilRoutes, ...adultRoutes };
 
@@ -60,17 +59,13 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
     >
       <Stack.Navigator
         screenListeners={backButtons}
-        screenOptions={{ headerShown: false, animation: calm ? 'fade' : 'default' }}
+        screenOptions={({ route }) => ({ title: t(`page.${route.name}`), headerShown: false, animation: calm ? 'fade' : 'default', gestureEnabled: !NO_SWIPE.includes(route.name) })}
       >
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}
             name={name as keyof Routes}
             component={screen as ComponentType}
-            options={{
-              title: t(`page.${name as keyof Routes}`),
-              gestureEnabled: !NO_SWIPE.includes(name),
-            }}
           />
         ))}
       </Stack.Navigator>

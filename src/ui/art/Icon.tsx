@@ -1,15 +1,9 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import { memo } from 'react';
-import glyphs from '../../../assets/fonts/icons.json';
+import type glyphs from '../../../assets/fonts/icons.json';
 import { palette } from '../tokens';
+import { Glyph } from './Glyph';
 
 export type IconName = keyof typeof glyphs;
-
-// Ionicons, cut down to the glyphs listed in dev/art/iconFont.mjs.
-const Glyph = createIconSet(glyphs, 'tallyhop-icons', require('../../../assets/fonts/icons.ttf'));
-
-/** For expo-font's useFonts, so that icons appear with the first screen. */
-export const iconFont = Glyph.font;
 
 interface Props {
   name: IconName;

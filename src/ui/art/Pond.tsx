@@ -1,10 +1,19 @@
 import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { palette } from '../tokens';
-import type { Artwork } from './artwork';
+import { shape, type Artwork } from './artwork';
 import { Drawing } from './Drawing';
 import { lilyPad, PAD_GREEN, REEDS, RIPPLES, WATER_LILY } from './pondArtwork';
+import { Shapes } from './Shapes';
+
+const HILLS: Artwork = {
+  width: 390,
+  height: 90,
+  body:
+    shape('M0 26C50-4 110-4 170 18S320 46 390 6V88H0z', '#DCEED5') +
+    shape('M0 44C60 62 120 58 190 40S330 12 390 34V89H0z', '#BFE3BD') +
+    shape('M0 86Q195 62 390 86V90H0z', palette.water),
+};
 
 // These keep their shape at any size, and stay near the sides to leave the middle to the frog.
 const ON_THE_WATER: { artwork: Artwork; width: number; place: ViewStyle }[] = [
@@ -23,11 +32,7 @@ export const Pond = memo(function Pond() {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.pond]}>
       <View style={styles.hills}>
-        <Svg width="100%" height="100%" viewBox="0 0 390 90" preserveAspectRatio="none">
-          <Path d="M0 26C50-4 110-4 170 18S320 46 390 6V88H0z" fill="#DCEED5" />
-          <Path d="M0 44C60 62 120 58 190 40S330 12 390 34V89H0z" fill="#BFE3BD" />
-          <Path d="M0 86Q195 62 390 86V90H0z" fill={palette.water} />
-        </Svg>
+        <Shapes artwork={HILLS} width="100%" height="100%" preserveAspectRatio="none" />
       </View>
       <View style={styles.water}>
         {ON_THE_WATER.map(({ artwork, width, place }, index) => (

@@ -14,8 +14,12 @@ export function heightAt(drawnWidth: number, artwork: Artwork): number {
   return (drawnWidth * height) / width;
 }
 
-export function toSvg({ body, width = PICTURE_BOX, height = PICTURE_BOX }: Artwork): string {
-  return `<svg viewBox="0 0 ${width} ${height}">${body}</svg>`;
+export function viewBoxOf({ width = PICTURE_BOX, height = PICTURE_BOX }: Artwork): string {
+  return `0 0 ${width} ${height}`;
+}
+
+export function toSvg(artwork: Artwork): string {
+  return `<svg viewBox="${viewBoxOf(artwork)}">${artwork.body}</svg>`;
 }
 
 /** A line with round ends and corners. */

@@ -3,7 +3,7 @@ export { BadgePicture, RankPicture } from './Awards';
 export { Friend } from './Friend';
 export { Frog, FrogOnPad, HAT_ROOM } from './Frog';
 export type { FrogMood } from './frogArtwork';
-export { Icon, iconFont, type IconName } from './Icon';
+export { Icon, type IconName } from './Icon';
 export { OPERATION_HUES, OperationSign } from './OperationSign';
 export { Picture } from './Picture';
 export type { PictureName } from './pictures';

@@ -8,7 +8,6 @@ import {
   Frog,
   FrogOnPad,
   Icon,
-  iconFont,
   LilyPad,
   OperationSign,
   Picture,
@@ -19,6 +18,7 @@ import {
 } from '..';
 import glyphs from '../../../../assets/fonts/icons.json';
 import { PICTURES } from '../pictures';
+import { Glyph } from '../Glyph';
 
 const mockParsed = jest.fn();
 
@@ -115,7 +115,7 @@ test('an icon is its glyph in the icon font, hidden from screen readers', () => 
   const [text] = nativeViews(<Icon name="play" size={20} />);
   expect(text.children).toEqual([String.fromCodePoint(glyphs.play)]);
   expect(text.props.style).toContainEqual(
-    expect.objectContaining({ fontFamily: Object.keys(iconFont)[0] }),
+    expect.objectContaining({ fontFamily: Object.keys(Glyph.font)[0] }),
   );
   expectHidden(text);
 });

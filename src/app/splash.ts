@@ -1,0 +1,1 @@
+export { hideAsync as hideSplash, preventAutoHideAsync as holdSplash } from 'expo-splash-screen';
