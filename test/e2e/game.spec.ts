@@ -78,7 +78,7 @@ test('a round can be set up, played and quit by keyboard alone', async ({ page }
   await page.keyboard.type(`${(await readQuestion(page)).result}\n`);
   await expect(figure(page, 'Question 2 of 20')).toBeVisible();
   await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog', { name: 'Paused' })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Paused' }).locator(':focus')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(part(page, 'question')).toBeVisible();
   await press(button(page, 'Skip'));
