@@ -28,8 +28,18 @@ export async function makeAppImages() {
     'assets/favicon.png': { side: 48, artwork: frog('happy'), span: 1 },
     'public/icons/192.png': { side: 192, artwork: frog('happy'), span: 0.96 },
     'public/icons/512.png': { side: 512, artwork: frog('happy'), span: 0.96 },
-    'public/icons/maskable.png': { side: 512, artwork: frog('happy'), span: 0.6, ground: palette.water },
-    'public/icons/apple.png': { side: 180, artwork: frog('happy'), span: 0.82, ground: palette.water },
+    'public/icons/maskable.png': {
+      side: 512,
+      artwork: frog('happy'),
+      span: 0.6,
+      ground: palette.water,
+    },
+    'public/icons/apple.png': {
+      side: 180,
+      artwork: frog('happy'),
+      span: 0.82,
+      ground: palette.water,
+    },
   };
 
   const browser = await chromium.launch({
@@ -38,7 +48,10 @@ export async function makeAppImages() {
   });
   try {
     const files = {
-      'public/icons/loading.svg': toSvg(frogOnPad('happy')).replace('<svg', '<svg xmlns="http://www.w3.org/2000/svg"'),
+      'public/icons/loading.svg': toSvg(frogOnPad('happy')).replace(
+        '<svg',
+        '<svg xmlns="http://www.w3.org/2000/svg"',
+      ),
     };
     for (const [name, { side, artwork, span, ground = 'none' }] of Object.entries(images)) {
       const page = await browser.newPage({ viewport: { width: side, height: side } });

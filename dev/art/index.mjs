@@ -5,7 +5,12 @@ import { makeIconFont } from './iconFont.mjs';
 import { makeSounds } from './sounds.mjs';
 import { makeWebFonts } from './webFonts.mjs';
 
-const files = { ...(await makeIconFont()), ...(await makeWebFonts()), ...makeSounds(), ...(await makeAppImages()) };
+const files = {
+  ...(await makeIconFont()),
+  ...(await makeWebFonts()),
+  ...makeSounds(),
+  ...(await makeAppImages()),
+};
 
 for (const [name, content] of Object.entries(files)) {
   const file = new URL(`../../${name}`, import.meta.url);

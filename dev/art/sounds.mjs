@@ -77,6 +77,9 @@ function toWav(samples) {
 
 export function makeSounds() {
   return Object.fromEntries(
-    Object.entries(TUNES).map(([cue, tune]) => [`assets/sounds/${cue}.wav`, toWav(synthesise(tune))]),
+    Object.entries(TUNES).map(([cue, tune]) => [
+      `assets/sounds/${cue}.wav`,
+      toWav(synthesise(tune)),
+    ]),
   );
 }

@@ -49,8 +49,28 @@ export { fontFiles } from './text/fontFiles';
 export { loadFonts } from './text/loadFonts';
 export { addStrings } from './text/strings';
 export { Txt } from './text/Txt';
-export { clockText, dayText, formatDay, friendName, namesText, outfitName, words } from './text/words';
-export { hues, measure, palette, radius, shadow, size, space, textLooks, typeface, type Hue, type TextLook } from './tokens';
+export {
+  clockText,
+  dayText,
+  formatDay,
+  friendName,
+  namesText,
+  outfitName,
+  words,
+} from './text/words';
+export {
+  hues,
+  measure,
+  palette,
+  radius,
+  shadow,
+  size,
+  space,
+  textLooks,
+  typeface,
+  type Hue,
+  type TextLook,
+} from './tokens';
 export { TopicPicker } from './topic/TopicPicker';
 export { UpdateNeeded } from './topic/UpdateNeeded';
 export { TapGuard, TapShield } from './controls/TapShield';

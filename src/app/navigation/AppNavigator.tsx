@@ -59,7 +59,12 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
     >
       <Stack.Navigator
         screenListeners={backButtons}
-        screenOptions={({ route }) => ({ title: t(`page.${route.name}`), headerShown: false, animation: calm ? 'fade' : 'default', gestureEnabled: !NO_SWIPE.includes(route.name) })}
+        screenOptions={({ route }) => ({
+          title: t(`page.${route.name}`),
+          headerShown: false,
+          animation: calm ? 'fade' : 'default',
+          gestureEnabled: !NO_SWIPE.includes(route.name),
+        })}
       >
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen
