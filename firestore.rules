@@ -301,11 +301,6 @@ service cloud.firestore {
         && (isForAdultOf(resource.data.players[0]) || isForAdultOf(resource.data.players[1]));
 
       match /progress/{pupilId} {
-        // Until `closingTime` in src/core/challenge.
-        function isRunning(challenge) {
-          return challenge.state == 'live' && request.time.toMillis() <= challenge.endsAt + 20000;
-        }
-
         // Counts are totals, not increments, so a write can be repeated or skipped.
         function isStep(before, after) {
           return isWhole(after.answered, before.answered, 10)
@@ -328,7 +323,7 @@ service cloud.firestore {
           && addsBeat(resource.data.beats, request.resource.data.beats)
           && isStep(resource.data, request.resource.data)
           && isLivingPupil(pupilId) && isPupil(pupilId)
-          && isRunning(get(at('challenges', challengeId)).data);
+          && request.time.toMillis() <= resource.data.closesAt;
       }
     }
   }

@@ -44,6 +44,8 @@ async function pass(seconds, ...connected) {
 /** Checks how the challenge ended, and that both pupils are free again. */
 async function expectEnding(ending) {
   expect(await stored(`challenges/${challengeId}`)).toMatchObject(ending);
+  const open = db.collection(`challenges/${challengeId}/progress`).where('closesAt', '>', 0);
+  expect((await open.get()).size).toBe(0);
   expect((await startChallenge(ben, ana)).challengeId).not.toBe(challengeId);
 }
 
@@ -102,6 +104,7 @@ describe('an invite', () => {
       startsAt: time.now + 3000,
       endsAt: time.now + 123_000,
     });
+    expect((await progressOf(ana).get()).get('closesAt')).toBe(live.endsAt + 20_000);
     wait(1);
     expect(await move(ben, 'acceptInvite')).toEqual(live);
     expect(await move(ana, 'cancelInvite')).toEqual(live);

@@ -35,7 +35,13 @@ const pupil = (changes = {}) => ({
   joinDigest: null,
   ...changes,
 });
-const progress = { answered: 4, correct: 3, tookMs: null, beats: { first: new Date(0) } };
+const progress = {
+  answered: 4,
+  correct: 3,
+  tookMs: null,
+  beats: { first: new Date(0) },
+  closesAt: Date.now() + 3_600_000,
+};
 
 export const newBeat = () => ({ [`beats.${randomUUID()}`]: serverTimestamp() });
 

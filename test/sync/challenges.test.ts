@@ -92,6 +92,10 @@ test('a write refused because the challenge has closed leads to the result', asy
   joinChallenge(ben, finish(0));
   await Promise.all([sees(ben, ana, 1), sees(ana, ben, 10)]);
   await stored.update({ endsAt: Date.now() - closingTime(1) });
+  await stored
+    .collection('progress')
+    .doc(ana.pupilId)
+    .update({ closesAt: Date.now() - 1 });
   feed.report(score(2, 2));
   await agreedResult(ana, ben);
   expect(ana.client.getState().challenge.progress[ana.pupilId]).toEqual(score(1, 1));

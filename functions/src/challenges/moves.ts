@@ -1,6 +1,12 @@
 import { randomInt } from 'node:crypto';
 import * as v from 'valibot';
-import { CHALLENGE_COUNTDOWN_MS, CHALLENGE_MS, judgeLeaving, topicFields } from '@/core';
+import {
+  CHALLENGE_COUNTDOWN_MS,
+  CHALLENGE_MS,
+  closingTime,
+  judgeLeaving,
+  topicFields,
+} from '@/core';
 import { ANYONE, refuse, type Handler } from '../platform/call';
 import { id } from '../platform/fields';
 import { playersOf } from '../platform/store';
@@ -26,11 +32,18 @@ function answeringInvite(side: 'fromPupil' | 'toPupil', move: Move): Handler<'se
 }
 
 const begin: Move = ({ challengeId, challenge, now, batch }) => {
-  const unstarted = { answered: 0, correct: 0, tookMs: null, beats: {} };
+  const startsAt = now + CHALLENGE_COUNTDOWN_MS;
+  const endsAt = startsAt + CHALLENGE_MS;
+  const unstarted = {
+    answered: 0,
+    correct: 0,
+    tookMs: null,
+    beats: {},
+    closesAt: closingTime(endsAt),
+  };
   for (const pupilId of challenge.players)
     batch.set(playersOf(challengeId).doc(pupilId), unstarted);
-  const startsAt = now + CHALLENGE_COUNTDOWN_MS;
-  return { state: 'live', seed: randomInt(2 ** 32), startsAt, endsAt: startsAt + CHALLENGE_MS };
+  return { state: 'live', seed: randomInt(2 ** 32), startsAt, endsAt };
 };
 
 export const acceptInvite: Handler<'acceptInvite'> = {

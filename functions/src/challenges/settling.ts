@@ -35,6 +35,9 @@ export async function readProgress(challengeId: string): Promise<ProgressByPupil
   return Object.fromEntries(docs.map((doc) => [doc.id, progressInMillis(doc.data())]));
 }
 
+/** For each player's progress when a live challenge ends, so that the rules take no more. */
+export const CLOSED = { closesAt: 0 };
+
 export function endingOf(verdict: ChallengeVerdict, progress: ProgressByPupil): Change {
   const scores = Object.entries(progress).map(([id, { beats, ...score }]) => [id, score]);
   return { ...verdict, progress: Object.fromEntries(scores) };
@@ -70,6 +73,7 @@ export function advanceChallenge(
 
     if (change) {
       batch.update(stored.ref, change, { lastUpdateTime: stored.updateTime });
+      for (const id of Object.keys(progress)) batch.update(playersOf(challengeId).doc(id), CLOSED);
       // Most likely their app is closed. If it is open, it lists them again at once.
       if (change.state === 'expired' && now - challenge.expiresAt < INVITE_MS)
         batch.delete(lobby.doc(challenge.toPupil));

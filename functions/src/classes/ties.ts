@@ -1,7 +1,7 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { ChallengeDoc, LinkRequestDoc } from '@/core';
-import { activeChallenges, endingOf, readProgress } from '../challenges/settling';
-import { linkRequests, taskProgress } from '../platform/store';
+import { activeChallenges, CLOSED, endingOf, readProgress } from '../challenges/settling';
+import { linkRequests, playersOf, taskProgress } from '../platform/store';
 
 /**
  * Ends all that gives the teacher and classmates sight of a pupil, besides the pupil's own
@@ -34,6 +34,8 @@ export async function endDealings(
     tx.update(link.ref, { teacherId: null, state: state === 'pending' ? 'declined' : state });
   }
   for (const doc of active.docs) {
-    tx.update(doc.ref, endingOf(LEFT_CLASS, await readProgress(doc.id)));
+    const progress = await readProgress(doc.id);
+    tx.update(doc.ref, endingOf(LEFT_CLASS, progress));
+    for (const id of Object.keys(progress)) tx.update(playersOf(doc.id).doc(id), CLOSED);
   }
 }

@@ -3,10 +3,10 @@ export const CHALLENGE_COUNTDOWN_MS = 3_000;
 export const CHALLENGE_MS = 120_000;
 export const CHALLENGE_CORRECTION_MS = 1_000;
 
-export const CHALLENGE_HEARTBEAT_MS = 3_000;
+export const CHALLENGE_HEARTBEAT_MS = 3_500;
 /** A write that has not been acknowledged by then is sent again, without waiting for it to fail. */
-export const CHALLENGE_RESEND_MS = 1_000;
-const TRAVEL_MS = 1_000;
+export const CHALLENGE_RESEND_MS = 750;
+const TRAVEL_MS = 750;
 /** A cut can begin just as a heartbeat falls due, and end just after a try. */
 const ALLOWANCE_MS = CHALLENGE_HEARTBEAT_MS + CHALLENGE_RESEND_MS + TRAVEL_MS;
 /** A longer silence proves that a player was away for more than 15 s. */

@@ -154,6 +154,8 @@ export type ChallengeDoc = Challenge;
 export interface ChallengeProgressDoc<Time> extends ChallengeScore {
   /** Each write adds its own time under a new key, and the rules let no write do otherwise. */
   beats: Record<string, Time>;
+  /** No write is taken after this. It is kept here so that a heartbeat costs no look-up for it. */
+  closesAt: number;
 }
 
 /** A progress document as the judge takes it. One in format 1 reads as silent and unfinished. */
