@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // Only the test of offline use wants each new browser to fetch the whole build.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
@@ -25,7 +27,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'app', testDir: 'test/e2e', testIgnore: 'release/**', use: on('emulated') },
-    { name: 'app-release', testMatch: 'test/e2e/release/standalone.spec.ts', use: on('release') },
+    {
+      name: 'app-release',
+      testMatch: 'test/e2e/release/{standalone,installed}.spec.ts',
+      use: on('release'),
+    },
     {
       name: 'app-connected',
       testMatch: 'test/e2e/release/connected.spec.ts',

@@ -1,6 +1,7 @@
 // Usage: node dev/build.mjs TARGET…
 import { once } from 'node:events';
 import { runExpo } from './expo.mjs';
+import { addServiceWorker } from './serviceWorker.mjs';
 
 const WEB = ['--platform', 'web'];
 // Builds for tests ignore .env, so that no test can reach a real project.
@@ -34,4 +35,5 @@ for (const name of process.argv.slice(2)) {
   });
   const [code] = await once(build, 'exit');
   if (code !== 0) process.exit(code ?? 1);
+  if (name !== 'native') await addServiceWorker(folder);
 }

@@ -7,6 +7,7 @@ import { startSync } from '@/services/sync';
 import { EmptyState, Screen, TapShield, ToastHost } from '@/ui';
 import { CrashGuard } from './CrashGuard';
 import { AppNavigator } from './navigation/AppNavigator';
+import { keepForOffline } from './release';
 import { SlowStart } from './SlowStart';
 import { hideSplash } from './splash';
 import { t } from './strings';
@@ -22,6 +23,7 @@ function afterFirstScreen(): void {
   void hideSplash();
   setTimeout(() => {
     startSync();
+    keepForOffline();
   }, FIRST_PAINT_MS);
 }
 

@@ -17,6 +17,7 @@ import { openingPlace, playerIn, type Routes } from './routes';
 import { Stack } from './Stack';
 import { useBackButtons } from './useBackButtons';
 import { useLongAbsence } from './useLongAbsence';
+import { useNewRelease } from './useNewRelease';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 const SCREENS: Record<keyof Routes, unknown> = { ...pupilRoutes, ...adultRoutes };
@@ -34,6 +35,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactNode {
   const [playing, setPlaying] = useState(playerIn(opening));
   useFollowedPupil(playing);
   const backButtons = useBackButtons();
+  useNewRelease(navigation);
 
   // Whoever picks the device up may not be the one who put it down.
   useLongAbsence(() => {
