@@ -35,6 +35,8 @@ test('from Teacher Home to a task and a booklet for a stuck group, then paper fo
       .toMatchObject([{ skills: ['times-8'], assignees: [isla, omar] }]);
   });
 
+  await storeSummary(adminDb, ben, stuck);
+  await expect(part(page, 'stuck-group')).toHaveText([/Ben, Isla and Omar/]);
   await tap(page, /^Make a booklet on/);
   await expect(pagesOf(page, 'Booklet')).toHaveCount(12);
   await tap(page, 'Back', 'Print', 'A report for each pupil');

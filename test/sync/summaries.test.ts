@@ -1,4 +1,5 @@
 import { trickyFacts } from '@/core';
+import { classSummaries } from '@/services/server/classSummaries';
 import { takeSummary } from '@/services/sync/sendQueue';
 import { adminDb } from '../support/admin';
 import { seen } from '../support/devices';
@@ -26,11 +27,21 @@ test('a class’s summaries come at once, with a damaged one marked until it is 
   await lia.drain();
   await adminDb.doc(`summaries/${lia.pupilId}`).update({ recall: 'damaged' });
 
-  const told = [];
-  const mended = await seen(school.teacher.watchSummaries([lia.pupilId, ben.pupilId]), (all) => {
+  const [told, read] = [[], new Map()];
+  const roster = (answered) => [
+    { id: lia.pupilId, totalAnswered: 5 },
+    { id: ben.pupilId, totalAnswered: answered },
+  ];
+  const mended = await seen(classSummaries(school.teacher, roster(0), read), (all) => {
     told.push([lia, ben].map(({ pupilId }) => all.get(pupilId).partial));
     return !all.get(lia.pupilId).partial;
   });
   expect(told[0]).toEqual([true, undefined]);
   expect(trickyFacts(mended.get(lia.pupilId).recall)).toHaveLength(2);
+
+  ben.play(ben.id, '111');
+  await ben.drain();
+  const later = await seen(classSummaries(school.teacher, roster(3), read));
+  expect(later.get(ben.pupilId).totalAnswered).toBe(3);
+  expect(later.get(lia.pupilId)).toBe(mended.get(lia.pupilId));
 });

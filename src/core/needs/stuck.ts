@@ -2,7 +2,7 @@ import type { Level } from '../arithmetic';
 import type { Day } from '../days';
 import { keysOf } from '../recall/facts';
 import { MISSES_WORTH_HELP } from '../recall/help';
-import { isTricky, lastMissed, wasMissed, type Visit } from '../recall/history';
+import { isTricky, lastMissed, NO_HISTORY, wasMissed, type Visit } from '../recall/history';
 import { dayNumber, NOT_BEGUN, unpack, type Memory, type Recall } from '../recall/record';
 import { SKILLS, type Skill, type SkillId } from '../skills';
 
@@ -14,20 +14,20 @@ interface Trouble {
   /** Its tricky facts, or a method's missed answers. */
   misses: readonly object[];
   share: number;
-  visits: readonly Visit[];
+  visits: () => readonly Visit[];
 }
 
 function troubleWith(memory: Memory, skill: Skill, since: number): Trouble {
   if (skill.kind === 'method') {
     const { answers } = memory.skills.get(skill.id) ?? NOT_BEGUN;
     const misses = answers.filter((answer) => wasMissed(answer) && answer.day > since);
-    return { skill, misses, share: 1, visits: answers };
+    return { skill, misses, share: 1, visits: () => answers };
   }
   const keys = keysOf(skill.id);
   const misses = keys
-    .flatMap((key) => memory.facts.get(key) ?? [])
+    .map((key) => memory.facts.get(key) ?? NO_HISTORY)
     .filter((entry) => isTricky(entry) && lastMissed(entry) > since);
-  const visits = misses.flatMap((entry) => entry.visits);
+  const visits = (): Visit[] => misses.flatMap((entry) => entry.visits);
   return { skill, misses, share: misses.length / keys.length, visits };
 }
 
@@ -38,9 +38,10 @@ function troubleWith(memory: Memory, skill: Skill, since: number): Trouble {
 export function stuckSkills(recall: Recall, reach: Level, today: Day): SkillId[] {
   const [memory, since] = [unpack(recall), dayNumber(today) - FRESH_DAYS];
   const troubles = SKILLS.map((skill) => troubleWith(memory, skill, since))
+    .filter(({ misses }) => misses.length >= MISSES_WORTH_HELP)
     .filter(
       ({ skill, visits }) =>
-        skill.level <= reach || visits.some(({ day }) => day !== visits[0]!.day),
+        skill.level <= reach || new Set(visits().map(({ day }) => day)).size > 1,
     )
     .sort((one, other) => other.share - one.share);
 

@@ -44,12 +44,14 @@ const DIGITS = String.fromCharCode(...Array.from({ length: 92 }, (_, place) => 3
   '\\',
   '',
 );
+const DIGIT_VALUES = Array.from({ length: 128 }, (_, code) =>
+  DIGITS.indexOf(String.fromCharCode(code)),
+);
 const BASE = DIGITS.length;
 const PLACES = [BASE * BASE, BASE, 1];
 const KINDS = Object.keys(TRIES) as Tries[];
 const LAST_DAY = Math.floor(BASE ** PLACES.length / KINDS.length) - 1;
 const SIGNS: Record<Op, string> = { add: '+', sub: '-', mul: '*', div: '/' };
-const FACT_ENTRY = /(\d+)([-+*/])(\d+):(\d)(\S+)/g;
 
 /** Days since 1970, up to the year 2157. */
 export function dayNumber(day: Day): number {
@@ -65,13 +67,13 @@ function packVisits(visits: readonly Visit[]): string {
   return text;
 }
 
-function unpackVisits(text: string): Visit[] {
+function unpackVisits(text: string, start: number): Visit[] {
   const visits: Visit[] = [];
-  for (let from = 0; from < text.length; from += PLACES.length) {
-    const value = PLACES.reduce(
-      (sum, place, index) => sum + place * DIGITS.indexOf(text.charAt(from + index)),
-      0,
-    );
+  for (let from = start; from < text.length; from += PLACES.length) {
+    let value = 0;
+    for (let at = from; at < from + PLACES.length; at++) {
+      value = value * BASE + DIGIT_VALUES[text.charCodeAt(at)]!;
+    }
     visits.push({ day: Math.floor(value / KINDS.length), tries: KINDS[value % KINDS.length]! });
   }
   return visits;
@@ -105,19 +107,33 @@ export function pack(memory: Memory): Recall {
   return recall;
 }
 
+// A class's records name the same facts, and Needs unpacks sixty of them at once.
+const namedFacts = new Map<string, Pick<FactEntry, 'key' | 'question'>>();
+
+function factNamed(name: string): Pick<FactEntry, 'key' | 'question'> {
+  let fact = namedFacts.get(name);
+  if (!fact) {
+    const [a, sign, b] = name.split(/(\D)/);
+    const op = OPS.find((each) => SIGNS[each] === sign)!;
+    const question = toQuestion({ a: Number(a), op, b: Number(b) });
+    namedFacts.set(name, (fact = { key: factKey(question), question }));
+  }
+  return fact;
+}
+
 export function unpack(recall: Recall): Memory {
   const cached = memories.get(recall);
   if (cached) return cached;
 
   const facts = new Map<string, FactEntry>();
-  for (const [text, a, sign, b, credit, visits = ''] of recall.facts.matchAll(FACT_ENTRY)) {
-    const op = OPS.find((each) => SIGNS[each] === sign)!;
-    const question = toQuestion({ a: Number(a), op, b: Number(b) });
+  for (const text of recall.facts.split(' ').filter(Boolean)) {
+    const colon = text.indexOf(':');
+    const { key, question } = factNamed(text.slice(0, colon));
     const entry = {
-      key: factKey(question),
+      key,
       question,
-      credit: Number(credit),
-      visits: unpackVisits(visits),
+      credit: Number(text[colon + 1]),
+      visits: unpackVisits(text, colon + 2),
     };
     facts.set(entry.key, entry);
     entryTexts.set(entry, text);
@@ -125,7 +141,7 @@ export function unpack(recall: Recall): Memory {
   const skills = new Map(
     Object.entries(recall.skills).map(([id, text]) => [
       id,
-      { stars: Number(text.charAt(0)), answers: unpackVisits(text.slice(1)) },
+      { stars: Number(text.charAt(0)), answers: unpackVisits(text, 1) },
     ]),
   );
   const memory = { facts, skills };

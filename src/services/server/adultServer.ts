@@ -1,4 +1,4 @@
-import type { AdultDoc, Summary, TaskFields, TaskProgressDoc } from '@/core';
+import type { AdultDoc, TaskFields, TaskProgressDoc } from '@/core';
 import type { PupilRecords } from './pupilServer';
 import type { Call, ClassTask, LinkRequest, Pupil, SchoolClass, Watch } from './types';
 
@@ -19,8 +19,6 @@ export interface AdultServer {
   /** The pupils of all of this teacher's classes. */
   watchTaught: Watch<Pupil[]>;
   watchRoster(classId: string): Watch<Pupil[]>;
-  /** By pupil id. One that is being rebuilt comes marked `partial`, and then again whole. */
-  watchSummaries(pupilIds: readonly string[]): Watch<ReadonlyMap<string, Summary>>;
   watchPendingRequests(classId: string): Watch<LinkRequest[]>;
 
   /** Every open task and the `pastCount` whose due dates passed last, or else all. Newest first. */

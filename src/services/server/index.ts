@@ -4,6 +4,7 @@ export type * from './pupilServer';
 export type * from './server';
 export type * from './types';
 export * from './lessonWatches';
+export * from './classSummaries';
 export * from './online';
 export * from './schoolwork';
 export * from './setup';

@@ -23,6 +23,7 @@ import type {
 export interface PupilRecords {
   watchPupil: Watch<Pupil | null>;
   watchSummary: Watch<Summary | null>;
+  readSummary(): Promise<Summary | undefined>;
   /** Newest first. */
   readGames(count: number, after?: HistoryLine): Promise<HistoryLine[]>;
   readAnswers(gameId: string): Promise<Answer[]>;
@@ -39,7 +40,6 @@ export interface PupilServer extends PupilRecords {
   sendGame(game: Game): Promise<void>;
   /** The summary revision that counted a sent game, or null while it waits to be counted. */
   readStamp(gameId: string): Promise<number | null>;
-  readSummary(): Promise<Summary | undefined>;
   saveChoices(choices: Partial<Choices>): Promise<void>;
 
   /** Every open task, and the `pastCount` whose due dates passed last. */

@@ -14,7 +14,6 @@ import { MOST_OWED_TASKS, type TaskFields } from '@/core';
 import { reasonOf } from '../../errors';
 import type { AdultServer } from '../adultServer';
 import type { ClassTask } from '../types';
-import { watchSummaries } from './classSummaries';
 import type { Connection } from './connection';
 import { pupilRecords } from './records';
 import { watchByDue } from './watchByDue';
@@ -55,7 +54,6 @@ export function adultServer(connection: Connection, uid: string): AdultServer {
       request((db) => updateDoc(doc(db, 'classes', classId), { name })),
     watchTaught: watchList('pupils', matching({ teacherId: uid })),
     watchRoster: (classId) => watchList('pupils', matching({ teacherId: uid, classId })),
-    watchSummaries: (pupilIds) => watchSummaries(connection, pupilIds),
     watchPendingRequests: (classId) =>
       watchList('linkRequests', matching({ teacherId: uid, classId, state: 'pending' })),
 

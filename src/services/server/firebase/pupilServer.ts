@@ -9,7 +9,7 @@ import {
   setDoc,
   updateDoc,
 } from 'firebase/firestore/lite';
-import { gameDocument, type GameDoc, type Summary } from '@/core';
+import { gameDocument, type GameDoc } from '@/core';
 import { Failure } from '../../errors';
 import type { PupilServer } from '../pupilServer';
 import type { Connection } from './connection';
@@ -40,7 +40,6 @@ export function pupilServer(connection: Connection, pupilId: string): PupilServe
     sendGame: (game) =>
       request((db) => setDoc(doc(db, 'games', game.id), gameDocument(game, pupilId))),
     readStamp: async (gameId) => (await read<GameDoc>(`games/${gameId}`))?.stamp?.revision ?? null,
-    readSummary: async () => (await read<Summary>(`summaries/${pupilId}`)) ?? undefined,
     saveChoices: (choices) => request((db) => updateDoc(doc(db, 'pupils', pupilId), choices)),
 
     watchTasks: (classId, pastCount) =>

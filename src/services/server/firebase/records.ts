@@ -10,7 +10,7 @@ import {
   startAfter,
   where,
 } from 'firebase/firestore/lite';
-import { gameAnswers, resultFor, type AnswerDoc, type GameDoc } from '@/core';
+import { gameAnswers, resultFor, type AnswerDoc, type GameDoc, type Summary } from '@/core';
 import { reasonOf } from '../../errors';
 import type { PupilRecords } from '../pupilServer';
 import type { ClassChallenge, HistoryLine } from '../types';
@@ -38,6 +38,11 @@ export function pupilRecords(connection: Connection, pupilId: string): PupilReco
   return {
     watchPupil: watchDocument(`pupils/${pupilId}`),
     watchSummary: watchWholeSummary(connection, pupilId),
+    readSummary: () =>
+      request(
+        async (db) =>
+          readDocument<Summary>(await getDoc(doc(db, 'summaries', pupilId))) ?? undefined,
+      ),
 
     readGames: (count, after) =>
       request(async (db) => {
