@@ -47,7 +47,7 @@ export function GameView({
 }: Props): ReactNode {
   const { loop, send } = game;
   const { sideways, tablet } = useViewport();
-  const { cramped, gap, keypad, pond, horizon, sceneryZoom } = useGameLayout();
+  const { cramped, gap, keypad, pond, horizon, sceneryZoom } = useGameLayout(loop.round.type);
   const streak = currentStreak(loop.round.answers);
   const explaining = teaches && loop.stage !== 'asking' && streak === 0;
   const overPond = explaining && cramped;

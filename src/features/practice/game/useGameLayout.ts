@@ -1,4 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { GameType } from '@/core';
 import { clamp, measure, space, useViewport } from '@/ui';
 
 export interface GameLayout {
@@ -14,7 +15,7 @@ export interface GameLayout {
 }
 
 /** Worked out rather than measured, so that the scenery is drawn once, in its place. */
-export function useGameLayout(): GameLayout {
+export function useGameLayout(type?: GameType): GameLayout {
   const { width, height, sideways, tablet, low } = useViewport();
   const insets = useSafeAreaInsets();
   const rim = low ? space.gap : space.md;
@@ -38,7 +39,8 @@ export function useGameLayout(): GameLayout {
     gap,
     keypad,
     pond,
-    horizon: height - underPond - pond.height * 0.62,
+    // A race needs water for two lanes.
+    horizon: height - underPond - pond.height * (type === 'challenge' ? 0.82 : 0.62),
     sceneryZoom: clamp(0.5, pond.height / 170, 1.4),
   };
 }
