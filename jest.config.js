@@ -12,21 +12,15 @@ const node = {
 };
 
 const UNTRANSPILED = '(jest-)?react-native|@react-native|@?expo';
-// These need only their imports rewritten, which esbuild does far faster than Babel.
-const PLAIN = [
-  '@?firebase',
-  '@react-navigation',
-  '@iconify-icons',
-  'react-native/Libraries/Renderer/implementations',
-].join('|');
-
+const ES_MODULES = '@?firebase|@react-navigation|@iconify-icons';
+const WITHOUT_FLOW = `/node_modules/(.*\\.tsx?|(${ES_MODULES})/.*\\.m?js|.*/ReactFabric-dev\\.js)$`;
 const SOURCE = '\\.[jt]sx?$';
 
 function phoneTransform(platform) {
   const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE];
   const plugins = [require.resolve('./test/phone/importAsRequire')];
   return {
-    [`/node_modules/(${PLAIN})/.*\\.m?js$`]: '<rootDir>/test/phone/toCommonJs.js',
+    [WITHOUT_FLOW]: ['<rootDir>/test/phone/toCommonJs.js', { platform }],
     [SOURCE]: [babel, { ...options, plugins }],
   };
 }
@@ -41,7 +35,7 @@ const phone = (platform) => ({
   // No test waits on the clock, and no timer that a library leaves behind can hold Jest open.
   fakeTimers: { enableGlobally: true },
   transform: phoneTransform(platform),
-  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED}|${PLAIN})`],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED}|${ES_MODULES})`],
 });
 
 module.exports = {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { faultsIn } from './faults';
 
 export const ANDROID = Platform.OS === 'android';
 
@@ -10,13 +11,14 @@ AppState.addEventListener.mockImplementation((_, listener) =>
 
 export const setAppState = (state) => act(() => DeviceEventEmitter.emit('appState', state));
 
-// A browser draws a string wherever it stands, but a phone only inside Text.
-const strayText = ({ type, children }) =>
-  type === 'Text' ? [] : children.flatMap((child) => (child.type ? strayText(child) : child));
+export async function setConnected(isConnected) {
+  act(() => DeviceEventEmitter.emit('onNetworkStateChanged', { isConnected }));
+  await wait();
+}
 
 export async function wait(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
-  expect(strayText(screen.UNSAFE_root)).toEqual([]);
+  expect(faultsIn(screen.UNSAFE_root)).toEqual([]);
 }
 
 export async function tap(...labels) {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
+import { players } from '@/services/players';
 import { preferences } from '@/services/settings';
 import { answer, openApp, shownSum, startGame } from '../../../test/phone/app';
 import { native } from '../../../test/phone/native';
@@ -75,6 +76,74 @@ test('the speaker button reads the question, until it is answered', async () => 
   native.ExpoSpeech.stop.mockClear();
   await answer();
   expect(native.ExpoSpeech.stop).toHaveBeenCalled();
+});
+
+const nativeViews = () => screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
+const savedAnswers = () => players.getState()[0].round.answers;
+
+test('a digit redraws only the answer box, and Submit shows its verdict before it saves', async () => {
+  await openApp('Lia');
+  await startGame();
+  const [a, b] = shownSum();
+  const drawn = new Set(nativeViews().map(({ props }) => props));
+  await tap(...String(a + b));
+  const redrawn = nativeViews().filter(({ props }) => !drawn.has(props));
+  expect(redrawn.map(({ props }) => props.testID ?? props['aria-label'])).toEqual([
+    `Your answer: ${a + b}`,
+    'entry',
+  ]);
+
+  fireEvent.press(screen.getByLabelText('Submit'));
+  expect(screen.getByText('Right!')).toBeOnTheScreen();
+  expect(savedAnswers()).toHaveLength(0);
+  setAppState('background');
+  expect(savedAnswers()).toHaveLength(1);
+  await wait(100);
+});
+
+test('a moment passes by itself, and one that a closed app cut off comes next time', async () => {
+  async function playOne() {
+    await openApp();
+    await startGame();
+    await answer({ wrongly: true });
+    await tap('Pause', 'Quit', 'Yes, quit');
+  }
+  await openApp('Lia');
+  screen.unmount();
+  players.changeLedger(players.getState()[0].id, () => ({
+    unseen: [
+      { kind: 'friend', id: 2 },
+      { kind: 'rank', id: 'Explorer' },
+    ],
+  }));
+
+  await playOne();
+  expect(screen.getByTestId('moment')).toHaveTextContent('A new rank!Explorer');
+  await playOne();
+  expect(screen.getByTestId('moment')).toHaveTextContent('A new friend!Duck');
+  await wait(2200);
+  expect(screen.queryByTestId('moment')).toBeNull();
+  expect(screen.getByLabelText('New friend: Duck')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^New rank/)).toBeNull();
+});
+
+test("a first hop earns a hat, and a pad's sheet warns before it ends the saved hop", async () => {
+  await openApp('Lia');
+  await startGame(['Start', /Tadpole Shallows/]);
+  for (let asked = 0; asked < 4; asked++) await answer();
+
+  await openApp();
+  await tap('My pond', 'Party hat');
+  expect(screen.getByTestId('frog-pad')).toHaveAccessibleName(/^Sums to 5, 1 of 3 stars/);
+  expect(screen.getByTestId('pond-path').props.contentOffset.y).toBeGreaterThan(5000);
+
+  await tap(/^7 times table/);
+  expect(screen.getByText(/saved game/)).toBeOnTheScreen();
+  const profile = () => players.getState()[0].profile;
+  expect(profile()).toMatchObject({ startSkill: 'add-to-5', outfitId: 'party' });
+  await tap('Hop on from here');
+  expect(profile().startSkill).toBe('times-7');
+  expect(screen.getByLabelText('Question 1 of 20')).toBeOnTheScreen();
 });
 
 async function leaveFor(ms) {
