@@ -17,34 +17,38 @@ function keepsChildren(props, style) {
   );
 }
 
+function placeOf(node) {
+  const names = new Set();
+  for (let above = node; above && names.size < 8; above = above.parent) names.add(above.type.name);
+  return [...names].filter(Boolean).join(' in ');
+}
+
 const keptChildren = new WeakMap();
 
 export function faultsIn(root) {
   const faults = [];
   let dialogs = 0;
 
-  function visit(node, owner) {
+  function visit(node) {
     const { type, props, children } = node;
-    if (!type) return faults.push(`${owner} draws “${node}” outside Text`);
+    if (!type) return faults.push(`“${node}” is drawn outside Text`);
     if (type === 'Modal' && ++dialogs > 1)
-      faults.push(`${owner} opens a second dialog, which iOS won't show`);
+      faults.push(`${placeOf(node)} opens a second dialog, which iOS won't show`);
     if (type === 'View' || type === 'Text') {
       const style = StyleSheet.flatten(props.style) ?? {};
       for (const name in style)
-        if (!NATIVE_STYLES[name]) faults.push(`${owner} has the web-only style ${name}`);
+        if (!NATIVE_STYLES[name]) faults.push(`${placeOf(node)} has the web-only style ${name}`);
       if (type === 'Text') return;
 
       // Android crashes if a view changes parent while its screen is leaving.
       const keeps = keepsChildren(props, style);
       if (children.length > 0 && keptChildren.get(node) === !keeps)
-        faults.push(`${owner} needs collapsable={false}`);
+        faults.push(`${placeOf(node)} needs collapsable={false}`);
       keptChildren.set(node, keeps);
     }
-    const isOwn =
-      type.name && !/^(View|Column|Row|Modal|Component)$/.test(type.displayName ?? type.name);
-    for (const child of children) visit(child, isOwn ? type.name : owner);
+    children.forEach(visit);
   }
 
-  visit(root, 'The app');
+  visit(root);
   return faults;
 }

@@ -8,7 +8,7 @@ import { DAY_MS } from '@/core';
 import { players } from '@/services/players';
 import { answer, openApp, savePin, startGame } from '../../../test/phone/app';
 import { native } from '../../../test/phone/native';
-import { tap, wait } from '../../../test/phone/system';
+import { setAppState, tap, wait } from '../../../test/phone/system';
 
 const GROWN_UPS = /^For grown-ups/;
 const isLetIn = () => screen.queryByLabelText('Remove Lia') !== null;
@@ -63,6 +63,23 @@ test.each([
     expect(isLetIn()).toBe(true);
   },
 );
+
+test('five minutes in the background lock a screen and its dialog, and the check reopens both', async () => {
+  await openGrownUps();
+  await tap(/^Error log/);
+  setAppState('background');
+  jest.setSystemTime(Date.now() + 300_000);
+  setAppState('active');
+  await wait();
+  expect([isLetIn(), screen.queryByLabelText('Close')]).toEqual([false, null]);
+
+  // A tap is over at once in Jest, so one key is held down to have its pressed look checked too.
+  const touch = { persist() {}, nativeEvent: {}, currentTarget: { measure() {} } };
+  fireEvent(screen.getByLabelText('1'), 'responderGrant', touch);
+  await wait();
+  await tap(...'1985', 'Close');
+  expect(isLetIn()).toBe(true);
+});
 
 describe('deleting a profile', () => {
   const button = () => screen.getByLabelText('Delete profile and all games');
