@@ -37,7 +37,7 @@ test('the PIN check hides open dialogs, and another adult gets none of the scree
   await leaveForFiveMinutes(page);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await tap(page, ...PIN, 'Print', 'Worksheets');
+  await tap(page, ...PIN, 'Worksheets');
   await field(page, 'Title').fill('Extra help for Lia');
   await tap(page, 'Generate booklet', 'Back', 'Back', 'Edit Number bonds');
   await leaveForFiveMinutes(page);

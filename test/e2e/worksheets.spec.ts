@@ -4,11 +4,15 @@ import { chooseTopic, makeProfile } from './support/playing';
 
 const preview = (page) => page.frameLocator('iframe[title="Booklet preview"]');
 
+// Offline, a page's fonts come from the service worker.
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance 11: a booklet has 10 sheets of 20 questions and its key, offline', async ({
   page,
   context,
 }) => {
   await makeProfile(page);
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   await context.setOffline(true);
   await tap(page, 'Settings', /^For grown-ups/, ...'1985', /^Worksheets/);
   await chooseTopic(page, 'Multiply', 4);
