@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { hues, radius, size, space, type Hue } from '../tokens';
 
-interface Props extends Omit<PressableProps, 'style' | 'children'> {
+export interface ButtonBodyProps extends Omit<PressableProps, 'style' | 'children'> {
   hue: Hue;
   style?: StyleProp<ViewStyle>;
   faceStyle?: StyleProp<ViewStyle>;
@@ -17,26 +17,35 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** The body of every button and key: a face that sinks onto its edge when pressed. */
-export function ButtonBody({ hue, style, faceStyle, children, ...pressable }: Props): ReactNode {
+export function ButtonBody({
+  hue,
+  style,
+  faceStyle,
+  children,
+  ...pressable
+}: ButtonBodyProps): ReactNode {
   return (
     <Pressable role="button" style={[styles.whole, style]} {...pressable}>
       {({ pressed }) => (
-        <>
-          <View style={[styles.edge, { backgroundColor: hues[hue].edge }]} />
-          <View
-            collapsable={false}
-            style={[
-              styles.face,
-              { backgroundColor: hues[hue].face },
-              faceStyle,
-              pressed && styles.sunk,
-            ]}
-          >
-            {children}
-          </View>
-        </>
+        <EdgeAndFace hue={hue} faceStyle={[faceStyle, pressed && styles.sunk]}>
+          {children}
+        </EdgeAndFace>
       )}
     </Pressable>
+  );
+}
+
+export function EdgeAndFace({ hue, faceStyle, children }: ButtonBodyProps): ReactNode {
+  return (
+    <>
+      <View style={[styles.edge, { backgroundColor: hues[hue].edge }]} />
+      <View
+        collapsable={false}
+        style={[styles.face, { backgroundColor: hues[hue].face }, faceStyle]}
+      >
+        {children}
+      </View>
+    </>
   );
 }
 
@@ -60,3 +69,5 @@ const styles = StyleSheet.create({
   },
   sunk: { transform: [{ translateY: size.edge }] },
 });
+
+export const buttonOutline = styles.whole;

@@ -7,7 +7,7 @@ import { useViewport } from '../layout/useViewport';
 import { addStrings } from '../text/strings';
 import { Txt } from '../text/Txt';
 import { space, type Hue } from '../tokens';
-import { ButtonBody } from './ButtonBody';
+import { Key } from './Key';
 import { shieldTap } from './TapShield';
 
 export type KeyPress = { type: 'digit'; digit: number } | { type: 'delete' | 'submit' };
@@ -27,7 +27,7 @@ export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactN
   const wordZoom = tablet ? 1.15 : tight || low ? 0.9 : 1;
 
   const key = (label: string, press: KeyPress, face: ReactNode, hue: Hue = 'white'): ReactNode => (
-    <ButtonBody
+    <Key
       key={label}
       hue={hue}
       aria-label={label}
@@ -40,7 +40,7 @@ export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactN
       }}
     >
       {face}
-    </ButtonBody>
+    </Key>
   );
   const digitKey = (digit: number): ReactNode =>
     key(

@@ -1,9 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { offersHelp, shownAnswer, shownQuestion, type Question } from '@/core';
-import { preferences } from '@/services/settings';
-import { speak } from '@/services/speech';
+import { Platform, StyleSheet, View } from 'react-native';
+import { offersHelp, shownAnswer, shownQuestion } from '@/core';
 import {
   Column,
   hues,
@@ -12,9 +9,7 @@ import {
   moves,
   OPERATION_HUES,
   palette,
-  PillButton,
   radius,
-  RoundButton,
   Row,
   size,
   space,
@@ -26,6 +21,7 @@ import {
 import { t } from '../strings';
 import { useVoice } from '../useVoice';
 import { Counters } from './Counters';
+import { Helpers } from './Helpers';
 import { spokenQuestion, spokenVerdict } from './spoken';
 import { Sum } from './Sum';
 import { useLoopAtOnce, type RunningLoop } from './useLoop';
@@ -45,9 +41,6 @@ export function QuestionCard({
 
   const question = shownQuestion(loop);
   const answer = shownAnswer(loop);
-  const said = answer ? spokenVerdict(answer) : spokenQuestion(question);
-  useVoice(game.playerId, loop.paused ? null : said, answer?.correct);
-
   const missed = answer?.correct === false;
   const hue = answer ? 'green' : OPERATION_HUES[question.op];
   const counting = loop.helped && !missed;
@@ -78,55 +71,25 @@ export function QuestionCard({
             {!missed && (
               <Helpers
                 question={question}
-                middle={answer ? 'right' : teaches && offersHelp(loop) ? 'showMe' : null}
+                showMe={Boolean(teaches) && offersHelp(loop)}
+                store={store}
                 send={send}
               />
             )}
           </>
         )}
       </Motion>
+      <Voice {...game} />
     </View>
   );
 }
 
-interface HelpersProps extends Pick<RunningLoop, 'send'> {
-  question: Question;
-  middle: 'right' | 'showMe' | null;
-}
-
-const Helpers = memo(function Helpers({ question, middle, send }: HelpersProps): ReactNode {
-  const { sound } = useStore(preferences);
-  return (
-    <Row style={styles.helpers}>
-      <Row>
-        {sound && (
-          <RoundButton
-            hue="sand"
-            icon="volume-high"
-            label={t('game.readAloud')}
-            onPress={() => speak(spokenQuestion(question))}
-          />
-        )}
-        {middle === 'showMe' && (
-          <PillButton
-            fitted
-            picture="eyes"
-            label={t('game.showMe')}
-            onPress={() => send({ type: 'help' })}
-          />
-        )}
-      </Row>
-      {middle === 'right' && (
-        <Row gap="xs">
-          <Icon name="checkmark-circle" size={30} color={hues.green.edge} />
-          <Txt look="title" zoom={1}>
-            {t('game.right')}
-          </Txt>
-        </Row>
-      )}
-      <PillButton fitted label={t('game.skip')} onPress={() => send({ type: 'skip' })} />
-    </Row>
-  );
+/** Speaks just after the verdict is painted. */
+const Voice = memo(function Voice({ playerId, loop }: RunningLoop): ReactNode {
+  const answer = shownAnswer(loop);
+  const said = answer ? spokenVerdict(answer) : spokenQuestion(shownQuestion(loop));
+  useVoice(playerId, loop.paused ? null : said, answer?.correct);
+  return null;
 });
 
 /** Coral marks what the child typed, and nothing else. */
@@ -160,7 +123,8 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.xl,
     backgroundColor: palette.card,
+    // A key then lays out and paints the card alone.
+    ...Platform.select({ web: { willChange: 'transform', contain: 'size layout' } }),
   },
-  helpers: { justifyContent: 'space-between' },
   verdict: { paddingHorizontal: space.gap, borderRadius: radius.round },
 });

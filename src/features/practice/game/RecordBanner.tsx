@@ -9,7 +9,9 @@ const SHOWN_MS = 2500;
 /** Shows once, over the top bar, where it can't cover the question. */
 export function RecordBanner({ loop }: { loop: ShownLoop }): ReactNode {
   const [moment, setMoment] = useState<'toCome' | 'showing' | 'over'>('toCome');
-  if (moment === 'toCome' && loop.stage === 'right' && justBeatRecord(loop.round))
+  // A game that is carried on may have beaten the record before it was left.
+  const [earlier] = useState(loop.round.answers.length);
+  if (moment === 'toCome' && loop.round.answers.length > earlier && justBeatRecord(loop.round))
     setMoment('showing');
   const showing = moment === 'showing';
   useAnnouncement(showing ? t('game.record') : null);

@@ -38,6 +38,6 @@ export function runLoop(playerId: string, round: Round): LoopRunner {
   return { playerId, store, send, save };
 }
 
-function afterPaint(work: () => void): void {
+export function afterPaint(work: () => void): void {
   requestAnimationFrame(() => setTimeout(work));
 }

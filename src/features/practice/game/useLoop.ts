@@ -1,11 +1,11 @@
-import { startTransition, useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow, useShallow } from 'zustand/shallow';
 import type { Loop, Round, ShownLoop } from '@/core';
 import { prepareSounds } from '@/services/sound';
 import { speaking, stopSpeaking } from '@/services/speech';
-import { runLoop, type LoopRunner } from './runLoop';
+import { afterPaint, runLoop, type LoopRunner } from './runLoop';
 
 export interface RunningLoop extends Pick<LoopRunner, 'playerId' | 'store' | 'send'> {
   /** It hears of an answer just after the question card has shown the verdict. */
@@ -32,8 +32,8 @@ export function useLoop(playerId: string, round: Round, correctionMs?: number): 
   useLayoutEffect(
     () =>
       store.subscribe((now, before) => {
-        const show = (): void => setLoop(shownPart(now));
-        if (now.round.answers !== before.round.answers) startTransition(show);
+        const show = (): void => setLoop(shownPart(store.getState()));
+        if (now.round.answers !== before.round.answers) afterPaint(show);
         else if (!shallow(shownPart(now), shownPart(before))) show();
       }),
     [store],
@@ -51,14 +51,20 @@ export function useLoop(playerId: string, round: Round, correctionMs?: number): 
     };
   }, [send, save]);
 
-  const shownMs = { right: RIGHT_SHOWN_MS, correction: correctionMs, asking: null, over: null }[
-    loop.stage
-  ];
-  useEffect(() => {
-    if (!shownMs || loop.paused) return;
-    const timer = setTimeout(() => send({ type: 'next' }), shownMs);
-    return () => clearTimeout(timer);
-  }, [shownMs, loop.paused, loop.round, send]);
+  useLayoutEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const shownMs = { right: RIGHT_SHOWN_MS, correction: correctionMs, asking: null, over: null };
+    const stopListening = store.subscribe(({ stage, paused }, before) => {
+      if (stage === before.stage && paused === before.paused) return;
+      clearTimeout(timer);
+      if (shownMs[stage] && !paused)
+        timer = setTimeout(() => send({ type: 'next' }), shownMs[stage]);
+    });
+    return () => {
+      stopListening();
+      clearTimeout(timer);
+    };
+  }, [store, send, correctionMs]);
 
   return { playerId, store, send, loop };
 }

@@ -1,0 +1,1 @@
+export { ButtonBody as Key } from './ButtonBody';
