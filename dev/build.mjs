@@ -1,5 +1,6 @@
 // Usage: node dev/build.mjs TARGET…
 import { once } from 'node:events';
+import { addCompileHint } from './compileHint.mjs';
 import { runExpo } from './expo.mjs';
 import { addServiceWorker } from './serviceWorker.mjs';
 
@@ -35,5 +36,7 @@ for (const name of process.argv.slice(2)) {
   });
   const [code] = await once(build, 'exit');
   if (code !== 0) process.exit(code ?? 1);
-  if (name !== 'native') await addServiceWorker(folder);
+  if (name === 'native') continue;
+  await addCompileHint(folder);
+  await addServiceWorker(folder);
 }
