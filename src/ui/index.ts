@@ -30,6 +30,7 @@ export { Problem } from './feedback/Problem';
 export { showToast, ToastHost } from './feedback/Toast';
 export { useLeaveQuestion } from './feedback/useLeaveQuestion';
 export { clamp } from './layout/clamp';
+export { FurtherDown, useFirstPaint, useInViewFirst } from './layout/firstPaint';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Column, Row, Spread, Tiles, type StackProps } from './layout/stacks';

@@ -1,5 +1,12 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { GrownUpsOnly } from '@/features/account';
 import { handToChildren, useAdult } from '@/services/accounts';
 import { usePlayer, type Player } from '@/services/players';
@@ -50,12 +57,15 @@ export function withPlayer<Route extends PlayerRoute>(
 export function forGrownUps<Route extends Name>(
   draw: Guarded<Route>,
 ): ComponentType<RouteProps<Route>> {
+  const Drawn: ComponentType<Parameters<typeof draw>[0]> = memo(draw);
   return function GrownUpsRoute(props) {
     const inFront = useIsFocused();
+    // A long list that has just been covered must not hold up the screen that covers it.
+    const wasInFront = useDeferredValue(inFront);
 
     return (
       <GrownUpsOnly inFront={inFront} onBack={() => leaveGrownUps(props.navigation)}>
-        {draw({ ...props, inFront })}
+        <Drawn {...props} inFront={inFront || wasInFront} />
       </GrownUpsOnly>
     );
   };

@@ -1,15 +1,7 @@
-import {
-  memo,
-  startTransition,
-  useDeferredValue,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type ReactNode,
-} from 'react';
-import { ScrollView } from 'react-native';
+import { memo, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import type { Level, Skill } from '@/core';
-import type { Box } from '@/ui';
+import { useFirstPaint, type Box } from '@/ui';
 import { depthOf, layOutPath, levelAt } from './pathLayout';
 import { Stretch, type PathProps } from './Stretch';
 
@@ -43,21 +35,19 @@ export const PondPath = memo(function PondPath({
   const eyeLine = coverTop + Math.max(FROG_ROOM, (height - coverTop - coverBottom) * 0.6);
   const y = Math.min(path.height - height, depthOf(path, sight.skill) - eyeLine);
   useLayoutEffect(() => scroller.current?.scrollTo({ y, animated: false }), [y, sight]);
-  // What is in view paints first, and the other stretches follow.
-  const whole = useDeferredValue(true, false);
+  const whole = !useFirstPaint();
 
   return (
     <ScrollView
       ref={scroller}
       testID="pond-path"
+      style={styles.path}
       removeClippedSubviews
       showsVerticalScrollIndicator={false}
       contentOffset={{ x: 0, y }}
       contentContainerStyle={{ height: path.height }}
       scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) =>
-        startTransition(() => onReach(levelAt(path, nativeEvent.contentOffset.y + eyeLine)))
-      }
+      onScroll={({ nativeEvent }) => onReach(levelAt(path, nativeEvent.contentOffset.y + eyeLine))}
     >
       {path.stretches
         .filter(
@@ -68,4 +58,9 @@ export const PondPath = memo(function PondPath({
         ))}
     </ScrollView>
   );
+});
+
+const styles = StyleSheet.create({
+  // Told this, a browser paints the path once rather than as it scrolls.
+  path: { flex: 1, ...Platform.select({ web: { willChange: 'scroll-position' } }) },
 });

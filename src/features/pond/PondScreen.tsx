@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand';
 import { currentSkill, skillsAt, totalStars, trickyFacts, type Level, type Skill } from '@/core';
 import { startReplay, useStart } from '@/features/practice';
 import { progressOf, type Player } from '@/services/players';
@@ -36,7 +37,8 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
   const { recall } = progressOf(player);
   const current = currentSkill(recall, player.profile.startSkill);
   const [sight, setSight] = useState({ skill: current });
-  const [level, setLevel] = useState(current.level);
+  // A store, so that scrolling into a stretch redraws only its card.
+  const [inView] = useState(() => createStore<Level>(() => current.level));
   const [open, setOpen] = useState<Skill | 'stretches' | 'wardrobe' | null>(null);
   const { start, question } = useStart(player, onStarted);
   const close = (): void => setOpen(null);
@@ -53,7 +55,7 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
   }
 
   const stretchCard = (
-    <StretchCard level={level} recall={recall} onPress={() => setOpen('stretches')} />
+    <StretchCard inView={inView} recall={recall} onPress={() => setOpen('stretches')} />
   );
   return (
     <View role="main" style={styles.page}>
@@ -113,7 +115,7 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
           outfit={player.profile.outfitId}
           sight={sight}
           onOpen={setOpen}
-          onReach={setLevel}
+          onReach={inView.setState}
         />
       </View>
       {withPanel && <DressingPanel player={player} />}
@@ -124,7 +126,7 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
       )}
       {open === 'stretches' && (
         <Dialog title={t('stretch.all')} onClose={close}>
-          <StretchChoices level={level} recall={recall} onChoose={visit} />
+          <StretchChoices level={inView.getState()} recall={recall} onChoose={visit} />
         </Dialog>
       )}
       {open && typeof open === 'object' && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 import { isPassed, LEVELS, skillsAt, stretchName, type Level, type Recall } from '@/core';
 import {
   Choice,
@@ -29,10 +30,11 @@ function progressAt(recall: Recall, level: Level): { passed: number; pads: numbe
 
 /** The stretch that is in view, and how much of it is passed. */
 export function StretchCard({
-  level,
+  inView,
   recall,
   onPress,
-}: Props & { onPress: () => void }): ReactNode {
+}: Pick<Props, 'recall'> & { inView: StoreApi<Level>; onPress: () => void }): ReactNode {
+  const level = useStore(inView);
   const progress = progressAt(recall, level);
   const [name, passed] = [stretchName(level), t('stretch.passed', progress)];
   return (

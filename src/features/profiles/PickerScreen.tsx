@@ -17,6 +17,7 @@ import {
   space,
   Tiles,
   Txt,
+  useInViewFirst,
   useViewport,
   words,
 } from '@/ui';
@@ -33,6 +34,7 @@ interface Props {
   onSettings: () => void;
 }
 
+const ROW_HEIGHT = 160;
 const CROWD = 8;
 const WIDEST_TILE = 220;
 
@@ -56,6 +58,12 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
   );
   const columns = Math.min(fitting, Math.max(...parts.map(({ faces }) => faces.length)) + 1);
   const avatarSize = dense || low ? 68 : tablet ? 140 : 104;
+  const drawn = new Set(
+    useInViewFirst(
+      parts.flatMap(({ faces }) => faces),
+      ROW_HEIGHT / columns,
+    ),
+  );
 
   return (
     <Screen
@@ -113,10 +121,17 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
             </Txt>
           )}
           <Tiles columns={columns}>
-            {faces.map((face) => (
-              <PlayerTile key={face.playerId} {...{ face, dense, avatarSize, onPick, onRemove }} />
-            ))}
-            {place === parts.length - 1 && <AddTile onPress={onAdd} />}
+            {faces
+              .filter((face) => drawn.has(face))
+              .map((face) => (
+                <PlayerTile
+                  key={face.playerId}
+                  {...{ face, dense, avatarSize, onPick, onRemove }}
+                />
+              ))}
+            {place === parts.length - 1 && drawn.size === everyone.length && (
+              <AddTile onPress={onAdd} />
+            )}
           </Tiles>
         </Column>
       ))}

@@ -10,12 +10,14 @@ import {
   Avatar,
   Column,
   Dialog,
+  FurtherDown,
   MenuRow,
   PictureWell,
   Screen,
   Section,
   Spread,
   TitleBar,
+  useInViewFirst,
   Waiting,
 } from '@/ui';
 import { AccountRows } from './AccountRows';
@@ -33,6 +35,8 @@ interface Props {
   onBack: () => void;
 }
 
+const ROW_HEIGHT = 100;
+
 export function GrownUpSettings({
   onAdultHome,
   onWorksheets,
@@ -42,7 +46,7 @@ export function GrownUpSettings({
   onBack,
 }: Props): ReactNode {
   const adult = useAdult();
-  const everyone = usePlayers();
+  const everyone = useInViewFirst(usePlayers(), ROW_HEIGHT);
   return (
     <Screen header={<TitleBar title={t('grownUps')} onBack={onBack} />}>
       <Spread>
@@ -68,16 +72,18 @@ export function GrownUpSettings({
           </Section>
           {adult?.role === 'teacher' && <ClassRows uid={adult.uid} />}
           {everyone.length > 0 && (
-            <Section title={t('profiles')}>
-              {everyone.map(({ id, profile }) => (
-                <MenuRow
-                  key={id}
-                  lead={<Avatar id={profile.avatarId} size={44} />}
-                  label={t('remove', { name: profile.nickname })}
-                  onPress={() => onRemove(id)}
-                />
-              ))}
-            </Section>
+            <FurtherDown>
+              <Section title={t('profiles')}>
+                {everyone.map(({ id, profile }) => (
+                  <MenuRow
+                    key={id}
+                    lead={<Avatar id={profile.avatarId} size={44} />}
+                    label={t('remove', { name: profile.nickname })}
+                    onPress={() => onRemove(id)}
+                  />
+                ))}
+              </Section>
+            </FurtherDown>
           )}
         </Column>
       </Spread>

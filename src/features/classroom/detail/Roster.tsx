@@ -18,6 +18,7 @@ import {
   space,
   Tappable,
   Txt,
+  useInViewFirst,
   useToday,
   useViewport,
   words,
@@ -44,6 +45,7 @@ export function Roster({
   onReport,
   onAddPupils,
 }: Props): ReactNode {
+  const drawn = useInViewFirst(pupils, table ? size.button : 2 * size.button);
   if (pupils.length === 0) {
     return (
       <Card style={styles.card}>
@@ -76,7 +78,7 @@ export function Roster({
           </Txt>
         )}
       </Row>
-      {pupils.map((pupil) => (
+      {drawn.map((pupil) => (
         <RosterRow
           key={pupil.id}
           table={table}

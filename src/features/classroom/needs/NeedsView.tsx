@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ClassNeeds, SkillId } from '@/core';
 import { makeTailoredBooklet } from '@/features/worksheets';
-import { Column, EmptyState, InfoCard, namesText, useViewport } from '@/ui';
+import { Column, EmptyState, FurtherDown, InfoCard, namesText, useViewport } from '@/ui';
 import { ClassMap } from './ClassMap';
 import { HopsCard } from './HopsCard';
 import { GroupRow, WorryRow } from './rows';
@@ -66,10 +66,12 @@ function NeedsCards({ needs, go }: Props): ReactNode {
             <WorryRow key={worry.pupil.id} {...worry} onPress={() => go.onReport(worry.pupil.id)} />
           ))}
         </ShortList>
-        {!hopsUnderMap && hops}
+        {!hopsUnderMap && <FurtherDown>{hops}</FurtherDown>}
       </Column>
       <Column grow={wide}>
-        <ClassMap pupils={needs.counted} style={hopsUnderMap ? {} : styles.fill} />
+        <FurtherDown>
+          <ClassMap pupils={needs.counted} style={hopsUnderMap ? {} : styles.fill} />
+        </FurtherDown>
         {hopsUnderMap && hops}
       </Column>
     </Column>

@@ -5,6 +5,7 @@ import {
   BandTag,
   Card,
   Column,
+  FurtherDown,
   Meter,
   OPERATION_HUES,
   OperationWell,
@@ -46,31 +47,35 @@ export function StatisticsView({ summary, learner, children, ...history }: Props
           {children}
         </KnownCard>
         <HelpCard recall={recall} learner={learner} />
-        <FactMapCard recall={recall} learner={learner} />
+        <FurtherDown>
+          <FactMapCard recall={recall} learner={learner} />
+        </FurtherDown>
       </Column>
-      <Column>
-        <Tiles columns={3} gap="sm">
-          {(['right', 'overall', 'bestStreak'] as const).map((name) => (
-            <Card key={name} gap="none" style={styles.total}>
-              <Txt testID={`total-${name}`} look="figure" center>
-                {totals[name]}
-              </Txt>
-              <Txt look="fine" soft center>
-                {t(`statistics.${name}`)}
-              </Txt>
-            </Card>
-          ))}
-        </Tiles>
-        <Card>
-          <Section title={t('statistics.accuracy')}>
-            {OPS.map((op) => (
-              <AccuracyRow key={op} op={op} {...summary.perOp[op]} />
+      <FurtherDown>
+        <Column>
+          <Tiles columns={3} gap="sm">
+            {(['right', 'overall', 'bestStreak'] as const).map((name) => (
+              <Card key={name} gap="none" style={styles.total}>
+                <Txt testID={`total-${name}`} look="figure" center>
+                  {totals[name]}
+                </Txt>
+                <Txt look="fine" soft center>
+                  {t(`statistics.${name}`)}
+                </Txt>
+              </Card>
             ))}
-          </Section>
-        </Card>
-        <TrendCard summary={summary} />
-        <HistoryCard {...history} />
-      </Column>
+          </Tiles>
+          <Card>
+            <Section title={t('statistics.accuracy')}>
+              {OPS.map((op) => (
+                <AccuracyRow key={op} op={op} {...summary.perOp[op]} />
+              ))}
+            </Section>
+          </Card>
+          <TrendCard summary={summary} />
+          <HistoryCard {...history} />
+        </Column>
+      </FurtherDown>
     </Spread>
   );
 }

@@ -1,0 +1,23 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { useViewport } from './useViewport';
+
+// What is in view paints first, and whatever has to be scrolled to follows at once.
+
+/** True only while the caller is drawn for the first time. */
+export function useFirstPaint(): boolean {
+  return useDeferredValue(false, true);
+}
+
+/** For what a narrow screen has out of view when it opens. A wide one has room, and draws it at once. */
+export function FurtherDown({ children }: { children: ReactNode }): ReactNode {
+  const { wide } = useViewport();
+  return useFirstPaint() && !wide ? null : children;
+}
+
+/** A long list, cut for its first paint to what could fit on the screen at `heightEach`. */
+export function useInViewFirst<Item>(items: readonly Item[], heightEach: number): readonly Item[] {
+  const { height } = useViewport();
+  const fitting = Math.ceil(height / heightEach);
+  // A list that fits is spared the second render.
+  return useDeferredValue(false, items.length > fitting) ? items.slice(0, fitting) : items;
+}
