@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { create } from 'zustand';
-import { entryOf, type ChallengeEntry, type Player } from '@/services/players';
+import { create, useStore } from 'zustand';
+import { entryOf, players, type ChallengeEntry, type Player } from '@/services/players';
 import type { ClassChallenge } from '@/services/server';
 import { showToast } from '@/ui';
 import { t } from './strings';
@@ -9,14 +9,17 @@ import { useLatestChallenge, useRacing } from './useRacing';
 
 export const onChallengeScreen = create<boolean>(() => false);
 
+const untoldEntry = (player: Player | undefined): ChallengeEntry | undefined =>
+  player?.ledger.challenges.find(({ result, told }) => result && !told);
+
 /** The challenge that wants the screen: one to play or resume, or else a result not yet told. */
 export function callingEntry(
   player: Player,
   latest: ClassChallenge | null,
 ): ChallengeEntry | undefined {
-  const { lastChallengeId, challenges } = player.ledger;
+  const { lastChallengeId } = player.ledger;
   const toPlay = latest?.state === 'live' && lastChallengeId !== latest.id ? latest.id : null;
-  return entryOf(player, toPlay) ?? challenges.find(({ result, told }) => result && !told);
+  return entryOf(player, toPlay) ?? untoldEntry(player);
 }
 
 /**
@@ -34,7 +37,8 @@ export function useChallenges(player: Player, inFront: boolean, onChallenge: () 
   }, [inFront, id]);
 
   // A result never interrupts a game. It is told in a line, and shown in full back at Home.
-  const result = calling?.result;
+  // It is read from the store, since a screen that is covered is given no newer player.
+  const result = useStore(players, () => untoldEntry(players.find(player.id))?.result);
   const tellInPassing = useEffectEvent(() => {
     if (result && !inFront && !onChallengeScreen.getState())
       showToast(t(`result.news.${result.end}`, { name: result.rival.nickname }), 'news');
