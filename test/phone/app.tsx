@@ -8,7 +8,13 @@ import { tap, wait } from './system';
 
 export { savePin } from '@/services/accounts';
 
-jest.useFakeTimers();
+// The pictures' paths are most of a screen's tree, and art.phone.test draws each of them once.
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-svg'),
+  SvgAst: 'SvgAst',
+}));
+
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
 afterEach(async () => {
