@@ -1,7 +1,7 @@
-import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { provideBackend, type BackendSetup } from '@/services/server';
 import { logUncaughtErrors } from './logUncaught';
+import { mount } from './mount';
 import { holdSplash } from './splash';
 import { Tallyhop } from './Tallyhop';
 import { beginStartup } from './useStartup';
@@ -12,5 +12,5 @@ export function launch(backend: BackendSetup | null, overlay?: ReactNode): void 
   void holdSplash();
   provideBackend(backend);
   void beginStartup();
-  registerRootComponent(() => <Tallyhop>{overlay}</Tallyhop>);
+  mount(() => <Tallyhop>{overlay}</Tallyhop>);
 }
