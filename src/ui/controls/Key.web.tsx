@@ -7,6 +7,12 @@ const SINKING = `
   [data-key] { cursor: pointer; touch-action: manipulation }
   [data-key]:active > :last-child { transform: translateY(${size.edge}px) }`;
 
+function leaveFocus(press: Event): void {
+  press.preventDefault();
+  // A caret that an earlier form left behind would be looked for again after every key.
+  getSelection()?.removeAllRanges();
+}
+
 /**
  * A Pressable draws again for hover, focus and press, which takes longer than showing the digit. So
  * the browser sinks a key by itself, and a finger leaves the focus where it was.
@@ -22,7 +28,7 @@ export function Key({
   const inBrowser = {
     dataSet: { key: '' },
     onClick: onPress,
-    onMouseDown: (press: Event) => press.preventDefault(),
+    onMouseDown: leaveFocus,
   };
   return (
     <View role="button" style={[buttonOutline, style]} {...inBrowser} {...view}>

@@ -51,7 +51,7 @@ export function QuestionCard({
   return (
     <View style={styles.place} onLayout={onLayout} aria-live="polite">
       <Motion
-        move={answer && (missed ? moves.shake : moves.swell)}
+        move={answer && shownAnswer(game.loop) && (missed ? moves.shake : moves.swell)}
         style={[styles.card, { boxShadow: `0 ${size.edge}px 0 ${hues[hue].face}` }]}
       >
         {box && !loop.paused && (
