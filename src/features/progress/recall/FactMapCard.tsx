@@ -5,6 +5,7 @@ import {
   factCount,
   factState,
   knownCount,
+  OPS,
   trickyFacts,
   type Op,
   type Recall,
@@ -16,15 +17,19 @@ import { t } from './strings';
 
 const MOST_LISTED = 24;
 
-/** A pupil's fact map. It opens on the operation that they are learning. */
+/** The operation with the most tricky facts, or else the one that the pupil is learning. */
+function mostTelling(recall: Recall, learner: Learner): Op {
+  const tricky = trickyFacts(recall);
+  const count = (op: Op): number => tricky.filter((fact) => fact.op === op).length;
+  const learning = currentSkill(recall, learner.startSkill).operation;
+  return OPS.reduce((most, op) => (count(op) > count(most) ? op : most), learning);
+}
+
 export function FactMapCard({ recall, learner }: { recall: Recall; learner: Learner }): ReactNode {
   return (
     <Card>
       <Section title={t('map.title')}>
-        <FactMap
-          opening={currentSkill(recall, learner.startSkill).operation}
-          stateOf={(fact) => factState(recall, fact)}
-        >
+        <FactMap opening={mostTelling(recall, learner)} stateOf={(fact) => factState(recall, fact)}>
           {(op) => <Notes recall={recall} op={op} />}
         </FactMap>
       </Section>
