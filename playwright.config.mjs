@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/chromium.mjs';
 
@@ -11,7 +12,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,
-  workers: 2,
+  // Tests of cuts and deadlines mostly wait, which leaves a core free for another.
+  workers: Math.min(4, availableParallelism() + 1),
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

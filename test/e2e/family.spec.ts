@@ -171,7 +171,7 @@ test('acceptance 12: a deleted pupil leaves the picker, every report and their o
   await hold(page, 'Delete profile and all games');
   await expect(button(page, 'Omar')).toBeVisible();
   await expect(button(page, 'Lia')).toHaveCount(0);
-  await tap(page, 'Grown-ups', ...PIN, 'Maple class, 1 pupil');
+  await tap(page, 'Grown-ups', ...PIN, 'Maple class, 0 of 1 played today');
   await expect(part(page, 'roster-row')).toHaveText([/^Omar/]);
 
   await own.context().setOffline(false);
