@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { logError } from '@/services/errors';
-import { Button, EmptyState, Screen, words } from '@/ui';
-import { hideSplash } from './splash';
+import { Button, words } from '@/ui';
+import { PondNotice } from './PondNotice';
 import { t } from './strings';
 
 /** Turns a crash into a way to start again. Games are saved answer by answer, so none is lost. */
@@ -14,22 +14,19 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
   override componentDidCatch(error: Error): void {
     logError('drawing a screen', error);
-    void hideSplash();
   }
 
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Screen>
-        <EmptyState mood="thinking" title={t('crashed')} detail={t('crashedDetail')}>
-          <Button
-            centered
-            icon="refresh"
-            label={words('retry')}
-            onPress={() => this.setState({ crashed: false })}
-          />
-        </EmptyState>
-      </Screen>
+      <PondNotice mood="thinking" title={t('crashed')} detail={t('crashedDetail')}>
+        <Button
+          centered
+          icon="refresh"
+          label={words('retry')}
+          onPress={() => this.setState({ crashed: false })}
+        />
+      </PondNotice>
     );
   }
 }

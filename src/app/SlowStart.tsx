@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Loading, Screen } from '@/ui';
+import { Loading } from '@/ui';
+import { PondNotice } from './PondNotice';
+import { t } from './strings';
 
 const PATIENCE_MS = 1500;
 
@@ -12,9 +14,9 @@ export function SlowStart(): ReactNode {
   }, []);
   return (
     slow && (
-      <Screen>
+      <PondNotice mood="waving" title={t('starting')} detail={t('startingDetail')}>
         <Loading />
-      </Screen>
+      </PondNotice>
     )
   );
 }

@@ -4,9 +4,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import { storage } from '@/services/storage';
 import { startSync } from '@/services/sync';
-import { EmptyState, Screen, TapShield, ToastHost } from '@/ui';
+import { TapShield, ToastHost } from '@/ui';
 import { CrashGuard } from './CrashGuard';
 import { AppNavigator } from './navigation/AppNavigator';
+import { PondNotice } from './PondNotice';
 import { keepForOffline } from './release';
 import { SlowStart } from './SlowStart';
 import { hideSplash } from './splash';
@@ -33,11 +34,7 @@ function Screens(): ReactNode {
 
   if (startup === 'loading') return <SlowStart />;
   if (startup === 'openElsewhere') {
-    return (
-      <Screen>
-        <EmptyState mood="asleep" title={t('elsewhere')} detail={t('elsewhereDetail')} />
-      </Screen>
-    );
+    return <PondNotice mood="asleep" title={t('elsewhere')} detail={t('elsewhereDetail')} />;
   }
   return (
     <>

@@ -1,6 +1,8 @@
 import { addStrings } from '@/ui';
 
 export const t = addStrings('app', {
+  starting: 'Getting the pond ready',
+  startingDetail: 'Tallyhop will open in a moment.',
   crashed: 'Oops, we slipped',
   crashedDetail: 'Something went wrong. Your saved games are safe.',
   elsewhere: 'Tallyhop is open in another tab',

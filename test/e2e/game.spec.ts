@@ -174,6 +174,29 @@ test('a failed save is shown, and retried until nothing is lost', async ({ page 
   await sees(page, 'You were on question 3');
 });
 
+test('a slow start says so, and one that fails can be tried again', async ({ page }) => {
+  await page.addInitScript(() => {
+    const stuck = { error: new Error('The disk is busy') };
+    indexedDB.open = () => stuck;
+    window.failOpening = () => {
+      indexedDB.open = () => {
+        throw stuck.error;
+      };
+      stuck.onerror();
+    };
+  });
+  await page.goto('/');
+  await sees(page, 'Getting the pond ready');
+  await look(page, 'slow-start');
+
+  await page.evaluate(() => window.failOpening());
+  await sees(page, 'Oops, we slipped');
+  await look(page, 'crashed');
+  await page.evaluate(() => delete indexedDB.open);
+  await tap(page, 'Try again');
+  await expect(button(page, 'Practise at home')).toBeVisible();
+});
+
 test('a second tab takes over, so that the two never write over each other', async ({
   page,
   context,

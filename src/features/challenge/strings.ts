@@ -48,7 +48,7 @@ export const t = addStrings('challenge', {
     timeUp: "Time's up!",
     waiting: 'Waiting for {{name}} to finish…',
     waitingOffline: "You're offline. Your answers go as soon as you're back.",
-    offline: "You're offline",
+    offline: 'No signal',
     refused: "Your answers couldn't be sent, so the challenge has stopped on this device.",
   },
   result: {

@@ -49,7 +49,7 @@ export function PlayerBar({ player, onSwitch, onSettings, children }: Props): Re
         >
           {profile.nickname}
         </Txt>
-        <Row gap="xs">
+        <Row gap="xs" wrap={largeText}>
           <RankTag rank={rank} />
           {tucked && (
             <Row accessible role="img" aria-label={spoken} gap="none">

@@ -23,8 +23,11 @@ interface Props extends PlayActions {
   onSettings: () => void;
 }
 
+/** On a lower screen, words would stand on the water. */
+const SHORE_FROM = 720;
+
 export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactNode {
-  const { low, wide, tablet } = useViewport();
+  const { low, wide, height, largeText } = useViewport();
   const scroller = useRef<ScrollView>(null);
   const tasks = usePupilTasks(player);
   const due = tasks.filter((task) => task.state === 'assigned');
@@ -57,10 +60,11 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
 
   // A phone on its side has no height to spare, so its tabs share the top row.
   const tabsOnTop = low && wide;
+  const shore = height >= SHORE_FROM && !largeText && (tab === 'tasks' || tab === 'challenge');
   const tabs = <TabRow tab={tab} tasksDue={due.length + missed.length} onTab={onTab} />;
   return (
     <Screen
-      backdrop={tablet && (tab === 'tasks' || tab === 'challenge') && <Shore height="26%" />}
+      backdrop={shore && <Shore height="30%" />}
       scroller={scroller}
       header={
         <>

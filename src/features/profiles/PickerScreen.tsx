@@ -6,6 +6,7 @@ import { useUnopenedCount } from '@/services/players';
 import { pollPupils } from '@/services/sync';
 import {
   Column,
+  FrogOnShore,
   InfoCard,
   measure,
   PillButton,
@@ -68,7 +69,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
   return (
     <Screen
       scroller={scroller}
-      backdrop={<Shore />}
+      backdrop={parts.length === 1 && <Shore />}
       header={
         <Row style={styles.bar}>
           {adult && (
@@ -135,6 +136,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
           </Tiles>
         </Column>
       ))}
+      {parts.length === 1 && <FrogOnShore />}
     </Screen>
   );
 }

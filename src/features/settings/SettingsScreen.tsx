@@ -1,6 +1,16 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { MenuRow, PictureWell, Screen, Shore, TitleBar, Txt, useViewport, words } from '@/ui';
+import {
+  FrogOnShore,
+  MenuRow,
+  PictureWell,
+  Screen,
+  Shore,
+  TitleBar,
+  Txt,
+  useViewport,
+  words,
+} from '@/ui';
 import { PreferenceRows } from './PreferenceRows';
 import { ReadAloudRow } from './ReadAloudRow';
 import { t } from './strings';
@@ -33,6 +43,7 @@ export function SettingsScreen({
       <Txt look="small" soft center>
         {t('version', { version: Constants.expoConfig?.version ?? '' })}
       </Txt>
+      <FrogOnShore />
     </Screen>
   );
 }

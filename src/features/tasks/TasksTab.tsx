@@ -10,6 +10,7 @@ import {
   Column,
   InfoCard,
   EmptyState,
+  FrogOnShore,
   OperationWell,
   PillButton,
   Row,
@@ -43,7 +44,7 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
         <EmptyState mood="asleep" title={t('none')} detail={t('noneDetail')} />
       ) : (
         <Section large title={t('title')}>
-          <Tiles columns={wide ? 2 : 1}>
+          <Tiles columns={wide && tasks.length > 1 ? 2 : 1}>
             {tasks.map((task, index) => (
               <TaskCard
                 key={task.id}
@@ -58,6 +59,7 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
         </Section>
       )}
       {online && <OlderTasks player={player} />}
+      {tasks.length > 0 && <FrogOnShore outfit={player.profile.outfitId} />}
       {question}
     </>
   );

@@ -3,6 +3,7 @@ export { BadgePicture, RankPicture } from './Awards';
 export { Friend } from './Friend';
 export { Frog, FrogOnPad, HAT_ROOM } from './Frog';
 export type { FrogMood } from './frogArtwork';
+export { FrogOnShore } from './FrogOnShore';
 export { Icon, type IconName } from './Icon';
 export { OPERATION_HUES, OperationSign } from './OperationSign';
 export { Picture } from './Picture';

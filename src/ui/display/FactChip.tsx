@@ -37,10 +37,10 @@ interface Props {
 }
 
 export function FactChips({ facts, stateOf }: Props): ReactNode {
-  const { tight } = useViewport();
+  const { tight, largeText } = useViewport();
   const longest = Math.max(...facts.map((fact) => factText(fact).length));
   return (
-    <Tiles columns={longest > SHORT_FACT - (tight ? 2 : 0) ? 2 : 3} gap="sm">
+    <Tiles columns={largeText || longest > SHORT_FACT - (tight ? 2 : 0) ? 2 : 3} gap="sm">
       {facts.map((fact) => (
         <FactChip key={factKey(fact)} fact={fact} state={stateOf(fact)} />
       ))}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { FrogOnPad, type FrogMood } from '../art';
+import { clamp } from '../layout/clamp';
 import { Column } from '../layout/stacks';
 import { useViewport } from '../layout/useViewport';
 import { Txt } from '../text/Txt';
@@ -20,7 +21,7 @@ export function EmptyState({ mood, title, detail, children }: Props): ReactNode 
   const { height } = useViewport();
   return (
     <Column center style={styles.notice}>
-      <FrogOnPad mood={mood} size={height < 600 ? 96 : 156} />
+      <FrogOnPad mood={mood} size={clamp(56, height * 0.24 - 30, 200)} />
       <Column gap="xs">
         <Txt role="heading" look="title" center>
           {title}

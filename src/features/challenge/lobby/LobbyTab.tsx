@@ -3,7 +3,17 @@ import { byNickname, FIRST_SETTINGS, isInLobby, opponentOf } from '@/core';
 import type { Racing } from '@/services/challenge';
 import { entryOf, type Player } from '@/services/players';
 import { useLive, useOnline, type Classmate } from '@/services/server';
-import { EmptyState, Loading, Section, Tiles, useNow, useViewport, Waiting } from '@/ui';
+import {
+  clamp,
+  EmptyState,
+  FrogOnShore,
+  Loading,
+  Section,
+  Tiles,
+  useNow,
+  useViewport,
+  Waiting,
+} from '@/ui';
 import { t } from '../strings';
 import { useLatestChallenge, useRacing } from '../useRacing';
 import { InviteDialog } from './InviteDialog';
@@ -54,13 +64,16 @@ function Classmates({ player, classId, racing }: Props & { racing: Racing }): Re
       {here.length === 0 ? (
         <EmptyState mood="waving" title={t('lobby.nobody')} detail={t('lobby.nobodyDetail')} />
       ) : (
-        <Section large title={t('lobby.title')}>
-          <Tiles columns={Math.min(6, Math.max(2, Math.floor(width / 180)))}>
-            {here.map((pupil) => (
-              <MateTile key={pupil.id} mate={pupil} onPress={() => setChosen(pupil)} />
-            ))}
-          </Tiles>
-        </Section>
+        <>
+          <Section large title={t('lobby.title')}>
+            <Tiles columns={Math.min(here.length, clamp(2, Math.floor(width / 180), 6))}>
+              {here.map((pupil) => (
+                <MateTile key={pupil.id} mate={pupil} onPress={() => setChosen(pupil)} />
+              ))}
+            </Tiles>
+          </Section>
+          <FrogOnShore outfit={player.profile.outfitId} />
+        </>
       )}
       {chosen && (
         <InviteDialog

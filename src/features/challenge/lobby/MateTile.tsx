@@ -17,6 +17,9 @@ export function MateTile({ mate, onPress }: { mate: Classmate; onPress: () => vo
         <View style={styles.reeds}>
           <Reeds width={26} />
         </View>
+        <View style={styles.farReeds}>
+          <Reeds width={18} />
+        </View>
         <LilyPad width={104} />
         <View style={styles.sitting}>
           <Avatar id={avatarId} size={64} />
@@ -48,6 +51,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.water,
   },
   reeds: { position: 'absolute', left: space.xs, top: space.gap },
+  farReeds: { position: 'absolute', right: space.xs, top: space.sm },
   sitting: {
     position: 'absolute',
     bottom: space.lg,

@@ -35,7 +35,7 @@ export function WorkingOut({ question, width }: Props): ReactNode {
         testID="strategy"
         look="figure"
         center
-        zoom={Math.min(zoom * (drawn ? 0.8 : 0.92), ...fitted)}
+        zoom={Math.min(zoom * (drawn ? 0.8 : tablet ? 1.25 : 0.92), ...fitted)}
       >
         {line}
       </Txt>

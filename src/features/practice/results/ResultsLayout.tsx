@@ -4,7 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Level, Question, SkillId } from '@/core';
 import type { Player } from '@/services/players';
 import { playSound } from '@/services/sound';
-import { clamp, Column, Confetti, PondBackdrop, Screen, space, TapGuard, useViewport } from '@/ui';
+import {
+  clamp,
+  Column,
+  Confetti,
+  PondBackdrop,
+  Screen,
+  space,
+  TapGuard,
+  useBox,
+  useViewport,
+} from '@/ui';
 import { GrowthCard } from './GrowthCard';
 import { RewardMoment } from './RewardMoment';
 import { RewardTiles } from './RewardTiles';
@@ -36,6 +46,7 @@ export function ResultsLayout(props: Props): ReactNode {
   const { player, level, frogs, triumph, known, focus, more, actions, children } = props;
   const { wide, sideways, tablet, width, height } = useViewport();
   const { top } = useSafeAreaInsets();
+  const [above, onAbove] = useBox();
   const { won, moment, moveOn } = useUnseenRewards(player.id);
 
   useEffect(() => {
@@ -52,7 +63,10 @@ export function ResultsLayout(props: Props): ReactNode {
     </>
   );
   const buttons = <Column gap="sm">{actions}</Column>;
-  const scene = clamp(92, (height - top) * 0.52 - 204, 340);
+  // The scene takes whatever height the cards leave.
+  const least = clamp(92, Math.round((height - top) * 0.52) - 204, 340);
+  const scene = above ? Math.round(above.height) + space.lg : least;
+  const frog = Math.min(scene * 0.56, width * 0.36);
 
   return (
     <>
@@ -81,12 +95,12 @@ export function ResultsLayout(props: Props): ReactNode {
           footer={buttons}
           backdrop={
             <View style={[styles.scene, { height: top + scene + OVERLAP }]}>
-              <PondBackdrop level={level} horizon={top + scene * 0.66} zoom={scene / 240} />
-              {frogs(scene * 0.56)}
+              <PondBackdrop level={level} horizon={top + scene * 0.66} zoom={frog / 134} />
+              {frogs(frog)}
             </View>
           }
         >
-          <View style={{ height: scene - space.lg }} />
+          <View onLayout={onAbove} style={{ flexGrow: 1, minHeight: least - space.lg }} />
           {cards}
         </Screen>
       )}

@@ -12,8 +12,14 @@ interface Props {
 }
 
 export function ScoreCard({ headline, subject, outcome }: Props): ReactNode {
-  const { tablet, tight } = useViewport();
+  const { tablet, tight, width } = useViewport();
   const { correct, answered, longestStreak, durationMs } = outcome.game;
+  // A narrow card gives the score a line of its own, so that the band's word stays whole.
+  const score = (
+    <Txt testID="score" look="giant" zoom={tablet ? 1 : tight || width < 385 ? 0.6 : 0.72}>
+      {correct}/{answered}
+    </Txt>
+  );
   return (
     <Card center gap="xs" style={styles.card}>
       <Column center gap="none">
@@ -24,13 +30,12 @@ export function ScoreCard({ headline, subject, outcome }: Props): ReactNode {
           {subject}
         </Txt>
       </Column>
+      {tight && score}
       <Row gap="sm" style={styles.figures}>
         <Figure label={t('results.accuracy')}>
           <BandTag correct={correct} answered={answered} large={tablet} />
         </Figure>
-        <Txt testID="score" look="giant" zoom={tablet ? 1 : tight ? 0.55 : 0.72}>
-          {correct}/{answered}
-        </Txt>
+        {!tight && score}
         <Figure label={t('results.longestStreak')}>
           <Picture name="fire" size={24} />
           <Txt testID="longest-streak" look="name">

@@ -1,6 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Column, Icon, palette, radius, space, surfaces, Tappable, Txt } from '@/ui';
+import {
+  Avatar,
+  Column,
+  Icon,
+  palette,
+  radius,
+  space,
+  surfaces,
+  Tappable,
+  Txt,
+  useViewport,
+} from '@/ui';
 import { t } from '../strings';
 import type { Face } from './groups';
 
@@ -14,6 +25,7 @@ interface Props {
 
 export function PlayerTile({ face, dense, avatarSize, onPick, onRemove }: Props): ReactNode {
   const { playerId, avatarId, nickname, note } = face;
+  const { largeText } = useViewport();
   return (
     <Tappable
       aria-label={note ? `${nickname}, ${note}` : nickname}
@@ -24,7 +36,11 @@ export function PlayerTile({ face, dense, avatarSize, onPick, onRemove }: Props)
       style={[surfaces.card, styles.tile]}
     >
       <Avatar id={avatarId} size={avatarSize} />
-      <Txt look={dense || nickname.length > 10 ? 'strong' : 'name'} center style={styles.name}>
+      <Txt
+        look={dense || nickname.length > (largeText ? 6 : 10) ? 'strong' : 'name'}
+        center
+        style={styles.name}
+      >
         {nickname}
       </Txt>
       {note && (

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { FrogAtHome } from '@/features/pond';
 import { progressOf, type Player } from '@/services/players';
 import { hasBackend } from '@/services/server';
 import { sync, waitingGames } from '@/services/sync';
-import { Column, MenuRow, InfoCard, Picture, Problem, Spread } from '@/ui';
+import { Column, MenuRow, InfoCard, Picture, Problem, Spread, useViewport } from '@/ui';
 import { t } from '../strings';
 import { BadgeGrid } from './BadgeGrid';
 import { RankCard } from './RankCard';
@@ -17,27 +19,47 @@ interface Props {
 export function MeTab({ player, onStatistics, onJoinClass }: Props): ReactNode {
   const waiting = waitingGames(player);
   const signedOut = useStore(sync.signedOut)[player.id];
-  return (
-    <Spread>
-      <Column>
-        <RankCard player={player} />
+  const { tablet } = useViewport();
+  const badges = <BadgeGrid summary={progressOf(player)} />;
+  const standing = (
+    <Column>
+      <RankCard player={player} />
+      <MenuRow
+        lead={<Picture name="chart" size={30} />}
+        label={t('statistics.title')}
+        onPress={onStatistics}
+      />
+      {hasBackend() && !player.profile.enrolment?.classId && (
         <MenuRow
-          lead={<Picture name="chart" size={30} />}
-          label={t('statistics.title')}
-          onPress={onStatistics}
+          lead={<Picture name="school" size={30} />}
+          label={t('me.join')}
+          detail={t('me.joinDetail')}
+          onPress={onJoinClass}
         />
-        {hasBackend() && !player.profile.enrolment?.classId && (
-          <MenuRow
-            lead={<Picture name="school" size={30} />}
-            label={t('me.join')}
-            detail={t('me.joinDetail')}
-            onPress={onJoinClass}
-          />
-        )}
-        {waiting > 0 && <InfoCard icon="cloud-upload" text={t('me.waiting', { count: waiting })} />}
-        <Problem text={signedOut ? t('me.signedOut') : null} />
+      )}
+      {waiting > 0 && <InfoCard icon="cloud-upload" text={t('me.waiting', { count: waiting })} />}
+      <Problem text={signedOut ? t('me.signedOut') : null} />
+    </Column>
+  );
+
+  if (!tablet)
+    return (
+      <Spread>
+        {standing}
+        {badges}
+      </Spread>
+    );
+  return (
+    <>
+      <Column gap="md" style={styles.beside}>
+        <Column grow>{standing}</Column>
+        <Column grow>
+          <FrogAtHome player={player} minHeight={240} />
+        </Column>
       </Column>
-      <BadgeGrid summary={progressOf(player)} />
-    </Spread>
+      {badges}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ beside: { flexDirection: 'row' } });

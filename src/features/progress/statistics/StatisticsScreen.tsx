@@ -8,7 +8,7 @@ import {
   type Player,
 } from '@/services/players';
 import { reachAsPupil } from '@/services/server';
-import { EmptyState, Screen, TitleBar } from '@/ui';
+import { EmptyState, Screen, Shore, TitleBar } from '@/ui';
 import { t } from '../strings';
 import { StatisticsView } from './StatisticsView';
 
@@ -20,6 +20,7 @@ export function StatisticsScreen({
   onBack: () => void;
 }): ReactNode {
   const summary = progressOf(player);
+  const empty = summary.totalAnswered === 0;
   const pupilId = player.profile.enrolment?.pupilId;
   const history = useMemo(() => {
     const onDevice = deviceGames(players, player.id);
@@ -29,8 +30,11 @@ export function StatisticsScreen({
   }, [player.id, pupilId]);
 
   return (
-    <Screen header={<TitleBar title={t('statistics.title')} onBack={onBack} />}>
-      {summary.totalAnswered === 0 ? (
+    <Screen
+      backdrop={empty && <Shore height="26%" />}
+      header={<TitleBar title={t('statistics.title')} onBack={onBack} />}
+    >
+      {empty ? (
         <EmptyState mood="asleep" title={t('statistics.empty')} />
       ) : (
         <StatisticsView summary={summary} learner={player.profile} {...history} />
