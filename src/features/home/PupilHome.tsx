@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { InviteBanner, LobbyTab, UnderInvites, useChallenges } from '@/features/challenge';
+import { FrogAtHome } from '@/features/pond';
 import { MeTab } from '@/features/progress';
 import { TasksTab, usePupilTasks } from '@/features/tasks';
 import { hasBackend } from '@/services/server';
@@ -52,7 +53,14 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
         />
       );
     if (tab === 'me')
-      return <MeTab player={player} onStatistics={go.onStatistics} onJoinClass={go.onJoinClass} />;
+      return (
+        <MeTab
+          player={player}
+          scene={<FrogAtHome player={player} minHeight={240} />}
+          onStatistics={go.onStatistics}
+          onJoinClass={go.onJoinClass}
+        />
+      );
     if (!classId) return <NoClass title={t(`noClass.${tab}`)} onJoinClass={go.onJoinClass} />;
     if (tab === 'tasks') return <TasksTab player={player} tasks={tasks} onStarted={go.onStarted} />;
     return inFront && <LobbyTab player={player} classId={classId} />;

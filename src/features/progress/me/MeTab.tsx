@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { FrogAtHome } from '@/features/pond';
 import { progressOf, type Player } from '@/services/players';
 import { hasBackend } from '@/services/server';
 import { sync, waitingGames } from '@/services/sync';
@@ -12,11 +11,13 @@ import { RankCard } from './RankCard';
 
 interface Props {
   player: Player;
+  /** Stands beside the rank on a tablet. */
+  scene: ReactNode;
   onStatistics: () => void;
   onJoinClass: () => void;
 }
 
-export function MeTab({ player, onStatistics, onJoinClass }: Props): ReactNode {
+export function MeTab({ player, scene, onStatistics, onJoinClass }: Props): ReactNode {
   const waiting = waitingGames(player);
   const signedOut = useStore(sync.signedOut)[player.id];
   const { tablet } = useViewport();
@@ -53,9 +54,7 @@ export function MeTab({ player, onStatistics, onJoinClass }: Props): ReactNode {
     <>
       <Column gap="md" style={styles.beside}>
         <Column grow>{standing}</Column>
-        <Column grow>
-          <FrogAtHome player={player} minHeight={240} />
-        </Column>
+        <Column grow>{scene}</Column>
       </Column>
       {badges}
     </>
