@@ -1,6 +1,7 @@
 export { checkAccount, deleteAccount, setRole } from './adults/account';
 export { addToFamily, answerLink, dismissLink, requestLink, undoLink } from './adults/links';
 export { readSchoolwork } from './adults/schoolwork';
+export { readSummaries } from './adults/summaries';
 export { sendInvite } from './challenges/invite';
 export * from './challenges/moves';
 export { createClass, deleteClass, endCode, renewCode } from './classes/classes';

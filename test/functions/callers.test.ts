@@ -96,6 +96,7 @@ const TABLE = [
   ['movePupils', ['pupilIds', 'classId'], ['teacher']],
   ['issuePasses', ['pupilIds'], ['guardian', 'teacher']],
   ['issuePasses', ['classId'], ['teacher']],
+  ['readSummaries', ['pupilIds'], ADULTS],
   ['repairSummary', ['pupilId'], ['pupil', 'guardian', 'teacher']],
   ['renamePupil', ['pupilId', 'nickname'], ['guardian', 'teacher']],
   ['setStartSkill', ['pupilIds', 'startSkill'], ['guardian', 'teacher']],

@@ -81,6 +81,7 @@ const CALLS = {
   checkPupils: () => ({ changes: [], now: Date.now() }),
   nameMyClass: () => ({ classId: 'oak', name: 'Oak' }),
   readSchoolwork: () => ({ className: 'Oak', tasks: [] }),
+  readSummaries: () => ({ lia: summary }),
   listRemoved: () => [],
   leaveChallenge: () =>
     changeRace({
@@ -125,7 +126,6 @@ const asAdult = {
   watchClass: () => always(oak),
   watchTaught: always([lia]),
   watchRoster: () => always([lia]),
-  watchSummaries: () => always(new Map([['lia', summary]])),
   watchPendingRequests: () => always([]),
   watchTasks: () => always([task]),
   watchTask: () => always(task),

@@ -2,8 +2,8 @@ import { trickyFacts } from '@/core';
 import { classSummaries } from '@/services/server/classSummaries';
 import { takeSummary } from '@/services/sync/sendQueue';
 import { adminDb } from '../support/admin';
-import { seen } from '../support/devices';
-import { newPupil, school } from './school';
+import { openAdult, openClass, seen } from '../support/devices';
+import { newPass, newPupil, school } from './school';
 
 test('a format 1 summary empties no device’s record, and a report first sees it rebuilt', async () => {
   const lia = await newPupil();
@@ -44,4 +44,17 @@ test('a class’s summaries come at once, with a damaged one marked until it is 
   const later = await seen(classSummaries(school.teacher, roster(3), read));
   expect(later.get(ben.pupilId).totalAnswered).toBe(3);
   expect(later.get(lia.pupilId)).toBe(mended.get(lia.pupilId));
+});
+
+test('of the summaries asked for together, an adult gets only their own pupils’', async () => {
+  const other = await openAdult('teacher');
+  const [theirs] = (await openClass(other, ['Di'])).passes;
+  const [kept, removed] = [newPass(), newPass()];
+  const { teacher, classId } = school;
+  await teacher.call('removeFromClass', { classId, pupilId: removed.pupilId });
+
+  const pupilIds = [theirs.pupilId, removed.pupilId, 'nobody', kept.pupilId];
+  const givenTo = async (adult) => Object.keys(await adult.call('readSummaries', { pupilIds }));
+  expect(await givenTo(teacher)).toEqual([kept.pupilId]);
+  expect(await givenTo(other)).toEqual([theirs.pupilId]);
 });

@@ -33,6 +33,7 @@ export const CALL_GROUPS = {
   checkSignIn: 'pupils',
   checkGame: 'pupils',
   nameMyClass: 'pupils',
+  readSummaries: 'pupils',
   repairSummary: 'pupils',
   serverTime: 'pupils',
 

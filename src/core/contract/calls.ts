@@ -118,6 +118,8 @@ export interface Calls {
   setStartSkill: Call<{ pupilIds: string[]; startSkill: SkillId }>;
   removeFromClass: Call<{ classId: string; pupilId: string } & Stranding>;
   deletePupil: Call<{ pupilId: string }>;
+  /** By pupil id, leaving out any pupil whom the caller may not see. None is rebuilt. */
+  readSummaries: Call<{ pupilIds: string[] }, Record<string, Summary>>;
   /** Rebuilds a summary that reads as `partial`. Any other is returned as it is. */
   repairSummary: Call<{ pupilId: string }, Summary>;
   /** One question for all of a device's pupils, which also tells it the server's time. */

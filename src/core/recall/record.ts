@@ -67,14 +67,28 @@ function packVisits(visits: readonly Visit[]): string {
   return text;
 }
 
-function unpackVisits(text: string, start: number): Visit[] {
-  const visits: Visit[] = [];
-  for (let from = start; from < text.length; from += PLACES.length) {
+const newVisit = (value: number): Visit => ({
+  day: Math.floor(value / KINDS.length),
+  tries: KINDS[value % KINDS.length]!,
+});
+
+// A class's facts have tens of thousands of visits, on a few hundred days, so equal ones are shared.
+const factVisits = new Map<number, Visit>();
+
+function sharedVisit(value: number): Visit {
+  let visit = factVisits.get(value);
+  if (!visit) factVisits.set(value, (visit = newVisit(value)));
+  return visit;
+}
+
+function unpackVisits(text: string, start: number, end: number, visitOf = newVisit): Visit[] {
+  const visits = new Array<Visit>((end - start) / PLACES.length);
+  for (let place = 0, at = start; at < end; place++) {
     let value = 0;
-    for (let at = from; at < from + PLACES.length; at++) {
+    for (const next = at + PLACES.length; at < next; at++) {
       value = value * BASE + DIGIT_VALUES[text.charCodeAt(at)]!;
     }
-    visits.push({ day: Math.floor(value / KINDS.length), tries: KINDS[value % KINDS.length]! });
+    visits[place] = visitOf(value);
   }
   return visits;
 }
@@ -126,22 +140,19 @@ export function unpack(recall: Recall): Memory {
   if (cached) return cached;
 
   const facts = new Map<string, FactEntry>();
-  for (const text of recall.facts.split(' ').filter(Boolean)) {
-    const colon = text.indexOf(':');
-    const { key, question } = factNamed(text.slice(0, colon));
-    const entry = {
-      key,
-      question,
-      credit: Number(text[colon + 1]),
-      visits: unpackVisits(text, colon + 2),
-    };
-    facts.set(entry.key, entry);
-    entryTexts.set(entry, text);
+  const packed = `${recall.facts} `;
+  for (let start = 0; start < recall.facts.length;) {
+    const colon = packed.indexOf(':', start);
+    const end = packed.indexOf(' ', colon);
+    const { key, question } = factNamed(packed.slice(start, colon));
+    const visits = unpackVisits(packed, colon + 2, end, sharedVisit);
+    facts.set(key, { key, question, credit: Number(packed[colon + 1]), visits });
+    start = end + 1;
   }
   const skills = new Map(
     Object.entries(recall.skills).map(([id, text]) => [
       id,
-      { stars: Number(text.charAt(0)), answers: unpackVisits(text, 1) },
+      { stars: Number(text.charAt(0)), answers: unpackVisits(text, 1, text.length) },
     ]),
   );
   const memory = { facts, skills };

@@ -1,5 +1,5 @@
 import { readSummary, type Summary } from '@/core';
-import { logError, reasonOf } from '../errors';
+import { logError } from '../errors';
 import type { AdultServer } from './adultServer';
 import type { Pupil, Watch } from './types';
 
@@ -20,30 +20,28 @@ export function classSummaries(
   pupils: readonly Listed[],
   read: SummariesRead = new Map(),
 ): Watch<ReadonlyMap<string, Summary>> {
-  async function summaryOf(pupil: Listed): Promise<[string, Summary]> {
-    const key = summaryKey(pupil);
-    const reading =
-      read.get(key) ??
-      server
-        .recordsOf(pupil.id)
-        .readSummary()
-        .then((found) => found ?? readSummary(null));
-    read.set(key, reading);
-    try {
-      return [pupil.id, await reading];
-    } catch (error) {
-      read.delete(key);
-      // A pupil who leaves is denied a moment before the roster says so.
-      if (reasonOf(error) === 'denied') return [pupil.id, readSummary(null)];
-      throw error;
+  async function readAll(): Promise<Map<string, Summary>> {
+    const lacking = pupils.filter((pupil) => !read.has(summaryKey(pupil)));
+    if (lacking.length > 0) {
+      const reply = server.call('readSummaries', { pupilIds: lacking.map(({ id }) => id) });
+      reply.catch(() => lacking.forEach((pupil) => read.delete(summaryKey(pupil))));
+      for (const pupil of lacking) {
+        // A pupil who leaves is left out a moment before the roster says so.
+        const summary = reply.then((found) => found[pupil.id] ?? readSummary(null));
+        read.set(summaryKey(pupil), summary);
+      }
     }
+    const entries = pupils.map(
+      async (each) => [each.id, await read.get(summaryKey(each))!] as const,
+    );
+    return new Map(await Promise.all(entries));
   }
 
   return (onValue, onFailure) => {
     let stopped = false;
 
     async function tellAndMend(): Promise<void> {
-      const summaries = new Map(await Promise.all(pupils.map(summaryOf)));
+      const summaries = await readAll();
       const tell = (): void => void (stopped || onValue(new Map(summaries)));
       tell();
       for (const pupil of pupils) {

@@ -95,6 +95,7 @@ const pass = v.looseObject({ ...choices, summary });
 const REPLIES: Partial<Record<CallName, v.GenericSchema>> = {
   joinClass: pass,
   checkSignIn: v.looseObject({ facts: v.optional(v.looseObject(choices)) }),
+  readSummaries: v.record(text, summary),
   repairSummary: summary,
   issuePasses: v.looseObject({ passes: v.array(pass) }),
   ...v.entriesFromList(
