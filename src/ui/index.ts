@@ -16,7 +16,7 @@ export { FactMap } from './display/FactMap';
 export { StateLegend } from './display/factMarks';
 export { Meter } from './display/Meter';
 export { PondBackdrop } from './display/PondBackdrop';
-export { PondScene, Shore } from './display/PondScene';
+export { PondScene, Shore, SparePond } from './display/PondScene';
 export { GoldStar, StarredPad, Stars, starsText } from './display/Stars';
 export { BAND_LOOKS, BandTag, RankTag, Readout, Tag, type TagLook } from './display/tags';
 export { WeekRow } from './display/WeekRow';

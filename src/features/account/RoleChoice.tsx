@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { chooseRole, signOutAdult } from '@/services/accounts';
 import {
-  Column,
-  MenuRow,
-  Loading,
   EmptyState,
+  Loading,
+  MenuRow,
   PictureWell,
   Problem,
   Screen,
+  Shore,
+  Tiles,
   TitleBar,
   useAction,
   useSystemBack,
+  useViewport,
 } from '@/ui';
 import { t } from './strings';
 
@@ -20,28 +22,35 @@ const ROLES = [
 ] as const;
 
 export function RoleChoice(): ReactNode {
+  const { height, low, tablet, tight } = useViewport();
   const action = useAction();
   const back = (): void => action.run(signOutAdult);
   useSystemBack(back);
 
   return (
-    <Screen column header={<TitleBar title={t('role.welcome')} onBack={back} />}>
+    <Screen
+      column={!low}
+      backdrop={!low && <Shore height="40%" />}
+      header={<TitleBar title={t('role.welcome')} onBack={back} />}
+    >
       {action.busy ? (
         <Loading />
       ) : (
-        <Column>
+        <>
           <EmptyState mood="waving" title={t('role.title')} />
           <Problem text={action.problem} />
-          {ROLES.map(({ role, picture, hue }) => (
-            <MenuRow
-              key={role}
-              lead={<PictureWell name={picture} hue={hue} size={72} />}
-              label={t(`role.${role}`)}
-              detail={t(`role.${role}Detail`)}
-              onPress={() => action.run(() => chooseRole(role))}
-            />
-          ))}
-        </Column>
+          <Tiles columns={low ? ROLES.length : 1} style={tablet && { marginBottom: height / 10 }}>
+            {ROLES.map(({ role, picture, hue }) => (
+              <MenuRow
+                key={role}
+                lead={<PictureWell name={picture} hue={hue} size={tight ? 44 : 72} />}
+                label={t(`role.${role}`)}
+                detail={t(`role.${role}Detail`)}
+                onPress={() => action.run(() => chooseRole(role))}
+              />
+            ))}
+          </Tiles>
+        </>
       )}
     </Screen>
   );

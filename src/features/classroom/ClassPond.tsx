@@ -16,10 +16,17 @@ function placeWidth(count: number, { width, height }: Box): number {
   return Math.floor(Math.min(WIDEST_PLACE, Math.max(...widths)));
 }
 
+/** Shares the width out so that the rows are as even as they can be. */
+function evenWidth(count: number, side: number, { width }: Box): number {
+  const rows = Math.ceil(count / Math.floor(width / side));
+  return Math.floor((width - 1) / Math.ceil(count / rows));
+}
+
 /** A pad for each pupil, fitted to whatever room the card has. All but the `seated` leave theirs empty. */
 export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[] }): ReactNode {
   const [box, onLayout] = useBox();
   const side = box ? placeWidth(pupils.length, box) : 0;
+  const width = box && side > 0 ? evenWidth(pupils.length, side, box) : 0;
   const named = side >= NAMED_FROM;
   const picture = (side - (named ? NAME_HEIGHT : 0)) * 0.92;
   return (
@@ -27,7 +34,7 @@ export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[]
       <View onLayout={onLayout} style={styles.places}>
         {side > 0 &&
           pupils.map((pupil) => (
-            <Column key={pupil.id} center gap="none" style={{ width: side, height: side }}>
+            <Column key={pupil.id} center gap="none" style={{ width, height: side }}>
               <View style={[styles.pad, { height: picture }]}>
                 <LilyPad width={picture} pale={!seated.includes(pupil)} />
                 {seated.includes(pupil) && (
@@ -42,7 +49,7 @@ export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[]
                   center
                   zoom={1}
                   numberOfLines={1}
-                  style={{ width: side - space.xs }}
+                  style={{ width: width - space.xs }}
                 >
                   {pupil.nickname}
                 </Txt>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { CodeField, NicknameField, usePupilForm } from '@/features/profiles';
 import { addToFamily, adoptProfile, askForLink, joinChildToClass } from '@/services/accounts';
 import { usePlayer } from '@/services/players';
-import { Button, InfoCard, Problem, Screen, showToast, TitleBar, Waiting } from '@/ui';
+import { Button, InfoCard, Problem, Screen, showToast, SparePond, TitleBar, Waiting } from '@/ui';
 import { HomeProfilePicker } from './HomeProfilePicker';
 import { joinerOf, type Joiner } from './joiner';
 import { t } from './strings';
@@ -85,6 +85,7 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
         <InfoCard icon="school" text={t(child ? 'join.about' : 'link.about')} />
       )}
       {child?.inClass && <InfoCard hue="gold" icon="alert-circle" text={t('join.moving')} />}
+      <SparePond />
     </Screen>
   );
 }

@@ -9,11 +9,12 @@ import {
   Button,
   Card,
   Column,
-  Irreversible,
   InfoCard,
+  Irreversible,
   Problem,
   Screen,
   showToast,
+  SparePond,
   TitleBar,
   Txt,
   useAction,
@@ -45,6 +46,7 @@ export function RemoveProfileScreen({
       ) : (
         <DeviceOnlyChoices player={player} />
       )}
+      <SparePond mood="thinking" />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import {
   PictureWell,
   Screen,
   Section,
+  SparePond,
   Spread,
   TitleBar,
   useInViewFirst,
@@ -87,6 +88,7 @@ export function GrownUpSettings({
           )}
         </Column>
       </Spread>
+      <SparePond />
     </Screen>
   );
 }

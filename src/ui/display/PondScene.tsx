@@ -7,7 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { FrogOnPad, Pond, type FrogMood } from '../art';
-import { hues, radius } from '../tokens';
+import { useBox } from '../layout/useBox';
+import { hues, radius, space } from '../tokens';
 
 /** The pond, along the bottom of its parent. */
 export function Shore({ height = '20%' }: { height?: DimensionValue }): ReactNode {
@@ -19,7 +20,8 @@ export function Shore({ height = '20%' }: { height?: DimensionValue }): ReactNod
 }
 
 interface Props {
-  mood: FrogMood;
+  /** Null leaves the frog out, where the screen has one already. */
+  mood: FrogMood | null;
   frogSize: number;
   style: StyleProp<ViewStyle>;
 }
@@ -30,13 +32,31 @@ export function PondScene({ mood, frogSize, style }: Props): ReactNode {
     <View style={[styles.scene, style]}>
       <Shore height="66%" />
       <View style={{ marginTop: frogSize / 8 }}>
-        <FrogOnPad mood={mood} size={frogSize} />
+        {mood && <FrogOnPad mood={mood} size={frogSize} />}
       </View>
     </View>
   );
 }
 
+const LEAST_SPARE = 190;
+const MOST_SPARE = 620;
+
+/** Ends a column with the pond, if the rest leaves enough height for it. It takes none of its own. */
+export function SparePond({ mood = 'waving' }: { mood?: Props['mood'] }): ReactNode {
+  const [box, onLayout] = useBox();
+  const side = box ? Math.min(box.width, box.height) : 0;
+  return (
+    <View onLayout={onLayout} style={styles.spare}>
+      {side >= LEAST_SPARE && (
+        <PondScene mood={mood} frogSize={side * 0.45} style={styles.filling} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  spare: { flexGrow: 1, maxHeight: MOST_SPARE, marginTop: -space.gap },
+  filling: { position: 'absolute', top: space.gap, left: 0, right: 0, bottom: 0 },
   shore: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   scene: {
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../art';
 import { Card } from '../display/Card';
@@ -25,7 +25,11 @@ export function InfoCard({ icon, text, hue = 'blue', children, problem }: Props)
           <Icon name={icon} size={24} />
           <Txt grow>{text}</Txt>
         </Row>
-        {children}
+        {Children.toArray(children).length > 0 && (
+          <Row wrap style={styles.buttons}>
+            {children}
+          </Row>
+        )}
       </Row>
       <Problem text={problem} />
     </Card>
@@ -35,4 +39,5 @@ export function InfoCard({ icon, text, hue = 'blue', children, problem }: Props)
 const styles = StyleSheet.create({
   note: { paddingVertical: space.gap, borderRadius: radius.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  buttons: { maxWidth: '100%' },
 });

@@ -28,7 +28,7 @@ export function TitleBar({ title, subtitle, onBack, children }: Props): ReactNod
           {title}
         </Txt>
         {named && (
-          <Txt look="small" soft numberOfLines={1}>
+          <Txt look="small" soft numberOfLines={2}>
             {subtitle}
           </Txt>
         )}

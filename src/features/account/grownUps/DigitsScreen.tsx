@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   shadow,
+  Shore,
   TitleBar,
   Txt,
   useViewport,
@@ -42,7 +43,7 @@ export function DigitsScreen({
   onBack,
   children,
 }: Props): ReactNode {
-  const { low, height } = useViewport();
+  const { low, tablet, height } = useViewport();
   const [digits, setDigits] = useState('');
   const roomy = height >= 740;
 
@@ -55,7 +56,11 @@ export function DigitsScreen({
   }
 
   return (
-    <Screen column={!low} header={<TitleBar title={title} onBack={onBack} />}>
+    <Screen
+      column={!low}
+      backdrop={tablet && <Shore height="30%" />}
+      header={<TitleBar title={title} onBack={onBack} />}
+    >
       <Column style={[styles.room, low && styles.beside]}>
         <Column center gap={roomy ? 'gap' : 'sm'} grow={low} style={styles.room}>
           {roomy && <PictureWell name="lock" hue="gold" size={72} />}

@@ -3,7 +3,7 @@ import { Keyboard, type ScrollView } from 'react-native';
 import { LONGEST_ROSTER, MOST_CLASS_PUPILS, type RosterDraft } from '@/core';
 import { useAdultLive } from '@/services/accounts';
 import { once, useLive } from '@/services/server';
-import { Button, Field, Screen, TitleBar, useLeaveQuestion, Waiting } from '@/ui';
+import { Button, Field, Screen, SparePond, TitleBar, useLeaveQuestion, Waiting } from '@/ui';
 import { CheckNames } from './CheckNames';
 import { t } from './strings';
 
@@ -69,7 +69,7 @@ export function AddPupilsScreen({ classId, onBack }: Props): ReactNode {
           setCorrected(null);
         }}
       />
-      {checking && !refusal && <Waiting on={[roster, removed, reader]} />}
+      {checking && !refusal ? <Waiting on={[roster, removed, reader]} /> : <SparePond />}
       {question}
     </Screen>
   );

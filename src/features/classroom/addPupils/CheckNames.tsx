@@ -9,6 +9,7 @@ import {
   Problem,
   Screen,
   showToast,
+  SparePond,
   TickRow,
   TitleBar,
   Txt,
@@ -133,6 +134,7 @@ export function CheckNames({
           </View>
         ))}
       </Card>
+      <SparePond mood={problems.length > 0 ? 'thinking' : 'waving'} />
     </Screen>
   );
 }

@@ -90,7 +90,7 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
         >
           {room >= 760 && tabs}
           {wide && newTask}
-          {room >= 960 && (
+          {room >= 960 && roster.length > 0 && (
             <RoundButton icon="person-add" label={t('detail.addPupils')} onPress={go.onAddPupils} />
           )}
           <RoundButton icon="print" label={t('detail.paper')} onPress={() => setMenu('paper')} />

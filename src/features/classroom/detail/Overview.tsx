@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { byNickname } from '@/core';
 import { useAdultLive } from '@/services/accounts';
 import type { ClassTask, Pupil, SchoolClass } from '@/services/server';
-import { Column, useViewport } from '@/ui';
+import { Column, SparePond, useViewport } from '@/ui';
 import { CodeCard } from './CodeCard';
 import { LinkRequests } from './LinkRequests';
 import { Roster } from './Roster';
@@ -27,9 +27,12 @@ interface Props {
   go: OverviewActions;
 }
 
+/** So few that a tablet shows them all without scrolling. */
+const FEW_PUPILS = 8;
+
 /** A class's code, tasks and pupils. */
 export function Overview({ schoolClass, roster, latestTasks, go }: Props): ReactNode {
-  const { width, wide, largeText } = useViewport();
+  const { width, wide, tablet, largeText } = useViewport();
   const classId = schoolClass.id;
   const pupils = byNickname(roster);
   const [allTasks, setAllTasks] = useState(false);
@@ -47,7 +50,7 @@ export function Overview({ schoolClass, roster, latestTasks, go }: Props): React
     <>
       <LinkRequests classId={classId} pupils={roster} />
       <Column gap="md" style={wide && styles.beside}>
-        <Column style={wide && styles.side}>
+        <Column style={wide && { width: tablet && largeText ? 360 : 280 }}>
           <CodeCard schoolClass={schoolClass} onBoard={go.onBoard} />
           <TaskList
             tasks={tasks}
@@ -60,6 +63,7 @@ export function Overview({ schoolClass, roster, latestTasks, go }: Props): React
             onEdit={go.onTask}
             onSetAgain={go.onSetAgain}
           />
+          {tablet && pupils.length <= FEW_PUPILS && <SparePond mood={null} />}
         </Column>
         <Column grow={wide}>
           <Roster
@@ -70,6 +74,7 @@ export function Overview({ schoolClass, roster, latestTasks, go }: Props): React
             onReport={go.onReport}
             onAddPupils={go.onAddPupils}
           />
+          {tablet && pupils.length > 0 && <SparePond />}
         </Column>
       </Column>
     </>
@@ -78,5 +83,4 @@ export function Overview({ schoolClass, roster, latestTasks, go }: Props): React
 
 const styles = StyleSheet.create({
   beside: { flexGrow: 1, flexDirection: 'row' },
-  side: { width: 280 },
 });

@@ -50,15 +50,13 @@ export function Roster({
     return (
       <Card style={styles.card}>
         <EmptyState mood="asleep" title={t('roster.none')} detail={t('roster.noneDetail')}>
-          {!table && (
-            <PillButton icon="person-add" label={t('detail.addPupils')} onPress={onAddPupils} />
-          )}
+          <PillButton icon="person-add" label={t('detail.addPupils')} onPress={onAddPupils} />
         </EmptyState>
       </Card>
     );
   }
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="none">
       {task && standings && <MostMissed title={task.title} standings={standings} />}
       <Row style={styles.head}>
         {table ? (

@@ -13,6 +13,7 @@ import {
   EmptyState,
   PictureWell,
   Screen,
+  Shore,
   Tiles,
   useViewport,
   Waiting,
@@ -30,10 +31,11 @@ interface Props extends AdultHomeProps {
 const CLASS_HUES = ['blue', 'green', 'pink', 'gold', 'purple'] as const;
 
 export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
-  const { width, wide, tight, sideways } = useViewport();
+  const { width, wide, tight, sideways, tablet } = useViewport();
   const classes = useAdultLive(home.adult.uid, (server) => server.watchClasses);
   const online = useOnline();
   const inOrder = [...(classes.value ?? [])].sort((one, other) => one.createdAt - other.createdAt);
+  const empty = classes.value?.length === 0;
   const across = wide && !tight ? 2 : 1;
   // Three classes share a sideways tablet's width, and two share an upright one's height.
   const fitting = sideways && across > 1 && width >= 1000 && inOrder.length === 3 ? 3 : across;
@@ -52,6 +54,7 @@ export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
 
   return (
     <Screen
+      backdrop={tablet && empty && <Shore />}
       header={<AdultBar title={t('title')} {...home} />}
       footer={
         <Button
@@ -66,9 +69,7 @@ export function TeacherHome({ onClass, onFamily, ...home }: Props): ReactNode {
       {!online && inOrder.length > 0 && (
         <InfoCard icon="cloud-offline" text={classText('detail.offline')} />
       )}
-      {classes.value?.length === 0 && (
-        <EmptyState mood="waving" title={t('none')} detail={t('noneDetail')} />
-      )}
+      {empty && <EmptyState mood="waving" title={t('none')} detail={t('noneDetail')} />}
       {rows.map((row, above) => (
         <Tiles key={above} columns={row.length} style={styles.fill}>
           {row.map((each) => (

@@ -61,7 +61,7 @@ function NeedsCards({ needs, go }: Props): ReactNode {
             />
           ))}
         </ShortList>
-        <ShortList title={t('word.title')} allClear={t('word.none')} few={4} style={styles.fill}>
+        <ShortList title={t('word.title')} allClear={t('word.none')} few={4} tall={wide}>
           {needs.worries.map((worry) => (
             <WorryRow key={worry.pupil.id} {...worry} onPress={() => go.onReport(worry.pupil.id)} />
           ))}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
-import { Card, PictureWell, PillButton, Row, Section, Txt } from '@/ui';
+import { Card, PictureWell, PillButton, Row, Section, SparePond, Txt } from '@/ui';
 import { t } from './strings';
 
 interface Props {
@@ -9,16 +8,17 @@ interface Props {
   allClear: string;
   /** How many rows show until the rest are asked for. */
   few: number;
-  style?: ViewStyle;
+  /** It takes its column's spare height. */
+  tall?: boolean;
   children: ReactNode[];
 }
 
-export function ShortList({ title, allClear, few, style, children: rows }: Props): ReactNode {
+export function ShortList({ title, allClear, few, tall, children: rows }: Props): ReactNode {
   const [all, setAll] = useState(false);
   // The button takes the room of one row, so it never stands for just one.
   const hidden = all || rows.length <= few + 1 ? 0 : rows.length - few;
   return (
-    <Card style={style}>
+    <Card style={tall && { flexGrow: 1 }}>
       <Section title={title}>
         {rows.length === 0 && (
           <Row gap="gap">
@@ -33,6 +33,7 @@ export function ShortList({ title, allClear, few, style, children: rows }: Props
           <PillButton label={t('more', { count: hidden })} onPress={() => setAll(true)} />
         )}
       </Section>
+      {tall && <SparePond />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ export const t = addStrings('taskEditor', {
   selected: 'Selected pupils',
   noPupils: 'No pupils yet',
   save: 'Save task',
-  notSaved: 'Not saved yet. Check the fields marked above.',
+  notSaved: 'Not saved yet. Check the marked fields.',
   setElsewhere: 'The task is set for the class that you chose.',
   lockNotice: 'This task has results. A different topic or length will be set as a new task.',
   refused: {

@@ -8,6 +8,7 @@ import {
   EmptyState,
   RoundButton,
   Screen,
+  Shore,
   TitleBar,
   useToday,
   useViewport,
@@ -28,7 +29,7 @@ interface Props extends PaperActions {
 }
 
 export function ReportScreen({ pupilId, onJoinClass, onBack, ...paper }: Props): ReactNode {
-  const { wide } = useViewport();
+  const { wide, tablet } = useViewport();
   const today = useToday();
   const [managing, setManaging] = useState(false);
   const livePupil = useAdultLive(pupilId, (server) => server.recordsOf(pupilId).watchPupil);
@@ -42,8 +43,10 @@ export function ReportScreen({ pupilId, onJoinClass, onBack, ...paper }: Props):
       </Screen>
     );
   }
+  const unplayed = summary.totalAnswered === 0;
   return (
     <Screen
+      backdrop={tablet && unplayed && <Shore />}
       header={
         <TitleBar
           title={pupil.nickname}
@@ -60,7 +63,7 @@ export function ReportScreen({ pupilId, onJoinClass, onBack, ...paper }: Props):
         </TitleBar>
       }
     >
-      {summary.totalAnswered === 0 ? (
+      {unplayed ? (
         <EmptyState
           mood="asleep"
           title={t('report.empty')}
