@@ -42,7 +42,7 @@ test("acceptance 10: a game played offline reaches the teacher's report", async 
   await pupil.context().setOffline(false);
   await expect(part(page, 'history-row')).toHaveText([/Multiply, level 4.*7\/10$/]);
   await expect(text(pupil, 'waiting to be sent')).toHaveCount(0);
-  await expect(part(page, 'tricky-facts')).toHaveText(/^Tricky(,? \d+\s×\s\d+){3}$/);
+  await expect(part(page, 'tricky-facts')).toHaveText(/^Tricky facts:(,? \d+\s×\s\d+){3}$/);
   await look(page, 'report');
   await part(page, 'history-row').click();
   await expect(page.getByRole('listitem')).toHaveCount(10);
