@@ -1,12 +1,14 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('./package.json');
 
 const config = getDefaultConfig(__dirname);
 
-// Settings are inlined into the bundle, so a cached transform must not outlive a change to them.
-config.cacheVersion = JSON.stringify(
+// The version and settings are inlined, so a cached transform must not outlive a change to them.
+config.cacheVersion = JSON.stringify([
+  version,
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
-);
+]);
 
 // A module runs when it is first used, so the first screen does not pay for the others.
 config.transformer.getTransformOptions = async () => ({
