@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   button,
   expect,
@@ -15,6 +16,7 @@ import { look } from './support/look';
 import { answer, quit, startRound } from './support/playing';
 import { joinClass, makeClass } from './support/school';
 import { adminDb } from '../support/admin';
+import { callAs } from '../support/http';
 import { sampleNicknames } from '../support/samples';
 
 test("acceptance 10: a game played offline reaches the teacher's report", async ({
@@ -184,4 +186,16 @@ test('a pupil keeps their history on being removed, and when a class is deleted'
   await expect(button(pupil, /^Join a class/)).toBeVisible();
   await tap(pupil, 'Statistics');
   await expect(part(pupil, 'history-row')).toHaveText([/3\/3$/]);
+});
+
+test('a class opens even if its card changes under the finger', async ({ page }) => {
+  const { teacher, classId, openOn } = await makeClass();
+  await openOn(page);
+  await tap(page, 'Back');
+  await button(page, 'Maple class, 0 pupils').hover();
+  await page.mouse.down();
+  await callAs(teacher, 'addPupils', { requestId: randomUUID(), classId, nicknames: ['Lia'] });
+  await sees(page, 'Played today');
+  await page.mouse.up();
+  await expect(part(page, 'roster-row')).toHaveCount(1);
 });

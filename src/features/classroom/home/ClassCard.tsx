@@ -74,30 +74,32 @@ export function ClassCard({ schoolClass, hue, broad, onPress }: Props): ReactNod
         </Column>
         <Icon name="chevron-forward" size={20} />
       </Row>
-      {!day && (
-        <Column center style={styles.waiting}>
-          <Txt look="small" soft center>
-            {failure ? t('notLoaded') : `${words('loading')}…`}
-          </Txt>
-        </Column>
-      )}
-      {day?.pupils.length === 0 && (
-        <>
-          <PondScene mood="waving" frogSize={broad ? 180 : 80} style={styles.scene} />
-          <Txt look="small" soft center>
-            {t('noPupils')}
-          </Txt>
-        </>
-      )}
-      {day && day.pupils.length > 0 && (
-        <>
-          <ClassPond pupils={day.pupils} seated={day.played} />
-          <Tiles columns={broad ? 2 : 1} gap={broad ? 'lg' : 'gap'}>
-            <Played day={day} />
-            <NextTask day={day} now={now} />
-          </Tiles>
-        </>
-      )}
+      <Column style={styles.day}>
+        {!day && (
+          <Column center style={styles.waiting}>
+            <Txt look="small" soft center>
+              {failure ? t('notLoaded') : `${words('loading')}…`}
+            </Txt>
+          </Column>
+        )}
+        {day?.pupils.length === 0 && (
+          <>
+            <PondScene mood="waving" frogSize={broad ? 180 : 80} style={styles.scene} />
+            <Txt look="small" soft center>
+              {t('noPupils')}
+            </Txt>
+          </>
+        )}
+        {day && day.pupils.length > 0 && (
+          <>
+            <ClassPond pupils={day.pupils} seated={day.played} />
+            <Tiles columns={broad ? 2 : 1} gap={broad ? 'lg' : 'gap'}>
+              <Played day={day} />
+              <NextTask day={day} now={now} />
+            </Tiles>
+          </>
+        )}
+      </Column>
     </Tappable>
   );
 }
@@ -173,6 +175,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.gap },
   name: { marginLeft: space.xs },
   tags: { rowGap: space.xs },
+  // A browser drops a click if what was pressed is replaced before the release, so the card takes it.
+  day: { flexGrow: 1, pointerEvents: 'none' },
   // As tall as what it stands for, so that the next card does not move under a finger.
   waiting: { flexGrow: 1, minHeight: 228 },
   scene: { flexGrow: 1, minHeight: 110 },
