@@ -52,7 +52,7 @@ test('Parent Home tells each child’s week, needs, class and tasks, and warns b
   await tap(page, 'Manage Lia', 'Delete profile and all games');
   await sees(page, 'Their class loses Lia too');
   await tap(page, 'Close', 'Settings', 'Delete account');
-  await sees(page, /Their class.* lose.* Lia, Wilhelmina-Rose too/);
+  await sees(page, /Their class.* lose.* Lia and Wilhelmina-Rose too/);
   await look(page, 'delete-account');
   await tap(page, 'Close', 'Back', 'Manage Lia', 'Take out of the class');
   await look(page, 'leave-class');
