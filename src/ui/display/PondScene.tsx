@@ -39,7 +39,6 @@ export function PondScene({ mood, frogSize, style }: Props): ReactNode {
 }
 
 const LEAST_SPARE = 190;
-const MOST_SPARE = 620;
 
 /** Ends a column with the pond, if the rest leaves enough height for it. It takes none of its own. */
 export function SparePond({ mood = 'waving' }: { mood?: Props['mood'] }): ReactNode {
@@ -55,7 +54,7 @@ export function SparePond({ mood = 'waving' }: { mood?: Props['mood'] }): ReactN
 }
 
 const styles = StyleSheet.create({
-  spare: { flexGrow: 1, maxHeight: MOST_SPARE, marginTop: -space.gap },
+  spare: { flexGrow: 1, marginTop: -space.gap },
   filling: { position: 'absolute', top: space.gap, left: 0, right: 0, bottom: 0 },
   shore: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   scene: {
