@@ -67,28 +67,14 @@ function packVisits(visits: readonly Visit[]): string {
   return text;
 }
 
-const newVisit = (value: number): Visit => ({
-  day: Math.floor(value / KINDS.length),
-  tries: KINDS[value % KINDS.length]!,
-});
-
-// A class's facts have tens of thousands of visits, on a few hundred days, so equal ones are shared.
-const factVisits = new Map<number, Visit>();
-
-function sharedVisit(value: number): Visit {
-  let visit = factVisits.get(value);
-  if (!visit) factVisits.set(value, (visit = newVisit(value)));
-  return visit;
-}
-
-function unpackVisits(text: string, start: number, end: number, visitOf = newVisit): Visit[] {
+function unpackVisits(text: string, start: number, end: number): Visit[] {
   const visits = new Array<Visit>((end - start) / PLACES.length);
   for (let place = 0, at = start; at < end; place++) {
     let value = 0;
     for (const next = at + PLACES.length; at < next; at++) {
       value = value * BASE + DIGIT_VALUES[text.charCodeAt(at)]!;
     }
-    visits[place] = visitOf(value);
+    visits[place] = { day: Math.floor(value / KINDS.length), tries: KINDS[value % KINDS.length]! };
   }
   return visits;
 }
@@ -145,7 +131,7 @@ export function unpack(recall: Recall): Memory {
     const colon = packed.indexOf(':', start);
     const end = packed.indexOf(' ', colon);
     const { key, question } = factNamed(packed.slice(start, colon));
-    const visits = unpackVisits(packed, colon + 2, end, sharedVisit);
+    const visits = unpackVisits(packed, colon + 2, end);
     facts.set(key, { key, question, credit: Number(packed[colon + 1]), visits });
     start = end + 1;
   }
