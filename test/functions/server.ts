@@ -1,5 +1,6 @@
 // Runs the functions' handlers in this process, against the Firestore and Auth emulators.
 import './ownProject';
+import './lostTransactions';
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { countGame } from '../../functions/src/games/counting';
