@@ -2,7 +2,7 @@ import { DAY_MS } from '../../src/core';
 import { button, expect, field, heading, hold, part, sees, tap, test } from './support/device';
 import { makeFamily } from './support/family';
 import { look } from './support/look';
-import { makeClass } from './support/school';
+import { makeClass, PIN } from './support/school';
 
 test('Parent Home tells each child’s week, needs, class and tasks, and warns before a loss', async ({
   page,
@@ -46,6 +46,9 @@ test('Parent Home tells each child’s week, needs, class and tasks, and warns b
   await family.add('Wilhelmina-Rose', school.code);
   await family.add('Zoë');
   await expect(part(page, 'week')).toHaveCount(4);
+  // Her task was written just as her card's listener opened, which the emulator can miss.
+  await page.reload();
+  await tap(page, ...PIN);
   await expect(part(page, 'owed-task')).toHaveCount(3);
   await look(page, 'parent-home-four');
 
