@@ -51,6 +51,8 @@ test('Parent Home tells each child’s week, needs, class and tasks, and warns b
   await tap(page, ...PIN);
   await expect(part(page, 'owed-task')).toHaveCount(3);
   await look(page, 'parent-home-four');
+  await school.setTask({ title: 'Halves' });
+  await expect(part(page, 'owed-task')).toHaveCount(5);
 
   await tap(page, 'Manage Lia', 'Delete profile and all games');
   await sees(page, 'Their class loses Lia too');
