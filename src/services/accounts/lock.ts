@@ -4,7 +4,7 @@ import type { Adult } from '../server/server';
 import { reachServer } from '../server/setup';
 import { account } from './account';
 import { askForGoogleToken, signOutAdult } from './adult';
-import { hasPin, mayResetPin } from './pin';
+import { claimPin, hasPin, mayResetPin, ownsPin } from './pin';
 import { wasRemembered } from './wasRemembered';
 
 const LOCKED = { passed: false, freshSignIn: false };
@@ -25,7 +25,9 @@ export function handToChildren(): void {
   useLock.setState({ ...LOCKED, unproven: false });
 }
 
+/** A PIN whose owner is unknown goes to the first who signs in and gives it. */
 export function passCheck(): void {
+  if (useLock.getState().unproven && account.getState().pinOwnerId === null) claimPin();
   useLock.setState({ passed: true, unproven: false });
 }
 
@@ -43,7 +45,7 @@ export async function signInWithGoogle(): Promise<void> {
   const idToken = await askForGoogleToken();
   const remembered = hasPin() && (await wasRemembered(idToken));
   const adult = await (await reachServer()).signInAdult(idToken);
-  admit(adult, !hasPin() || (mayResetPin(adult) && !remembered));
+  admit(adult, !hasPin() || (ownsPin(adult) && !remembered));
 }
 
 /** Lets the PIN's own account in, to choose a new one. Any other changes nothing. */

@@ -41,17 +41,27 @@ const ADULT_AGES = { least: 18, most: 110 };
 const hashPin = (pin: string, salt: string): Promise<string> =>
   digestStringAsync(CryptoDigestAlgorithm.SHA256, `${salt}:${pin}`);
 
-export async function savePin(pin: string): Promise<void> {
-  const salt = randomId();
+/** Makes the signed-in adult the one who can reset the PIN. */
+export function claimPin(): void {
   const { adult } = account.getState();
   // Google's id stays the same if the adult deletes their account here and makes it again.
   account.change({ pinOwnerId: adult?.googleId ?? adult?.uid ?? null });
+}
+
+export async function savePin(pin: string): Promise<void> {
+  const salt = randomId();
+  claimPin();
   pinRecord.change({ salt, hash: await hashPin(pin, salt), misses: 0, lockedAt: null });
 }
 
-export function mayResetPin({ uid, googleId }: Pick<Adult, 'uid' | 'googleId'>): boolean {
-  const { pinOwnerId, adult } = account.getState();
-  return [uid, googleId].includes(pinOwnerId ?? adult?.uid ?? uid);
+export function ownsPin({ uid, googleId }: Adult): boolean {
+  const { pinOwnerId } = account.getState();
+  return pinOwnerId === uid || pinOwnerId === googleId;
+}
+
+/** A role is chosen before a PIN is, so an account with none can't be a PIN's unknown owner. */
+export function mayResetPin(adult: Adult): boolean {
+  return account.getState().pinOwnerId === null ? adult.role !== null : ownsPin(adult);
 }
 
 // A lock runs on the monotonic clock, which no setting moves, and starts over when the app does.
@@ -71,9 +81,6 @@ async function serveLock(): Promise<void> {
 export async function loadAccountAndPin(): Promise<void> {
   await Promise.all([account.load(), pinRecord.load()]);
   if (pinRecord.getState().lockedAt !== null) void serveLock();
-  // Version 1.0 did not note who set the PIN.
-  const { adult, pinOwnerId } = account.getState();
-  if (adult && hasPin() && !pinOwnerId) account.change({ pinOwnerId: adult.uid });
 }
 
 function isAdultBirthYear(year: number): boolean {

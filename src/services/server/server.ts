@@ -15,10 +15,7 @@ export interface Adult {
 export interface Server {
   callSignedOut: Call;
   /** If this fails, or `vet` throws, whoever was signed in still is. */
-  signInAdult(
-    googleIdToken: string,
-    vet?: (applicant: Omit<Adult, 'role'>) => void,
-  ): Promise<Adult>;
+  signInAdult(googleIdToken: string, vet?: (applicant: Adult) => void): Promise<Adult>;
   signOutAdult(): Promise<void>;
   asAdult(uid: string): AdultServer;
   /** The same object every time for one pupil. */

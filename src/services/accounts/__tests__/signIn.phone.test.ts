@@ -5,7 +5,9 @@ import * as listening from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import {
   account,
+  loadAccountAndPin,
   lockGrownUps,
+  passCheck,
   pinRecord,
   recoverPin,
   savePin,
@@ -16,6 +18,8 @@ import {
 import { askGoogle } from '@/services/googleSignIn';
 import { provideBackend } from '@/services/server';
 import { createServer, persistence } from '@/services/server/firebase';
+import { storage } from '@/services/storage';
+import tablet from '../../../../test/fixtures/format-1/tablet.json';
 import { googleGives, googleReturns, REDIRECT } from '../../../../test/phone/google';
 import { native } from '../../../../test/phone/native';
 import { ANDROID } from '../../../../test/phone/system';
@@ -164,6 +168,63 @@ test.each(
     expect(useLock.getState().passed).toBe(passes);
   }
   pinRecord.change({ hash: null });
+});
+
+describe('a PIN that 1.0 left with nobody signed in', () => {
+  const restart = () => storage.settled().then(loadAccountAndPin);
+  const refused = { reason: 'notPinOwner' };
+
+  /** Google's next account, which has a role if it has been let into Tallyhop before. */
+  function nextAccount(uid, role) {
+    replies['accounts:signInWithIdp'].localId = replies['accounts:lookup'].users[0].localId = uid;
+    const name = `projects/demo-phone/databases/(default)/documents/adults/${uid}`;
+    const readTime = '2027-01-15T09:00:00Z';
+    const fields = { role: { stringValue: role } };
+    const found = { name, fields, createTime: readTime, updateTime: readTime };
+    replies['documents:batchGet'] = [{ readTime, ...(role ? { found } : { missing: name }) }];
+  }
+
+  beforeEach(async () => {
+    await storage.settled();
+    await AsyncStorage.multiSet([
+      ['tallyhop/pin', tablet['tallyhop/pin']],
+      ['tallyhop/account', JSON.stringify({ v: 1, data: { adult: null, handedOver: false } })],
+    ]);
+    await restart();
+    useLock.setState(useLock.getInitialState());
+    screenLockGives({ success: true })();
+  });
+  afterEach(() => pinRecord.change({ hash: null }));
+
+  test('can’t be reset by a child’s Google account, even one that signs in and restarts', async () => {
+    nextAccount('child');
+    await expect(recoverPin()).rejects.toMatchObject(refused);
+    await signInWithGoogle();
+    await expect(recoverPin()).rejects.toMatchObject(refused);
+    await restart();
+    await expect(recoverPin()).rejects.toMatchObject(refused);
+    expect(useLock.getState().passed).toBe(false);
+  });
+
+  test('is asked of whoever signs in, and then belongs to them alone', async () => {
+    nextAccount('mother', 'parent');
+    await signInWithGoogle();
+    expect(useLock.getState().passed).toBe(false);
+    passCheck();
+    await signOutAdult();
+    await restart();
+
+    nextAccount('visitor', 'teacher');
+    await expect(recoverPin()).rejects.toMatchObject(refused);
+    nextAccount('mother', 'parent');
+    await expect(recoverPin()).resolves.toBeUndefined();
+  });
+
+  test('can be reset by a parent who has forgotten it', async () => {
+    nextAccount('mother', 'parent');
+    await recoverPin();
+    expect(useLock.getState()).toMatchObject({ passed: true, freshSignIn: true });
+  });
 });
 
 test('one sign-in serves both builds of Firestore, and outlasts a restart', async () => {

@@ -58,12 +58,12 @@ export function createServer(
       );
       try {
         const { uid, displayName, providerData } = user;
-        const applicant = { uid, googleId: providerData[0]?.uid, displayName: displayName ?? '' };
-        vet?.(applicant);
         const found = await request((db) => getDoc(doc(db, 'adults', uid)));
         const role = readDocument<AdultDoc>(found)?.role ?? null;
+        const adult = { uid, googleId: providerData[0]?.uid, displayName: displayName ?? '', role };
+        vet?.(adult);
         await connection('adult').withAuth((auth) => updateCurrentUser(auth, user));
-        return { ...applicant, role };
+        return adult;
       } finally {
         await withAuth(signOut);
       }
