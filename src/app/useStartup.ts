@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { logAs } from '@/services/errors';
+import { players } from '@/services/players';
 import { storage, whenClosing, whenOpenedElsewhere } from '@/services/storage';
 import { followCalmMotion, loadFonts } from '@/ui';
 import { loadDevice } from './loadDevice';
@@ -19,6 +21,7 @@ async function load(): Promise<void> {
   });
   // Without its fonts the app is whole, in the device's own type.
   await Promise.all([loadDevice(), loadFonts().catch(logAs('loading fonts')), followCalmMotion()]);
+  AppState.addEventListener('change', (state) => state === 'active' && players.ageRemoved());
   useStage.setState((stage) => (stage === 'loading' ? 'ready' : stage));
 }
 

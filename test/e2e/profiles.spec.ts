@@ -98,6 +98,13 @@ test('acceptance 12: a deleted device-only profile can come back for 30 days, th
 
   await page.clock.setSystemTime(Date.now() + 30 * 24 * 3_600_000);
   await restart(page);
+  await tap(page, 'Settings', /^For grown-ups/, ...'1985');
+  await expect(button(page, 'Lia, Can be brought back for 29 more days')).toBeVisible();
+
+  for (let day = 1; day <= 30; day += 1) {
+    await page.clock.setSystemTime(Date.now() + day * 24 * 3_600_000);
+    await setVisible(page, true);
+  }
   await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`${liaId}|Lia`));
   expect(await storedText(page)).toContain(`${omarId}/game/0`);
 });

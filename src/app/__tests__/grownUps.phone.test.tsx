@@ -119,7 +119,11 @@ test('the only profile comes back whole, from Welcome, on the last of its 30 day
   fireEvent(screen.getByLabelText('Delete profile and all games'), 'pressIn');
   await wait(1300);
 
-  jest.setSystemTime(Date.now() + 29.9 * DAY_MS);
+  for (let day = 1; day <= 29; day += 1) {
+    jest.setSystemTime(Date.now() + DAY_MS);
+    setAppState('active');
+  }
+  jest.setSystemTime(Date.now() + 0.9 * DAY_MS);
   await openApp();
   await tap('Settings', GROWN_UPS, ...'1985', /^Lia, .* 1 more day$/, 'Bring back');
   await openApp();

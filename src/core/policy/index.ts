@@ -63,7 +63,7 @@ const SECTIONS: PolicySection[] = [
     paragraphs: [
       'A parent can delete their child from the menu on the child’s report. If no parent is linked, the teacher can. A child is erased online after 12 months with neither, and without a game.',
       'All that remains online is a random id, which tells other devices that the profile has gone. A classmate’s device may still list the nickname among its last 15 challenges.',
-      'A profile that was only ever on the device is removed in Settings, and erased 30 days later.',
+      'A profile that was only ever on the device is removed in Settings, and erased once Tallyhop has been opened there on 30 more days. If you are signed in, you can erase it at once.',
     ],
   },
 ];

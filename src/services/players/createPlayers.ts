@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   closeRound,
+  localDay,
   type Choices,
+  type Day,
   type Game,
   type GameEnding,
   type Round,
@@ -39,6 +41,8 @@ export interface Players extends Omit<StoreApi<Player[]>, 'setState'> {
   /** Moves a player to `removed`, whole, until they are brought back or their days run out. */
   putAside(id: string): void;
   bringBack(id: string): void;
+  /** Counts today against each removed player, and erases any whose days have run out. */
+  ageRemoved(): void;
   removed: StoreApi<Player[]>;
   changeProfile(id: string, changes: Partial<Profile>): void;
   /** Changes a profile once a join has gone through, so that its next join is a new request. */
@@ -101,10 +105,10 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     );
   }
 
-  function markRemoved(id: string, removedAt: number | null): void {
+  function markRemoved(id: string, removedAt: number | null, daysAside: Day[] = []): void {
     const player = everyone().find((each) => each.id === id);
     if (!player) return;
-    const profile = { ...player.profile, removedAt };
+    const profile = { ...player.profile, removedAt, daysAside };
     storage.write(keys.profile(id), profileFormat, profile);
     arrange(everyone().map((each) => (each === player ? { ...player, profile } : each)));
   }
@@ -113,6 +117,16 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
     unopened.setState((all) => all.filter((other) => other !== id), true);
     arrange(everyone().filter((player) => player.id !== id));
     eraseFolders(storage, { ids: ids(), erasing: [id] });
+  }
+
+  function ageRemoved(): void {
+    const now = clock.now();
+    for (const { id, profile } of removed.getState()) {
+      const { removedAt, daysAside } = profile;
+      if (![localDay(removedAt!), ...daysAside].includes(localDay(now)))
+        markRemoved(id, removedAt, [...daysAside, localDay(now)]);
+    }
+    for (const player of removed.getState()) if (daysLeft(player, now) <= 0) remove(player.id);
   }
 
   async function packFullPages(): Promise<void> {
@@ -212,8 +226,7 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
       const loaded = await loadPlayers(storage, games);
       unopened.setState(loaded.unopened, true);
       arrange(loaded.players);
-      for (const player of removed.getState())
-        if (daysLeft(player, clock.now()) <= 0) remove(player.id);
+      ageRemoved();
       void tidy();
     },
 
@@ -230,6 +243,7 @@ export function createPlayers(storage: RecordStore, clock: Clock, newId: () => s
 
     remove,
     removed,
+    ageRemoved,
     putAside: (id) => markRemoved(id, clock.now()),
     bringBack: (id) => markRemoved(id, null),
 

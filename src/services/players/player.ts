@@ -13,9 +13,13 @@ export interface Player {
 export const MOST_PLAYERS = 60;
 export const DAYS_KEPT = 30;
 
-/** For how much longer a removed profile can be brought back. */
+/**
+ * For how much longer, at least, a removed profile can be brought back. Anyone can change the date,
+ * so a day counts only if the app was opened on it.
+ */
 export function daysLeft({ profile }: Player, now: number): number {
-  return DAYS_KEPT - Math.max(0, Math.floor((now - (profile.removedAt ?? now)) / DAY_MS));
+  const byDate = Math.floor(Math.abs(now - (profile.removedAt ?? now)) / DAY_MS);
+  return DAYS_KEPT - Math.min(byDate, profile.daysAside.length);
 }
 
 export const keys = {

@@ -41,6 +41,8 @@ const profileSchema = v.object({
   enrolment: v.nullable(enrolmentSchema),
   /** When a device-only profile was removed. It can be brought back for a while. */
   removedAt: v.nullish(field.time, null),
+  /** The other days on which the app has been opened since then. */
+  daysAside: v.optional(v.array(field.day), []),
   lastSettings: v.nullable(
     v.object({
       ...topicFields,
@@ -78,6 +80,7 @@ export function newProfile({ nickname, avatarId }: Identity, requestId: string):
     requestId,
     enrolment: null,
     removedAt: null,
+    daysAside: [],
     lastSettings: null,
   };
 }

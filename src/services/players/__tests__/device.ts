@@ -7,10 +7,10 @@ export const LIA = { nickname: 'Lia', avatarId: 'fox' };
 export const MAX = { nickname: 'Max', avatarId: 'owl' };
 
 let ticks = 0;
-const clock = { now: () => Date.UTC(2027, 0, 15) + ++ticks, sleep: async () => {} };
+const ticking = { now: () => Date.UTC(2027, 0, 15) + ++ticks, sleep: async () => {} };
 
 /** The app's storage, started afresh on a disk. */
-export async function switchOn(disk) {
+export async function switchOn(disk, clock = ticking) {
   const storage = createRecordStore(disk, clock);
   const players = createPlayers(storage, clock, () => `id${++ticks}x`);
   await players.load();
