@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { topicFields } from '@/core';
-import { deviceClock } from '../clock';
 import type { ClassTask } from '../server/types';
 import { storage } from '../storage/deviceStorage';
 import * as field from '../storage/fields';
@@ -41,8 +40,8 @@ function deletedWith(taskIds: string[]): string[] {
 /** Stores a class's open tasks and its latest `pastCount`. One missing from that span was deleted. */
 export function noteClassTasks(classId: string, tasks: ClassTask[], pastCount: number): void {
   const { byClass } = classTasks.getState();
-  const past = tasks.map(({ dueAt }) => dueAt).filter((dueAt) => dueAt < deviceClock.now());
-  const since = past.length < pastCount ? -Infinity : Math.min(...past);
+  // Any of them may have counted as past, by the clock as it stood when they were asked for.
+  const since = tasks.length < pastCount ? -Infinity : Math.min(...tasks.map(({ dueAt }) => dueAt));
   const expected = (byClass[classId] ?? []).filter(({ dueAt }) => dueAt > since);
   classTasks.change({
     byClass: { ...byClass, [classId]: tasks },

@@ -64,6 +64,11 @@ describe('games on the device are marked', () => {
     expect(await marked()).toEqual(['recent']);
   });
 
+  test('not when a fast clock, since put right, counted an open task as past', async () => {
+    noteClassTasks('oak', [open, recent], 2);
+    expect(await marked()).toEqual([]);
+  });
+
   test('once the server’s history has told of an older deletion', async () => {
     await markingDeletedTasks(async () => [{ taskId: 'old', taskDeleted: true }])(9);
     expect(await marked()).toEqual(['old']);
