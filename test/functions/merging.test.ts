@@ -121,6 +121,29 @@ test('a task that named the child names the pupil, with the earlier of their two
   expect((await stored(`tasks/${own.game.taskId}`)).assignees).toEqual([school.uid]);
 });
 
+test('a task that both finished counts once, however many lie between, and though it is deleted', async () => {
+  const { oak, parent, home, school, approve } = await twoOfMia();
+  await join(parent, { pupilId: home.uid, code: oak.code });
+  const [homeFirst, schoolFirst, deleted] = await Promise.all([1, 2, 3].map(() => newTask(oak)));
+  let finishedAt = time.now - 1000;
+  const finish = (pupil, task) => play(pupil, '1', { ...task.game, finishedAt: ++finishedAt });
+
+  const results = [await finish(home, homeFirst), await finish(school, schoolFirst)];
+  await finish(home, deleted);
+  for (let count = 0; count < 50; count += 1) await finish(school, await newTask(oak));
+  await finish(school, homeFirst);
+  await finish(home, schoolFirst);
+  await finish(school, deleted);
+  await deleted.remove();
+  await approve();
+
+  expect(await stored(`summaries/${school.uid}`)).toMatchObject({ games: 56, tasksCompleted: 53 });
+  const records = await Promise.all(
+    [homeFirst, schoolFirst].map((task) => task.progressOf(school)),
+  );
+  expect(records.map(({ gameId }) => gameId)).toEqual(results);
+});
+
 test('the child’s challenges keep their opponent and result in the pupil’s History', async () => {
   const { elm, home, school, approve } = await twoOfMia();
   const path = `challenges/${await win(home, elm)}`;

@@ -37,6 +37,7 @@ import {
 } from '../platform/store';
 import { progressOn, progressRef } from '../tasks/progress';
 import { rejudgeGames } from '../tasks/rejudging';
+import { markRepeats } from '../tasks/repeats';
 import { buryPupil } from './records';
 import { nextVersion } from './versions';
 
@@ -116,6 +117,7 @@ export async function finishMerge(childId: string): Promise<void> {
   }
   const heirId = await withHeir(childId, (tx, heir) => moveTasks(tx, childId, heir));
   if (!heirId) return;
+  await withHeir(childId, (tx, heir) => markRepeats(tx, heir.pupilId));
   const raced = await challenges.where('players', 'array-contains', childId).select().get();
   for (const { id } of raced.docs)
     await withHeir(childId, (tx, heir) => handOverChallenge(tx, id, childId, heir.pupilId));
