@@ -1,9 +1,9 @@
-import { FIRST_SETTINGS, planPractice } from '@/core';
+import { CHALLENGE_MS, FIRST_SETTINGS, planPractice } from '@/core';
 import { deviceGames, mergeHistory, serverGames } from '@/services/players/history';
 import fixture from '../fixtures/format-1/firestore.json';
 import { adminDb } from '../support/admin';
 import { answerNext, challengeWhen, startChallenge, withRacing } from '../support/challenges';
-import { openPupil, until } from '../support/devices';
+import { openPupil, seen, until } from '../support/devices';
 import { newPass, newPupil, school } from './school';
 
 afterAll(() => adminDb.terminate());
@@ -92,6 +92,59 @@ test('a race that its inviter never saw has a result and a game, and spares the 
   const result = await resultOf(withRacing(ana));
   expect(await resultsIn(deviceGames(ana.players, ana.id))).toEqual([result]);
   expect(ana.players.find(ana.id).round).toMatchObject({ type: 'practice', answers: [{}] });
+});
+
+test.each(['inviter', 'invited'])(
+  'a race that the %s never saw begin has its result, though a rematch was asked for since',
+  async (side) => {
+    const [ana, ben] = [withRacing(await newPupil()), withRacing(await newPupil())];
+    const [from, to] = side === 'inviter' ? [ana, ben] : [ben, ana];
+    for (const { own, face } of [ana, ben]) await own.showInLobby(face);
+    await seen(to.own.watchLatestChallenge);
+    await from.client.invite(to.pupilId, FIRST_SETTINGS);
+    const invite = await challengeWhen(to, 'invited');
+    ana.client.close();
+    await to.client.accept(invite);
+    await ben.client.answer('leaveChallenge', invite.id);
+    await ben.client.invite(ana.pupilId, FIRST_SETTINGS);
+    await ben.client.answer('cancelInvite', ben.client.getState().challenge.id);
+
+    expect((await resultOf(withRacing(ana))).end).toBe('won');
+    expect(ledgerOf(ana)).toMatchObject({ games: 1, summary: { challengesWon: 1 } });
+    for (const pupil of [ana, ben])
+      expect(ledgerOf(pupil).challenges).toMatchObject([{ id: invite.id }]);
+  },
+);
+
+test('a clock that leaps forward in mid-race ends no race early, and slows no finish', async () => {
+  let aheadMs = 0;
+  const ana = withRacing(await newPupil({ clock: { now: () => Date.now() + aheadMs } }));
+  const ben = withRacing(await newPupil());
+  await race(ana, ben);
+  aheadMs = CHALLENGE_MS + 5000;
+  answer(ana, '111');
+  await until(() => ben.client.getState().progress[ana.pupilId]?.answered);
+  answer(ana, '1111111');
+  answer(ben, '1111111100');
+
+  expect(await resultOf(ana)).toMatchObject({ end: 'won', own: { correct: 10 } });
+  expect(ledgerOf(ana).challenges[0].finish.tookMs).toBeLessThan(CHALLENGE_MS / 2);
+});
+
+test('going once the time is up is no forfeit, even offline and through a restart', async () => {
+  const [ana, ben] = [withRacing(await newPupil()), withRacing(await newPupil())];
+  const challenge = await race(ana, ben);
+  answer(ana, '11111111');
+  answer(ben, '1110000000');
+  await until(() => ben.client.getState().progress[ana.pupilId]?.answered === 8);
+  ana.network.cut();
+  ana.client.leave({ ...challenge, endsAt: ana.clock.now() });
+  await ana.own.readSummary().catch(() => {});
+
+  const device = await ana.restart();
+  const again = withRacing({ ...ana, ...device, own: device.server.asPupil(ana.pupilId) });
+  expect(await resultOf(again)).toMatchObject({ end: 'won', reason: 'higherScore' });
+  expect(await again.players.readGame(ana.id, 0)).toMatchObject({ status: 'finished', correct: 8 });
 });
 
 test('a format 1 challenge gives its game a result, and the game outlasts it', async () => {

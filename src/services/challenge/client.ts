@@ -57,7 +57,17 @@ export function openChallengeClient(
   let alarm = { dueAt: null as number | null };
   /** The server has judged the challenge at this time or later. */
   let judgedAt = 0;
-  const { now, sleep } = clock;
+  /** How far the server's clock was ahead of the monotonic one, when that was last known. */
+  let leadMs: number | null = null;
+  const { sleep } = clock;
+
+  // The device's clock follows a leap forward until the server is heard, which would end a race.
+  function now(): number {
+    const time = clock.now();
+    if (clock.isSure()) leadMs = time - clock.monotonic();
+    else if (leadMs !== null) return clock.monotonic() + leadMs;
+    return time;
+  }
 
   const setClock = (): Promise<void> =>
     keepTrying(() => clock.setBy(server.call('serverTime', null)), {

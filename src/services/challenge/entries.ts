@@ -31,13 +31,13 @@ export interface Entries {
   enter(challenge: ClassChallenge): void;
   /** Starts the game, in place of any saved one. */
   play(challenge: ClassChallenge): void;
-  /** Puts the game away. That forfeits the challenge, unless the game was finished. */
+  /** Puts the game away. That forfeits the challenge, unless it was finished or the time is up. */
   leave(challenge: ClassChallenge): void;
   /** Null until the game has begun. */
   standingIn(challenge: ClassChallenge): Standing | null;
   keepFinish(challengeId: string, finish: ChallengeEntry['finish']): void;
   conclude(challenge: ClassChallenge, result: ChallengeResult): void;
-  /** For a challenge that was erased before this device heard how it ended. */
+  /** For an invite that led to no race here, or a race erased before its end was heard. */
   forget(challengeId: string): void;
   /** Of a game that has ended since the profile was opened. */
   outcomeOf(challengeId: string): Outcome | null;
@@ -52,7 +52,11 @@ export function markTold(players: Players, playerId: string, challengeId: string
   }));
 }
 
-export function createEntries(players: Players, playerId: string, clock: Clock): Entries {
+export function createEntries(
+  players: Players,
+  playerId: string,
+  clock: Pick<Clock, 'now'>,
+): Entries {
   const outcomes = new Map<string, Outcome | null>();
   const isPlaying = (id: string): boolean => players.find(playerId)?.round?.challengeId === id;
   const hasPlayed = (id: string): boolean => players.find(playerId)?.ledger.lastChallengeId === id;
@@ -65,7 +69,27 @@ export function createEntries(players: Players, playerId: string, clock: Clock):
     else if (!hasPlayed(id)) players.addUnplayed(playerId, planOf(challenge));
   }
 
+  function standingIn({ id, startsAt }: ClassChallenge): Standing | null {
+    const player = players.find(playerId);
+    const finish = entryOf(player, id)?.finish;
+    if (finish) return finish;
+    if (player?.round?.challengeId !== id) return hasPlayed(id) ? 'left' : null;
+    const { answered, correct } = scoreAnswers(player.round.answers);
+    // An answer is dated by the device's clock, which may have leapt ahead of the race's.
+    const answeredAt = Math.min(player.round.playedAt, clock.now());
+    const ms = Math.min(CHALLENGE_MS, Math.max(0, Math.round(answeredAt - startsAt!)));
+    return { answered, correct, tookMs: isComplete(player.round) ? ms : null };
+  }
+
+  const keepFinish: Entries['keepFinish'] = (id, finish) =>
+    players.changeLedger(playerId, ({ challenges }) => ({
+      challenges: changed(challenges, id, { finish }),
+    }));
+
   return {
+    standingIn,
+    keepFinish,
+
     enter: (challenge) =>
       players.changeLedger(playerId, ({ challenges, summary }) => {
         const { pupilId } = players.find(playerId)!.profile.enrolment!;
@@ -78,7 +102,7 @@ export function createEntries(players: Players, playerId: string, clock: Clock):
           result: null,
           told: false,
         };
-        return { challenges: [...challenges, entry].slice(-MOST_ENTRIES) };
+        return { challenges: [...challenges, entry] };
       }),
 
     play(challenge) {
@@ -86,21 +110,22 @@ export function createEntries(players: Players, playerId: string, clock: Clock):
         players.startRound(playerId, planOf(challenge));
     },
 
-    standingIn({ id, startsAt }) {
-      const player = players.find(playerId);
-      const finish = entryOf(player, id)?.finish;
-      if (finish) return finish;
-      if (player?.round?.challengeId !== id) return hasPlayed(id) ? 'left' : null;
-      const { answered, correct } = scoreAnswers(player.round.answers);
-      const ms = Math.min(CHALLENGE_MS, Math.max(0, Math.round(player.round.playedAt - startsAt!)));
-      return { answered, correct, tookMs: isComplete(player.round) ? ms : null };
+    leave(challenge) {
+      players.saveHeldRound(playerId);
+      const standing = standingIn(challenge);
+      const playedOut = standing && standing !== 'left' && clock.now() >= challenge.endsAt!;
+      if (playedOut)
+        keepFinish(challenge.id, { ...standing, tookMs: standing.tookMs ?? CHALLENGE_MS });
+      endGame(challenge, playedOut ? 'finished' : 'abandoned');
     },
 
     conclude(challenge, result) {
       const won = result.end === 'won';
       endGame(challenge, won || PLAYED_OUT.includes(result.reason) ? 'finished' : 'abandoned');
       players.changeLedger(playerId, (ledger) => {
-        const challenges = changed(ledger.challenges, challenge.id, { result });
+        const challenges = changed(ledger.challenges, challenge.id, { result }).slice(
+          -MOST_ENTRIES,
+        );
         if (!won) return { challenges };
         const { winsBefore } = entryOf({ ledger }, challenge.id)!;
         const counted = ledger.summary.challengesWon > winsBefore;
@@ -122,11 +147,6 @@ export function createEntries(players: Players, playerId: string, clock: Clock):
       }));
     },
 
-    leave: (challenge) => endGame(challenge, 'abandoned'),
-    keepFinish: (id, finish) =>
-      players.changeLedger(playerId, ({ challenges }) => ({
-        challenges: changed(challenges, id, { finish }),
-      })),
     outcomeOf: (id) => outcomes.get(id) ?? null,
   };
 }

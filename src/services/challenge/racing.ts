@@ -2,6 +2,7 @@ import { resultFor } from '@/core';
 import type { CorrectedClock } from '../clock';
 import { entryOf } from '../players/challengeEntry';
 import type { Players } from '../players/createPlayers';
+import type { Player } from '../players/player';
 import type { PupilServer } from '../server/pupilServer';
 import type { ClassChallenge } from '../server/types';
 import { openChallengeClient, type ChallengeClient } from './client';
@@ -25,7 +26,7 @@ interface Needs extends Pick<ChallengeClient, 'pupilId' | 'profileId'> {
 export function openRacing({ server, players, clock, onRefused, ...who }: Needs): Racing {
   const { pupilId, profileId } = who;
   const client = openChallengeClient(server, who, clock);
-  const entries = createEntries(players, profileId, clock);
+  const entries = createEntries(players, profileId, client);
   const overtaken = new Map<string, () => void>();
   let running: { id: string; feed: ProgressFeed } | null = null;
   let busy = false;
@@ -41,13 +42,18 @@ export function openRacing({ server, players, clock, onRefused, ...who }: Needs)
     }
   }
 
+  /** An invite counts, since it can become a race and be overtaken while the app is closed. */
+  function mayBeRacedHere({ id, state, seed, profiles }: ClassChallenge, player: Player): boolean {
+    const chosen = profiles?.[pupilId];
+    if (state === 'invited') return (chosen ?? profileId) === profileId;
+    return seed !== null && (chosen === profileId || player.round?.challengeId === id);
+  }
+
   function record(challenge: ClassChallenge): void {
     const player = players.find(profileId);
     const entry = entryOf(player, challenge.id);
-    const playedHere =
-      challenge.profiles?.[pupilId] === profileId || player?.round?.challengeId === challenge.id;
-    if (!player?.profile.enrolment || !playedHere || challenge.seed === null || entry?.result)
-      return;
+    if (!player?.profile.enrolment || entry?.result) return;
+    if (!mayBeRacedHere(challenge, player)) return entry && entries.forget(challenge.id);
     if (!entry) entries.enter(challenge);
     const result = resultFor(challenge, pupilId);
     if (result) entries.conclude(challenge, result);
