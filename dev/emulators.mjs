@@ -8,7 +8,6 @@ import { promisify } from 'node:util';
 
 const PROJECT = 'demo-tallyhop';
 const LOOPBACK = '127.0.0.1';
-const HUB_PORT = 4400;
 // Long enough for a first run to download the command line tool and the Firestore emulator.
 const START_MS = 600_000;
 const STOP_MS = 60_000;
@@ -18,6 +17,7 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 const workDir = path.join(root, '.build', 'emulators');
 const logFile = path.join(workDir, 'output.log');
 const settings = JSON.parse(fs.readFileSync(path.join(root, 'firebase.json'), 'utf8'));
+const HUB_PORT = settings.emulators.hub?.port ?? 4400;
 const addressOf = (name) => `${LOOPBACK}:${settings.emulators[name].port}`;
 const run = promisify(execFile);
 
@@ -47,12 +47,16 @@ export async function startEmulators({ dataDir, host = LOOPBACK } = {}) {
   const child = launch(dataDir, host);
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
   const interrupt = () => signal(-child.pid, 'SIGINT');
-  let stopping;
+  let stopping, javaPid;
+
+  // Java runs in a process group of its own, which only the hub knows. The hub dies with the
+  // command, so it is asked from the start.
+  const findJava = async () => (javaPid = (await askHub())?.firestore?.pid || javaPid);
+  void waitUntil(() => hasExited() || findJava(), START_MS);
 
   async function shutDown() {
     process.off('exit', interrupt);
-    // Java runs in a process group of its own, which only the hub knows.
-    const javaPid = (await askHub())?.firestore?.pid;
+    await findJava();
     interrupt();
     await waitUntil(async () => hasExited() && !(await askHub()), STOP_MS);
     signal(-child.pid, 'SIGKILL');
