@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { opponentOf } from '@/core';
 import { entryOf, type Player } from '@/services/players';
-import { Dialog, PondBackdrop, Screen } from '@/ui';
+import { PondBackdrop, Screen } from '@/ui';
 import { LiveChallenge } from './live/LiveChallenge';
 import { ChallengeResult } from './result/ChallengeResult';
-import { mustAskFirst, SavedGameQuestion } from './savedGame';
-import { t } from './strings';
+import { mustAskFirst, SavedGameOrRace } from './savedGame';
 import { callingEntry, onChallengeScreen } from './useChallenges';
 import { useLatestChallenge, useRacing } from './useRacing';
 
@@ -56,13 +56,15 @@ export function ChallengeScreen({ player, onLobby, onHome }: Props): ReactNode {
   if (round?.challengeId === live.id)
     return <LiveChallenge key={id} racing={racing} challenge={live} round={round} />;
 
-  const keep = (): void => racing.leave(live);
   return (
     <Screen fixed backdrop={<PondBackdrop level={live.level} horizon="56%" zoom={1} />}>
       {asking && (
-        <Dialog title={t('saved.title')} onClose={keep}>
-          <SavedGameQuestion player={player} onRace={() => racing.play(live)} onKeep={keep} />
-        </Dialog>
+        <SavedGameOrRace
+          player={player}
+          rival={live.faces[opponentOf(live, racing.pupilId)]!.nickname}
+          onRace={() => racing.play(live)}
+          onKeep={() => racing.leave(live)}
+        />
       )}
     </Screen>
   );

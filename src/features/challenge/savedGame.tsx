@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { hasSavedGame } from '@/features/practice';
 import type { Player } from '@/services/players';
-import { Button, Column, FrogOnPad, Txt, useViewport } from '@/ui';
+import { Button, Column, Dialog, FrogOnPad, Txt, useViewport } from '@/ui';
 import { t } from './strings';
 
 /** The id of the saved game that its player last agreed to end for a race. */
@@ -29,6 +29,22 @@ export function SavedGameQuestion({ player, onRace, onKeep }: Props): ReactNode 
       <Button icon="flash" label={t('saved.race')} onPress={() => agree(player, onRace)} />
       <Button hue="white" label={t('saved.keep')} onPress={onKeep} />
     </>
+  );
+}
+
+/** For a race that has begun. Keeping the game forfeits it, so Back only leads to a second question. */
+export function SavedGameOrRace({ rival, ...choice }: Props & { rival: string }): ReactNode {
+  const [leaving, setLeaving] = useState(false);
+  return leaving ? (
+    <Dialog title={t('live.leaveTitle')} onClose={() => setLeaving(false)}>
+      <Txt>{t('live.leaveDetail', { name: rival })}</Txt>
+      <Button label={t('live.stay')} onPress={() => setLeaving(false)} />
+      <Button hue="white" icon="exit" label={t('live.confirmLeave')} onPress={choice.onKeep} />
+    </Dialog>
+  ) : (
+    <Dialog title={t('saved.title')} onClose={() => setLeaving(true)}>
+      <SavedGameQuestion {...choice} />
+    </Dialog>
   );
 }
 

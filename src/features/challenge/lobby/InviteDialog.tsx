@@ -19,11 +19,11 @@ export function InviteDialog({ player, racing, mate, starting, onClose }: Props)
   const [topic, setTopic] = useState(() => offeredTopic(starting));
   const action = useAction();
   const send = (): void => action.run(() => racing.invite(mate.id, topic).then(onClose));
-  const { start, question } = useAskFirst(player, send, onClose);
+  const { start, dismiss, question } = useAskFirst(player, send, onClose);
 
   if (question) {
     return (
-      <Dialog title={t('saved.title')} onClose={onClose}>
+      <Dialog title={t('saved.title')} onClose={dismiss}>
         {question}
       </Dialog>
     );

@@ -17,6 +17,7 @@ import {
   Stars,
   LightRays,
   Txt,
+  useSystemBack,
   useViewport,
   Wash,
   type Hue,
@@ -39,13 +40,14 @@ const HUES: Record<Reward['kind'], Hue> = {
   outfit: 'pink',
 };
 
-/** The whole screen, for something just won. A tap anywhere moves on. */
+/** The whole screen, for something just won. A tap anywhere moves on, and so does Back. */
 export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
   const { width, height, low, sideways, tablet } = useViewport();
   const { kind } = rewards.at(-1)!;
   const alike = rewards.every((reward) => reward.kind === kind);
   const title = alike ? t(`moment.${kind}`, { count: rewards.length }) : t('moment.several');
   useVoice(playerId, `${title} ${rewards.map(rewardName).join(', ')}`);
+  useSystemBack(onDone);
 
   // The last are the greatest. A hat needs the width of its button.
   const shown = rewards.slice(kind === 'outfit' ? -2 : -3);
