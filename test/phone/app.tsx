@@ -4,6 +4,7 @@ import { loadDevice } from '@/app/loadDevice';
 import { Tallyhop } from '@/app/Tallyhop';
 import { players } from '@/services/players';
 import { storage } from '@/services/storage';
+import { enrolment } from './server';
 import { tap, wait } from './system';
 
 export { savePin } from '@/services/accounts';
@@ -35,6 +36,19 @@ export async function openApp(...nicknames) {
   await wait();
   await wait(200);
 }
+
+export async function openAsClassPupil() {
+  await openApp();
+  screen.unmount();
+  const playerId = players.add({ nickname: 'Lia', avatarId: 'fox', enrolment });
+  await openApp();
+  return playerId;
+}
+
+export const navigation = () =>
+  screen.UNSAFE_root.findAll(({ props }) => props.navigation?.isFocused?.()).at(-1).props
+    .navigation;
+export const inFront = () => navigation().getState().routes.at(-1).name;
 
 export async function startGame(buttons = ['Add', 'Start']) {
   await tap(...buttons);

@@ -1,4 +1,4 @@
-// Stands in for services/server/firebase, with one small class. The real one is tested on the emulators.
+// Stands in for services/server/firebase, with two small classes. The real one is tested on the emulators.
 import { CHALLENGE_MS, DAY_MS, EMPTY_SUMMARY, foldGames } from '@/core';
 import { Failure } from '@/services/errors';
 import { useOnline } from '@/services/server';
@@ -15,8 +15,9 @@ const online =
 const game = sampleGame();
 const { summary } = foldGames(EMPTY_SUMMARY, [game]);
 const task = { ...sampleTask('teacher', 'oak'), id: 'bonds' };
-const teacher = { uid: 'teacher', displayName: 'Test Teacher', role: 'teacher' };
+export const adult = { uid: 'teacher', displayName: 'Test Teacher', role: 'teacher' };
 const oak = { id: 'oak', name: 'Oak', joinCode: 'ABC234', codeExpiresAt: Date.now() + DAY_MS };
+export const classes = [oak, { ...oak, id: 'elm', name: 'Elm' }];
 export const enrolment = { pupilId: 'lia', classId: 'oak', guardianId: 'teacher', joinedAt: 1 };
 const lia = {
   ...summary,
@@ -30,8 +31,16 @@ const lia = {
   lastActiveAt: game.finishedAt,
 };
 
+const ben = { ...lia, id: 'ben', nickname: 'Ben', avatarId: 'owl', guardianId: 'parent' };
+
+/** The changes that were asked for. Each waits for the test to call its `reject`. */
+export const requests = [];
+const request = (name) => new Promise((_, reject) => requests.push({ name, reject }));
+
 /** The games that have arrived. */
 export const received = [];
+/** How Lia is listed for her classmates. */
+export const lobby = { face: null };
 let race = null;
 const followers = new Set();
 
@@ -51,7 +60,7 @@ export function changeRace(changes) {
 }
 
 /** Lia has accepted Ben's invite, on this profile. */
-export function startRace(profileId) {
+export function startRace(profileId, changes = {}) {
   const startsAt = Date.now() + 3000;
   changeRace({
     id: 'race',
@@ -63,7 +72,7 @@ export function startRace(profileId) {
     fromPupil: 'ben',
     toPupil: 'lia',
     players: ['ben', 'lia'],
-    faces: { lia, ben: { nickname: 'Ben', avatarId: 'owl' } },
+    faces: { lia, ben },
     profiles: { lia: profileId },
     createdAt: Date.now(),
     expiresAt: startsAt,
@@ -72,6 +81,7 @@ export function startRace(profileId) {
     progress: {},
     winnerId: null,
     reason: null,
+    ...changes,
   });
 }
 
@@ -91,7 +101,7 @@ const CALLS = {
       progress: { lia: NO_SCORE, ben: NO_SCORE },
     }),
 };
-const call = online((name) => CALLS[name]());
+const call = online((name) => (CALLS[name] ?? request)(name));
 
 const records = {
   watchPupil: always(lia),
@@ -107,7 +117,7 @@ const asPupil = {
   readSummary: online(() => summary),
   watchTasks: () => always([task]),
   watchTaskProgress: () => always([]),
-  showInLobby: online(() => {}),
+  showInLobby: online((face) => void (lobby.face = face)),
   watchClassmates: () =>
     always([{ id: 'ben', nickname: 'Ben', avatarId: 'owl', seenAt: Date.now() }]),
   watchLatestChallenge: followRace(() => (race ? [race] : [])),
@@ -117,12 +127,12 @@ const asPupil = {
 };
 const asAdult = {
   call,
-  recordsOf: () => records,
-  watchSelf: always(teacher),
+  recordsOf: (id) => ({ ...records, watchPupil: always({ lia, ben }[id]) }),
+  watchSelf: always(adult),
   watchChildren: always([lia]),
   watchOwnRequests: always([]),
   watchUnfinished: () => always([]),
-  watchClasses: always([oak]),
+  watchClasses: always(classes),
   watchClass: () => always(oak),
   watchTaught: always([lia]),
   watchRoster: () => always([lia]),
@@ -131,11 +141,15 @@ const asAdult = {
   watchTask: () => always(task),
   watchTaskProgress: () => always([]),
   countFinished: online(() => 0),
+  renameClass: () => call('renameClass'),
+  saveTask: () => call('saveTask'),
+  editTask: () => call('editTask'),
+  deleteTask: () => call('deleteTask'),
 };
 
 export const createServer = () => ({
   callSignedOut: call,
-  signInAdult: online(() => teacher),
+  signInAdult: online(() => ({ ...adult })),
   signOutAdult: async () => {},
   asAdult: () => asAdult,
   asPupil: () => asPupil,

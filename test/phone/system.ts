@@ -9,7 +9,10 @@ AppState.addEventListener.mockImplementation((_, listener) =>
   DeviceEventEmitter.addListener('appState', listener),
 );
 
-export const setAppState = (state) => act(() => DeviceEventEmitter.emit('appState', state));
+export function setAppState(state) {
+  AppState.currentState = state;
+  act(() => DeviceEventEmitter.emit('appState', state));
+}
 
 export async function setConnected(isConnected) {
   act(() => DeviceEventEmitter.emit('onNetworkStateChanged', { isConnected }));
@@ -28,7 +31,9 @@ export async function tap(...labels) {
   }
 }
 
-/** Android gives Back to the dialog on top, if there is one, and otherwise to the app. */
+export const dialogs = () => screen.UNSAFE_queryAllByType(Modal).length;
+
+/** A Modal is a window of its own on Android. While one is open it gets Back, and BackHandler doesn't. */
 export async function pressBack() {
   const dialog = screen.UNSAFE_queryAllByType(Modal).at(-1);
   if (dialog) fireEvent(dialog, 'requestClose');

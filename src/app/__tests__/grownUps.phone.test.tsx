@@ -6,9 +6,9 @@ import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { DAY_MS } from '@/core';
 import { players } from '@/services/players';
-import { answer, openApp, savePin, startGame } from '../../../test/phone/app';
+import { answer, inFront, openApp, savePin, startGame } from '../../../test/phone/app';
 import { native } from '../../../test/phone/native';
-import { setAppState, tap, wait } from '../../../test/phone/system';
+import { ANDROID, pressBack, setAppState, tap, wait } from '../../../test/phone/system';
 
 const GROWN_UPS = /^For grown-ups/;
 const isLetIn = () => screen.queryByLabelText('Remove Lia') !== null;
@@ -23,6 +23,12 @@ describe('the PIN', () => {
     await openApp('Lia');
     await savePin('2580');
     await tap('Settings', GROWN_UPS);
+  });
+
+  test('can be left by Back, half typed', async () => {
+    await tap(...'25');
+    await (ANDROID ? pressBack() : tap('Back'));
+    expect(inFront()).toBe('Settings');
   });
 
   test('is stored only as a salted hash, and is asked again after a children’s screen', async () => {

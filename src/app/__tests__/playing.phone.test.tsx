@@ -66,7 +66,7 @@ test.each([
   expect({ sound: play.mock.calls.length > 0, haptics: buzzes().length > 0 }).toEqual(on);
 });
 
-test('the speaker button reads the question, until it is answered', async () => {
+test('the speaker button reads the question, until it is answered or the app is left', async () => {
   await openApp('Lia');
   await startGame();
   await tap('Read the question aloud');
@@ -75,6 +75,11 @@ test('the speaker button reads the question, until it is answered', async () => 
   ]);
   native.ExpoSpeech.stop.mockClear();
   await answer();
+  expect(native.ExpoSpeech.stop).toHaveBeenCalled();
+
+  await tap('Read the question aloud');
+  native.ExpoSpeech.stop.mockClear();
+  await leaveFor(1000);
   expect(native.ExpoSpeech.stop).toHaveBeenCalled();
 });
 
