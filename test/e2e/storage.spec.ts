@@ -44,6 +44,13 @@ async function restoreServer() {
   );
   const batch = adminDb.batch();
   for (const [path, data] of Object.entries(revived)) batch.set(adminDb.doc(path), data);
+  // An earlier run on the same emulators has sent the tablet's waiting games already.
+  const theirs = adminDb.collection('games').where(
+    'pupilId',
+    'in',
+    users.map(({ uid }) => uid),
+  );
+  for (const { ref } of (await theirs.get()).docs) if (!documents[ref.path]) batch.delete(ref);
   await batch.commit();
 }
 
