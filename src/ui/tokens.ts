@@ -37,7 +37,7 @@ export const radius = { sm: 14, md: 20, lg: 26, xl: 30, round: 999 } as const;
 export const size = { touch: 48, button: 56, edge: 5 } as const;
 
 /** How wide a screen's content may grow. */
-export const measure = { dialog: 440, column: 560, spread: 1120 } as const;
+export const measure = { dialog: 440, column: 560, broadColumn: 720, spread: 1120 } as const;
 
 export const shadow = {
   card: { boxShadow: '0 2px 6px rgba(74, 52, 28, 0.08)' },
@@ -66,5 +66,8 @@ export const textLooks = {
   small: { fontFamily: typeface.bold, fontSize: 14, lineHeight: 19 },
   fine: { fontFamily: typeface.bold, fontSize: 13, lineHeight: 16 },
 } as const;
+
+/** How many times its own size the system may make text. */
+export const MOST_TEXT_GROWTH = 2;
 
 export type TextLook = keyof typeof textLooks;

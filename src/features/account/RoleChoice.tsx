@@ -22,7 +22,7 @@ const ROLES = [
 ] as const;
 
 export function RoleChoice(): ReactNode {
-  const { height, low, tablet, tight } = useViewport();
+  const { height, low, tablet, tight, twoColumns } = useViewport();
   const action = useAction();
   const back = (): void => action.run(signOutAdult);
   useSystemBack(back);
@@ -39,7 +39,10 @@ export function RoleChoice(): ReactNode {
         <>
           <EmptyState mood="waving" title={t('role.title')} />
           <Problem text={action.problem} />
-          <Tiles columns={low ? ROLES.length : 1} style={tablet && { marginBottom: height / 10 }}>
+          <Tiles
+            columns={low && twoColumns ? ROLES.length : 1}
+            style={tablet && { marginBottom: height / 10 }}
+          >
             {ROLES.map(({ role, picture, hue }) => (
               <MenuRow
                 key={role}

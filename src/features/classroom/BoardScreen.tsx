@@ -7,6 +7,7 @@ import {
   FrogOnPad,
   Screen,
   Shore,
+  space,
   TitleBar,
   Txt,
   useNow,
@@ -43,14 +44,14 @@ export function BoardScreen({
     >
       {live.value ? (
         <Column grow center gap="md" style={styles.board}>
-          <Txt look={tablet ? 'hero' : 'title'} center>
+          <Txt look={tablet ? 'hero' : low ? 'heading' : 'title'} center>
             {t(code ? 'code.board' : 'code.ended')}
           </Txt>
           <Card
             accessible
             role="img"
             aria-label={code?.spoken ?? t('code.none')}
-            style={styles.card}
+            style={[styles.card, low && styles.slim]}
           >
             <Txt
               look="giant"
@@ -73,4 +74,5 @@ export function BoardScreen({
 const styles = StyleSheet.create({
   board: { justifyContent: 'space-evenly' },
   card: { alignSelf: 'stretch', paddingHorizontal: 0, paddingVertical: 28 },
+  slim: { paddingVertical: space.gap },
 });

@@ -54,7 +54,7 @@ export function HopOffer({
   onStarted,
   onFirstHop,
 }: Props): ReactNode {
-  const { tablet, tight, low } = useViewport();
+  const { tablet, tight, low, twoColumns } = useViewport();
   const today = useToday();
   const { startSkill, outfitId } = player.profile;
   const summary = progressOf(player);
@@ -82,7 +82,7 @@ export function HopOffer({
   return (
     <>
       <Row gap={tight ? 'sm' : 'gap'} style={low && styles.tall}>
-        {!(low && tight) && picture()}
+        {!(low && tight && twoColumns) && picture()}
         <Column grow gap="none">
           <Txt look={tight && done ? 'strong' : 'name'}>{t(done ? 'hop.done' : 'hop.title')}</Txt>
           <Row wrap gap="none" style={styles.apart}>

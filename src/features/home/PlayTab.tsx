@@ -22,7 +22,7 @@ function owedText(due: PupilTask[], missed: PupilTask[]): { label: string; detai
 }
 
 export function PlayTab({ due, missed, onTasks, ...actions }: Props): ReactNode {
-  const { wide, sideways } = useViewport();
+  const { twoColumns, sideways } = useViewport();
   const upNext = <UpNextCard task={due.find(isKnownTopic) ?? null} {...actions} />;
   const tasks = due.length + missed.length > 0 && (
     <MenuRow
@@ -33,7 +33,7 @@ export function PlayTab({ due, missed, onTasks, ...actions }: Props): ReactNode 
     />
   );
 
-  if (wide && sideways) {
+  if (twoColumns && sideways) {
     return (
       <Column gap="md" style={styles.beside}>
         <Column style={styles.lead}>

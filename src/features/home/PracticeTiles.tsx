@@ -48,7 +48,12 @@ export function PracticeTiles({ player, onSetup, onPond }: PlayActions): ReactNo
       >
         {picture}
       </Column>
-      <Txt look={tablet ? 'title' : 'heading'} center style={styles.label}>
+      <Txt
+        look={tablet ? 'title' : 'heading'}
+        center
+        maxFontSizeMultiplier={tablet ? 1.4 : 1.7}
+        style={styles.label}
+      >
         {label}
       </Txt>
       <CountDot picture="puzzle" count={count} style={styles.count} />

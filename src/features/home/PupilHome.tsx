@@ -5,7 +5,7 @@ import { FrogAtHome } from '@/features/pond';
 import { MeTab } from '@/features/progress';
 import { TasksTab, usePupilTasks } from '@/features/tasks';
 import { hasBackend } from '@/services/server';
-import { Button, failureText, EmptyState, Screen, Shore, useViewport } from '@/ui';
+import { Button, EmptyState, failureText, NoticeShore, Screen, useViewport } from '@/ui';
 import { PlayerBar } from './PlayerBar';
 import type { PlayActions } from './playActions';
 import { PlayTab } from './PlayTab';
@@ -24,11 +24,8 @@ interface Props extends PlayActions {
   onSettings: () => void;
 }
 
-/** On a lower screen, words would stand on the water. */
-const SHORE_FROM = 720;
-
 export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactNode {
-  const { low, wide, height, largeText } = useViewport();
+  const { low, wide } = useViewport();
   const scroller = useRef<ScrollView>(null);
   const tasks = usePupilTasks(player);
   const due = tasks.filter((task) => task.state === 'assigned');
@@ -68,11 +65,11 @@ export function PupilHome({ player, inFront, tab, onTab, ...go }: Props): ReactN
 
   // A phone on its side has no height to spare, so its tabs share the top row.
   const tabsOnTop = low && wide;
-  const shore = height >= SHORE_FROM && !largeText && (tab === 'tasks' || tab === 'challenge');
+  const shore = tab === 'tasks' || tab === 'challenge';
   const tabs = <TabRow tab={tab} tasksDue={due.length + missed.length} onTab={onTab} />;
   return (
     <Screen
-      backdrop={shore && <Shore height="30%" />}
+      backdrop={shore && <NoticeShore />}
       scroller={scroller}
       header={
         <>

@@ -47,10 +47,15 @@ interface Props {
 
 /** What one pad asks, how it is going, and two ways to play it. */
 export function PadSheet({ player, skill, onStarted, onClose }: Props): ReactNode {
-  const { low } = useViewport();
+  const { low, hugeText } = useViewport();
   const { recall } = progressOf(player);
   const count = toNextStar(recall, skill.id);
   const Buttons = low ? Row : Column;
+  const outlook = (
+    <Txt look="small" soft>
+      {count === null ? t('pad.full') : t(`pad.${skill.kind}`, { count })}
+    </Txt>
+  );
 
   function play(start: (playerId: string, skill: SkillId) => void): void {
     start(player.id, skill.id);
@@ -78,11 +83,10 @@ export function PadSheet({ player, skill, onStarted, onClose }: Props): ReactNod
     >
       <Row gap="gap">
         <OperationWell operation={shownOperation(focusOn([skill.id]))} size={48} />
-        <Txt look="small" soft grow>
-          {count === null ? t('pad.full') : t(`pad.${skill.kind}`, { count })}
-        </Txt>
+        <Column grow>{!hugeText && outlook}</Column>
         <Stars count={skillStars(recall, skill.id)} size={26} />
       </Row>
+      {hugeText && outlook}
       {skill.kind === 'fact' ? (
         <>
           <FactChips facts={factsOf(skill.id)} stateOf={(fact) => factState(recall, fact)} />

@@ -14,6 +14,7 @@ import {
   Tappable,
   Tiles,
   Txt,
+  useViewport,
   Well,
 } from '@/ui';
 import { t } from './strings';
@@ -75,8 +76,9 @@ export function StretchChoices({
   recall,
   onChoose,
 }: Props & { onChoose: (level: Level) => void }): ReactNode {
+  const { hugeText } = useViewport();
   return (
-    <Tiles columns={2} gap="sm" role="radiogroup" aria-label={t('stretch.all')}>
+    <Tiles columns={hugeText ? 1 : 2} gap="sm" role="radiogroup" aria-label={t('stretch.all')}>
       {LEVELS.map((each) => {
         const progress = progressAt(recall, each);
         const passed = t('stretch.passed', progress);

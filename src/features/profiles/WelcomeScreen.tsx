@@ -10,6 +10,7 @@ import {
   FrogOnPad,
   measure,
   PillButton,
+  Pinned,
   Problem,
   RoundButton,
   Row,
@@ -63,61 +64,63 @@ export function WelcomeScreen({
 
   return (
     <Screen backdrop={<Shore height={beside ? '52%' : '62%'} />}>
-      <Column style={[styles.room, beside ? styles.beside : styles.underButtons]}>
-        <Column gap="none" style={styles.hero}>
-          <Column gap="none">
-            <Txt role="heading" look="logo" center zoom={tablet ? 1.5 : 1}>
-              {t('welcome.name')}
-            </Txt>
-            <Txt look={tablet ? 'name' : 'body'} soft center>
-              {t('welcome.tagline')}
-            </Txt>
+      <Pinned>
+        <Column style={[styles.room, beside ? styles.beside : styles.underButtons]}>
+          <Column gap="none" grow={beside} style={styles.hero}>
+            <Column gap="none">
+              <Txt role="heading" look="logo" center zoom={tablet ? 1.5 : 1}>
+                {t('welcome.name')}
+              </Txt>
+              <Txt look={tablet ? 'name' : 'body'} soft center>
+                {t('welcome.tagline')}
+              </Txt>
+            </Column>
+            <FrogOnPad
+              mood="waving"
+              size={Math.min(width * 0.66, beside ? height / 2 : (height - 2 * size.touch) / 3)}
+            />
           </Column>
-          <FrogOnPad
-            mood="waving"
-            size={Math.min(width * 0.66, beside ? height / 2 : (height - 2 * size.touch) / 3)}
-          />
-        </Column>
-        <Column style={[styles.choices, beside && styles.half]}>
-          <Departures />
-          <Problem text={action.problem} />
-          <Button
-            picture="backpack"
-            label={t('welcome.pupil')}
-            onPress={() => action.run(joinClass)}
-          />
-          <Button
-            hue="white"
-            picture="books"
-            label={t('welcome.adult')}
-            busy={action.busy}
-            onPress={() => action.run(signIn)}
-          />
-          <Button
-            hue="white"
-            picture="house"
-            label={t('welcome.home')}
-            onPress={() => action.run(practise)}
-          />
-        </Column>
-        <Row style={styles.corner}>
-          <PillButton
-            fitted
-            hue="white"
-            icon="print"
-            label={t('welcome.worksheets')}
-            onPress={onWorksheets}
-          />
-          {canBringBack && (
-            <RoundButton icon="settings" label={words('settings')} onPress={onSettings} />
+          <Column style={[styles.choices, beside && styles.half]}>
+            <Departures />
+            <Problem text={action.problem} />
+            <Button
+              picture="backpack"
+              label={t('welcome.pupil')}
+              onPress={() => action.run(joinClass)}
+            />
+            <Button
+              hue="white"
+              picture="books"
+              label={t('welcome.adult')}
+              busy={action.busy}
+              onPress={() => action.run(signIn)}
+            />
+            <Button
+              hue="white"
+              picture="house"
+              label={t('welcome.home')}
+              onPress={() => action.run(practise)}
+            />
+          </Column>
+          <Row style={styles.corner}>
+            <PillButton
+              fitted
+              hue="white"
+              icon="print"
+              label={t('welcome.worksheets')}
+              onPress={onWorksheets}
+            />
+            {canBringBack && (
+              <RoundButton icon="settings" label={words('settings')} onPress={onSettings} />
+            )}
+          </Row>
+          {onBack && (
+            <View style={styles.back}>
+              <RoundButton icon="chevron-back" label={words('back')} onPress={onBack} />
+            </View>
           )}
-        </Row>
-        {onBack && (
-          <View style={styles.back}>
-            <RoundButton icon="chevron-back" label={words('back')} onPress={onBack} />
-          </View>
-        )}
-      </Column>
+        </Column>
+      </Pinned>
     </Screen>
   );
 }
@@ -128,7 +131,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   choices: { width: '100%', maxWidth: measure.dialog, alignSelf: 'center' },
-  half: { width: '44%', marginRight: '4%', marginTop: size.button },
+  half: { width: '49%', marginRight: '1%', marginTop: size.button },
   back: { position: 'absolute', top: 0, left: 0 },
   corner: { position: 'absolute', top: 0, right: 0 },
 });

@@ -6,11 +6,11 @@ import type { Player } from '@/services/players';
 import { useOnline } from '@/services/server';
 import {
   Button,
+  Captioned,
   Card,
-  Column,
-  InfoCard,
   EmptyState,
   FrogOnShore,
+  InfoCard,
   OperationWell,
   PillButton,
   Row,
@@ -33,7 +33,7 @@ interface Props {
 }
 
 export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
-  const { wide } = useViewport();
+  const { twoColumns } = useViewport();
   const online = useOnline();
   const { start, question } = useStart(player, onStarted);
 
@@ -44,7 +44,7 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
         <EmptyState mood="asleep" title={t('none')} detail={t('noneDetail')} />
       ) : (
         <Section large title={t('title')}>
-          <Tiles columns={wide && tasks.length > 1 ? 2 : 1}>
+          <Tiles columns={twoColumns && tasks.length > 1 ? 2 : 1}>
             {tasks.map((task, index) => (
               <TaskCard
                 key={task.id}
@@ -73,6 +73,7 @@ interface CardProps {
 
 function TaskCard({ task, first, onStart }: CardProps): ReactNode {
   const { title, state, begun, changed } = task;
+  const { hugeText } = useViewport();
   const open = state === 'assigned' || state === 'missed';
   const action = begun ? 'carryOn' : open ? 'start' : 'again';
   const play = {
@@ -82,27 +83,27 @@ function TaskCard({ task, first, onStart }: CardProps): ReactNode {
   };
   return (
     <Card testID="task" style={styles.card}>
-      <Row gap="gap">
-        <OperationWell operation={shownOperation(task)} size={68} />
-        <Column grow gap="xs">
-          <Txt look="name">{title}</Txt>
-          <Txt look="small" soft>
-            {aboutTask(task)}
-          </Txt>
-          <Row wrap gap="xs">
-            {state === 'assigned' ? (
-              <Tag hue={first ? 'gold' : 'blue'} icon="calendar" label={task.due} />
-            ) : (
-              <StandingTag {...task} />
-            )}
-            {state === 'missed' && (
-              <Txt look="small" soft>
-                {task.due}
-              </Txt>
-            )}
-          </Row>
-        </Column>
-      </Row>
+      <Captioned
+        gap="xs"
+        picture={<OperationWell operation={shownOperation(task)} size={hugeText ? 44 : 68} />}
+        title={<Txt look="name">{title}</Txt>}
+      >
+        <Txt look="small" soft>
+          {aboutTask(task)}
+        </Txt>
+        <Row wrap gap="xs">
+          {state === 'assigned' ? (
+            <Tag hue={first ? 'gold' : 'blue'} icon="calendar" label={task.due} />
+          ) : (
+            <StandingTag {...task} />
+          )}
+          {state === 'missed' && (
+            <Txt look="small" soft>
+              {task.due}
+            </Txt>
+          )}
+        </Row>
+      </Captioned>
       {changed && (
         <Txt look="small" soft>
           {t('changed')}

@@ -18,6 +18,7 @@ import {
   Screen,
   Shore,
   showToast,
+  SparePond,
   Spread,
   SwitchRow,
   TitleBar,
@@ -35,7 +36,7 @@ interface Props {
 }
 
 export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
-  const { tablet } = useViewport();
+  const { tablet, sideways } = useViewport();
   const stored = useStore(booklets).recent;
   const ownerId = useAdult()?.uid ?? null;
   const recent = bookletsFor(ownerId, stored);
@@ -60,7 +61,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
 
   return (
     <Screen
-      backdrop={tablet && <Shore />}
+      backdrop={tablet && !sideways && <Shore />}
       header={<TitleBar title={t('title')} onBack={onBack} />}
       footer={<Button centered icon="document-text" label={t('generate')} onPress={generate} />}
     >
@@ -68,7 +69,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
         <Column>
           <TopicPicker topic={topic} onChange={setTopic} />
         </Column>
-        <Column>
+        <Column style={{ flexGrow: 1 }}>
           <Field
             label={t('titleField')}
             hint={t('about')}
@@ -84,6 +85,7 @@ export function WorksheetsScreen({ onPreview, onBack }: Props): ReactNode {
             onChange={setWithAnswers}
           />
           <RecentBooklets recent={recent} onPreview={onPreview} />
+          {tablet && sideways && <SparePond />}
         </Column>
       </Spread>
     </Screen>

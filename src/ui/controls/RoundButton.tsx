@@ -75,5 +75,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pill: { flexDirection: 'row', gap: space.xs + 2, paddingHorizontal: space.md, maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    gap: space.xs + 2,
+    paddingHorizontal: space.md,
+    maxWidth: '100%',
+    borderRadius: radius.xl,
+  },
 });

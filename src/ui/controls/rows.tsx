@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../art';
-import { Column } from '../layout/stacks';
+import { Captioned } from '../layout/Captioned';
+import { useViewport } from '../layout/useViewport';
 import { Motion } from '../motion/Motion';
 import { Txt } from '../text/Txt';
 import { hues, palette, radius, shadow, size, space, type Hue } from '../tokens';
@@ -32,16 +33,13 @@ function PressedRow({
       style={[styles.row, { backgroundColor: hues[hue].tint }]}
       {...tappable}
     >
-      {lead}
-      <Column gap="none" grow>
-        <Txt look="strong">{label}</Txt>
+      <Captioned grow picture={lead} title={<Txt look="strong">{label}</Txt>} end={children}>
         {detail !== undefined && (
           <Txt look="small" soft>
             {detail}
           </Txt>
         )}
-      </Column>
-      {children}
+      </Captioned>
     </Tappable>
   );
 }
@@ -51,10 +49,11 @@ export function MenuRow({
   children,
   ...row
 }: RowProps & { onPress: () => void; children?: ReactNode }): ReactNode {
+  const { hugeText } = useViewport();
   return (
     <PressedRow {...row}>
       {children}
-      <Icon name="chevron-forward" size={20} />
+      {!hugeText && <Icon name="chevron-forward" size={20} />}
     </PressedRow>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { FrogOnPad, Pond, type FrogMood } from '../art';
 import { useBox } from '../layout/useBox';
+import { useViewport } from '../layout/useViewport';
 import { hues, radius, space } from '../tokens';
 
 /** The pond, along the bottom of its parent. */
@@ -17,6 +18,12 @@ export function Shore({ height = '20%' }: { height?: DimensionValue }): ReactNod
       <Pond />
     </View>
   );
+}
+
+/** The pond under an `EmptyState`, where the screen is tall enough to keep the words off the water. */
+export function NoticeShore(): ReactNode {
+  const { height, largeText } = useViewport();
+  return height >= (largeText ? 1000 : 720) && <Shore height={largeText ? '22%' : '30%'} />;
 }
 
 interface Props {

@@ -5,6 +5,8 @@ import { RoundButton } from '../controls/RoundButton';
 import { TapShield } from '../controls/TapShield';
 import { Row } from '../layout/stacks';
 import { ScreenInUse, useSystemBack } from '../layout/useSystemBack';
+import { useViewport } from '../layout/useViewport';
+import { Pinned, Unpinned } from '../text/Pinned';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { measure, palette, radius, shadow, space } from '../tokens';
@@ -38,6 +40,7 @@ export function DialogFrame({
   children,
 }: Omit<Props, 'named' | 'footer'>): ReactNode {
   const insets = useSafeAreaInsets();
+  const { largeText, low } = useViewport();
   useSystemBack(onClose);
   if (!use(ScreenInUse)) return null;
   return (
@@ -53,6 +56,8 @@ export function DialogFrame({
         <View
           style={[
             styles.sheet,
+            low && styles.low,
+            largeText && styles.broad,
             { marginTop: insets.top + space.gap, marginBottom: insets.bottom + space.gap },
           ]}
         >
@@ -65,9 +70,10 @@ export function DialogFrame({
 }
 
 export function DialogPage({ title, named, onClose, footer, children }: Props): ReactNode {
+  const { low } = useViewport();
   return (
-    <>
-      <Row style={styles.head}>
+    <Pinned>
+      <Row style={[styles.head, low && styles.lowHead]}>
         <Txt role="heading" look={named ? 'name' : 'title'} grow>
           {title}
         </Txt>
@@ -78,10 +84,10 @@ export function DialogPage({ title, named, onClose, footer, children }: Props): 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
-        {children}
+        <Unpinned>{children}</Unpinned>
       </ScrollView>
-      {footer && <View style={styles.body}>{footer}</View>}
-    </>
+      {footer && <View style={[styles.body, low && styles.lowFoot]}>{footer}</View>}
+    </Pinned>
   );
 }
 
@@ -102,6 +108,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...shadow.floating,
   },
+  low: { maxWidth: measure.column },
+  broad: { maxWidth: measure.broadColumn },
   head: { padding: space.md, paddingLeft: space.md + space.xs, paddingBottom: space.xs },
   body: { gap: space.gap, padding: space.md + space.xs, paddingTop: space.sm },
+  lowHead: { paddingTop: space.sm },
+  lowFoot: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.gap },
 });

@@ -18,9 +18,9 @@ interface Props {
 
 /** An empty, offline or error state. */
 export function EmptyState({ mood, title, detail, children }: Props): ReactNode {
-  const { height } = useViewport();
+  const { height, largeText } = useViewport();
   return (
-    <Column center style={styles.notice}>
+    <Column center style={[styles.notice, largeText && styles.broad]}>
       <FrogOnPad mood={mood} size={clamp(56, height * 0.24 - 30, 200)} />
       <Column gap="xs">
         <Txt role="heading" look="title" center>
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: space.gap,
   },
+  broad: { maxWidth: measure.broadColumn },
 });

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { Icon } from '../art';
 import { Motion } from '../motion/Motion';
 import { moves } from '../motion/moves';
+import { Pinned } from '../text/Pinned';
 import { Txt } from '../text/Txt';
 import { hues, measure, radius, shadow, space } from '../tokens';
 import { useAnnouncement } from './announce';
@@ -49,7 +50,9 @@ export function ToastHost({ standing }: { standing: string | null }): ReactNode 
         style={[styles.toast, { backgroundColor: hue.tint, borderColor: hue.face }]}
       >
         <Icon name={icon} size={22} />
-        <Txt look="strong">{message.text}</Txt>
+        <Pinned>
+          <Txt look="strong">{message.text}</Txt>
+        </Pinned>
       </Motion>
     </View>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Problem } from '../feedback/Problem';
+import { Pinned, Unpinned } from '../text/Pinned';
 import { measure, palette, space } from '../tokens';
 import { useViewport } from './useViewport';
 
@@ -8,6 +10,8 @@ interface Props {
   /** These stay in place while the rest scrolls. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** What stops the footer's action, or needs a second thought first. */
+  problem?: string | null;
   /** Drawn behind everything, out to the edges of the glass. */
   backdrop?: ReactNode;
   /** Keeps to one readable column on a wide screen. */
@@ -22,6 +26,7 @@ interface Props {
 export function Screen({
   header,
   footer,
+  problem,
   backdrop,
   column,
   fixed,
@@ -29,14 +34,15 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const { tablet, low, wide } = useViewport();
+  const { tablet, low, wide, largeText } = useViewport();
   // A phone on its side has no height to spare, so its footer shares the header's row.
   const footerOnTop = low && wide && Boolean(header) && Boolean(footer);
+  const readable = largeText ? measure.broadColumn : measure.column;
   const rim = low ? space.gap : space.md;
   const band = [
     styles.band,
     {
-      maxWidth: column && !footerOnTop ? measure.column : measure.spread,
+      maxWidth: column && !footerOnTop ? readable : measure.spread,
       paddingHorizontal: tablet ? space.lg : space.md,
     },
   ];
@@ -61,27 +67,37 @@ export function Screen({
           },
         ]}
       >
-        {footerOnTop ? (
-          <View style={[band, styles.header, styles.shared]}>
-            <View style={styles.fill}>{header}</View>
-            <View style={styles.aside}>{footer}</View>
-          </View>
-        ) : (
-          header && <View style={[band, styles.header]}>{header}</View>
-        )}
-        {fixed ? (
-          <View style={[body, styles.fill]}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={scroller}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[body, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && !footerOnTop && <View style={[band, styles.footer, foot]}>{footer}</View>}
+        <Pinned>
+          {footerOnTop ? (
+            <View style={[band, styles.header, styles.snug]}>
+              <View style={styles.shared}>
+                <View style={styles.fill}>{header}</View>
+                <View style={styles.aside}>{footer}</View>
+              </View>
+              <Problem text={problem} />
+            </View>
+          ) : (
+            header && <View style={[band, styles.header]}>{header}</View>
+          )}
+          {fixed ? (
+            <View style={[body, styles.fill]}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scroller}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[body, styles.content]}
+            >
+              <Unpinned>{children}</Unpinned>
+            </ScrollView>
+          )}
+          {footer && !footerOnTop && (
+            <View style={[band, styles.footer, foot]}>
+              <Problem text={problem} />
+              {footer}
+            </View>
+          )}
+        </Pinned>
       </KeyboardAvoidingView>
     </View>
   );
@@ -92,8 +108,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   band: { width: '100%', alignSelf: 'center', gap: space.gap },
   header: { paddingBottom: space.sm },
-  shared: { flexDirection: 'row', alignItems: 'center' },
-  aside: { width: '38%', gap: space.xs },
+  snug: { gap: space.xs },
+  shared: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  aside: { minWidth: '34%', maxWidth: '56%', gap: space.xs },
   footer: { paddingTop: space.sm },
   underHeader: { paddingTop: space.xs },
   overFooter: { paddingBottom: space.sm },

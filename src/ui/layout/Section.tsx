@@ -15,8 +15,8 @@ interface Props {
 export function Section({ title, large, aside, children }: Props): ReactNode {
   return (
     <Column gap="sm" style={styles.section}>
-      <Row>
-        <Txt role="heading" aria-level={2} look={large ? 'title' : 'heading'} grow>
+      <Row wrap style={styles.heading}>
+        <Txt role="heading" aria-level={2} look={large ? 'title' : 'heading'}>
           {title}
         </Txt>
         {aside !== undefined && (
@@ -30,4 +30,7 @@ export function Section({ title, large, aside, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  section: { paddingTop: space.xs },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+});

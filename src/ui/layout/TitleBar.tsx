@@ -5,6 +5,7 @@ import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { size } from '../tokens';
 import { Column, Row } from './stacks';
+import { useViewport } from './useViewport';
 
 interface Props {
   title: string;
@@ -15,7 +16,10 @@ interface Props {
 }
 
 export function TitleBar({ title, subtitle, onBack, children }: Props): ReactNode {
+  const { low } = useViewport();
   const named = subtitle !== undefined;
+  // A phone on its side shares this row with the main action.
+  const centered = !named && !low;
   return (
     <Row style={styles.bar}>
       {(onBack || !named) && (
@@ -24,7 +28,7 @@ export function TitleBar({ title, subtitle, onBack, children }: Props): ReactNod
         </Row>
       )}
       <Column gap="none" grow>
-        <Txt role="heading" look={named ? 'name' : 'title'} center={!named} numberOfLines={2}>
+        <Txt role="heading" look={named ? 'name' : 'title'} center={centered} numberOfLines={2}>
           {title}
         </Txt>
         {named && (
@@ -33,7 +37,7 @@ export function TitleBar({ title, subtitle, onBack, children }: Props): ReactNod
           </Txt>
         )}
       </Column>
-      <Row style={styles.end}>{children}</Row>
+      {(children || centered) && <Row style={styles.end}>{children}</Row>}
     </Row>
   );
 }

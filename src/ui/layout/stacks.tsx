@@ -50,7 +50,7 @@ interface SpreadProps {
 /** Its children stand side by side on a wide screen, and one under the other on a narrow one. */
 export function Spread({ short, children }: SpreadProps): ReactNode {
   const viewport = useViewport();
-  const wide = viewport.wide && (viewport.sideways || !short);
+  const wide = viewport.twoColumns && (viewport.sideways || !short);
   return (
     <Column gap={wide ? 'lg' : 'gap'} style={wide && styles.spread}>
       {Children.map(children, (child) => child && <View style={wide && styles.grow}>{child}</View>)}
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   tileRow: { flexGrow: 1, flexDirection: 'row' },
-  spread: { flexDirection: 'row', alignItems: 'flex-start' },
+  spread: { flexDirection: 'row' },
 });

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { palette, textLooks, type TextLook } from '../tokens';
+import { TextGrowth } from './Pinned';
 
 interface Props extends TextProps {
   look?: TextLook;
@@ -12,15 +13,17 @@ interface Props extends TextProps {
   zoom?: number;
 }
 
-const LARGE_TYPE = 28;
+/** Body text doubles to this size. Larger type stops here too, or after a fifth, to keep words whole. */
+const GROWN_SIZE = 32;
 
 export function Txt({ look = 'body', soft, center, grow, zoom, style, ...text }: Props): ReactNode {
   const { fontSize, lineHeight } = textLooks[look];
+  const growth = Math.min(use(TextGrowth), Math.max(1.2, GROWN_SIZE / fontSize));
   return (
     <Text
       aria-level={text.role === 'heading' ? 1 : undefined}
       allowFontScaling={zoom === undefined}
-      maxFontSizeMultiplier={fontSize >= LARGE_TYPE ? 1.2 : 2}
+      maxFontSizeMultiplier={growth}
       style={[
         looks[look],
         soft ? styles.soft : styles.ink,

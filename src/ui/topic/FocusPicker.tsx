@@ -31,7 +31,7 @@ export interface PickerProps {
 
 /** "Everything", then the skills that the topic's operation and level can be narrowed to. */
 export function FocusPicker(props: PickerProps): ReactNode {
-  const { tight, largeText } = useViewport();
+  const { tight, largeText, hugeText } = useViewport();
   const { operation, level, skills = [] } = props.topic;
   const options = focusOptions(props.topic);
   const tiles = (ofTables: boolean): ReactNode[] =>
@@ -61,9 +61,10 @@ export function FocusPicker(props: PickerProps): ReactNode {
   return (
     <Section title={words('focusHeading')} aside={options.length > 1 ? words('focusHint') : ''}>
       <Column gap="sm" role="group" aria-label={words('focusHeading')}>
+        {amongTables && hugeText && everything}
         {amongTables && (
           <Tiles columns={largeText || (tight && operation === 'mixed') ? 2 : 3} gap="sm">
-            {everything}
+            {!hugeText && everything}
             {tables}
           </Tiles>
         )}

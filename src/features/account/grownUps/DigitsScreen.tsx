@@ -6,6 +6,7 @@ import {
   Keypad,
   palette,
   PictureWell,
+  Pinned,
   Problem,
   radius,
   Row,
@@ -61,42 +62,44 @@ export function DigitsScreen({
       backdrop={tablet && <Shore height="30%" />}
       header={<TitleBar title={title} onBack={onBack} />}
     >
-      <Column style={[styles.room, low && styles.beside]}>
-        <Column center gap={roomy ? 'gap' : 'sm'} grow={low} style={styles.room}>
-          {roomy && <PictureWell name="lock" hue="gold" size={72} />}
-          <Txt look="title" center>
-            {prompt}
-          </Txt>
-          <Row accessible role="img" aria-label={t('check.digits', { count: digits.length })}>
-            {PLACES.map((place) => (
-              <Column
-                key={place}
-                center
-                style={[styles.place, place === digits.length && styles.next]}
-              >
-                {place < digits.length &&
-                  (secret ? (
-                    <View style={styles.dot} />
-                  ) : (
-                    <Txt look="figure" zoom={1}>
-                      {digits[place]}
-                    </Txt>
-                  ))}
-              </Column>
-            ))}
-          </Row>
-          <Problem text={problem} />
-          {!problem && note !== undefined && (
-            <Txt look="small" soft center>
-              {note}
+      <Pinned>
+        <Column style={[styles.room, low && styles.beside]}>
+          <Column center gap={roomy ? 'gap' : 'sm'} grow={low} style={styles.room}>
+            {roomy && <PictureWell name="lock" hue="gold" size={72} />}
+            <Txt look="title" center>
+              {prompt}
             </Txt>
-          )}
-          {children}
+            <Row accessible role="img" aria-label={t('check.digits', { count: digits.length })}>
+              {PLACES.map((place) => (
+                <Column
+                  key={place}
+                  center
+                  style={[styles.place, place === digits.length && styles.next]}
+                >
+                  {place < digits.length &&
+                    (secret ? (
+                      <View style={styles.dot} />
+                    ) : (
+                      <Txt look="figure" zoom={1}>
+                        {digits[place]}
+                      </Txt>
+                    ))}
+                </Column>
+              ))}
+            </Row>
+            <Problem text={problem} />
+            {!problem && note !== undefined && (
+              <Txt look="small" soft center>
+                {note}
+              </Txt>
+            )}
+            {children}
+          </Column>
+          <Column grow={low} style={{ height: roomy || low ? Math.min(296, height - 88) : 232 }}>
+            <Keypad digitsOnly onKey={press} />
+          </Column>
         </Column>
-        <Column grow={low} style={{ height: roomy || low ? Math.min(296, height - 88) : 232 }}>
-          <Keypad digitsOnly onKey={press} />
-        </Column>
-      </Column>
+      </Pinned>
       <HardwareKeys onKey={press} />
     </Screen>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { recoverPin } from '@/services/accounts';
-import { Button, EmptyState, Problem, Screen, TitleBar, useAction } from '@/ui';
+import { Button, EmptyState, NoticeScreen, Problem, useAction } from '@/ui';
 import { t } from '../strings';
 
 /** Takes the place of the check while the stored PIN can't be read. */
 export function PinLost({ onBack }: { onBack: () => void }): ReactNode {
   const signIn = useAction();
   return (
-    <Screen header={<TitleBar title={t('check.title')} onBack={onBack} />}>
+    <NoticeScreen title={t('check.title')} onBack={onBack}>
       <EmptyState mood="thinking" title={t('lost.title')} detail={t('lost.detail')}>
         <Problem text={signIn.problem} />
         <Button
@@ -18,6 +18,6 @@ export function PinLost({ onBack }: { onBack: () => void }): ReactNode {
           onPress={() => signIn.run(recoverPin)}
         />
       </EmptyState>
-    </Screen>
+    </NoticeScreen>
   );
 }

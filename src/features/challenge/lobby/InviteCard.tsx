@@ -62,7 +62,7 @@ export function InviteCard({ player, racing, invite, compact }: Props): ReactNod
   const { start, dismiss, question } = useAskFirst(player, accept, refuse);
 
   const answers = received ? (
-    <Row>
+    <Row wrap={!oneRow}>
       {playable && (
         <Button
           grow={!oneRow}

@@ -6,7 +6,6 @@ import { randomId } from '@/services/random';
 import {
   Button,
   Card,
-  Problem,
   Screen,
   showToast,
   SparePond,
@@ -89,9 +88,9 @@ export function CheckNames({
       column
       scroller={scroller}
       header={<TitleBar title={t('check.title')} onBack={onBack} />}
+      problem={count > 0 ? (toFix ?? action.problem) : null}
       footer={
         <>
-          <Problem text={count > 0 ? (toFix ?? action.problem) : null} />
           {height >= TALL && !toFix && (
             <Button hue="white" label={t('check.toList')} onPress={onBack} />
           )}

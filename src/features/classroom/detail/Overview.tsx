@@ -32,7 +32,7 @@ const FEW_PUPILS = 8;
 
 /** A class's code, tasks and pupils. */
 export function Overview({ schoolClass, roster, latestTasks, go }: Props): ReactNode {
-  const { width, wide, tablet, largeText } = useViewport();
+  const { width, twoColumns, tablet, largeText } = useViewport();
   const classId = schoolClass.id;
   const pupils = byNickname(roster);
   const [allTasks, setAllTasks] = useState(false);
@@ -49,8 +49,8 @@ export function Overview({ schoolClass, roster, latestTasks, go }: Props): React
   return (
     <>
       <LinkRequests classId={classId} pupils={roster} />
-      <Column gap="md" style={wide && styles.beside}>
-        <Column style={wide && { width: tablet && largeText ? 360 : 280 }}>
+      <Column gap="md" style={twoColumns && styles.beside}>
+        <Column style={twoColumns && { width: largeText ? 360 : 280 }}>
           <CodeCard schoolClass={schoolClass} onBoard={go.onBoard} />
           <TaskList
             tasks={tasks}
@@ -65,7 +65,7 @@ export function Overview({ schoolClass, roster, latestTasks, go }: Props): React
           />
           {tablet && pupils.length <= FEW_PUPILS && <SparePond mood={null} />}
         </Column>
-        <Column grow={wide}>
+        <Column grow={twoColumns}>
           <Roster
             table={width >= 960 && !largeText}
             pupils={pupils}

@@ -10,7 +10,6 @@ import {
   Field,
   InfoCard,
   Irreversible,
-  Problem,
   RoundButton,
   Screen,
   showToast,
@@ -92,17 +91,15 @@ export function TaskEditor({ classId, task: opened, outline, onBack }: Props): R
           )}
         </TitleBar>
       }
+      problem={flagged ? t('notSaved') : saving.problem}
       footer={
-        <>
-          <Problem text={flagged ? t('notSaved') : saving.problem} />
-          <Button
-            centered
-            icon="checkmark-circle"
-            label={t('save')}
-            busy={saving.busy}
-            onPress={() => save(task)}
-          />
-        </>
+        <Button
+          centered
+          icon="checkmark-circle"
+          label={t('save')}
+          busy={saving.busy}
+          onPress={() => save(task)}
+        />
       }
     >
       {saving.locked && <InfoCard icon="lock-closed" text={t('lockNotice')} />}

@@ -5,8 +5,8 @@ import { aboutTask, dueText } from '@/features/tasks';
 import { useAdultLive } from '@/services/accounts';
 import { once, type ClassTask, type Pupil } from '@/services/server';
 import {
+  Captioned,
   Choice,
-  Column,
   Meter,
   OPERATION_HUES,
   OperationWell,
@@ -71,15 +71,14 @@ export function TaskCard(props: Props): ReactNode {
         onChoose={() => onChoose(id)}
         style={styles.face}
       >
-        <Row>
-          <OperationWell operation={operation} size={44} />
-          <Column grow gap="none">
-            <Txt look="strong">{title}</Txt>
-            <Txt look="small" soft>
-              {about}
-            </Txt>
-          </Column>
-        </Row>
+        <Captioned
+          picture={<OperationWell operation={operation} size={44} />}
+          title={<Txt look="strong">{title}</Txt>}
+        >
+          <Txt look="small" soft>
+            {about}
+          </Txt>
+        </Captioned>
         <Row>
           <Txt look="small" soft grow>
             {due}

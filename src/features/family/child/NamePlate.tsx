@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Identity } from '@/services/players';
-import { Avatar, Column, Row, Txt } from '@/ui';
+import { Avatar, Captioned, Txt, useViewport } from '@/ui';
 
 interface Props extends Identity {
   action?: ReactNode;
@@ -9,16 +9,24 @@ interface Props extends Identity {
 
 /** The top of a child's card. */
 export function NamePlate({ nickname, avatarId, action, children }: Props): ReactNode {
+  const { tight } = useViewport();
+  const long = tight && nickname.length > 8;
   return (
-    <Row gap="gap">
-      <Avatar id={avatarId} size={56} />
-      <Column grow gap="none">
-        <Txt role="heading" aria-level={2} look="name">
+    <Captioned
+      picture={<Avatar id={avatarId} size={56} />}
+      title={
+        <Txt
+          role="heading"
+          aria-level={2}
+          look={long ? 'strong' : 'name'}
+          maxFontSizeMultiplier={1.45}
+        >
           {nickname}
         </Txt>
-        {children}
-      </Column>
-      {action}
-    </Row>
+      }
+      end={action}
+    >
+      {children}
+    </Captioned>
   );
 }

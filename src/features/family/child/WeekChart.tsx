@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { weekOfPlay, type Summary } from '@/core';
 import { lastActiveText } from '@/features/progress';
 import type { Pupil } from '@/services/server';
-import { Column, formatDay, hues, palette, Row, space, Txt, useToday } from '@/ui';
+import { Column, formatDay, hues, palette, Row, space, Txt, useToday, useViewport } from '@/ui';
 import { t } from '../strings';
 
 interface Props {
@@ -18,6 +18,7 @@ const STUB = 7;
 
 /** The days and minutes that a child has played since Monday. */
 export function WeekChart({ child, summary, large }: Props): ReactNode {
+  const { hugeText } = useViewport();
   const today = useToday();
   const { days, daysPlayed, minutes } = weekOfPlay(summary, today);
   const most = Math.max(FULL_MINUTES, ...days.map((each) => each.minutes));
@@ -30,8 +31,8 @@ export function WeekChart({ child, summary, large }: Props): ReactNode {
   const lastDay = lastActiveText(child, today);
 
   return (
-    <Row testID="week" gap="gap" style={styles.week}>
-      <Column gap="none" style={styles.totals}>
+    <Column testID="week" style={!hugeText && styles.beside}>
+      <Column gap="none" style={!hugeText && styles.totals}>
         <Txt look="small" soft>
           {t('week.title')}
         </Txt>
@@ -49,7 +50,7 @@ export function WeekChart({ child, summary, large }: Props): ReactNode {
         role="img"
         aria-label={spoken.join('. ') || t('week.none')}
         gap="xs"
-        style={styles.chart}
+        style={[styles.days, !hugeText && styles.chart]}
       >
         {days.map(({ day, minutes: count }) => (
           <Column key={day} gap="none" grow>
@@ -70,14 +71,15 @@ export function WeekChart({ child, summary, large }: Props): ReactNode {
           </Column>
         ))}
       </Row>
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  week: { alignItems: 'stretch' },
+  beside: { flexDirection: 'row' },
   totals: { flex: 2, justifyContent: 'center' },
-  chart: { flex: 3, alignItems: 'flex-end' },
+  chart: { flex: 3 },
+  days: { alignItems: 'flex-end' },
   track: {
     justifyContent: 'flex-end',
     overflow: 'hidden',

@@ -12,6 +12,7 @@ import {
   Screen,
   space,
   TapGuard,
+  Unpinned,
   useBox,
   useViewport,
 } from '@/ui';
@@ -44,7 +45,7 @@ const OVERLAP = 44;
 /** The end of any game: a moment for each reward, then the score, what grew, and where to go next. */
 export function ResultsLayout(props: Props): ReactNode {
   const { player, level, frogs, triumph, known, focus, more, actions, children } = props;
-  const { wide, sideways, tablet, width, height } = useViewport();
+  const { wide, twoColumns, sideways, tablet, width, height } = useViewport();
   const { top } = useSafeAreaInsets();
   const [above, onAbove] = useBox();
   const { won, moment, moveOn } = useUnseenRewards(player.id);
@@ -84,7 +85,7 @@ export function ResultsLayout(props: Props): ReactNode {
             </Column>
             <Column grow>
               <ScrollView tabIndex={0} contentContainerStyle={[styles.middle, styles.cards]}>
-                {cards}
+                {twoColumns ? <Unpinned>{cards}</Unpinned> : cards}
               </ScrollView>
             </Column>
           </Column>

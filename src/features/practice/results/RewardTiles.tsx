@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { rewardKey, type Reward } from '@/core';
 import { players, type Player } from '@/services/players';
-import { Column, PillButton, Row, space, surfaces, Tag, Txt } from '@/ui';
+import { Column, PillButton, Row, space, surfaces, Tag, Txt, useViewport } from '@/ui';
 import { t } from '../strings';
 import { rewardName, RewardPicture } from './RewardPicture';
 
@@ -20,10 +20,14 @@ export function RewardTiles({ player, rewards }: { player: Player; rewards: Rewa
 }
 
 function RewardTile({ player, reward }: { player: Player; reward: Reward }): ReactNode {
+  const { largeText } = useViewport();
   const kind = t(`results.new.${reward.kind}`);
   const name = rewardName(reward);
   return (
-    <Row wrap style={[surfaces.card, styles.tile, reward.kind === 'outfit' && styles.whole]}>
+    <Row
+      wrap
+      style={[surfaces.card, styles.tile, (largeText || reward.kind === 'outfit') && styles.whole]}
+    >
       <Row accessible role="img" aria-label={`${kind}: ${name}`} style={styles.what}>
         <Column center style={styles.picture}>
           <RewardPicture reward={reward} size={PICTURE} />

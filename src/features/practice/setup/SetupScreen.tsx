@@ -19,6 +19,8 @@ import {
   Screen,
   Section,
   Shore,
+  size,
+  space,
   Spread,
   SwitchRow,
   TitleBar,
@@ -78,7 +80,7 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
         <Column>
           {tablet && sideways && <PondScene mood="waving" frogSize={220} style={{ height: 270 }} />}
           <Section title={t('setup.questions')}>
-            <Row role="radiogroup" aria-label={t('setup.questions')}>
+            <Row wrap role="radiogroup" aria-label={t('setup.questions')}>
               {ROUND_LENGTHS.map((each) => (
                 <Choice
                   key={each}
@@ -86,6 +88,7 @@ export function SetupScreen({ player, operation: opening, onStarted, onBack }: P
                   hue={hue}
                   chosen={each === length}
                   onChoose={() => choose({ length: each })}
+                  style={{ minWidth: size.touch, paddingHorizontal: space.xs }}
                 >
                   {each === 'free' ? (
                     <Txt look="strong">{t('setup.free')}</Txt>

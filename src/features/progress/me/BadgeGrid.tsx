@@ -16,7 +16,8 @@ import {
 import { badgeTitle, t } from '../strings';
 
 export const BadgeGrid = memo(function BadgeGrid({ summary }: { summary: Summary }): ReactNode {
-  const { tight, tablet } = useViewport();
+  const { tight, tablet, hugeText, width } = useViewport();
+  const columns = tablet ? (tight ? 3 : 5) : tight ? 2 : 3;
   const earned = BADGE_IDS.filter((id) => id in summary.badges);
   const locked = BADGE_IDS.filter((id) => !earned.includes(id));
   return (
@@ -25,7 +26,7 @@ export const BadgeGrid = memo(function BadgeGrid({ summary }: { summary: Summary
       title={t('me.badges')}
       aside={words('outOf', { part: earned.length, whole: BADGE_IDS.length })}
     >
-      <Tiles columns={tablet ? (tight ? 3 : 5) : tight ? 2 : 3} gap="sm">
+      <Tiles columns={hugeText && width < 380 ? 1 : columns} gap="sm">
         {[...earned, ...locked].map((id) => (
           <BadgeTile key={id} id={id} summary={summary} />
         ))}

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { progressOf, type Player } from '@/services/players';
 import { hasBackend } from '@/services/server';
 import { sync, waitingGames } from '@/services/sync';
-import { Column, MenuRow, InfoCard, Picture, Problem, Spread, useViewport } from '@/ui';
+import { Column, InfoCard, MenuRow, Picture, Problem, useViewport } from '@/ui';
 import { t } from '../strings';
 import { BadgeGrid } from './BadgeGrid';
 import { RankCard } from './RankCard';
@@ -20,7 +20,7 @@ interface Props {
 export function MeTab({ player, scene, onStatistics, onJoinClass }: Props): ReactNode {
   const waiting = waitingGames(player);
   const signedOut = useStore(sync.signedOut)[player.id];
-  const { tablet } = useViewport();
+  const { tablet, twoColumns } = useViewport();
   const badges = <BadgeGrid summary={progressOf(player)} />;
   const standing = (
     <Column>
@@ -43,20 +43,13 @@ export function MeTab({ player, scene, onStatistics, onJoinClass }: Props): Reac
     </Column>
   );
 
-  if (!tablet)
-    return (
-      <Spread>
-        {standing}
-        {badges}
-      </Spread>
-    );
   return (
     <>
-      <Column gap="md" style={styles.beside}>
-        <Column grow>{standing}</Column>
-        <Column grow>{scene}</Column>
+      <Column gap={twoColumns ? 'md' : 'gap'} style={twoColumns && styles.beside}>
+        <Column grow={twoColumns}>{standing}</Column>
+        {twoColumns && <Column grow>{tablet ? scene : badges}</Column>}
       </Column>
-      {badges}
+      {(tablet || !twoColumns) && badges}
     </>
   );
 }

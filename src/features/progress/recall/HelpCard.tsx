@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { factText, helpWith, skillById, type Fact, type Help, type Recall } from '@/core';
-import { Card, Column, Picture, Row, Txt } from '@/ui';
+import { Captioned, Card, Picture, Txt } from '@/ui';
 import type { Learner } from './learner';
 import { t } from './strings';
 
@@ -42,15 +42,16 @@ interface Props {
 export function HelpCard({ recall, learner, unplayed, style }: Props): ReactNode {
   return (
     <Card hue="gold" style={style}>
-      <Row gap="gap">
-        <Picture name="bulb" size={36} />
-        <Column grow gap="none">
+      <Captioned
+        picture={<Picture name="bulb" size={36} />}
+        title={
           <Txt look="small" soft>
             {t('help.title')}
           </Txt>
-          <Txt testID="help">{helpSentence(recall, learner, unplayed)}</Txt>
-        </Column>
-      </Row>
+        }
+      >
+        <Txt testID="help">{helpSentence(recall, learner, unplayed)}</Txt>
+      </Captioned>
     </Card>
   );
 }

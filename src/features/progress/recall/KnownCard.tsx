@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import {
   currentSkill,
   factCount,
@@ -9,7 +9,19 @@ import {
   stretchName,
   type Recall,
 } from '@/core';
-import { Card, Column, Frog, Meter, PictureWell, Row, Stars, STRETCH_LOOKS, Txt, Well } from '@/ui';
+import {
+  Captioned,
+  Card,
+  Column,
+  Frog,
+  Meter,
+  PictureWell,
+  Row,
+  Stars,
+  STRETCH_LOOKS,
+  Txt,
+  Well,
+} from '@/ui';
 import type { Learner } from './learner';
 import { t } from './strings';
 
@@ -49,27 +61,31 @@ export function KnownCard({
   return (
     <Card style={style}>
       <FactsKnown recall={recall} well={WELL} />
-      <Row testID="place" gap="gap">
-        <Well hue={STRETCH_LOOKS[skill.level].hue} size={WELL}>
-          <Frog size={WELL * 0.66} outfit={learner.outfitId} />
-        </Well>
-        <Column grow gap="none">
-          <Row>
-            <Txt look="strong" grow>
-              {skill.name}
-            </Txt>
+      <Captioned
+        testID="place"
+        picture={
+          <Well hue={STRETCH_LOOKS[skill.level].hue} size={WELL}>
+            <Frog size={WELL * 0.66} outfit={learner.outfitId} />
+          </Well>
+        }
+        title={
+          <Row wrap style={styles.skill}>
+            <Txt look="strong">{skill.name}</Txt>
             <Stars count={skillStars(recall, skill.id)} size={20} />
           </Row>
-          <Txt look="small" soft>
-            {t('place', {
-              stretch: stretchName(skill.level),
-              place: SKILLS.indexOf(skill) + 1,
-              pads: SKILLS.length,
-            })}
-          </Txt>
-        </Column>
-      </Row>
+        }
+      >
+        <Txt look="small" soft>
+          {t('place', {
+            stretch: stretchName(skill.level),
+            place: SKILLS.indexOf(skill) + 1,
+            pads: SKILLS.length,
+          })}
+        </Txt>
+      </Captioned>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ skill: { justifyContent: 'space-between', rowGap: 0 } });

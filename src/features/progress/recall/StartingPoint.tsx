@@ -18,6 +18,7 @@ import {
   Tiles,
   Txt,
   useAction,
+  useViewport,
   words,
 } from '@/ui';
 import type { Learner } from './learner';
@@ -109,10 +110,16 @@ export function StartSkillPicker({
   value: SkillId;
   onChange: (skill: SkillId) => void;
 }): ReactNode {
+  const { hugeText } = useViewport();
   const chosen = skillById(value);
   return (
     <>
-      <Tiles columns={3} gap="sm" role="radiogroup" aria-label={words('levelHeading')}>
+      <Tiles
+        columns={hugeText ? 2 : 3}
+        gap="sm"
+        role="radiogroup"
+        aria-label={words('levelHeading')}
+      >
         {LEVELS.map((level) => (
           <Choice
             key={level}
@@ -137,9 +144,7 @@ export function StartSkillPicker({
               onChoose={() => onChange(skill.id)}
               style={styles.skill}
             >
-              <Txt look="strong" grow>
-                {skill.name}
-              </Txt>
+              <Txt look="strong">{skill.name}</Txt>
               <Txt look="small" soft>
                 {factText(skill.sample)}
               </Txt>
@@ -152,5 +157,12 @@ export function StartSkillPicker({
 }
 
 const styles = StyleSheet.create({
-  skill: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gap },
+  skill: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingHorizontal: space.gap,
+  },
 });

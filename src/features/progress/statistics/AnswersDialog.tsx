@@ -49,10 +49,8 @@ function AnswerList({ answers }: { answers: Answer[] }): ReactNode {
   return (
     <Card role="list">
       {answers.map(({ given, correct, expected, ...fact }, index) => (
-        <Row key={index} role="listitem">
-          <Txt look="strong" grow>
-            {equationText(fact, expected)}
-          </Txt>
+        <Row key={index} role="listitem" wrap style={{ justifyContent: 'space-between' }}>
+          <Txt look="strong">{equationText(fact, expected)}</Txt>
           {correct ? (
             <Tag hue="green" icon="checkmark-circle" label={t('history.right')} />
           ) : (

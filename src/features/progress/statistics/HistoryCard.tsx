@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { mergeHistory, type GameSource, type History } from '@/services/players';
 import { useOnline, type HistoryLine, type PupilRecords } from '@/services/server';
 import {
+  Captioned,
   Card,
-  Column,
   Loading,
   PillButton,
   Section,
@@ -13,6 +13,7 @@ import {
   Tappable,
   Txt,
   useToday,
+  useViewport,
   words,
 } from '@/ui';
 import { t } from '../strings';
@@ -87,7 +88,13 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
 
 function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void }): ReactNode {
   const [topic, about] = [gameHeading(line), aboutGame(line, useToday())];
+  const { hugeText } = useViewport();
   const score = gameScore(line);
+  const marks = (
+    <Txt look="name">
+      {score.part}/{score.whole}
+    </Txt>
+  );
   return (
     <Tappable
       testID="history-row"
@@ -95,16 +102,17 @@ function HistoryRow({ line, onPress }: { line: HistoryLine; onPress: () => void 
       onPress={onPress}
       style={styles.row}
     >
-      <GameWell game={line} size={44} />
-      <Column gap="none" grow>
-        <Txt look="strong">{topic}</Txt>
+      <Captioned
+        grow
+        picture={<GameWell game={line} size={44} />}
+        title={<Txt look="strong">{topic}</Txt>}
+        end={!hugeText && marks}
+      >
         <Txt look="small" soft>
           {about}
         </Txt>
-      </Column>
-      <Txt look="name">
-        {score.part}/{score.whole}
-      </Txt>
+        {hugeText && marks}
+      </Captioned>
     </Tappable>
   );
 }
