@@ -109,6 +109,8 @@ test('each way of failing to join gets its message and keeps what was typed', as
   await refused(expired.code, 'Lia', 'Code not found, ask your teacher.');
   await refused(open.code, 'OMAR', "Add a letter or, if that's you, ask your teacher.");
   await look(page, 'join-problem');
+  await tap(page, 'Back', 'Keep editing');
+  await expect(field(page, 'Class code')).toHaveValue(open.code);
   await context.setOffline(true);
   await refused(
     ` ${open.code.slice(0, 3)}-${open.code.slice(3)}`.toLowerCase(),

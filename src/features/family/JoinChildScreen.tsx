@@ -2,7 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { CodeField, NicknameField, usePupilForm } from '@/features/profiles';
 import { addToFamily, adoptProfile, askForLink, joinChildToClass } from '@/services/accounts';
 import { usePlayer } from '@/services/players';
-import { Button, InfoCard, Problem, Screen, showToast, SparePond, TitleBar, Waiting } from '@/ui';
+import {
+  Button,
+  InfoCard,
+  NoticeScreen,
+  Screen,
+  showToast,
+  SparePond,
+  TitleBar,
+  useLeaveQuestion,
+  Waiting,
+} from '@/ui';
 import { HomeProfilePicker } from './HomeProfilePicker';
 import { joinerOf, type Joiner } from './joiner';
 import { t } from './strings';
@@ -19,6 +29,7 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
   const form = usePupilForm(true, child?.nickname);
   const [picked, setPicked] = useState<Joiner | null>();
   const { busy, failure } = form.action;
+  const { back, question } = useLeaveQuestion(form.edited && !busy, onBack);
   // The offer to link has to outlast the request that takes it up, which clears the failure.
   const [takenAs, setTakenAs] = useState<string>();
   const typed = `${form.code.value} ${form.nickname.value}`;
@@ -50,12 +61,12 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
       onBack();
     });
 
-  const header = <TitleBar title={t(child ? 'join.title' : 'link.title')} onBack={onBack} />;
+  const title = t(child ? 'join.title' : 'link.title');
   if (!child && !live.value) {
     return (
-      <Screen column header={header}>
+      <NoticeScreen title={title} onBack={onBack}>
         <Waiting on={[live]} />
-      </Screen>
+      </NoticeScreen>
     );
   }
   const second = failure === 'hasGuardian';
@@ -64,16 +75,14 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
   return (
     <Screen
       column
-      header={header}
+      header={<TitleBar title={title} onBack={back} />}
+      problem={second ? null : problem}
       footer={
-        <>
-          <Problem text={second ? null : problem} />
-          {linking ? (
-            <Button icon="link" label={t('link.ask')} busy={busy} onPress={ask} />
-          ) : (
-            <Button icon="school" label={t('join.submit')} busy={busy} onPress={join} />
-          )}
-        </>
+        linking ? (
+          <Button icon="link" label={t('link.ask')} busy={busy} onPress={ask} />
+        ) : (
+          <Button icon="school" label={t('join.submit')} busy={busy} onPress={join} />
+        )
       }
     >
       <CodeField {...form.code} />
@@ -86,6 +95,7 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
       )}
       {child?.inClass && <InfoCard hue="gold" icon="alert-circle" text={t('join.moving')} />}
       <SparePond />
+      {question}
     </Screen>
   );
 }

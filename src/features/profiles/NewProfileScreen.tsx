@@ -9,12 +9,12 @@ import {
   Column,
   Motion,
   moves,
-  Problem,
   Screen,
   Section,
   Shore,
   Spread,
   TitleBar,
+  useLeaveQuestion,
   useViewport,
 } from '@/ui';
 import { AvatarGrid } from './AvatarGrid';
@@ -48,6 +48,7 @@ export function NewProfileScreen({
   const { height, tablet } = useViewport();
   const scroller = useRef<ScrollView>(null);
   const form = usePupilForm(withCode, starting?.profile.nickname, warnOf);
+  const { back, question } = useLeaveQuestion(form.edited && !form.action.busy, onBack);
   const [refused, setRefused] = useState<Identity | null>(null);
   const [requestId] = useState(randomId);
   const [avatarId, setAvatarId] = useState(
@@ -69,20 +70,16 @@ export function NewProfileScreen({
     <Screen
       backdrop={tablet && <Shore />}
       scroller={scroller}
-      header={<TitleBar title={title} onBack={onBack} />}
+      header={<TitleBar title={title} onBack={back} />}
+      problem={stillRefused ? twinProblem(typed, starting?.id) : (form.problem ?? form.warning)}
       footer={
-        <>
-          <Problem
-            text={stillRefused ? twinProblem(typed, starting?.id) : (form.problem ?? form.warning)}
-          />
-          <Button
-            centered
-            icon="checkmark-circle"
-            label={form.warning ? t('form.anyway') : submitLabel}
-            busy={form.action.busy}
-            onPress={submit}
-          />
-        </>
+        <Button
+          centered
+          icon="checkmark-circle"
+          label={form.warning ? t('form.anyway') : submitLabel}
+          busy={form.action.busy}
+          onPress={submit}
+        />
       }
     >
       <Spread short>
@@ -101,6 +98,7 @@ export function NewProfileScreen({
           <AvatarGrid columns={tablet ? 6 : 4} chosen={avatarId} onChoose={setAvatarId} />
         </Section>
       </Spread>
+      {question}
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ type FieldName = 'code' | 'nickname';
 
 export interface PupilForm extends Record<FieldName, ComponentProps<typeof NicknameField>> {
   action: Action;
+  /** Something has been typed, which going back would lose. */
+  edited: boolean;
   /** A failure that concerns neither field. */
   problem: string | null;
   /** Why the nickname needs a second thought. Sending the form again goes ahead. */
@@ -50,6 +52,7 @@ export function usePupilForm(
 
   return {
     action,
+    edited: typed.code.trim() !== '' || typed.nickname.trim() !== startingNickname,
     code: field('code'),
     nickname: field('nickname'),
     problem: atFault ? null : action.problem,
