@@ -42,7 +42,7 @@ test('Parent Home tells each child’s week, needs, class and tasks, and warns b
   await field(page, 'First name or nickname').fill('Lia');
   await tap(page, 'Save');
   await sees(page, 'You already have a child called Lia.');
-  await tap(page, 'Close');
+  await tap(page, 'Close', 'Discard');
   await family.add('Wilhelmina-Rose', school.code);
   await family.add('Zoë');
   await expect(part(page, 'week')).toHaveCount(4);

@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions, Modal, NativeModules } from 'react-native';
@@ -44,6 +46,7 @@ afterEach(() => {
 
 // iOS has no Back. There a dialog is left by its Close, which must do the same.
 const back = () => (ANDROID ? pressBack() : tap('Close'));
+const backFromScreen = () => (ANDROID ? pressBack() : tap('Back'));
 const dialog = () => within(screen.UNSAFE_getByType(Modal));
 
 /** A step is a label to tap, or a function. */
@@ -55,6 +58,10 @@ async function take(...steps) {
   }
 }
 const type = (label, text) => () => fireEvent.changeText(screen.getByLabelText(label), text);
+const hold = (label) => () => (
+  fireEvent(dialog().getAllByLabelText(label).at(-1), 'pressIn'),
+  wait(1300)
+);
 const shows = (words) => () => {
   expect([words, dialogs()]).toEqual([words, 1]);
   expect(dialog().getByText(words)).toBeOnTheScreen();
@@ -95,6 +102,7 @@ const as = (role) => async () => {
 const CLASS = [as('teacher'), go('Class', { classId: 'oak' })];
 const REPORT = [as('teacher'), go('Report', { pupilId: 'ben' })];
 const TASK = [as('teacher'), go('TaskEditor', { classId: 'oak', taskId: 'bonds' })];
+const TO_SKILL = ['More', 'Set starting points', 'Tick everyone', 'Choose the skill'];
 const MANAGE = 'Manage this pupil';
 
 /**
@@ -157,6 +165,10 @@ const WALKS = {
     ['PupilMenu', 'Lia', 'Manage Lia'],
     ['PupilMenu', /keeps every game/, 'Manage Lia', 'Take out of the class'],
     ['PupilMenu', /^This deletes/, 'Manage Lia', 'Delete profile and all games'],
+    go('AddChild', {}),
+    [null, UNSAVED, type(NICKNAME, 'Ash'), backFromScreen],
+    go('JoinChild', { pupilId: 'lia' }),
+    [null, UNSAVED, type('Class code', 'ABC'), backFromScreen],
   ],
   'a report': [
     ...REPORT,
@@ -179,6 +191,7 @@ const WALKS = {
     () => classes.pop(),
     ['MovePupils', /^This is your only class/, 'More', 'Move pupils'],
     ['StartingPoints', 'Set starting points', 'More', 'Set starting points'],
+    ['StartingPoints', 'Set starting points', ...TO_SKILL, backFrom('Level 1'), 'Untick everyone'],
     () => act(() => void players.add({ nickname: 'Lia', avatarId: 'owl', enrolment })),
     ['ClassMenu', /^Its 1 profile leaves/, 'More', 'Take class off this device'],
   ],
@@ -186,7 +199,7 @@ const WALKS = {
     ...TASK,
     ['TaskEditor', /^This deletes the task/, 'Delete task'],
     type('Title', 'Halves'),
-    ['useLeaveQuestion', UNSAVED, 'Back'],
+    ['useLeaveQuestion', UNSAVED, backFromScreen],
     ['TaskEditor', 'This task was deleted', 'Save task', refuse('denied')],
     () => expect(screen.getByDisplayValue('Halves')).toBeOnTheScreen(),
     go('AdultHome', {}),
@@ -217,6 +230,62 @@ test.each(Object.entries(WALKS))(
     }
   },
 );
+
+test('every dialog and menu step in the source has a row', () => {
+  const DRAWS = /<(Menu)?Dialog(Page|Frame)?\b|<Modal\b|\bstep: [(<]/g;
+  const drawn = readdirSync('src', { recursive: true })
+    .filter((path) => path.endsWith('.tsx') && !/__tests__|\/(Menu)?Dialog\./.test(path))
+    .flatMap((path) =>
+      (readFileSync(`src/${path}`, 'utf8').match(DRAWS) ?? []).map(() => basename(path, '.tsx')),
+    );
+  const walked = Object.values(WALKS)
+    .flat()
+    .filter(Array.isArray)
+    .flatMap(([file]) => file ?? []);
+  expect(walked.sort()).toEqual(drawn.sort());
+});
+
+test.each([
+  ['a new class', 'Class name', 'Create class', [as('teacher'), go('AdultHome', {}), 'New class']],
+  ['a class', 'Class name', 'Save', [...CLASS, 'More', 'Rename class']],
+  ['a pupil', NICKNAME, 'Save', [...REPORT, MANAGE, 'Rename']],
+])(
+  'the name typed for %s outlasts Back and a failure, until it is discarded',
+  async (_, field, save, steps) => {
+    await take(...steps, type(field, 'Ash'), back, backFrom(UNSAVED));
+    await take(save, back, refuse('offline'), shows(/You're offline/));
+    expect(dialog().getByDisplayValue('Ash')).toBeOnTheScreen();
+    const under = inFront();
+    await take(back, 'Discard');
+    expect([inFront(), dialogs(), requests]).toEqual([under, 0, []]);
+  },
+);
+
+test('Back asks before it drops the pupils that are ticked', async () => {
+  await take(...CLASS);
+  for (const item of ['Move pupils', 'Set starting points']) {
+    await take('More', item, 'Tick everyone', back, 'Keep editing', shows('Untick everyone'));
+    await take(back, 'Discard');
+    expect([inFront(), dialogs()]).toEqual(['Class', 0]);
+  }
+});
+
+test('Back asks before it leaves a request unanswered, so its failure is seen', async () => {
+  const SENDING = [
+    ['New code', 'Replace the code'],
+    ['More', 'Add class to this device', 'Add to this device'],
+    ['More', 'Delete class', hold('Delete class')],
+    [go('Report', { pupilId: 'ben' }), 'Set the starting point', 'Save'],
+    [go('GrownUpSettings', {}), 'Delete account', hold('Delete account')],
+  ];
+  await take(...CLASS);
+  for (const steps of SENDING) {
+    await take(...steps, back, backFrom('Still working'));
+    await take(back, refuse('offline'), shows(/You're offline/));
+    await take(steps.at(-1), back, 'Close anyway');
+    expect([dialogs(), requests.splice(0).length]).toEqual([0, 1]);
+  }
+});
 
 if (ANDROID) {
   test('Back moves on from each reward’s moment, and only then leaves Results', async () => {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Picture, type IconName, type PictureName } from '../art';
 import { Txt } from '../text/Txt';
-import { measure, palette, size, space, type Hue } from '../tokens';
+import { measure, size, space, type Hue } from '../tokens';
+import { BusyMark } from './BusyMark';
 import { ButtonBody } from './ButtonBody';
 import { shieldTap } from './TapShield';
 
@@ -51,7 +52,7 @@ export function Button({
       style={[grow && styles.grow, centered && styles.centered, style]}
       faceStyle={styles.face}
     >
-      {busy && <ActivityIndicator aria-hidden color={palette.ink} />}
+      {busy && <BusyMark />}
       {!busy && icon && <Icon name={icon} size={21} />}
       {!busy && picture && <Picture name={picture} size={26} />}
       {!iconOnly && (

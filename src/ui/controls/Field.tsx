@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Problem } from '../feedback/Problem';
+import { useAtStake } from '../feedback/stakes';
 import { Column } from '../layout/stacks';
 import { useViewport } from '../layout/useViewport';
 import { Txt } from '../text/Txt';
@@ -40,6 +41,8 @@ interface Props extends FrameProps, Omit<TextInputProps, 'style'> {
 
 export function Field({ label, hint, problem, code, ...input }: Props): ReactNode {
   const { low } = useViewport();
+  const [opening] = useState(input.value);
+  useAtStake('unsaved', input.value !== opening);
   return (
     <FieldFrame label={label} hint={hint} problem={problem}>
       <TextInput

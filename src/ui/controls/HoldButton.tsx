@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { buzz } from '@/services/haptics';
 import { Icon, type IconName } from '../art';
 import { Column } from '../layout/stacks';
 import { Motion } from '../motion/Motion';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
-import { hues, palette, size, space } from '../tokens';
+import { hues, size, space } from '../tokens';
+import { BusyMark } from './BusyMark';
 import { ButtonBody } from './ButtonBody';
 
 const HOLD_MS = 1200;
@@ -54,11 +55,7 @@ export function HoldButton({ label, icon = 'trash', busy, onHeld }: Props): Reac
           glide={{ property: 'width', ms: holding ? HOLD_MS : 120, steady: true }}
           style={[styles.fill, { width: holding ? '100%' : '0%' }]}
         />
-        {busy ? (
-          <ActivityIndicator aria-hidden color={palette.ink} />
-        ) : (
-          <Icon name={icon} size={20} />
-        )}
+        {busy ? <BusyMark /> : <Icon name={icon} size={20} />}
         <Txt look="button" center>
           {label}
         </Txt>

@@ -1,6 +1,16 @@
-import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../controls/Button';
 import { RoundButton } from '../controls/RoundButton';
 import { TapShield } from '../controls/TapShield';
 import { Row } from '../layout/stacks';
@@ -10,16 +20,23 @@ import { Pinned, Unpinned } from '../text/Pinned';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { measure, palette, radius, shadow, space } from '../tokens';
+import { useAnnouncement } from './announce';
+import { NoteStake, stakeText, type Stake } from './stakes';
 
 interface Props {
   title: string;
   /** The title holds a user's own text, so it is set in the fuller font. */
   named?: boolean;
+  /** Asks before it closes. A changed `Field` has it do so by itself. */
+  unsaved?: boolean;
   onClose: () => void;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
+
+/** Where a page leaves what its Close does, so that Back does the same. */
+const PageClose = createContext<Ref<() => void>>(null);
 
 /**
  * Open while mounted. iOS can't present a modal while another is leaving, so a flow of several
@@ -27,21 +44,19 @@ interface Props {
  */
 export function Dialog(props: Props): ReactNode {
   return (
-    <DialogFrame title={props.title} onClose={props.onClose}>
+    <DialogFrame title={props.title}>
       <DialogPage {...props} />
     </DialogFrame>
   );
 }
 
 /** A dialog's sheet alone, for a flow whose steps each draw a `DialogPage`. */
-export function DialogFrame({
-  title,
-  onClose,
-  children,
-}: Omit<Props, 'named' | 'footer'>): ReactNode {
+export function DialogFrame({ title, children }: Pick<Props, 'title' | 'children'>): ReactNode {
   const insets = useSafeAreaInsets();
   const { largeText, low } = useViewport();
-  useSystemBack(onClose);
+  const closePage = useRef<() => void>(null);
+  const back = (): void => closePage.current?.();
+  useSystemBack(back);
   if (!use(ScreenInUse)) return null;
   return (
     <Modal
@@ -50,7 +65,7 @@ export function DialogFrame({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={back}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
@@ -61,7 +76,7 @@ export function DialogFrame({
             { marginTop: insets.top + space.gap, marginBottom: insets.bottom + space.gap },
           ]}
         >
-          {children}
+          <PageClose value={closePage}>{children}</PageClose>
         </View>
       </KeyboardAvoidingView>
       <TapShield />
@@ -69,26 +84,70 @@ export function DialogFrame({
   );
 }
 
-export function DialogPage({ title, named, onClose, footer, children }: Props): ReactNode {
+export function DialogPage({ title, named, unsaved, onClose, footer, children }: Props): ReactNode {
   const { low } = useViewport();
+  const { asked, note, close } = useClosing(onClose, unsaved);
+  useImperativeHandle(use(PageClose), () => close);
+  const question = asked && stakeText(`${asked}.title`);
+  useAnnouncement(question);
+
   return (
-    <Pinned>
-      <Row style={[styles.head, low && styles.lowHead]}>
-        <Txt role="heading" look={named ? 'name' : 'title'} grow>
-          {title}
-        </Txt>
-        <RoundButton icon="close" label={words('close')} onPress={onClose} />
-      </Row>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      >
-        <Unpinned>{children}</Unpinned>
-      </ScrollView>
-      {footer && <View style={[styles.body, low && styles.lowFoot]}>{footer}</View>}
-    </Pinned>
+    <NoteStake value={note}>
+      <Pinned>
+        <Row style={[styles.head, low && styles.lowHead]}>
+          <Txt role="heading" look={named && !asked ? 'name' : 'title'} grow>
+            {question ?? title}
+          </Txt>
+          <RoundButton icon="close" label={words('close')} onPress={close} />
+        </Row>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={asked && styles.hidden}
+          contentContainerStyle={styles.body}
+        >
+          <Unpinned>{children}</Unpinned>
+        </ScrollView>
+        {footer && (
+          <View
+            collapsable={false}
+            style={[styles.body, low && styles.lowFoot, asked && styles.hidden]}
+          >
+            {footer}
+          </View>
+        )}
+      </Pinned>
+      {asked && (
+        <ScrollView contentContainerStyle={styles.body}>
+          <Txt>{stakeText(`${asked}.detail`)}</Txt>
+          <Button label={stakeText(`${asked}.stay`)} onPress={close} />
+          <Button hue="white" label={stakeText(`${asked}.leave`)} onPress={onClose} />
+        </ScrollView>
+      )}
+    </NoteStake>
   );
+}
+
+/** `close` asks first if anything is at stake, and closes only the question while that is shown. */
+function useClosing(onClose: () => void, unsaved = false) {
+  const stakes = useRef<Stake[]>([]);
+  const [asked, setAsked] = useState<Stake>();
+
+  const note = useCallback((stake: Stake) => {
+    stakes.current.push(stake);
+    return () => {
+      stakes.current.splice(stakes.current.indexOf(stake), 1);
+      setAsked(undefined);
+    };
+  }, []);
+
+  function close(): void {
+    if (asked) return setAsked(undefined);
+    if (!unsaved && stakes.current.length === 0) return onClose();
+    Keyboard.dismiss();
+    setAsked(stakes.current.includes('sending') ? 'sending' : 'unsaved');
+  }
+  return { asked, note, close };
 }
 
 const styles = StyleSheet.create({
@@ -110,6 +169,7 @@ const styles = StyleSheet.create({
   },
   low: { maxWidth: measure.column },
   broad: { maxWidth: measure.broadColumn },
+  hidden: { display: 'none' },
   head: { padding: space.md, paddingLeft: space.md + space.xs, paddingBottom: space.xs },
   body: { gap: space.gap, padding: space.md + space.xs, paddingTop: space.sm },
   lowHead: { paddingTop: space.sm },

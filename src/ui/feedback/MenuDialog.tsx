@@ -33,7 +33,7 @@ export function MenuDialog({ title, items, onClose }: Props): ReactNode {
   }
 
   return (
-    <DialogFrame title={title} onClose={onClose}>
+    <DialogFrame title={title}>
       {open?.page ?? (
         <DialogPage named title={title} onClose={onClose}>
           {open?.step ??

@@ -1,16 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../controls/Button';
 import { useSystemBack } from '../layout/useSystemBack';
-import { addStrings } from '../text/strings';
 import { Txt } from '../text/Txt';
 import { Dialog } from './Dialog';
-
-const t = addStrings('leaving', {
-  title: 'Leave without saving?',
-  detail: 'What you have entered here will be lost.',
-  stay: 'Keep editing',
-  leave: 'Discard',
-});
+import { stakeText } from './stakes';
 
 /** Going back from a form that has unsaved changes asks first. Draw `question` in the screen. */
 export function useLeaveQuestion(
@@ -22,10 +15,10 @@ export function useLeaveQuestion(
   useSystemBack(back, unsaved);
 
   const question = asking && (
-    <Dialog title={t('title')} onClose={() => setAsking(false)}>
-      <Txt>{t('detail')}</Txt>
-      <Button label={t('stay')} onPress={() => setAsking(false)} />
-      <Button hue="white" label={t('leave')} onPress={onLeave} />
+    <Dialog title={stakeText('unsaved.title')} onClose={() => setAsking(false)}>
+      <Txt>{stakeText('unsaved.detail')}</Txt>
+      <Button label={stakeText('unsaved.stay')} onPress={() => setAsking(false)} />
+      <Button hue="white" label={stakeText('unsaved.leave')} onPress={onLeave} />
     </Dialog>
   );
   return { back, question };

@@ -84,6 +84,7 @@ export function MovePupils({ classId, onClose }: Props): ReactNode {
   return (
     <DialogPage
       title={t('move.title')}
+      unsaved={ticked.length > 0}
       onClose={onClose}
       footer={
         <>

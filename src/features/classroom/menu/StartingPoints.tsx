@@ -57,6 +57,7 @@ export function StartingPoints({
   ) : (
     <DialogPage
       title={t('start.title')}
+      unsaved={ticked.length > 0}
       onClose={onClose}
       footer={
         <>
