@@ -54,7 +54,13 @@ export const PondPath = memo(function PondPath({
           (stretch) => whole || (stretch.top < y + height && stretch.top + stretch.height > y),
         )
         .map((stretch) => (
-          <Stretch key={stretch.level} path={path} stretch={stretch} {...shared} />
+          <Stretch
+            key={stretch.level}
+            path={path}
+            stretch={stretch}
+            only={whole ? undefined : { top: y - stretch.top, height }}
+            {...shared}
+          />
         ))}
     </ScrollView>
   );

@@ -24,7 +24,7 @@ import {
   Txt,
 } from '@/ui';
 import { Pad } from './Pad';
-import type { PathLayout, StretchLayout } from './pathLayout';
+import type { PathLayout, Point, StretchLayout } from './pathLayout';
 import { t } from './strings';
 
 export interface PathProps {
@@ -38,16 +38,21 @@ export interface PathProps {
 interface Props extends PathProps {
   path: PathLayout;
   stretch: StretchLayout;
+  /** The part that is in view, for a first paint that leaves out the rest. */
+  only?: { top: number; height: number };
 }
 
 const FROG = 84;
 const FRIEND = 84;
 const FLOTSAM = 64;
+/** Nothing is drawn further than this from its point. */
+const REACH = 120;
 
 /** One stretch of the path: its name, its pads and, at the top, its friend. */
 export const Stretch = memo(function Stretch({
   path,
   stretch,
+  only,
   recall,
   current,
   outfit,
@@ -58,6 +63,8 @@ export const Stretch = memo(function Stretch({
   const { name, friend: animal } = STRETCHES[level];
   const met = friendsOf(recall).includes(level);
   const seat = pads.find(({ skill }) => skill === current);
+  const seen = ({ y }: Point): boolean =>
+    !only || (y > only.top - REACH && y < only.top + only.height + REACH);
   return (
     <View style={[styles.across, { top, height }]}>
       <River
@@ -67,10 +74,10 @@ export const Stretch = memo(function Stretch({
         height={height}
         bankWidth={bankWidth}
       />
-      {[...pads, friend].map((to, place) => (
-        <Trail key={to.y} from={pads[place - 1] ?? sign} to={to} />
-      ))}
-      {clearings.map(({ x, y }) => (
+      {[...pads, friend].map(
+        (to, place) => seen(to) && <Trail key={to.y} from={pads[place - 1] ?? sign} to={to} />,
+      )}
+      {clearings.filter(seen).map(({ x, y }) => (
         <View key={y} style={[styles.art, { left: x - FLOTSAM / 2, top: y - 10 }]}>
           <Flotsam level={level} width={FLOTSAM} />
         </View>
@@ -82,7 +89,7 @@ export const Stretch = memo(function Stretch({
           </Txt>
         </View>
       </View>
-      {pads.map((pad) => (
+      {pads.filter(seen).map((pad) => (
         <Pad
           key={pad.skill.id}
           {...pad}

@@ -1,9 +1,8 @@
-import { use, useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { byNickname } from '@/core';
 import { useAdult } from '@/services/accounts';
 import { useUnopenedCount } from '@/services/players';
-import { pollPupils } from '@/services/sync';
 import {
   Column,
   FrogOnShore,
@@ -13,7 +12,6 @@ import {
   RoundButton,
   Row,
   Screen,
-  ScreenInUse,
   Shore,
   space,
   Tiles,
@@ -23,6 +21,7 @@ import {
   words,
 } from '@/ui';
 import { Departures } from './departures/Departures';
+import { KeepCurrent } from './picker/KeepCurrent';
 import { AddTile, PlayerTile } from './picker/tiles';
 import { usePickerGroups } from './picker/usePickerGroups';
 import { t } from './strings';
@@ -48,8 +47,6 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
   const parts = headed ? groups : [{ title: '', faces: byNickname(everyone) }];
   const scroller = useRef<ScrollView>(null);
   const tops = useRef<number[]>([]);
-  const inUse = use(ScreenInUse);
-  useEffect(() => (inUse ? pollPupils() : undefined), [inUse]);
 
   // A whole class gets smaller tiles, so that a child finds their own without much scrolling.
   const dense = (everyone.length >= CROWD || parts.length > 1) && !largeText;
@@ -62,7 +59,8 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
   const drawn = new Set(
     useInViewFirst(
       parts.flatMap(({ faces }) => faces),
-      ROW_HEIGHT / columns,
+      ROW_HEIGHT,
+      columns,
     ),
   );
 
@@ -96,6 +94,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
           />
         </Column>
       )}
+      <KeepCurrent groups={groups} headed={headed} />
       <Departures />
       {parts.length > 1 && everyone.length >= CROWD && (
         <Row wrap style={styles.jumps}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../tokens';
-import type { Artwork } from './artwork';
-import { Drawing } from './Drawing';
+import { heightAt, type Artwork } from './artwork';
+import { Shapes } from './Shapes';
 
 interface Props {
   artwork: Artwork;
@@ -12,9 +12,10 @@ interface Props {
 
 /** A picture in a round tinted well. */
 export function Medallion({ artwork, tint, size }: Props): ReactElement {
+  const width = Math.round(size * 0.7);
   return (
     <View aria-hidden style={[styles.well, { width: size, height: size, backgroundColor: tint }]}>
-      <Drawing artwork={artwork} width={Math.round(size * 0.7)} />
+      <Shapes artwork={artwork} width={width} height={heightAt(width, artwork)} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buzz } from '@/services/haptics';
 import { Icon } from '../art';
+import { afterPaint } from '../layout/firstPaint';
 import { Tiles } from '../layout/stacks';
 import { useViewport } from '../layout/useViewport';
 import { addStrings } from '../text/strings';
@@ -35,8 +36,10 @@ export const Keypad = memo(function Keypad({ onKey, digitsOnly }: Props): ReactN
       faceStyle={styles.face}
       onPress={(touch) => {
         onKey(press);
-        if (press.type === 'submit') shieldTap(touch);
-        else buzz('tap');
+        if (press.type !== 'submit') return buzz('tap');
+        // Nothing takes Submit's place until the verdict is painted. By then a phone has reused the event.
+        const kept = { ...touch };
+        afterPaint(() => shieldTap(kept));
       }}
     >
       {face}

@@ -9,18 +9,29 @@ interface Props {
   label: string;
   onPress: () => void;
   hue?: Hue;
+  busy?: boolean;
 }
 
 /** An icon alone. Its label is for screen readers. */
 export function RoundButton({
   icon,
   label,
+  busy,
   onPress,
   hue = 'white',
 }: Props & { icon: IconName }): ReactNode {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={[styles.round, ...fill(hue)]}>
-      <Icon name={icon} size={24} />
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      onPress={() => !busy && onPress()}
+      style={[styles.round, ...fill(hue)]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette.ink} />
+      ) : (
+        <Icon name={icon} size={24} />
+      )}
     </Tappable>
   );
 }
@@ -31,7 +42,6 @@ interface PillProps extends Props {
   /** Its label keeps one size, for a row that has no room to grow. */
   fitted?: boolean;
   spoken?: string;
-  busy?: boolean;
 }
 
 /** A quiet button, for whatever is not the main action. */

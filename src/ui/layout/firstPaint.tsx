@@ -14,10 +14,20 @@ export function FurtherDown({ children }: { children: ReactNode }): ReactNode {
   return useFirstPaint() && !wide ? null : children;
 }
 
-/** A long list, cut for its first paint to what could fit on the screen at `heightEach`. */
-export function useInViewFirst<Item>(items: readonly Item[], heightEach: number): readonly Item[] {
+const HEADER_HEIGHT = 72;
+
+/** A long list, cut for its first paint to what could fit under the screen's header. */
+export function useInViewFirst<Item>(
+  items: readonly Item[],
+  rowHeight: number,
+  columns = 1,
+): readonly Item[] {
   const { height } = useViewport();
-  const fitting = Math.ceil(height / heightEach);
+  const fitting = Math.ceil((height - HEADER_HEIGHT) / rowHeight) * columns;
   // A list that fits is spared the second render.
   return useDeferredValue(false, items.length > fitting) ? items.slice(0, fitting) : items;
+}
+
+export function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
 }

@@ -26,5 +26,10 @@ export function addStrings<Tree extends Strings>(
   english: Tree,
 ): Translate<Tree> {
   i18n.addResourceBundle('en', namespace, english);
-  return (key, values) => i18n.t(key as string, { ns: namespace, ...values });
+  // A list asks for the same words on every row, and i18next looks them up afresh each time.
+  const plain: Record<string, string> = {};
+  return (key: string, values) =>
+    values
+      ? i18n.t(key, { ns: namespace, ...values })
+      : (plain[key] ??= i18n.t(key, { ns: namespace }));
 }

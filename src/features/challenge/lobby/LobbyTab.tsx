@@ -3,21 +3,11 @@ import { byNickname, FIRST_SETTINGS, isInLobby, opponentOf } from '@/core';
 import type { Racing } from '@/services/challenge';
 import { entryOf, type Player } from '@/services/players';
 import { useLive, useOnline, type Classmate } from '@/services/server';
-import {
-  clamp,
-  EmptyState,
-  FrogOnShore,
-  Loading,
-  Section,
-  Tiles,
-  useNow,
-  useViewport,
-  Waiting,
-} from '@/ui';
+import { EmptyState, FrogOnShore, Loading, Section, useNow, Waiting } from '@/ui';
 import { t } from '../strings';
 import { useLatestChallenge, useRacing } from '../useRacing';
 import { InviteDialog } from './InviteDialog';
-import { MateTile } from './MateTile';
+import { MateTiles } from './MateTiles';
 
 interface Props {
   player: Player;
@@ -47,7 +37,6 @@ export function LobbyTab(props: Props): ReactNode {
 }
 
 function Classmates({ player, classId, racing }: Props & { racing: Racing }): ReactNode {
-  const { width } = useViewport();
   const [chosen, setChosen] = useState<Classmate | null>(null);
   const live = useLive(classId, () =>
     racing.setClock().then(() => racing.server.watchClassmates(classId)),
@@ -66,11 +55,7 @@ function Classmates({ player, classId, racing }: Props & { racing: Racing }): Re
       ) : (
         <>
           <Section large title={t('lobby.title')}>
-            <Tiles columns={Math.min(here.length, clamp(2, Math.floor(width / 180), 6))}>
-              {here.map((pupil) => (
-                <MateTile key={pupil.id} mate={pupil} onPress={() => setChosen(pupil)} />
-              ))}
-            </Tiles>
+            <MateTiles mates={here} onChoose={setChosen} />
           </Section>
           <FrogOnShore outfit={player.profile.outfitId} />
         </>

@@ -13,6 +13,7 @@ import {
   Row,
   size,
   space,
+  styleForEachHue,
   Txt,
   useBox,
   type Hue,
@@ -52,7 +53,7 @@ export function QuestionCard({
     <View style={styles.place} onLayout={onLayout} aria-live="polite">
       <Motion
         move={answer && shownAnswer(game.loop) && (missed ? moves.shake : moves.swell)}
-        style={[styles.card, { boxShadow: `0 ${size.edge}px 0 ${hues[hue].face}` }]}
+        style={[styles.card, edges[hue]]}
       >
         {box && !loop.paused && (
           <>
@@ -60,9 +61,8 @@ export function QuestionCard({
               {missed && <Verdict given={answer.given} zoom={zoom} />}
               <Sum
                 question={question}
-                answer={answer}
+                missed={missed}
                 store={store}
-                hue={hue}
                 width={width * 0.9}
                 height={counting ? room * 0.42 : room}
               />
@@ -112,6 +112,7 @@ function Verdict({ given, zoom }: { given: number | null; zoom: number }): React
   );
 }
 
+const edges = styleForEachHue(({ face }) => ({ boxShadow: `0 ${size.edge}px 0 ${face}` }));
 const styles = StyleSheet.create({
   place: { flex: 1 },
   card: {

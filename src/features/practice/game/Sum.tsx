@@ -1,16 +1,23 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { equationText, factText, type Answer, type Question } from '@/core';
-import { Column, fitFigures, hues, radius, textLooks, Txt, type Hue } from '@/ui';
+import { equationText, factText, shownAnswer, type Question } from '@/core';
+import {
+  Column,
+  fitFigures,
+  OPERATION_HUES,
+  radius,
+  styleForEachHue,
+  textLooks,
+  Txt,
+  type Hue,
+} from '@/ui';
 import { t } from '../strings';
 import type { RunningLoop } from './useLoop';
 
 interface Props extends Pick<RunningLoop, 'store'> {
   question: Question;
-  /** Once there is one, the box holds the right answer. */
-  answer: Answer | undefined;
-  hue: Hue;
+  missed: boolean;
   /** The room that it has to fit. */
   width: number;
   height: number;
@@ -24,7 +31,7 @@ const BOX_WIDTH = 1 / fitFigures(BOX, 'giant', 1);
 const LONGEST_LINE = '000 + 00'.length;
 
 /** The question with its answer box: after it, in its gap, or under a sum too long for one line. */
-export function Sum({ question, answer, store, hue, width, height }: Props): ReactNode {
+export const Sum = memo(function Sum({ question, missed, store, width, height }: Props): ReactNode {
   const text = factText(question);
   const largest = Math.min(1.7, width / 330);
   const fit = (line: string, lines: number): number =>
@@ -33,7 +40,6 @@ export function Sum({ question, answer, store, hue, width, height }: Props): Rea
   const inLine = question.gap || text.length <= LONGEST_LINE || lined > fit(text, 2);
   const zoom = inLine ? lined : fit(text, 2);
 
-  const missed = answer?.correct === false;
   const [before, after] = question.gap ? text.split('?') : [text];
   const figures = { look: 'giant', zoom, style: styles.figures } as const;
   return (
@@ -51,20 +57,22 @@ export function Sum({ question, answer, store, hue, width, height }: Props): Rea
           {' = '}
         </Txt>
       )}
-      <AnswerBox store={store} filled={answer?.expected} asks={!!after} hue={hue} zoom={zoom} />
+      <AnswerBox store={store} asks={!!after} hue={OPERATION_HUES[question.op]} zoom={zoom} />
       {after && <Txt {...figures}>{after}</Txt>}
     </Column>
   );
-}
+});
 
-interface BoxProps extends Pick<Props, 'store' | 'hue'> {
-  filled: number | undefined;
+interface BoxProps extends Pick<Props, 'store'> {
+  hue: Hue;
   /** Shows a question mark while it is empty. */
   asks: boolean;
   zoom: number;
 }
 
-function AnswerBox({ store, filled, asks, hue, zoom }: BoxProps): ReactNode {
+/** Once there is an answer, it turns green and holds the right one. */
+function AnswerBox({ store, asks, hue, zoom }: BoxProps): ReactNode {
+  const filled = useStore(store, (loop) => shownAnswer(loop)?.expected);
   const entry = useStore(store, (loop) => filled?.toString() ?? loop.entry);
   const width = BOX_WIDTH * zoom;
   const label = filled === undefined ? (entry === '' ? 'noEntry' : 'entry') : 'rightAnswer';
@@ -81,9 +89,8 @@ function AnswerBox({ store, filled, asks, hue, zoom }: BoxProps): ReactNode {
           width,
           height: LINE * zoom,
           borderRadius: radius.md * zoom,
-          backgroundColor: hues[hue].tint,
-          boxShadow: `0 4px 0 ${hues[hue].face}`,
         },
+        tints[filled === undefined ? hue : 'green'],
       ]}
     >
       <Txt
@@ -102,6 +109,10 @@ function AnswerBox({ store, filled, asks, hue, zoom }: BoxProps): ReactNode {
   );
 }
 
+const tints = styleForEachHue(({ tint, face }) => ({
+  backgroundColor: tint,
+  boxShadow: `0 4px 0 ${face}`,
+}));
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   figures: { flexShrink: 0 },

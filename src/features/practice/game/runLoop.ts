@@ -4,6 +4,7 @@ import { deviceClock } from '@/services/clock';
 import { buzz } from '@/services/haptics';
 import { players } from '@/services/players';
 import { playSound } from '@/services/sound';
+import { afterPaint } from '@/ui';
 
 export interface LoopRunner {
   playerId: string;
@@ -36,8 +37,4 @@ export function runLoop(playerId: string, round: Round): LoopRunner {
   }
 
   return { playerId, store, send, save };
-}
-
-export function afterPaint(work: () => void): void {
-  requestAnimationFrame(() => setTimeout(work));
 }

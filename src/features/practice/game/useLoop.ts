@@ -5,7 +5,8 @@ import { shallow, useShallow } from 'zustand/shallow';
 import type { Loop, Round, ShownLoop } from '@/core';
 import { prepareSounds } from '@/services/sound';
 import { speaking, stopSpeaking } from '@/services/speech';
-import { afterPaint, runLoop, type LoopRunner } from './runLoop';
+import { afterPaint } from '@/ui';
+import { runLoop, type LoopRunner } from './runLoop';
 
 export interface RunningLoop extends Pick<LoopRunner, 'playerId' | 'store' | 'send'> {
   /** It hears of an answer just after the question card has shown the verdict. */

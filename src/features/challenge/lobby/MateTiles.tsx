@@ -1,11 +1,45 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Classmate } from '@/services/server';
-import { Avatar, LilyPad, palette, radius, Reeds, space, surfaces, Tag, Tappable, Txt } from '@/ui';
+import {
+  Avatar,
+  clamp,
+  LilyPad,
+  palette,
+  radius,
+  Reeds,
+  space,
+  surfaces,
+  Tag,
+  Tappable,
+  Tiles,
+  Txt,
+  useInViewFirst,
+  useViewport,
+} from '@/ui';
 import { t } from '../strings';
 
+const ROW_HEIGHT = 194;
+
+interface Props {
+  mates: Classmate[];
+  onChoose: (mate: Classmate) => void;
+}
+
+export function MateTiles({ mates, onChoose }: Props): ReactNode {
+  const { width } = useViewport();
+  const columns = Math.min(mates.length, clamp(2, Math.floor(width / 180), 6));
+  return (
+    <Tiles columns={columns}>
+      {useInViewFirst(mates, ROW_HEIGHT, columns).map((mate) => (
+        <MateTile key={mate.id} mate={mate} onPress={() => onChoose(mate)} />
+      ))}
+    </Tiles>
+  );
+}
+
 /** A classmate, waiting on a lily pad. */
-export function MateTile({ mate, onPress }: { mate: Classmate; onPress: () => void }): ReactNode {
+function MateTile({ mate, onPress }: { mate: Classmate; onPress: () => void }): ReactNode {
   const { nickname: name, avatarId } = mate;
   return (
     <Tappable
