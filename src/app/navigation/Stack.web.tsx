@@ -3,8 +3,18 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Coverable } from '@/ui';
+
+/** These have a row for each pupil, so they are taken down only after the next screen has painted. */
+const LONG_LISTS = ['Picker', 'Class', 'GrownUpSettings'];
+
+interface Page {
+  key: string;
+  name: string;
+  screen: ReactNode;
+}
 
 /**
  * In a browser the native stack only shows its top screen, but it first loads and measures headers
@@ -12,19 +22,23 @@ import { StyleSheet, View } from 'react-native';
  */
 function PageStack(props: { children: ReactNode }): ReactNode {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, props);
-  return render(
-    state.routes.map(({ key }, place) => (
-      <View
-        key={key}
-        aria-hidden={place !== state.index}
-        style={place === state.index ? StyleSheet.absoluteFill : styles.covered}
-      >
-        {descriptors[key]!.render()}
-      </View>
-    )),
+  const pages = state.routes.map(({ key, name }) => ({
+    key,
+    name,
+    screen: descriptors[key]!.render(),
+  }));
+  return render(<Pile pages={pages} />);
+}
+
+function Pile({ pages }: { pages: Page[] }): ReactNode {
+  const leaving = useDeferredValue(pages).filter(
+    (page) => LONG_LISTS.includes(page.name) && !pages.some(({ key }) => key === page.key),
   );
+  return [...pages, ...leaving].map((page) => (
+    <Coverable key={page.key} covered={page !== pages.at(-1)} style={StyleSheet.absoluteFill}>
+      {page.screen}
+    </Coverable>
+  ));
 }
 
 export const Stack = createNavigatorFactory(PageStack)();
-
-const styles = StyleSheet.create({ covered: { display: 'none' } });

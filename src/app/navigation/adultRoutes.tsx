@@ -140,7 +140,9 @@ export const adultRoutes = {
       onWorksheets={() => navigation.navigate('Worksheets')}
       onPaperReports={() => navigation.navigate('ClassReports', params)}
       onLetters={() => navigation.navigate('Letters', params)}
-      onBooklet={(bookletId) => navigation.navigate('Preview', { bookletId })}
+      onBooklet={(bookletId) =>
+        navigation.isFocused() && navigation.navigate('Preview', { bookletId })
+      }
       onGroupTask={(skillId, pupilIds) =>
         navigation.navigate('TaskEditor', { ...params, skillId, pupilIds: pupilIds.join(',') })
       }

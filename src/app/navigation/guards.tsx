@@ -1,12 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import { memo, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { GrownUpsOnly } from '@/features/account';
 import { handToChildren, useAdult } from '@/services/accounts';
 import { usePlayer, type Player } from '@/services/players';
@@ -19,34 +12,40 @@ type Name = keyof Routes;
 type PlayerRoute = {
   [Each in Name]: Routes[Each] extends { playerId: string } ? Each : never;
 }[Name];
-type Guarded<Route extends Name, Given = unknown> = (
-  props: RouteProps<Route> & Given & { inFront: boolean },
-) => ReactNode;
+type Guarded<Route extends Name, Given = unknown> = (props: RouteProps<Route> & Given) => ReactNode;
+
+// Each guard memoises its screen, so that a long list is not drawn again when it is covered.
 
 /** A screen that children use. Arriving at one locks the grown-ups' screens again. */
 export function forChildren<Route extends Name>(
   draw: Guarded<Route>,
 ): ComponentType<RouteProps<Route>> {
+  const Drawn: ComponentType<RouteProps<Route>> = memo(draw);
   return function ChildrenRoute(props) {
     const inFront = useIsFocused();
     useEffect(() => {
       if (inFront) handToChildren();
     }, [inFront]);
-    return <ScreenInUse value={inFront}>{draw({ ...props, inFront })}</ScreenInUse>;
+    return (
+      <ScreenInUse value={inFront}>
+        <Drawn {...props} />
+      </ScreenInUse>
+    );
   };
 }
 
 /** Hands a screen its player. */
 export function withPlayer<Route extends PlayerRoute>(
-  draw: Guarded<Route, { player: Player }>,
+  draw: Guarded<Route, { player: Player; inFront: boolean }>,
 ): Guarded<Route> {
   function PlayerRoute(props: Parameters<Guarded<Route>>[0]): ReactNode {
     const { playerId } = useRoute<RouteProps<PlayerRoute>['route']>().params;
+    const inFront = useIsFocused();
     // A screen under the Game keeps the player that it last showed, or each answer would redraw it.
-    const current = usePlayer(props.inFront ? playerId : undefined);
+    const current = usePlayer(inFront ? playerId : undefined);
     const [shown, setShown] = useState(current);
-    if (props.inFront && shown !== current) setShown(current);
-    return shown ? draw({ ...props, player: shown }) : <Gone />;
+    if (inFront && shown !== current) setShown(current);
+    return shown ? draw({ ...props, inFront, player: shown }) : <Gone />;
   }
   return function drawPlayerRoute(props) {
     return <PlayerRoute {...props} />;
@@ -57,15 +56,12 @@ export function withPlayer<Route extends PlayerRoute>(
 export function forGrownUps<Route extends Name>(
   draw: Guarded<Route>,
 ): ComponentType<RouteProps<Route>> {
-  const Drawn: ComponentType<Parameters<typeof draw>[0]> = memo(draw);
+  const Drawn: ComponentType<RouteProps<Route>> = memo(draw);
   return function GrownUpsRoute(props) {
     const inFront = useIsFocused();
-    // A long list that has just been covered must not hold up the screen that covers it.
-    const wasInFront = useDeferredValue(inFront);
-
     return (
       <GrownUpsOnly inFront={inFront} onBack={() => leaveGrownUps(props.navigation)}>
-        <Drawn {...props} inFront={inFront || wasInFront} />
+        <Drawn {...props} />
       </GrownUpsOnly>
     );
   };
