@@ -1,10 +1,10 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { paperFileName, type PaperOptions } from '@/core';
 import { logError } from '@/services/errors';
 import { printer } from '@/services/printing';
-import { Button, Column, Row, Screen, showToast, TitleBar, useViewport } from '@/ui';
+import { afterPaint, Button, Column, Row, Screen, showToast, TitleBar, useViewport } from '@/ui';
 import { loadPaperFonts, usePaperFonts } from './fonts';
-import { Pages } from './Pages';
+import { Preview } from './Preview';
 import { t } from './strings';
 
 type Job = 'print' | 'share';
@@ -17,6 +17,8 @@ interface Props<Paper> {
   toHtml: (paper: Paper, options: PaperOptions) => string;
   about: string;
   pageCount: number;
+  /** Given while `paper` holds only its first pages. It asks for the rest. */
+  onRest?: () => void;
   onBack: () => void;
   /** A note above the pages. */
   children?: ReactNode;
@@ -29,6 +31,7 @@ export function PaperScreen<Paper extends { title: string }>({
   toHtml,
   about,
   pageCount,
+  onRest,
   onBack,
   children,
 }: Props<Paper>): ReactNode {
@@ -42,13 +45,21 @@ export function PaperScreen<Paper extends { title: string }>({
   function start(job: Job): void {
     if (running) return;
     setRunning(job);
+    onRest?.();
+  }
+  const send = useEffectEvent((job: Job) => {
     void printer[job]?.(html, paperFileName(title))
       .catch((error: unknown) => {
         logError('printing', error);
         showToast(t(`failed.${job}`, { kind: t(`kind.${kind}`) }), 'bad');
       })
       .finally(() => setRunning(null));
-  }
+  });
+  // A job waits for the last page.
+  const due = onRest ? null : running;
+  useEffect(() => {
+    if (due) send(due);
+  }, [due]);
 
   const buttons = (
     <Row>
@@ -85,7 +96,11 @@ export function PaperScreen<Paper extends { title: string }>({
     >
       <Column grow style={{ width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' }}>
         {children}
-        <Pages html={html} label={t(`preview.${kind}`)} />
+        <Preview
+          html={html}
+          label={t(onRest ? 'firstPages' : `preview.${kind}`)}
+          onLoad={onRest && (() => afterPaint(onRest))}
+        />
       </Column>
     </Screen>
   );

@@ -23,6 +23,7 @@ export const t = addStrings('worksheets', {
   pages_one: '{{count}} page',
   pages_other: '{{count}} pages',
   preview: { booklet: 'Booklet preview', report: 'Report preview', letter: 'Letter preview' },
+  firstPages: 'The first pages',
   kind: { booklet: 'booklet', report: 'report', letter: 'letter' },
   print: 'Print',
   share: 'Share',
