@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { adminDb } from '../support/admin';
 import { callAs, signInAdult } from '../support/http';
 import { storeSummary, summaryAfter } from '../support/learners';
@@ -17,6 +18,8 @@ test('from Teacher Home to a task and a booklet for a stuck group, then paper fo
   const stuck = summaryAfter(['times-8', 'q'.repeat(22), 2], ['times-8', 'x'.repeat(11), 1]);
   await storeSummary(adminDb, ben, summaryAfter(['doubles', 'qqq', 20]));
   for (const id of [isla, omar]) await storeSummary(adminDb, id, stuck);
+  // As an earlier release left him, so that his summary has to be read.
+  await adminDb.doc(`pupils/${omar}`).update({ evidence: FieldValue.delete() });
   await school.openOn(page);
   await tap(page, 'Back');
   await expect(button(page, 'Maple class, 0 of 3 played today')).toBeVisible();

@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { factKey, readSummary, trickyFacts } from '@/core';
+import { factKey, readEvidence, readSummary, trickyFacts } from '@/core';
 import fixture from '../fixtures/format-1/firestore.json';
 import { format1Writes, sampleGame, writeTogether } from '../support/samples';
 import { call, db, doUpkeep, startChallenge, stored, storeGame, time } from './server';
@@ -43,7 +43,11 @@ test('upkeep gives pupils who never play again their record, locks tasks with re
   expect(gains).not.toEqual({});
 
   await doUpkeep(time.now);
-  for (const pupil of everyone) expectWhole(await summaryOf(pupil), pupil);
+  for (const pupil of everyone) {
+    expectWhole(await summaryOf(pupil), pupil);
+    expect(readEvidence(await stored(`pupils/${pupil.uid}`))).not.toBeNull();
+    gains[`pupils/${pupil.uid}`] = { evidence: expect.any(String) };
+  }
   for (const [path, fields] of Object.entries(documents)) {
     if (path.startsWith('summaries/')) continue;
     expect([path, await stored(path)]).toEqual([path, { ...fields, ...gains[path] }]);

@@ -2,6 +2,7 @@ import {
   DAY_MS,
   dealQuestions,
   EMPTY_SUMMARY,
+  evidenceText,
   focusOn,
   foldGames,
   localDay,
@@ -38,6 +39,9 @@ export function summaryAfter(...plays) {
 export async function storeSummary(db, pupilId, summary) {
   const { rank, totalCorrect, totalAnswered, lastGame } = summary;
   const lastActiveAt = new Date(lastGame.finishedAt);
+  const evidence = evidenceText(summary, localDay(Date.now()));
   await db.doc(`summaries/${pupilId}`).set(summary);
-  await db.doc(`pupils/${pupilId}`).update({ rank, totalCorrect, totalAnswered, lastActiveAt });
+  await db
+    .doc(`pupils/${pupilId}`)
+    .update({ rank, totalCorrect, totalAnswered, lastActiveAt, evidence });
 }

@@ -1,4 +1,4 @@
-import { trickyFacts } from '@/core';
+import { evidenceOf, localDay, readEvidence, trickyFacts } from '@/core';
 import { classSummaries } from '@/services/server/classSummaries';
 import { takeSummary } from '@/services/sync/sendQueue';
 import { adminDb } from '../support/admin';
@@ -19,6 +19,26 @@ test('a format 1 summary empties no device’s record, and a report first sees i
   expect(onDevice()).toEqual(whole);
 
   expect(await seen(school.teacher.recordsOf(lia.pupilId).watchSummary)).toEqual(whole);
+});
+
+test('the roster carries what Needs reads: before any game, after one, and after a rebuild', async () => {
+  const lia = await newPupil();
+  const records = school.teacher.recordsOf(lia.pupilId);
+  async function expectEvidence(answered) {
+    const pupil = await seen(records.watchPupil, (now) => now.totalAnswered === answered);
+    const summary = await records.readSummary();
+    expect(readEvidence(pupil)).toEqual(evidenceOf(summary, localDay(Date.now())));
+  }
+  await expectEvidence(0);
+
+  lia.play(lia.id, '11100');
+  await lia.drain();
+  await expectEvidence(5);
+
+  await adminDb.doc(`summaries/${lia.pupilId}`).update({ recall: 'damaged' });
+  lia.play(lia.id, '000');
+  await lia.drain();
+  await expectEvidence(8);
 });
 
 test('a class’s summaries come at once, with a damaged one marked until it is rebuilt', async () => {

@@ -1,12 +1,14 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { BADGE_IDS, type PupilBadgeDoc, type Summary } from '@/core';
+import { BADGE_IDS, evidenceText, localDay, type PupilBadgeDoc, type Summary } from '@/core';
 import { pupilBadges, type Pupil } from '../platform/store';
 
-type Totals = Pick<Summary, keyof Summary & keyof Pupil>;
+type Totals = Pick<Pupil, (keyof Summary & keyof Pupil) | 'evidence'>;
 
-/** The part of a summary that the pupil's document repeats, so that a roster needs no summaries. */
-export function totalsOf({ rank, totalCorrect, totalAnswered, bestStreak }: Summary): Totals {
-  return { rank, totalCorrect, totalAnswered, bestStreak };
+/** The part of a summary that the pupil's document repeats, so that a class's screen reads no summaries. */
+export function totalsOf(summary: Summary): Totals {
+  const { rank, totalCorrect, totalAnswered, bestStreak } = summary;
+  const evidence = evidenceText(summary, localDay(Date.now()));
+  return { rank, totalCorrect, totalAnswered, bestStreak, evidence };
 }
 
 /** The badges just earned, and those that a late game has shown to be earned sooner. */

@@ -1,8 +1,10 @@
 import { factKey, type Fact, type Level } from '../arithmetic';
 import { dealQuestions } from '../dealing';
-import { countFacts, type FactCount } from '../needs';
+import type { FactCount } from '../needs';
 import { currentSkill, type Recall } from '../recall';
 import { isByHeart, stretchOf } from '../recall/facts';
+import { stateOf } from '../recall/history';
+import { unpack } from '../recall/record';
 import { factsOf, skillById, SKILLS, skillsOf, type Skill, type SkillId } from '../skills';
 import { focusOn, type Topic } from '../topic';
 import { HALF_A_SHEET, QUESTIONS_PER_SHEET, type FactMix } from './mix';
@@ -39,6 +41,23 @@ export function tailorBooklet(
   const easy = easyBeside(toLearn, counts);
   const topic = skillId ? focusOn([skillId]) : topicOver([...toLearn, ...easy]);
   return { ...topic, mix: { toLearn, easy } };
+}
+
+/** By `factKey`, for every question that any of these pupils has met. */
+function countFacts(recalls: readonly Recall[]): Map<string, FactCount> {
+  const counts = new Map<string, FactCount>();
+  for (const recall of recalls) {
+    for (const entry of unpack(recall).facts.values()) {
+      let count = counts.get(entry.key);
+      if (!count) {
+        count = { fact: entry.question, known: 0, growing: 0, tricky: 0, new: recalls.length };
+        counts.set(entry.key, count);
+      }
+      count.new -= 1;
+      count[stateOf(entry)] += 1;
+    }
+  }
+  return counts;
 }
 
 /** Tricky before growing, and of each, the nearest to where the child is on the path. */

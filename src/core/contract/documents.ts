@@ -47,6 +47,8 @@ export interface PupilDoc<Time>
   lastActiveAt: Time | null;
   /** How the server recognises a retry of the pupil's latest `joinClass`. */
   joinDigest: string | null;
+  /** What Needs reads of the summary, as of the latest game. Read it with `readEvidence`. */
+  evidence?: string;
   /** Format 1 lacks these three. */
   madeBy?: Party;
   terms?: Terms;

@@ -1,6 +1,6 @@
 import { factKey, OPS, type Fact, type Op, type Question } from '../arithmetic';
-import { isByHeart } from '../recall/facts';
-import { stateOf, type FactState } from '../recall/history';
+import { byHeartFacts } from '../recall/facts';
+import { NO_HISTORY, stateOf, type FactState } from '../recall/history';
 import { unpack, type Recall } from '../recall/record';
 
 /** For how many pupils a fact is in each state. */
@@ -19,33 +19,28 @@ export interface ClassFacts {
 
 /** "Many" is two or more pupils, who are at least this share of those who have met the fact. */
 const MANY = 0.25;
+const STATES: Record<string, FactState> = { k: 'known', g: 'growing', t: 'tricky' };
 
-/** By `factKey`, for every question that any of these pupils has met. */
-export function countFacts(recalls: readonly Recall[]): Map<string, FactCount> {
-  const counts = new Map<string, FactCount>();
-  for (const recall of recalls) {
-    for (const entry of unpack(recall).facts.values()) {
-      let count = counts.get(entry.key);
-      if (!count) {
-        count = { fact: entry.question, known: 0, growing: 0, tricky: 0, new: recalls.length };
-        counts.set(entry.key, count);
-      }
-      count.new -= 1;
-      count[stateOf(entry)] += 1;
-    }
-  }
-  return counts;
+/** The first letter of each fact's state, for the facts learnt by heart. Empty if no fact was met. */
+export function factLetters(recall: Recall): string {
+  const { facts } = unpack(recall);
+  if (facts.size === 0) return '';
+  return [...byHeartFacts().keys()].map((key) => stateOf(facts.get(key) ?? NO_HISTORY)[0]).join('');
 }
 
-export function classFacts(recalls: readonly Recall[]): ClassFacts {
-  const played = recalls.filter(({ facts }) => facts !== '');
-  const counts = new Map([...countFacts(played)].filter(([key]) => isByHeart(key)));
-  const met = [...counts.values()];
+/** From each pupil's `factLetters`. */
+export function classFacts(pupils: readonly string[]): ClassFacts {
+  const played = pupils.filter((letters) => letters !== '');
+  const counts = [...byHeartFacts().values()].map(({ fact, place }): FactCount => {
+    const count = { fact, known: 0, growing: 0, tricky: 0, new: 0 };
+    for (const letters of played) count[STATES[letters[place]!] ?? 'new'] += 1;
+    return count;
+  });
   const toLearn = (op: Op): number =>
-    met.reduce((sum, each) => sum + (each.fact.op === op ? each.tricky + each.growing : 0), 0);
+    counts.reduce((sum, each) => sum + (each.fact.op === op ? each.tricky + each.growing : 0), 0);
 
   function classState(count: FactCount | undefined): FactState {
-    if (!count) return 'new';
+    if (!count || count.new === played.length) return 'new';
     const many = Math.max(Math.min(2, played.length), (played.length - count.new) * MANY);
     if (count.tricky >= many) return 'tricky';
     return count.known * 2 > played.length ? 'known' : 'growing';
@@ -53,8 +48,8 @@ export function classFacts(recalls: readonly Recall[]): ClassFacts {
   const marked = (count: FactCount): number => Number(classState(count) === 'tricky');
 
   return {
-    stateOf: (fact) => classState(counts.get(factKey(fact))),
-    trickiest: met
+    stateOf: (fact) => classState(counts[byHeartFacts().get(factKey(fact))?.place ?? -1]),
+    trickiest: counts
       .filter(({ tricky }) => tricky > 0)
       .sort((one, other) => marked(other) - marked(one) || other.tricky - one.tricky),
     opening: OPS.reduce((most, op) => (toLearn(op) > toLearn(most) ? op : most)),

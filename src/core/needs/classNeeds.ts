@@ -1,10 +1,10 @@
 import type { Level } from '../arithmetic';
 import { taskReaches, type Task } from '../classroom';
 import type { Day } from '../days';
-import type { Summary } from '../progress';
-import { currentSkill } from '../recall';
+import { pathFrom, placeByStars } from '../recall/stars';
 import { SKILLS, type SkillId } from '../skills';
 import { CONCERN_ORDER, concernsAbout, type Concern } from './concerns';
+import type { Evidence } from './evidence';
 import { stuckSkills } from './stuck';
 
 interface Member {
@@ -12,12 +12,11 @@ interface Member {
   classId: string | null;
   joinedAt: number | null;
   startSkill: SkillId | null;
-  summary: Summary;
 }
 
 /** Each list keeps the order in which the pupils were given, unless it says otherwise. */
 export interface ClassNeeds<Pupil> {
-  /** Those whose summary is whole. The rest are in no other list, since half a history misleads. */
+  /** Those with evidence. The rest are in no other list. */
   counted: Pupil[];
   uncounted: Pupil[];
   /** Two or more pupils each, the largest first. */
@@ -25,25 +24,28 @@ export interface ClassNeeds<Pupil> {
   /** The most pressing first. */
   worries: { pupil: Pupil; concerns: Concern[] }[];
   hopped: Pupil[];
+  /** For `classFacts`. */
+  facts: string[];
 }
 
-/** Who needs what, from summaries alone. `tasks` are the class's latest. */
+/** Who needs what. `tasks` are the class's latest. */
 export function classNeeds<Pupil extends Member>(
-  pupils: readonly Pupil[],
+  pupils: ReadonlyMap<Pupil, Evidence | null>,
   tasks: readonly (Task & { id: string })[],
   today: Day,
 ): ClassNeeds<Pupil> {
-  const counted = pupils.filter(({ summary }) => !summary.partial);
-  const cases = counted.map((pupil) => {
-    const { recall, lastTasks } = pupil.summary;
+  const ids = pathFrom(null);
+  const cases = [...pupils].flatMap(([pupil, evidence]) => {
+    if (!evidence) return [];
+    const { stars, troubles, lastTasks } = evidence;
+    const current = placeByStars(pathFrom(pupil.startSkill), (id) =>
+      Number(stars[ids.indexOf(id)]),
+    );
     const theirs = tasks.filter((task) => taskReaches(task, pupil));
-    const levels = [currentSkill(recall, pupil.startSkill), ...theirs].map(({ level }) => level);
-    return {
-      pupil,
-      stuck: stuckSkills(recall, Math.max(...levels) as Level, today),
-      missedTasks: theirs.filter(({ id, dueDate }) => dueDate < today && !lastTasks.includes(id))
-        .length,
-    };
+    const reach = Math.max(...[current, ...theirs].map(({ level }) => level)) as Level;
+    const missed = theirs.filter(({ id, dueDate }) => dueDate < today && !lastTasks.includes(id));
+    const stuck = stuckSkills(troubles, reach, today);
+    return { ...evidence, pupil, current, stuck, missedTasks: missed.length };
   });
 
   const groups = SKILLS.map(({ id }) => ({
@@ -55,19 +57,21 @@ export function classNeeds<Pupil extends Member>(
 
   const urgency = ([first]: Concern[]): number => CONCERN_ORDER.indexOf(first!.kind);
   const worries = cases
-    .map(({ pupil, stuck, missedTasks }) => {
+    .map((each) => {
+      const { pupil, stuck } = each;
       const stuckAlone = stuck.find((id) => !groups.some(({ skill }) => skill === id));
-      const evidence = { pupil, summary: pupil.summary, missedTasks, stuckAlone };
-      return { pupil, concerns: concernsAbout(evidence, today) };
+      const concerns = concernsAbout({ ...each, joinedAt: pupil.joinedAt, stuckAlone }, today);
+      return { pupil, concerns };
     })
     .filter(({ concerns }) => concerns.length > 0)
     .sort((one, other) => urgency(one.concerns) - urgency(other.concerns));
 
   return {
-    counted,
-    uncounted: pupils.filter(({ summary }) => summary.partial),
+    counted: cases.map(({ pupil }) => pupil),
+    uncounted: [...pupils.keys()].filter((pupil) => !pupils.get(pupil)),
     groups,
     worries,
-    hopped: counted.filter(({ summary }) => (summary.perDay[today]?.hops ?? 0) > 0),
+    hopped: cases.filter(({ week }) => week[today]?.hops).map(({ pupil }) => pupil),
+    facts: cases.map(({ facts }) => facts),
   };
 }

@@ -1,8 +1,9 @@
 import { addDays, daysBetween, localDay, type Day } from '../days';
-import { accuracyBand, accuracyPercent, type Summary } from '../progress';
-import { currentSkill, type Recall } from '../recall';
+import type { Tally } from '../practice';
+import { accuracyBand, accuracyPercent } from '../progress';
+import type { Recall } from '../recall';
 import { isSlow } from '../recall/help';
-import { factsOf, SKILLS, type SkillId } from '../skills';
+import { factsOf, SKILLS, type Skill, type SkillId } from '../skills';
 
 /** Why a pupil may need a word, the most pressing kind first. */
 export type Concern =
@@ -15,52 +16,56 @@ export type Concern =
 
 export const CONCERN_ORDER = ['accuracy', 'tasks', 'stuck', 'away', 'unplayed', 'slow'];
 
-interface Evidence {
-  pupil: { joinedAt: number | null; startSkill: SkillId | null };
-  summary: Summary;
+interface Case {
+  joinedAt: number | null;
+  lastPlayed?: Day;
+  week: Record<Day, Tally>;
+  slow: number[];
+  current: Skill;
   missedTasks: number;
   /** A skill that no classmate is stuck on. */
   stuckAlone: SkillId | undefined;
 }
 
-const WEEK = 7;
+export const WEEK = 7;
 const TASKS_WORTH_A_WORD = 2;
 
-export function concernsAbout(evidence: Evidence, today: Day): Concern[] {
-  const { pupil, summary, missedTasks, stuckAlone } = evidence;
+export function concernsAbout(pupil: Case, today: Day): Concern[] {
+  const { missedTasks, stuckAlone } = pupil;
   const found: (Concern | undefined)[] = [
-    lowAccuracy(summary, today),
+    lowAccuracy(pupil, today),
     missedTasks >= TASKS_WORTH_A_WORD ? { kind: 'tasks', count: missedTasks } : undefined,
     stuckAlone && { kind: 'stuck', skill: stuckAlone },
-    absence(evidence, today),
-    slowness(summary.recall, pupil.startSkill),
+    absence(pupil, today),
+    slowness(pupil),
   ];
   return found.filter((concern) => concern !== undefined);
 }
 
-function lowAccuracy({ perDay }: Summary, today: Day): Concern | undefined {
+function lowAccuracy({ week }: Case, today: Day): Concern | undefined {
   const since = addDays(today, -WEEK);
-  const week = Object.entries(perDay).filter(([day]) => day > since);
-  const answered = week.reduce((sum, [, tally]) => sum + tally.answered, 0);
-  const correct = week.reduce((sum, [, tally]) => sum + tally.correct, 0);
+  const days = Object.entries(week).filter(([day]) => day > since);
+  const answered = days.reduce((sum, [, tally]) => sum + tally.answered, 0);
+  const correct = days.reduce((sum, [, tally]) => sum + tally.correct, 0);
   if (accuracyBand(correct, answered) !== 'low') return undefined;
   return { kind: 'accuracy', percent: accuracyPercent(correct, answered) };
 }
 
-function absence({ pupil, summary }: Evidence, today: Day): Concern | undefined {
-  const lastPlayed = Object.keys(summary.perDay).sort().at(-1);
-  const count = daysBetween(lastPlayed ?? localDay(pupil.joinedAt ?? 0), today);
+function absence({ lastPlayed, joinedAt }: Case, today: Day): Concern | undefined {
+  const count = daysBetween(lastPlayed ?? localDay(joinedAt ?? 0), today);
   if (count < WEEK) return undefined;
   return lastPlayed ? { kind: 'away', count } : { kind: 'unplayed' };
 }
 
-/** The latest skill on a child's path of which they count out at least half. */
-function slowness(recall: Recall, startSkill: SkillId | null): Concern | undefined {
-  const reached = SKILLS.slice(0, SKILLS.indexOf(currentSkill(recall, startSkill)) + 1);
-  const slow = reached.findLast(
-    ({ id, kind }) =>
-      kind === 'fact' &&
-      factsOf(id).filter((fact) => isSlow(recall, fact)).length * 2 >= factsOf(id).length,
-  );
-  return slow && { kind: 'slow', skill: slow.id };
+/** The places of the skills of which a child counts out at least half. */
+export function slowSkills(recall: Recall): number[] {
+  const isHalfSlow = (id: SkillId): boolean =>
+    factsOf(id).filter((fact) => isSlow(recall, fact)).length * 2 >= factsOf(id).length;
+  return SKILLS.flatMap(({ id, kind }, place) => (kind === 'fact' && isHalfSlow(id) ? place : []));
+}
+
+/** The latest such skill that is not ahead of the child. */
+function slowness({ slow, current }: Case): Concern | undefined {
+  const place = slow.findLast((each) => each <= SKILLS.indexOf(current));
+  return place === undefined ? undefined : { kind: 'slow', skill: SKILLS[place]!.id };
 }

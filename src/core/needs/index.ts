@@ -1,3 +1,4 @@
-export * from './classFacts';
+export { classFacts, type FactCount } from './classFacts';
 export * from './classNeeds';
 export type { Concern } from './concerns';
+export * from './evidence';

@@ -1,4 +1,12 @@
-import { factKey, solve, type Fact, type Level, type Op, type Question } from '../arithmetic';
+import {
+  factKey,
+  solve,
+  toQuestion,
+  type Fact,
+  type Level,
+  type Op,
+  type Question,
+} from '../arithmetic';
 import { addDays, type Day } from '../days';
 import { factsOf, SKILLS, skillsOf, type SkillId } from '../skills';
 import {
@@ -12,16 +20,34 @@ import {
 } from './history';
 import { byKey, dayNumber, unpack, type Recall } from './record';
 
-let listed: { keys: Map<SkillId, string[]>; ops: Map<string, Op> } | undefined;
+/** A fact as the record names it: with no gap, and one way round. */
+export function smallerFirst({ a, op, b }: Fact): Question {
+  const turned = { a: b, op, b: a };
+  return toQuestion(a > b && factKey(turned) === factKey({ a, op, b }) ? turned : { a, op, b });
+}
+
+type PlacedFacts = ReadonlyMap<string, { fact: Question; place: number }>;
+
+let listed: { keys: Map<SkillId, string[]>; facts: PlacedFacts } | undefined;
 
 function byHeart(): NonNullable<typeof listed> {
   if (listed) return listed;
   const ids = SKILLS.filter(({ kind }) => kind === 'fact').map(({ id }) => id);
+  const facts = new Map<string, { fact: Question; place: number }>();
+  for (const fact of ids.flatMap((id) => factsOf(id))) {
+    if (!facts.has(factKey(fact)))
+      facts.set(factKey(fact), { fact: smallerFirst(fact), place: facts.size });
+  }
   listed = {
     keys: new Map(ids.map((id) => [id, factsOf(id).map(factKey)])),
-    ops: new Map(ids.flatMap((id) => factsOf(id)).map((fact) => [factKey(fact), fact.op])),
+    facts,
   };
   return listed;
+}
+
+/** The facts that are learnt by heart, by `factKey`, in the order that the path first meets them. */
+export function byHeartFacts(): PlacedFacts {
+  return byHeart().facts;
 }
 
 /** The `factKey`s of a fact skill. A method skill has none. */
@@ -31,12 +57,12 @@ export function keysOf(id: SkillId): string[] {
 
 /** Whether a `factKey` names one of the facts that are learnt by heart. */
 export function isByHeart(key: string): boolean {
-  return byHeart().ops.has(key);
+  return byHeartFacts().has(key);
 }
 
 /** How many facts there are to learn by heart. */
 export function factCount(op?: Op): number {
-  return [...byHeart().ops.values()].filter((each) => each === (op ?? each)).length;
+  return [...byHeartFacts().values()].filter(({ fact }) => fact.op === (op ?? fact.op)).length;
 }
 
 /** The first stretch that teaches a question. One that no skill deals, such as 7 + 0, goes by its size. */

@@ -1,7 +1,7 @@
-import { factKey, toQuestion, type Fact, type Level, type Question } from '../arithmetic';
+import { factKey, type Level } from '../arithmetic';
 import type { Day } from '../days';
 import { skillsOf, type Skill } from '../skills';
-import { isByHeart } from './facts';
+import { isByHeart, smallerFirst } from './facts';
 import {
   isTricky,
   lastMissed,
@@ -91,11 +91,6 @@ function practisedBy(answer: Attempt, level: number = Infinity): Skill[] {
   const teaching = skillsOf(answer);
   const reach = Math.max(level, teaching[0]?.level ?? 0);
   return teaching.filter((skill) => skill.kind === 'fact' || skill.level <= reach);
-}
-
-function smallerFirst({ a, op, b }: Fact): Question {
-  const turned = { a: b, op, b: a };
-  return toQuestion(a > b && factKey(turned) === factKey({ a, op, b }) ? turned : { a, op, b });
 }
 
 /** Of the questions not learnt by heart, keeps the latest visits, and whatever keeps one tricky. */

@@ -92,12 +92,16 @@ export function pathFrom(startSkill: SkillId | null): SkillId[] {
 }
 
 /** The first skill of a path that is not passed; then the first that lacks a star; then its end. */
-export function placeOnPath(recall: Recall, path: readonly SkillId[]): Skill {
+export function placeByStars(path: readonly SkillId[], starsOf: (id: SkillId) => number): Skill {
   const place =
-    path.find((id) => !isPassed(recall, id)) ??
-    path.find((id) => skillStars(recall, id) < MOST_STARS) ??
+    path.find((id) => starsOf(id) < STARS_TO_PASS) ??
+    path.find((id) => starsOf(id) < MOST_STARS) ??
     path.at(-1);
   return SKILLS.find(({ id }) => id === place) ?? SKILLS.at(-1)!;
+}
+
+export function placeOnPath(recall: Recall, path: readonly SkillId[]): Skill {
+  return placeByStars(path, (id) => skillStars(recall, id));
 }
 
 /** The pad that the frog sits on. */

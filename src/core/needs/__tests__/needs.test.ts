@@ -1,4 +1,4 @@
-import { classFacts, classNeeds } from '..';
+import { classFacts, classNeeds, evidenceOf, evidenceText, readEvidence } from '..';
 import { DAY_MS, EMPTY_SUMMARY, endOfLocalDay, factsOf, focusOn, NO_RECALL } from '../..';
 import { dayAt, deal, fact, miss, quick, recallOf, slow } from '../../recall/__tests__/answers';
 
@@ -27,8 +27,12 @@ const times = (table, ...others) => others.map((other) => fact(table, 'mul', oth
 const missing = (...days) => ({ recall: recallOf(...days.map((facts) => facts.map(miss))) });
 const ids = (pupils) => pupils.map(({ id }) => id).join('');
 
-function needsOf(pupils, tasks = [], day = 1) {
-  const { groups, worries, hopped, uncounted } = classNeeds(pupils, tasks, dayAt(day));
+/** As the server leaves it on the pupil's document, on day 1. */
+const stored = (summary) => ({ ...summary, evidence: evidenceText(summary, dayAt(1)) });
+
+function needsOf(pupils, tasks = [], day = 1, read = (summary) => readEvidence(stored(summary))) {
+  const evidence = new Map(pupils.map((each) => [each, read(each.summary)]));
+  const { groups, worries, hopped, uncounted } = classNeeds(evidence, tasks, dayAt(day));
   return {
     groups: groups.map((group) => `${group.skill} ${ids(group.pupils)}`),
     worries: worries.map((worry) => [worry.pupil.id, ...worry.concerns]),
@@ -123,9 +127,8 @@ test('only a finished hop today counts as hopped', () => {
   expect(needsOf(days.map((perDay, place) => pupil('abc'[place], { perDay }))).hopped).toBe('a');
 });
 
-test('a pupil with a partial summary is named as uncounted, and nothing else is said of them', () => {
-  const partial = { ...missing(times(8, 6, 7, 9)), perDay: playedOn(1, 0, 20, 1), partial: true };
-  expect(needsOf(twoWith(partial), [task('x', -3), task('y', -2)])).toEqual({
+test('a pupil with no evidence is named as uncounted, and nothing else is said of them', () => {
+  expect(needsOf(twoWith({}), [task('x', -3), task('y', -2)], 1, () => null)).toEqual({
     groups: [],
     worries: [],
     hopped: '',
@@ -142,7 +145,12 @@ describe('the class’s fact map', () => {
     n: recallOf([quick(fact(1, 'add', 2))]),
     '-': NO_RECALL,
   };
-  const mapOf = (pupils) => classFacts([...pupils].map((letter) => RECALLS[letter]));
+  const mapOf = (pupils) =>
+    classFacts(
+      [...pupils].map(
+        (letter) => evidenceOf({ ...EMPTY_SUMMARY, recall: RECALLS[letter] }, dayAt(1)).facts,
+      ),
+    );
 
   it.each([
     ['nn-', 'new'],

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { classNeeds } from '@/core';
 import { useAdultLive } from '@/services/accounts';
 import {
   classWatches,
@@ -10,17 +9,18 @@ import {
 } from '@/services/server';
 import {
   Button,
+  Coverable,
   InfoCard,
   MenuDialog,
   RoundButton,
   Screen,
+  space,
   TitleBar,
-  useToday,
   useViewport,
   Waiting,
 } from '@/ui';
 import { NeedsView, type NeedsActions } from '../needs/NeedsView';
-import { useSummaries } from '../needs/useSummaries';
+import { useNeeds } from '../needs/useNeeds';
 import { t } from '../strings';
 import { useClassLists } from '../useClassLists';
 import { ClassMenu } from './ClassMenu';
@@ -61,23 +61,25 @@ interface DetailProps {
 
 function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode {
   const { width, wide, largeText } = useViewport();
-  const [online, today] = [useOnline(), useToday()];
+  const online = useOnline();
   const [menu, setMenu] = useState<'more' | 'paper' | null>(null);
   const [tab, setTab] = useState<ClassTab>('overview');
-  // Summaries are read when Needs first opens, and followed from then on, so that coming back is free.
+  // Needs are worked out when their tab first opens, and kept up from then on.
   const [following, setFollowing] = useState(false);
   if (tab === 'needs' && !following) setFollowing(true);
-  const summed = useSummaries(following ? roster : undefined);
-  const needs = useMemo(
-    () => summed.value && classNeeds(summed.value, tasks, today),
-    [summed.value, tasks, today],
-  );
+  const liveNeeds = useNeeds(following ? roster : undefined, tasks);
+  const needs = liveNeeds.value;
 
   const pupils = t('pupils', { count: roster.length });
   const hopped =
     needs?.uncounted.length === 0 && t('detail.hopped', { count: needs.hopped.length });
   const room = largeText ? 0 : width;
   const tabs = <ClassTabs tab={tab} onTab={setTab} />;
+  // Memoised, so that a menu or the other tab does not draw sixty rows again.
+  const overview = useMemo(
+    () => <Overview schoolClass={schoolClass} roster={roster} latestTasks={tasks} go={go} />,
+    [schoolClass, roster, tasks, go],
+  );
   const newTask = <Button icon="add" label={t('detail.newTask')} onPress={() => go.onTask(null)} />;
 
   return (
@@ -105,10 +107,11 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
     >
       {room < 760 && tabs}
       {!online && <InfoCard icon="cloud-offline" text={t('detail.offline')} />}
-      {tab === 'overview' && (
-        <Overview schoolClass={schoolClass} roster={roster} latestTasks={tasks} go={go} />
-      )}
-      {tab === 'needs' && (needs ? <NeedsView needs={needs} go={go} /> : <Waiting on={[summed]} />)}
+      <Coverable covered={tab !== 'overview'} style={{ flexGrow: 1, gap: space.gap }}>
+        {overview}
+      </Coverable>
+      {tab === 'needs' &&
+        (needs ? <NeedsView needs={needs} go={go} /> : <Waiting on={[liveNeeds]} />)}
       {menu === 'paper' && (
         <MenuDialog
           title={t('detail.paper')}

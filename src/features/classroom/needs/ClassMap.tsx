@@ -3,21 +3,11 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { classFacts, factKey, factText, type FactCount } from '@/core';
 import { Card, Column, FactMap, hues, radius, Section, space, Txt } from '@/ui';
 import { t } from './strings';
-import type { SummedPupil } from './useSummaries';
 
 const MOST_NAMED = 2;
 
-export function ClassMap({
-  pupils,
-  style,
-}: {
-  pupils: SummedPupil[];
-  style: ViewStyle;
-}): ReactNode {
-  const { opening, stateOf, trickiest } = useMemo(
-    () => classFacts(pupils.map(({ summary }) => summary.recall)),
-    [pupils],
-  );
+export function ClassMap({ facts, style }: { facts: string[]; style: ViewStyle }): ReactNode {
+  const { opening, stateOf, trickiest } = useMemo(() => classFacts(facts), [facts]);
   return (
     <Card style={style}>
       <Section title={t('map.title')}>

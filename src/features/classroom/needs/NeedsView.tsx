@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ClassNeeds, SkillId } from '@/core';
-import { makeTailoredBooklet } from '@/features/worksheets';
+import type { Pupil } from '@/services/server';
 import { Column, EmptyState, FurtherDown, InfoCard, namesText, useViewport } from '@/ui';
 import { ClassMap } from './ClassMap';
 import { HopsCard } from './HopsCard';
 import { GroupRow, WorryRow } from './rows';
 import { ShortList } from './ShortList';
 import { t } from './strings';
-import type { SummedPupil } from './useSummaries';
 
 export interface NeedsActions {
   onGroupTask: (skillId: SkillId, pupilIds: string[]) => void;
@@ -17,13 +16,13 @@ export interface NeedsActions {
 }
 
 interface Props {
-  needs: ClassNeeds<SummedPupil>;
+  needs: ClassNeeds<Pupil>;
   go: NeedsActions;
 }
 
 export function NeedsView({ needs, go }: Props): ReactNode {
   const { counted, uncounted } = needs;
-  const played = counted.some(({ summary }) => summary.totalAnswered > 0);
+  const played = counted.some(({ totalAnswered }) => totalAnswered > 0);
   if (!played && uncounted.length === 0) {
     return <EmptyState mood="asleep" title={t('none')} detail={t('noneDetail')} />;
   }
@@ -57,7 +56,7 @@ function NeedsCards({ needs, go }: Props): ReactNode {
                   pupils.map(({ id }) => id),
                 )
               }
-              onBooklet={() => go.onBooklet(makeTailoredBooklet(pupils, skill))}
+              onBooklet={go.onBooklet}
             />
           ))}
         </ShortList>
@@ -70,7 +69,7 @@ function NeedsCards({ needs, go }: Props): ReactNode {
       </Column>
       <Column grow={wide}>
         <FurtherDown>
-          <ClassMap pupils={needs.counted} style={hopsUnderMap ? {} : styles.fill} />
+          <ClassMap facts={needs.facts} style={hopsUnderMap ? {} : styles.fill} />
         </FurtherDown>
         {hopsUnderMap && hops}
       </Column>

@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { focusOn, shownOperation, skillName, type Concern, type SkillId } from '@/core';
+import {
+  EMPTY_SUMMARY,
+  focusOn,
+  shownOperation,
+  skillName,
+  type Concern,
+  type SkillId,
+} from '@/core';
+import { makeTailoredBooklet } from '@/features/worksheets';
+import { callAsAdult } from '@/services/accounts';
 import type { Pupil } from '@/services/server';
 import {
   Avatar,
@@ -9,12 +18,14 @@ import {
   namesText,
   OperationWell,
   PillButton,
+  Problem,
   RoundButton,
   Row,
   size,
   space,
   Tappable,
   Txt,
+  useAction,
   useViewport,
 } from '@/ui';
 import { t } from './strings';
@@ -23,7 +34,7 @@ interface GroupProps {
   skill: SkillId;
   pupils: Pupil[];
   onTask: () => void;
-  onBooklet: () => void;
+  onBooklet: (bookletId: string) => void;
 }
 
 export function GroupRow({ skill: id, pupils, onTask, onBooklet }: GroupProps): ReactNode {
@@ -31,6 +42,12 @@ export function GroupRow({ skill: id, pupils, onTask, onBooklet }: GroupProps): 
   const skill = skillName(id);
   const oneLine = width >= 960 && !largeText;
   const bookletOn = t('stuck.bookletOn', { skill });
+  const { busy, problem, run } = useAction();
+  const booklet = {
+    icon: 'print',
+    busy,
+    onPress: () => run(async () => onBooklet(await bookletFor(pupils, id))),
+  } as const;
   const task = (
     <PillButton
       icon="add"
@@ -49,24 +66,26 @@ export function GroupRow({ skill: id, pupils, onTask, onBooklet }: GroupProps): 
             {namesText(pupils)}
           </Txt>
         </Column>
-        {oneLine && <RoundButton hue="sand" icon="print" label={bookletOn} onPress={onBooklet} />}
+        {oneLine && <RoundButton hue="sand" label={bookletOn} {...booklet} />}
         {oneLine && task}
       </Row>
       {!oneLine && (
         <Row wrap>
           <View style={styles.share}>
-            <PillButton
-              icon="print"
-              label={t('stuck.booklet')}
-              spoken={bookletOn}
-              onPress={onBooklet}
-            />
+            <PillButton label={t('stuck.booklet')} spoken={bookletOn} {...booklet} />
           </View>
           <View style={styles.share}>{task}</View>
         </Row>
       )}
+      <Problem text={problem} />
     </Column>
   );
+}
+
+async function bookletFor(pupils: Pupil[], skill: SkillId): Promise<string> {
+  const found = await callAsAdult('readSummaries', { pupilIds: pupils.map(({ id }) => id) });
+  const summed = pupils.map((pupil) => ({ ...pupil, summary: found[pupil.id] ?? EMPTY_SUMMARY }));
+  return makeTailoredBooklet(summed, skill);
 }
 
 const MOST_REASONS = 2;

@@ -7,6 +7,7 @@ import { CodeCard } from '../detail/CodeCard';
 import { workingCode } from '../joinCode';
 import { PaperFrame } from './PaperFrame';
 import { t } from './strings';
+import { useFirstPages } from './useFirstPages';
 
 interface Props {
   classId: string;
@@ -21,6 +22,9 @@ export function LettersScreen({ classId, pupilId, teacher, onBoard, onBack }: Pr
   const liveClass = useAdultLive(classId, (server) => server.watchClass(classId));
   const roster = useAdultLive(classId, (server) => server.watchRoster(classId));
   const now = useNow(60_000);
+  const pupils = byNickname(roster.value ?? []).filter(({ id }) => id === (pupilId ?? id));
+  const nicknames = pupils.filter(({ guardianId }) => !guardianId).map(({ nickname }) => nickname);
+  const [drawn = [], drawRest] = useFirstPages(nicknames);
   const instead = (state: ReactNode): ReactNode => (
     <PaperFrame title={t('letters')} onBack={onBack}>
       {state}
@@ -29,8 +33,6 @@ export function LettersScreen({ classId, pupilId, teacher, onBoard, onBack }: Pr
   const schoolClass = liveClass.value;
   if (!schoolClass || !roster.value) return instead(<Waiting on={[liveClass, roster]} />);
 
-  const pupils = byNickname(roster.value).filter(({ id }) => id === (pupilId ?? id));
-  const nicknames = pupils.filter(({ guardianId }) => !guardianId).map(({ nickname }) => nickname);
   if (pupils.length === 0) {
     return instead(<EmptyState mood="asleep" title={t('noPupils')} detail={t('noPupilsDetail')} />);
   }
@@ -55,7 +57,7 @@ export function LettersScreen({ classId, pupilId, teacher, onBoard, onBack }: Pr
     teacher,
     code: code.text,
     expiry: formatDay(lastDay, { weekday: 'long', day: 'numeric', month: 'long' }),
-    nicknames,
+    nicknames: drawn,
   };
   const skipped = pupils.length - nicknames.length;
   return (
@@ -65,6 +67,7 @@ export function LettersScreen({ classId, pupilId, teacher, onBoard, onBack }: Pr
       toHtml={lettersHtml}
       about={schoolClass.name}
       pageCount={nicknames.length}
+      onRest={drawn.length < nicknames.length ? drawRest : undefined}
       onBack={onBack}
     >
       {skipped > 0 && <InfoCard icon="link" text={t('skipped', { count: skipped })} />}

@@ -1,12 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { reportsHtml } from '@/core';
+import { byNickname, reportsHtml } from '@/core';
 import { helpSentence } from '@/features/progress';
 import { PaperScreen } from '@/features/worksheets';
 import { useAdultLive } from '@/services/accounts';
 import { EmptyState, formatDay, InfoCard, namesText, useToday, Waiting } from '@/ui';
-import { useSummaries, type SummedPupil } from '../needs/useSummaries';
+import { useSummaries, type SummedPupil } from '../useSummaries';
 import { PaperFrame } from './PaperFrame';
 import { t } from './strings';
+import { useFirstPages } from './useFirstPages';
 
 interface Props {
   onBack: () => void;
@@ -20,6 +21,7 @@ export function PaperReportScreen({ pupilId, onBack }: Props & { pupilId: string
     <ReportPages
       title={t('reportFor', { name: pupil.value.nickname })}
       pupils={[{ ...pupil.value, summary: summary.value }]}
+      pageCount={1}
       onBack={onBack}
     />
   ) : (
@@ -32,30 +34,37 @@ export function PaperReportScreen({ pupilId, onBack }: Props & { pupilId: string
 export function ClassReportsScreen({ classId, onBack }: Props & { classId: string }): ReactNode {
   const schoolClass = useAdultLive(classId, (server) => server.watchClass(classId));
   const roster = useAdultLive(classId, (server) => server.watchRoster(classId));
-  const summed = useSummaries(roster.value);
+  const inOrder = useMemo(() => roster.value && byNickname(roster.value), [roster.value]);
+  const [wanted, wantRest] = useFirstPages(inOrder);
+  const summed = useSummaries(wanted);
   const instead = (state: ReactNode): ReactNode => (
     <PaperFrame title={t('reports')} onBack={onBack}>
       {state}
     </PaperFrame>
   );
-  if (!schoolClass.value || !summed.value)
+  if (!schoolClass.value || !inOrder || !summed.value)
     return instead(<Waiting on={[schoolClass, roster, summed]} />);
   if (summed.value.length === 0) {
     return instead(<EmptyState mood="asleep" title={t('noPupils')} detail={t('noPupilsDetail')} />);
   }
 
+  const unfinished = summed.value.length < inOrder.length;
+  if (unfinished && summed.failure) return instead(<Waiting on={[summed]} />);
+
   const whole = summed.value.filter(({ summary }) => !summary.partial);
   const partial = summed.value.filter(({ summary }) => summary.partial);
   const uncounted = t('uncounted', { names: namesText(partial, 5) });
   if (whole.length === 0) {
+    if (wanted !== inOrder) wantRest();
     return instead(<EmptyState mood="thinking" title={t('counting')} detail={uncounted} />);
   }
   return (
     <ReportPages
-      key={whole.length}
       title={t('reports')}
       className={schoolClass.value.name}
       pupils={whole}
+      onRest={unfinished ? wantRest : undefined}
+      pageCount={inOrder.length - partial.length}
       onBack={onBack}
     >
       {partial.length > 0 && <InfoCard icon="time" text={uncounted} />}
@@ -67,12 +76,15 @@ interface PagesProps extends Props {
   title: string;
   className?: string;
   pupils: SummedPupil[];
+  pageCount: number;
+  onRest?: () => void;
   children?: ReactNode;
 }
 
 function ReportPages({ title, className, pupils: live, ...screen }: PagesProps): ReactNode {
   // As they stood on opening, or each game of a lesson would send the preview back to its first page.
-  const [pupils] = useState(live);
+  const [pupils, setPupils] = useState(live);
+  if (pupils.length !== live.length) setPupils(live);
   const today = useToday();
   const paper = useMemo(
     () => ({
@@ -93,7 +105,6 @@ function ReportPages({ title, className, pupils: live, ...screen }: PagesProps):
       paper={paper}
       toHtml={reportsHtml}
       about={className ?? paper.date}
-      pageCount={pupils.length}
       {...screen}
     />
   );
