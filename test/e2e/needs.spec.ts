@@ -2,8 +2,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { adminDb } from '../support/admin';
 import { callAs, signInAdult } from '../support/http';
 import { storeSummary, summaryAfter } from '../support/learners';
+import { sampleNicknames } from '../support/samples';
 import { button, expect, openTab, part, sees, tap, test } from './support/device';
 import { look } from './support/look';
+import { catchPrinting } from './support/printer';
 import { freshName, makeClass } from './support/school';
 
 const pagesOf = (page, kind) =>
@@ -40,6 +42,11 @@ test('from Teacher Home to a task and a booklet for a stuck group, then paper fo
 
   await storeSummary(adminDb, ben, stuck);
   await expect(part(page, 'stuck-group')).toHaveText([/Ben, Isla and Omar/]);
+  await page.route('**/readSummaries', (call) => call.abort());
+  await tap(page, /^Make a booklet on/);
+  await expect(part(page, 'stuck-group').getByRole('alert')).toBeVisible();
+  await look(page, 'needs-booklet-failed');
+  await page.unrouteAll();
   await tap(page, /^Make a booklet on/);
   await expect(pagesOf(page, 'Booklet')).toHaveCount(12);
   await tap(page, 'Back', 'Print', 'A report for each pupil');
@@ -60,5 +67,42 @@ test('from Teacher Home to a task and a booklet for a stuck group, then paper fo
     await sees(page, '2 parents ask to follow their children');
     await tap(page, 'Approve all', 'Print', 'Letters home');
     await expect(pagesOf(page, 'Letter')).toHaveText([/Dear family of Omar/]);
+  });
+});
+
+test('a class’s paper opens on its first pages, and an early Print waits for them all', async ({
+  page,
+}) => {
+  const school = await makeClass(sampleNicknames(7));
+  await school.openOn(page);
+  const printer = await catchPrinting(page, 'section');
+  const jobs = () => printer.evaluate((state) => state.jobs);
+  const held = [];
+  await page.route('**/readSummaries', (call) =>
+    call.request().postDataJSON().data.pupilIds.length === 3 ? call.continue() : held.push(call),
+  );
+
+  await tap(page, 'Print', 'A report for each pupil');
+  await expect(page.getByTitle('The first pages').contentFrame().getByRole('region')).toHaveCount(
+    3,
+  );
+  await sees(page, '7 pages');
+  await tap(page, 'Print');
+  await expect(button(page, 'Print')).toHaveAttribute('aria-busy', 'true');
+  await expect.poll(() => held).toHaveLength(1);
+  await held[0].continue();
+  await expect.poll(jobs).toEqual([['Kidaa', 7]]);
+  await expect(pagesOf(page, 'Report')).toHaveCount(7);
+
+  await tap(page, 'Back', 'Print', 'Letters home');
+  await expect(pagesOf(page, 'Letter')).toHaveCount(7);
+
+  await test.step('losing the rest is said, and can be tried again', async () => {
+    await tap(page, 'Back', 'Print', 'A report for each pupil');
+    await expect.poll(() => held).toHaveLength(2);
+    await held[1].abort();
+    await page.unrouteAll();
+    await tap(page, 'Try again');
+    await expect(pagesOf(page, 'Report')).toHaveCount(7);
   });
 });

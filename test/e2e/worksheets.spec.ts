@@ -1,6 +1,7 @@
 import { button, expect, field, sees, tap, test, toggle } from './support/device';
 import { look } from './support/look';
 import { chooseTopic, makeProfile } from './support/playing';
+import { catchPrinting } from './support/printer';
 
 const preview = (page) => page.frameLocator('iframe[title="Booklet preview"]');
 
@@ -47,23 +48,7 @@ test('with no profile, Print prints the booklet alone, and a failure keeps the p
   await field(page, 'Title').fill(title);
   await tap(page, 'Generate booklet');
 
-  // Takes the place of the print dialog in each frame as it loads.
-  const printer = await page.evaluateHandle(() => {
-    const state = { jobs: [], broken: false };
-    const intercept = ({ target: frame }) => {
-      if (!frame.contentWindow) return;
-      frame.contentWindow.print = () => {
-        if (state.broken) throw new Error('No printer');
-        const paper = frame.contentDocument;
-        state.jobs.push([
-          paper.querySelector('h1').textContent,
-          paper.querySelectorAll('li').length,
-        ]);
-      };
-    };
-    document.addEventListener('load', intercept, true);
-    return state;
-  });
+  const printer = await catchPrinting(page, 'li');
   await tap(page, 'Print');
   await expect.poll(() => printer.evaluate(({ jobs }) => jobs)).toEqual([[title, 200]]);
 

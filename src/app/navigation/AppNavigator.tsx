@@ -23,7 +23,16 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: p
 const SCREENS: Record<keyof Routes, unknown> = { ...pupilRoutes, ...adultRoutes };
 
 // These ask before they are left, so a swipe must not close them.
-const NO_SWIPE = ['Game', 'Challenge', 'AddPupils', 'TaskEditor'];
+const NO_SWIPE = [
+  'Game',
+  'Challenge',
+  'AddPupils',
+  'TaskEditor',
+  'NewPlayer',
+  'Join',
+  'AddChild',
+  'JoinChild',
+];
 
 // Starting again after a crash must not reopen the address that crashed.
 let opensAddress = linking.enabled;

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAdultLive } from '@/services/accounts';
-import { Screen, TitleBar, Waiting } from '@/ui';
+import { NoticeScreen, Waiting } from '@/ui';
 import { t } from '../strings';
 import { backFrom, leave, type RouteProps, type Routes } from './routes';
 
@@ -50,8 +50,8 @@ export function Fetched<Value>({ watch, children }: FetchedProps<Value>): ReactN
   if (live.value) setFirst(live.value);
   if (live.value === null || live.failure === 'denied') return <Gone />;
   return (
-    <Screen header={<TitleBar title={t(`page.${name}`)} onBack={backFrom(navigation)} />}>
+    <NoticeScreen title={t(`page.${name}`)} onBack={backFrom(navigation)}>
       <Waiting on={[live]} />
-    </Screen>
+    </NoticeScreen>
   );
 }

@@ -12,6 +12,8 @@ import {
   Coverable,
   InfoCard,
   MenuDialog,
+  NoticeScreen,
+  NoticeShore,
   RoundButton,
   Screen,
   space,
@@ -46,9 +48,9 @@ export function ClassScreen({ classId, ...go }: Actions & { classId: string }): 
       go={go}
     />
   ) : (
-    <Screen header={<TitleBar title={t('detail.title')} onBack={go.onBack} />}>
+    <NoticeScreen title={t('detail.title')} onBack={go.onBack}>
       <Waiting on={[schoolClass, roster, tasks]} />
-    </Screen>
+    </NoticeScreen>
   );
 }
 
@@ -84,6 +86,10 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
 
   return (
     <Screen
+      backdrop={
+        tab === 'needs' &&
+        roster.every(({ totalAnswered }) => totalAnswered === 0) && <NoticeShore />
+      }
       header={
         <TitleBar
           title={schoolClass.name}

@@ -71,7 +71,7 @@ export function Roster({
           </Txt>
         )}
         {task && (
-          <Txt look="small" soft numberOfLines={1} style={table && columns.task}>
+          <Txt look="small" soft numberOfLines={2} style={table && columns.task}>
             {task.title}
           </Txt>
         )}

@@ -37,7 +37,7 @@ export function NeedsView({ needs, go }: Props): ReactNode {
 }
 
 function NeedsCards({ needs, go }: Props): ReactNode {
-  const { wide, sideways } = useViewport();
+  const { twoColumns: wide, sideways } = useViewport();
   // The map is as tall as it is wide, so only an upright tablet has room under it.
   const hopsUnderMap = wide && !sideways;
   const hops = <HopsCard needs={needs} tall={hopsUnderMap} />;

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { byNickname, lettersHtml, localDay } from '@/core';
 import { PaperScreen } from '@/features/worksheets';
 import { useAdultLive } from '@/services/accounts';
-import { EmptyState, formatDay, InfoCard, useNow, Waiting } from '@/ui';
+import { EmptyState, formatDay, InfoCard, NoticeScreen, useNow, Waiting } from '@/ui';
 import { CodeCard } from '../detail/CodeCard';
 import { workingCode } from '../joinCode';
-import { PaperFrame } from './PaperFrame';
 import { t } from './strings';
 import { useFirstPages } from './useFirstPages';
 
@@ -26,9 +25,9 @@ export function LettersScreen({ classId, pupilId, teacher, onBoard, onBack }: Pr
   const nicknames = pupils.filter(({ guardianId }) => !guardianId).map(({ nickname }) => nickname);
   const [drawn = [], drawRest] = useFirstPages(nicknames);
   const instead = (state: ReactNode): ReactNode => (
-    <PaperFrame title={t('letters')} onBack={onBack}>
+    <NoticeScreen title={t('letters')} onBack={onBack}>
       {state}
-    </PaperFrame>
+    </NoticeScreen>
   );
   const schoolClass = liveClass.value;
   if (!schoolClass || !roster.value) return instead(<Waiting on={[liveClass, roster]} />);

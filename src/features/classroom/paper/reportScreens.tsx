@@ -3,9 +3,8 @@ import { byNickname, reportsHtml } from '@/core';
 import { helpSentence } from '@/features/progress';
 import { PaperScreen } from '@/features/worksheets';
 import { useAdultLive } from '@/services/accounts';
-import { EmptyState, formatDay, InfoCard, namesText, useToday, Waiting } from '@/ui';
+import { EmptyState, formatDay, InfoCard, namesText, NoticeScreen, useToday, Waiting } from '@/ui';
 import { useSummaries, type SummedPupil } from '../useSummaries';
-import { PaperFrame } from './PaperFrame';
 import { t } from './strings';
 import { useFirstPages } from './useFirstPages';
 
@@ -25,9 +24,9 @@ export function PaperReportScreen({ pupilId, onBack }: Props & { pupilId: string
       onBack={onBack}
     />
   ) : (
-    <PaperFrame title={t('report')} onBack={onBack}>
+    <NoticeScreen title={t('report')} onBack={onBack}>
       <Waiting on={[pupil, summary]} />
-    </PaperFrame>
+    </NoticeScreen>
   );
 }
 
@@ -38,9 +37,9 @@ export function ClassReportsScreen({ classId, onBack }: Props & { classId: strin
   const [wanted, wantRest] = useFirstPages(inOrder);
   const summed = useSummaries(wanted);
   const instead = (state: ReactNode): ReactNode => (
-    <PaperFrame title={t('reports')} onBack={onBack}>
+    <NoticeScreen title={t('reports')} onBack={onBack}>
       {state}
-    </PaperFrame>
+    </NoticeScreen>
   );
   if (!schoolClass.value || !inOrder || !summed.value)
     return instead(<Waiting on={[schoolClass, roster, summed]} />);

@@ -6,6 +6,7 @@ import type { Pupil } from '@/services/server';
 import {
   Avatar,
   EmptyState,
+  NoticeScreen,
   RoundButton,
   Screen,
   Shore,
@@ -38,9 +39,9 @@ export function ReportScreen({ pupilId, onJoinClass, onBack, ...paper }: Props):
 
   if (!pupil || !summary) {
     return (
-      <Screen header={<TitleBar title={t('report.title')} onBack={onBack} />}>
+      <NoticeScreen title={t('report.title')} onBack={onBack}>
         <Waiting on={[livePupil, liveSummary]} />
-      </Screen>
+      </NoticeScreen>
     );
   }
   const unplayed = summary.totalAnswered === 0;

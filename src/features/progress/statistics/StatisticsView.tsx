@@ -15,6 +15,7 @@ import {
   Spread,
   Tiles,
   Txt,
+  useViewport,
   words,
 } from '@/ui';
 import { FactMapCard } from '../recall/FactMapCard';
@@ -34,6 +35,7 @@ interface Props extends HistoryProps {
 
 /** A pupil's progress, for the pupil and for their adults. */
 export function StatisticsView({ summary, learner, children, ...history }: Props): ReactNode {
+  const { tight, largeText } = useViewport();
   const { recall } = summary;
   const totals = {
     right: summary.totalCorrect,
@@ -53,7 +55,7 @@ export function StatisticsView({ summary, learner, children, ...history }: Props
       </Column>
       <FurtherDown>
         <Column>
-          <Tiles columns={3} gap="sm">
+          <Tiles columns={tight && largeText ? 1 : 3} gap="sm">
             {(['right', 'overall', 'bestStreak'] as const).map((name) => (
               <Card key={name} gap="none" style={styles.total}>
                 <Txt testID={`total-${name}`} look="figure" center>
