@@ -7,6 +7,7 @@ import {
   openTab,
   part,
   radio,
+  restart,
   sees,
   tap,
   test,
@@ -98,6 +99,9 @@ test('acceptance 7: an overdue task is missed, and late once it is played', asyn
 
   await school.openOn(page);
   await expect(part(page, 'roster-row')).toHaveText(/Lia.*Missed/);
+  // Her date of joining was changed behind the server's back, so a reply on its way can undo it.
+  await restart(pupil);
+  await sees(pupil, '1 task to catch up');
   await look(pupil, 'home-missed-task');
   await tap(pupil, '1 task to catch up, Number bonds');
   await expect(part(pupil, 'task')).toContainText('Missed');

@@ -15,6 +15,7 @@ export function trackListeners(context) {
   });
   return async () => {
     await context.setOffline(true);
-    await Promise.all([...endings].map((url) => fetch(url)));
+    // The emulator may close a kept connection just as it is used again.
+    await Promise.all([...endings].map((url) => fetch(url, { headers: { connection: 'close' } })));
   };
 }
