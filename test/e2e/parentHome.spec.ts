@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../src/core';
+import { adminDb } from '../support/admin';
 import { button, expect, field, heading, hold, part, sees, tap, test } from './support/device';
 import { makeFamily } from './support/family';
 import { look } from './support/look';
@@ -18,8 +19,12 @@ test('Parent Home tells each child’s week, needs, class and tasks, and warns b
       assignees: [lia],
     }),
     school.setTask({ title: 'For Omar', assignees: school.pupilIds }),
-    family.openOn(page),
   ]);
+  // The emulator can miss a write that lands just as a listener opens, so the triggers finish first.
+  const records = adminDb.collection('taskProgress').where('pupilId', '==', lia);
+  await expect.poll(async () => (await records.get()).size).toBe(2);
+  await expect.poll(async () => (await adminDb.doc(`summaries/${lia}`).get()).get('games')).toBe(1);
+  await family.openOn(page);
   await expect(part(page, 'week')).toContainText(/1 day.*1 minute/);
   await expect(part(page, 'facts-known')).toContainText('facts known');
   await expect(part(page, 'help')).toContainText(/Go over .* with Lia/);
