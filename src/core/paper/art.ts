@@ -35,10 +35,10 @@ function signsOf(operation: Operation): string {
 }
 
 /** Goes once into the document, for the pictures below to refer to. */
-export function artDefinitions(operation: Operation): string {
+export function artDefinitions(operation: Operation, others: string): string {
   const emblem = `<g id="emblem" fill="none" stroke="#000" stroke-width="4.6" stroke-linecap="round">
 <rect x="-22" y="-22" width="44" height="44" rx="12" fill="#eee" stroke-width="1.4"/>${signsOf(operation)}</g>`;
-  return `<svg class="definitions" aria-hidden="true"><defs>${FROG}${PAD}${emblem}</defs></svg>`;
+  return `<svg class="definitions" aria-hidden="true"><defs>${FROG}${PAD}${emblem}${others}</defs></svg>`;
 }
 
 function picture(name: string, viewBox: string, content = `<use href="#${name}"/>`): string {

@@ -10,6 +10,8 @@ interface Contents {
   title: string;
   styles: string;
   emblem: Operation;
+  /** More SVG definitions for the pages to refer to. */
+  art?: string;
   pages: string[];
 }
 
@@ -19,7 +21,7 @@ const BETWEEN_PAGES = '\n<!-- next page -->\n';
 
 /** One document with no script or link, for the printer and for the preview. */
 export function paperDocument(
-  { title, styles, emblem, pages }: Contents,
+  { title, styles, emblem, art = '', pages }: Contents,
   { fonts }: PaperOptions,
 ): string {
   return `<!DOCTYPE html>
@@ -31,7 +33,7 @@ export function paperDocument(
 <style>${fonts ? fontStyles(fonts) : ''}${PAPER_STYLES}\n${styles}</style>
 </head>
 <body>
-${artDefinitions(emblem)}
+${artDefinitions(emblem, art)}
 <main>${pages.join(BETWEEN_PAGES)}</main>
 </body>
 </html>`;

@@ -1,11 +1,10 @@
-import { SIGNS, type Op } from '../arithmetic';
+import { OPS, SIGNS, type Op } from '../arithmetic';
 import { factState, type FactState, type Recall } from '../recall';
 import { factChart } from '../skills';
 
 // The fact map in greys, so that it survives a photocopier.
 
 const CELL = 20;
-// Shapes are relative to a cell's corner, so that one path draws all the cells of a state.
 const SQUARE = 'm5 1h10q4 0 4 4v10q0 4-4 4h-10q-4 0-4-4v-10q0-4 4-4z';
 const LOOKS: Record<FactState, { fill: string; edge: string; mark: string; ink: string }> = {
   known: { fill: '#ccc', edge: '#ccc', mark: 'm6 10.5l3 3l5.5-6.5', ink: '#000' },
@@ -14,19 +13,18 @@ const LOOKS: Record<FactState, { fill: string; edge: string; mark: string; ink: 
   new: { fill: '#fff', edge: '#ccc', mark: '', ink: 'none' },
 };
 
-function cells(state: FactState, corners: string[]): string {
+function square(state: FactState): string {
   const { fill, edge, mark, ink } = LOOKS[state];
-  const each = (shape: string): string => corners.map((corner) => `M${corner}${shape}`).join('');
-  return `<path d="${each(SQUARE)}" fill="${fill}" stroke="${edge}" stroke-width=".7"/>
-<path d="${each(mark)}" fill="none" stroke="${ink}" stroke-width="2.1" stroke-linecap="round" stroke-linejoin="round"/>`;
+  return `<path d="${SQUARE}" fill="${fill}" stroke="${edge}" stroke-width=".7"/>
+<path d="${mark}" fill="none" stroke="${ink}" stroke-width="2.1" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
 export function statePicture(state: FactState): string {
-  return `<svg viewBox="0 0 ${CELL} ${CELL}" aria-hidden="true">${cells(state, ['0 0'])}</svg>`;
+  return `<svg viewBox="0 0 ${CELL} ${CELL}" aria-hidden="true">${square(state)}</svg>`;
 }
 
-export function factGrid(recall: Recall, op: Op): string {
-  const { numbers, rows } = factChart(op);
+function edges(op: Op): string {
+  const { numbers } = factChart(op);
   const byAnswer = op === 'sub' || op === 'div';
   const label = (column: number, row: number, text: string | number): string =>
     `<text x="${(column + 0.5) * CELL}" y="${(row + 0.7) * CELL}">${text}</text>`;
@@ -37,14 +35,31 @@ export function factGrid(recall: Recall, op: Op): string {
       label(-0.15, place + 1, `${byAnswer ? SIGNS[op] : ''}${number}`),
     ),
   ];
+  return `<g id="${op}" font-size="10" text-anchor="middle">${labels.join('')}</g>`;
+}
 
+/** Goes once into a document that has grids, since a class's reports have 26,000 squares. */
+export function gridDefinitions(): string {
+  const markers = Object.keys(LOOKS).map(
+    (state) =>
+      `<marker id="${state}" markerWidth="${CELL}" markerHeight="${CELL}">${square(state as FactState)}</marker>`,
+  );
+  return [...markers, ...OPS.map(edges)].join('');
+}
+
+export function factGrid(recall: Recall, op: Op): string {
+  const { rows } = factChart(op);
   const corners: Record<FactState, string[]> = { known: [], growing: [], tricky: [], new: [] };
   rows.forEach(({ facts }, row) =>
     facts.forEach((fact, column) =>
-      corners[factState(recall, fact)].push(`${(column + 1) * CELL} ${(row + 1) * CELL}`),
+      corners[factState(recall, fact)].push(`${(column + 1) * CELL},${(row + 1) * CELL}`),
     ),
   );
-  const drawn = Object.entries(corners).map(([state, list]) => cells(state as FactState, list));
-  const side = (numbers.length + 1) * CELL;
-  return `<svg viewBox="-4 0 ${side + 4} ${side}" preserveAspectRatio="xMinYMin" font-size="10" text-anchor="middle" aria-hidden="true">${labels.join('')}${drawn.join('')}</svg>`;
+  // An unseen line leaves its marker at every point but its ends.
+  const drawn = Object.entries(corners).map(
+    ([state, list]) =>
+      `<polyline points="0,0 ${list.join(' ')} 0,0" fill="none" marker-mid="url(#${state})"/>`,
+  );
+  const side = (rows.length + 1) * CELL;
+  return `<svg viewBox="-4 0 ${side + 4} ${side}" preserveAspectRatio="xMinYMin" aria-hidden="true"><use href="#${op}"/>${drawn.join('')}</svg>`;
 }

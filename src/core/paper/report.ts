@@ -6,7 +6,7 @@ import { SKILLS, type SkillId } from '../skills';
 import { OPERATION_NAMES } from '../topic';
 import { EMBLEM_PICTURE } from './art';
 import { escapeText, page, paperDocument, typed, type PaperOptions } from './document';
-import { factGrid, statePicture } from './factGrid';
+import { factGrid, gridDefinitions, statePicture } from './factGrid';
 
 interface ReportedPupil {
   nickname: string;
@@ -63,7 +63,10 @@ export function reportsHtml(reports: Reports, options: PaperOptions = {}): strin
     throw new RangeError('The summary must be whole.');
   }
   const pages = reports.pupils.map((pupil) => reportPage(pupil, reports));
-  return paperDocument({ title: reports.title, styles: STYLES, emblem: 'mixed', pages }, options);
+  return paperDocument(
+    { title: reports.title, styles: STYLES, emblem: 'mixed', art: gridDefinitions(), pages },
+    options,
+  );
 }
 
 function reportPage(pupil: ReportedPupil, { className, today, date }: Reports): string {

@@ -101,12 +101,13 @@ export function trickyFacts(recall: Recall, among?: readonly Fact[]): Question[]
 }
 
 /** The facts known, of those that are learnt by heart. */
-export function knownFacts(recall: Recall): Question[] {
-  return [...unpack(recall).facts]
-    .filter(([key, entry]) => isByHeart(key) && stateOf(entry) === 'known')
-    .map(([, { question }]) => question);
+export function knownFacts(recall: Recall, op?: Op): Question[] {
+  return [...unpack(recall).facts.values()]
+    .filter(({ question }) => question.op === (op ?? question.op))
+    .filter((entry) => isByHeart(entry.key) && stateOf(entry) === 'known')
+    .map(({ question }) => question);
 }
 
 export function knownCount(recall: Recall, op?: Op): number {
-  return knownFacts(recall).filter((fact) => fact.op === (op ?? fact.op)).length;
+  return knownFacts(recall, op).length;
 }
