@@ -11,6 +11,7 @@ import {
   storedText,
   tap,
   test,
+  text,
 } from './support/device';
 import { look } from './support/look';
 import { fillJoin, freshName, joinClass, makeClass, PIN, setPin, signInAs } from './support/school';
@@ -111,6 +112,15 @@ test('each way of failing to join gets its message and keeps what was typed', as
   await look(page, 'join-problem');
   await tap(page, 'Back', 'Keep editing');
   await expect(field(page, 'Class code')).toHaveValue(open.code);
+  await page.setViewportSize({ width: 568, height: 320 });
+  for (const [nickname, message] of [
+    ['Omar', 'Add a letter'],
+    ['R2D2', 'Use letters only'],
+  ]) {
+    await refused('AB', nickname, 'A class code has 6 letters and numbers.');
+    await refused(open.code, nickname, message);
+    await expect(text(page, message)).toBeInViewport({ ratio: 1 });
+  }
   await context.setOffline(true);
   await refused(
     ` ${open.code.slice(0, 3)}-${open.code.slice(3)}`.toLowerCase(),

@@ -75,6 +75,7 @@ export function JoinChildScreen({ child, onBack }: Props): ReactNode {
   return (
     <Screen
       column
+      scroller={form.scroller}
       header={<TitleBar title={title} onBack={back} />}
       problem={second ? null : problem}
       footer={

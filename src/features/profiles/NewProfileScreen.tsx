@@ -1,5 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { leastUsedAvatar } from '@/core';
 import { players, type Identity, type Player } from '@/services/players';
 import { randomId } from '@/services/random';
@@ -46,7 +45,6 @@ export function NewProfileScreen({
   onBack,
 }: Props): ReactNode {
   const { height, tablet } = useViewport();
-  const scroller = useRef<ScrollView>(null);
   const form = usePupilForm(withCode, starting?.profile.nickname, warnOf);
   const { back, question } = useLeaveQuestion(form.edited && !form.action.busy, onBack);
   const [refused, setRefused] = useState<Identity | null>(null);
@@ -60,8 +58,6 @@ export function NewProfileScreen({
   const stillRefused = refused?.nickname === typed.nickname && refused.avatarId === avatarId;
 
   function submit(): void {
-    // The fields, and so their errors, may have scrolled away above the pictures.
-    scroller.current?.scrollTo({ y: 0 });
     if (twinProblem(typed, starting?.id)) return setRefused(typed);
     form.send(({ nickname, code }) => onSubmit({ nickname, avatarId }, { code, requestId }));
   }
@@ -69,7 +65,7 @@ export function NewProfileScreen({
   return (
     <Screen
       backdrop={tablet && <Shore />}
-      scroller={scroller}
+      scroller={form.scroller}
       header={<TitleBar title={title} onBack={back} />}
       problem={stillRefused ? twinProblem(typed, starting?.id) : (form.problem ?? form.warning)}
       footer={

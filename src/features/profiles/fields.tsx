@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { readJoinCode, readNickname, type NicknameProblem } from '@/core';
 import { Field } from '@/ui';
 import { t } from './strings';
@@ -18,17 +19,24 @@ export function nicknameProblemText(problem: NicknameProblem): string {
   return t(`nickname.${problem}`);
 }
 
-export function NicknameField({ checked, refusal, ...field }: Props): ReactNode {
+export function NicknameField({
+  checked,
+  refusal,
+  onLayout,
+  ...field
+}: Props & Pick<ViewProps, 'onLayout'>): ReactNode {
   const reading = readNickname(field.value);
   const problem = checked && !reading.ok ? nicknameProblemText(reading.reason) : refusal;
   return (
-    <Field
-      label={t('form.nickname')}
-      problem={problem}
-      autoCapitalize="words"
-      enterKeyHint="done"
-      {...field}
-    />
+    <View onLayout={onLayout}>
+      <Field
+        label={t('form.nickname')}
+        problem={problem}
+        autoCapitalize="words"
+        enterKeyHint="done"
+        {...field}
+      />
+    </View>
   );
 }
 
