@@ -10,6 +10,7 @@ import {
   Column,
   Dialog,
   palette,
+  Pinned,
   radius,
   Readout,
   RoundButton,
@@ -84,27 +85,29 @@ export function PondScreen({ player, onStarted, onBack }: Props): ReactNode {
           </Row>
           {!low && stretchCard}
         </Column>
-        <Row style={[styles.controls, styles.bar, styles.footer, sides, { bottom }]}>
-          {!withPanel && (
-            <Button
-              hue="white"
-              picture="crown"
-              label={t('wardrobe.title')}
-              onPress={() => setOpen('wardrobe')}
-              style={styles.action}
-            />
-          )}
-          {tricky > 0 && (
-            <Button
-              hue="white"
-              picture="puzzle"
-              label={t(withPanel ? 'fix' : tight ? 'fixShortest' : 'fixShort', { count: tricky })}
-              spoken={t('fix', { count: tricky })}
-              onPress={() => start(() => startReplay(player.id))}
-              style={styles.action}
-            />
-          )}
-        </Row>
+        <Pinned>
+          <Row style={[styles.controls, styles.bar, styles.footer, sides, { bottom }]}>
+            {!withPanel && (
+              <Button
+                hue="white"
+                picture="crown"
+                label={t('wardrobe.title')}
+                onPress={() => setOpen('wardrobe')}
+                style={styles.action}
+              />
+            )}
+            {tricky > 0 && (
+              <Button
+                hue="white"
+                picture="puzzle"
+                label={t(withPanel ? 'fix' : tight ? 'fixShortest' : 'fixShort', { count: tricky })}
+                spoken={t('fix', { count: tricky })}
+                onPress={() => start(() => startReplay(player.id))}
+                style={styles.action}
+              />
+            )}
+          </Row>
+        </Pinned>
         <PondPath
           width={withPanel ? width - PANEL_WIDTH : width}
           height={height}

@@ -12,7 +12,6 @@ import {
   Dialog,
   MenuRow,
   PictureWell,
-  Problem,
   showToast,
   Txt,
   useToday,
@@ -66,13 +65,9 @@ function ErrorLogDialog({
     <Dialog
       title={t('errors.title')}
       onClose={onClose}
-      footer={
-        latestFirst.length > 0 && (
-          <>
-            <Problem text={refused ? t('errors.notCopied') : null} />
-            <Button label={t('errors.copy')} onPress={() => void copy()} />
-          </>
-        )
+      problem={refused ? t('errors.notCopied') : null}
+      action={
+        latestFirst.length > 0 && <Button label={t('errors.copy')} onPress={() => void copy()} />
       }
     >
       <Txt>{t(latestFirst.length > 0 ? 'errors.about' : 'errors.aboutNone')}</Txt>

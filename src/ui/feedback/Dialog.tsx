@@ -21,6 +21,7 @@ import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { measure, palette, radius, shadow, space } from '../tokens';
 import { useAnnouncement } from './announce';
+import { Problem } from './Problem';
 import { NoteStake, stakeText, type Stake } from './stakes';
 
 interface Props {
@@ -32,6 +33,10 @@ interface Props {
   onClose: () => void;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
+  /** A form's one button. It ends the dialog, or stands beside the title on a phone on its side. */
+  action?: ReactNode;
+  /** What stops the action. */
+  problem?: string | null;
   children: ReactNode;
 }
 
@@ -84,12 +89,22 @@ export function DialogFrame({ title, children }: Pick<Props, 'title' | 'children
   );
 }
 
-export function DialogPage({ title, named, unsaved, onClose, footer, children }: Props): ReactNode {
+export function DialogPage({
+  title,
+  named,
+  unsaved,
+  onClose,
+  footer,
+  action,
+  problem,
+  children,
+}: Props): ReactNode {
   const { low } = useViewport();
   const { asked, note, close } = useClosing(onClose, unsaved);
   useImperativeHandle(use(PageClose), () => close);
   const question = asked && stakeText(`${asked}.title`);
   useAnnouncement(question);
+  const foot = footer ?? (!low && action);
 
   return (
     <NoteStake value={note}>
@@ -98,6 +113,11 @@ export function DialogPage({ title, named, unsaved, onClose, footer, children }:
           <Txt role="heading" look={named && !asked ? 'name' : 'title'} grow>
             {question ?? title}
           </Txt>
+          {low && action && (
+            <View collapsable={false} style={asked && styles.hidden}>
+              {action}
+            </View>
+          )}
           <RoundButton icon="close" label={words('close')} onPress={close} />
         </Row>
         <ScrollView
@@ -108,12 +128,13 @@ export function DialogPage({ title, named, unsaved, onClose, footer, children }:
         >
           <Unpinned>{children}</Unpinned>
         </ScrollView>
-        {footer && (
+        {Boolean(foot || problem) && (
           <View
             collapsable={false}
             style={[styles.body, low && styles.lowFoot, asked && styles.hidden]}
           >
-            {footer}
+            <Problem text={problem} />
+            {foot}
           </View>
         )}
       </Pinned>

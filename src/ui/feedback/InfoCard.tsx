@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../art';
 import { Card } from '../display/Card';
 import { Row } from '../layout/stacks';
+import { useViewport } from '../layout/useViewport';
 import { Txt } from '../text/Txt';
 import { radius, space, type Hue } from '../tokens';
 import { Problem } from './Problem';
@@ -18,10 +19,11 @@ interface Props {
 
 /** Something worth knowing, which stays on the screen for as long as it is true. */
 export function InfoCard({ icon, text, hue = 'blue', children, problem }: Props): ReactNode {
+  const { largeText } = useViewport();
   return (
     <Card hue={hue} style={styles.note}>
       <Row wrap>
-        <Row gap="gap" style={styles.words}>
+        <Row gap="gap" style={[styles.words, { flexBasis: largeText ? 520 : 320 }]}>
           <Icon name={icon} size={24} />
           <Txt grow>{text}</Txt>
         </Row>
@@ -38,6 +40,6 @@ export function InfoCard({ icon, text, hue = 'blue', children, problem }: Props)
 
 const styles = StyleSheet.create({
   note: { paddingVertical: space.gap, borderRadius: radius.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  words: { flexGrow: 1, flexShrink: 1 },
   buttons: { maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Icon } from '../art';
+import { useViewport } from '../layout/useViewport';
 import { Motion } from '../motion/Motion';
 import { moves } from '../motion/moves';
 import { Pinned } from '../text/Pinned';
@@ -31,6 +32,7 @@ export function showToast(text: string, tone: Message['tone'] = 'good'): void {
 /** Draws toasts over the whole app. A `standing` problem shows for as long as it is given. */
 export function ToastHost({ standing }: { standing: string | null }): ReactNode {
   const passing = useMessage();
+  const { low } = useViewport();
   const insets = useSafeAreaInsets();
   const message: Message | null = passing ?? (standing ? { text: standing, tone: 'bad' } : null);
   useAnnouncement(message?.text);
@@ -44,14 +46,21 @@ export function ToastHost({ standing }: { standing: string | null }): ReactNode 
   if (!message) return null;
   const { hue, icon } = TONES[message.tone];
   return (
-    <View role="alert" style={[styles.lane, { top: insets.top + space.gap }]}>
+    <View
+      role="alert"
+      style={[styles.lane, low && !passing && styles.aside, { top: insets.top + space.gap }]}
+    >
       <Motion
         move={moves.rise}
-        style={[styles.toast, { backgroundColor: hue.tint, borderColor: hue.face }]}
+        style={[
+          styles.toast,
+          !passing && styles.slim,
+          { backgroundColor: hue.tint, borderColor: hue.face },
+        ]}
       >
         <Icon name={icon} size={22} />
         <Pinned>
-          <Txt look="strong">{message.text}</Txt>
+          <Txt look={passing ? 'strong' : 'tag'}>{message.text}</Txt>
         </Pinned>
       </Motion>
     </View>
@@ -77,4 +86,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     ...shadow.floating,
   },
+  // What stays must leave the Game's question and keys in view.
+  aside: { right: '44%' },
+  slim: { paddingVertical: space.xs, paddingHorizontal: space.sm },
 });

@@ -3,7 +3,7 @@ import { offeredTopic, type Topic } from '@/core';
 import type { Racing } from '@/services/challenge';
 import type { Player } from '@/services/players';
 import type { Classmate } from '@/services/server';
-import { Button, Dialog, Problem, TopicPicker, useAction } from '@/ui';
+import { Button, Dialog, TopicPicker, useAction } from '@/ui';
 import { useAskFirst } from '../savedGame';
 import { t } from '../strings';
 
@@ -33,12 +33,8 @@ export function InviteDialog({ player, racing, mate, starting, onClose }: Props)
       named
       title={t('lobby.challengeName', { name: mate.nickname })}
       onClose={onClose}
-      footer={
-        <>
-          <Problem text={action.problem} />
-          <Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={start} />
-        </>
-      }
+      problem={action.problem}
+      action={<Button icon="flash" label={t('lobby.send')} busy={action.busy} onPress={start} />}
     >
       <TopicPicker topic={topic} onChange={setTopic} />
     </Dialog>

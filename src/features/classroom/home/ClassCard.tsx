@@ -4,6 +4,7 @@ import { shownOperation } from '@/core';
 import { dueText } from '@/features/tasks';
 import type { SchoolClass } from '@/services/server';
 import {
+  Captioned,
   Column,
   Icon,
   Meter,
@@ -113,20 +114,22 @@ interface LineProps {
 
 function Line({ lead, title, aside, children }: LineProps): ReactNode {
   return (
-    <Row gap="gap">
-      {lead}
-      <Column grow gap="xs">
+    <Captioned
+      gap="xs"
+      picture={lead}
+      title={
         <Row wrap style={styles.heading}>
-          <Txt look="strong" numberOfLines={2}>
+          <Txt look="strong" maxFontSizeMultiplier={1.7}>
             {title}
           </Txt>
           <Txt look="small" soft>
             {aside}
           </Txt>
         </Row>
-        {children}
-      </Column>
-    </Row>
+      }
+    >
+      {children}
+    </Captioned>
   );
 }
 

@@ -8,7 +8,6 @@ import {
   Column,
   DialogPage,
   namesText,
-  Problem,
   Section,
   showToast,
   Txt,
@@ -86,16 +85,14 @@ export function MovePupils({ classId, onClose }: Props): ReactNode {
       title={t('move.title')}
       unsaved={ticked.length > 0}
       onClose={onClose}
-      footer={
-        <>
-          <Problem text={(tried && obstacle) || action.problem} />
-          <Button
-            icon="arrow-forward"
-            label={t('move.submit', { count })}
-            busy={action.busy}
-            onPress={submit}
-          />
-        </>
+      problem={(tried && obstacle) || action.problem}
+      action={
+        <Button
+          icon="arrow-forward"
+          label={t('move.submit', { count })}
+          busy={action.busy}
+          onPress={submit}
+        />
       }
     >
       <Txt look="small" soft>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { skillById, SKILLS, type SkillId } from '@/core';
 import { StartSkillPicker } from '@/features/progress';
 import { callAsAdult, useAdultLive } from '@/services/accounts';
-import { Button, DialogPage, Problem, Txt, useAction, useAnnouncement, Waiting, words } from '@/ui';
+import { Button, DialogPage, Txt, useAction, useAnnouncement, Waiting, words } from '@/ui';
 import { PupilTicks } from './PupilTicks';
 import { t } from './strings';
 
@@ -41,15 +41,13 @@ export function StartingPoints({
       key="skill"
       title={t('start.next')}
       onClose={() => setSkill(null)}
-      footer={
-        <>
-          <Problem text={action.problem} />
-          <Button
-            label={words('save')}
-            busy={action.busy}
-            onPress={() => action.run(() => save(skill))}
-          />
-        </>
+      problem={action.problem}
+      action={
+        <Button
+          label={words('save')}
+          busy={action.busy}
+          onPress={() => action.run(() => save(skill))}
+        />
       }
     >
       <StartSkillPicker value={skill} onChange={setSkill} />
@@ -59,12 +57,8 @@ export function StartingPoints({
       title={t('start.title')}
       unsaved={ticked.length > 0}
       onClose={onClose}
-      footer={
-        <>
-          <Problem text={tried && chosen.length === 0 ? t('ticks.nobody') : null} />
-          <Button icon="flag" label={t('start.next')} onPress={next} />
-        </>
-      }
+      problem={tried && chosen.length === 0 ? t('ticks.nobody') : null}
+      action={<Button icon="flag" label={t('start.next')} onPress={next} />}
     >
       <Txt look="small" soft>
         {t('start.detail')}

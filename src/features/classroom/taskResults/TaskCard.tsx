@@ -73,7 +73,11 @@ export function TaskCard(props: Props): ReactNode {
       >
         <Captioned
           picture={<OperationWell operation={operation} size={44} />}
-          title={<Txt look="strong">{title}</Txt>}
+          title={
+            <Txt look="strong" maxFontSizeMultiplier={1.7}>
+              {title}
+            </Txt>
+          }
         >
           <Txt look="small" soft>
             {about}

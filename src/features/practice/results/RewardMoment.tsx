@@ -7,15 +7,16 @@ import {
   Column,
   Confetti,
   hues,
+  LightRays,
   Motion,
   moves,
   palette,
+  Pinned,
   radius,
   Row,
   shadow,
   space,
   Stars,
-  LightRays,
   Txt,
   useSystemBack,
   useViewport,
@@ -88,14 +89,16 @@ export function RewardMoment({ playerId, rewards, onDone }: Props): ReactNode {
               zoom={zoom * Math.min(1.1, cell / 190)}
             />
             {reward.kind === 'outfit' && (
-              <Button
-                label={t('moment.wear')}
-                style={styles.wear}
-                onPress={() => {
-                  players.choose(playerId, { outfitId: reward.id });
-                  onDone();
-                }}
-              />
+              <Pinned>
+                <Button
+                  label={t('moment.wear')}
+                  style={styles.wear}
+                  onPress={() => {
+                    players.choose(playerId, { outfitId: reward.id });
+                    onDone();
+                  }}
+                />
+              </Pinned>
             )}
           </Column>
         ))}

@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Outcome } from '@/services/players';
-import { BandTag, Card, clockText, Column, Picture, Row, space, Txt, useViewport } from '@/ui';
+import {
+  BandTag,
+  Card,
+  clockText,
+  Column,
+  Picture,
+  Pinned,
+  Row,
+  space,
+  Txt,
+  useViewport,
+} from '@/ui';
 import { t } from '../strings';
 import { RecordTag } from './RecordTag';
 
@@ -63,7 +74,7 @@ function Figure({ label, children }: { label: string; children: ReactNode }): Re
         {label}
       </Txt>
       <Row gap="xs" style={styles.figure}>
-        {children}
+        <Pinned>{children}</Pinned>
       </Row>
     </Column>
   );

@@ -39,7 +39,7 @@ export function PlayerTile({ face, dense, avatarSize, onPick, onRemove }: Props)
       <Txt
         look={dense || nickname.length > (largeText ? 6 : 10) ? 'strong' : 'name'}
         center
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.4}
         style={styles.name}
       >
         {nickname}

@@ -10,7 +10,6 @@ import {
   Dialog,
   MenuRow,
   PillButton,
-  Problem,
   Section,
   showToast,
   space,
@@ -88,11 +87,9 @@ function Chooser({
     <Dialog
       title={t('start.title')}
       onClose={onClose}
-      footer={
-        <>
-          <Problem text={action.problem} />
-          <Button label={words('save')} busy={action.busy} onPress={() => action.run(submit)} />
-        </>
+      problem={action.problem}
+      action={
+        <Button label={words('save')} busy={action.busy} onPress={() => action.run(submit)} />
       }
     >
       <Txt look="small" soft>
