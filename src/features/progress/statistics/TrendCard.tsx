@@ -70,10 +70,10 @@ export function TrendCard({ summary }: { summary: Summary }): ReactNode {
           )}
         </Row>
         <Row aria-hidden style={styles.ends}>
-          <Txt look="tag" soft>
+          <Txt look="tag" soft maxFontSizeMultiplier={1.5}>
             {dayText(days[0]!.day, today)}
           </Txt>
-          <Txt look="tag" soft>
+          <Txt look="tag" soft maxFontSizeMultiplier={1.5}>
             {dayText(today, today)}
           </Txt>
         </Row>
