@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import type { CoverableProps } from './Coverable';
 
-/** A browser throws away the layout of what has no `display`, but keeps that of hidden content. */
-export function Coverable({ covered, style, ...view }: CoverableProps): ReactNode {
-  const outOfReach = covered && { 'aria-hidden': true, inert: true };
-  return <View style={[style, covered && styles.covered]} {...outOfReach} {...view} />;
-}
+// Safari has `content-visibility` only from version 18.
+const HIDING = `
+  div[data-covered] { content-visibility: hidden; position: absolute; inset: 0; z-index: -1 }
+  @supports not (content-visibility: hidden) { div[data-covered] { display: none } }`;
 
-const styles = StyleSheet.create({
-  covered: {
-    contentVisibility: 'hidden',
-    position: 'absolute',
-    inset: 0,
-    // These hide it from Safari before version 18.
-    opacity: 0,
-    overflow: 'hidden',
-  } as ViewStyle,
-});
+/** A browser throws away the layout of what has no `display`, but keeps that of hidden content. */
+export function Coverable({ covered, children, ...view }: CoverableProps): ReactNode {
+  const hidden = covered && { 'aria-hidden': true, dataSet: { covered: '' } };
+  return (
+    <View {...hidden} {...view}>
+      <style href="covered" precedence="default">
+        {HIDING}
+      </style>
+      {children}
+    </View>
+  );
+}

@@ -66,10 +66,7 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
   const online = useOnline();
   const [menu, setMenu] = useState<'more' | 'paper' | null>(null);
   const [tab, setTab] = useState<ClassTab>('overview');
-  // Needs are worked out when their tab first opens, and kept up from then on.
-  const [following, setFollowing] = useState(false);
-  if (tab === 'needs' && !following) setFollowing(true);
-  const liveNeeds = useNeeds(following ? roster : undefined, tasks);
+  const liveNeeds = useNeeds(roster, tasks, tab === 'needs');
   const needs = liveNeeds.value;
 
   const pupils = t('pupils', { count: roster.length });

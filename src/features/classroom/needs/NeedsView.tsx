@@ -36,15 +36,25 @@ export function NeedsView({ needs, go }: Props): ReactNode {
   );
 }
 
+/** So many fill a phone. */
+const FEW_GROUPS = 3;
+
 function NeedsCards({ needs, go }: Props): ReactNode {
   const { twoColumns: wide, sideways } = useViewport();
   // The map is as tall as it is wide, so only an upright tablet has room under it.
   const hopsUnderMap = wide && !sideways;
   const hops = <HopsCard needs={needs} tall={hopsUnderMap} />;
+  const worries = (
+    <ShortList title={t('word.title')} allClear={t('word.none')} few={4} tall={wide}>
+      {needs.worries.map((worry) => (
+        <WorryRow key={worry.pupil.id} {...worry} onPress={() => go.onReport(worry.pupil.id)} />
+      ))}
+    </ShortList>
+  );
   return (
     <Column gap={wide ? 'md' : 'gap'} style={wide && styles.beside}>
       <Column grow={wide}>
-        <ShortList title={t('stuck.title')} allClear={t('stuck.none')} few={3}>
+        <ShortList title={t('stuck.title')} allClear={t('stuck.none')} few={FEW_GROUPS}>
           {needs.groups.map(({ skill, pupils }) => (
             <GroupRow
               key={skill}
@@ -60,11 +70,7 @@ function NeedsCards({ needs, go }: Props): ReactNode {
             />
           ))}
         </ShortList>
-        <ShortList title={t('word.title')} allClear={t('word.none')} few={4} tall={wide}>
-          {needs.worries.map((worry) => (
-            <WorryRow key={worry.pupil.id} {...worry} onPress={() => go.onReport(worry.pupil.id)} />
-          ))}
-        </ShortList>
+        {needs.groups.length < FEW_GROUPS ? worries : <FurtherDown>{worries}</FurtherDown>}
         {!hopsUnderMap && <FurtherDown>{hops}</FurtherDown>}
       </Column>
       <Column grow={wide}>
