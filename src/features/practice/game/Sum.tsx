@@ -7,6 +7,7 @@ import {
   fitFigures,
   OPERATION_HUES,
   radius,
+  Row,
   styleForEachHue,
   textLooks,
   Txt,
@@ -52,12 +53,10 @@ export const Sum = memo(function Sum({ question, missed, store, width, height }:
       <Txt role="heading" testID={missed || after ? undefined : 'question'} {...figures}>
         {before}
       </Txt>
-      {!after && (
-        <Txt {...figures} style={inLine ? styles.figures : styles.unneeded}>
-          {' = '}
-        </Txt>
-      )}
-      <AnswerBox store={store} asks={!!after} hue={OPERATION_HUES[question.op]} zoom={zoom} />
+      <Row gap="none">
+        {!after && <Txt {...figures}>{' = '}</Txt>}
+        <AnswerBox store={store} asks={!!after} hue={OPERATION_HUES[question.op]} zoom={zoom} />
+      </Row>
       {after && <Txt {...figures}>{after}</Txt>}
     </Column>
   );
@@ -116,5 +115,4 @@ const tints = styleForEachHue(({ tint, face }) => ({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   figures: { flexShrink: 0 },
-  unneeded: { display: 'none' },
 });
