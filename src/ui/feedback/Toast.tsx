@@ -8,7 +8,7 @@ import { Motion } from '../motion/Motion';
 import { moves } from '../motion/moves';
 import { Pinned } from '../text/Pinned';
 import { Txt } from '../text/Txt';
-import { hues, measure, radius, shadow, space } from '../tokens';
+import { hues, measure, radius, shadow, size, space } from '../tokens';
 import { useAnnouncement } from './announce';
 
 interface Message {
@@ -17,6 +17,8 @@ interface Message {
 }
 
 const SHOWN_MS = 4000;
+/** The room that a standing problem leaves for Pause or Back. */
+const CORNER_BUTTON = space.md + size.touch + space.xs;
 const TONES = {
   good: { hue: hues.green, icon: 'checkmark-circle' },
   bad: { hue: hues.coral, icon: 'alert-circle' },
@@ -48,7 +50,13 @@ export function ToastHost({ standing }: { standing: string | null }): ReactNode 
   return (
     <View
       role="alert"
-      style={[styles.lane, low && !passing && styles.aside, { top: insets.top + space.gap }]}
+      style={[
+        styles.lane,
+        passing
+          ? { top: insets.top + space.gap }
+          : { top: insets.top + space.xs, left: insets.left + CORNER_BUTTON },
+        low && !passing && styles.aside,
+      ]}
     >
       <Motion
         move={moves.rise}
@@ -88,5 +96,9 @@ const styles = StyleSheet.create({
   },
   // What stays must leave the Game's question and keys in view.
   aside: { right: '44%' },
-  slim: { paddingVertical: space.xs, paddingHorizontal: space.sm },
+  slim: {
+    minHeight: size.touch + space.md,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
+  },
 });
