@@ -55,6 +55,8 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
     Math.floor(Math.min(width, 1100) / (dense ? (wide ? 140 : 125) : 190)),
   );
   const columns = Math.min(fitting, Math.max(...parts.map(({ faces }) => faces.length)) + 1);
+  const tileWidth =
+    Math.min((Math.min(width, measure.spread) - 2 * space.md) / columns, WIDEST_TILE) - space.gap;
   const avatarSize = dense || low ? 68 : tablet ? 140 : 104;
   const drawn = new Set(
     useInViewFirst(
@@ -126,6 +128,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
               .map((face) => (
                 <PlayerTile
                   key={face.playerId}
+                  width={tileWidth}
                   {...{ face, dense, avatarSize, onPick, onRemove }}
                 />
               ))}

@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { bookletLabel, bookletMark, localDay, shownOperation } from '@/core';
 import type { BookletRecord } from '@/services/settings';
-import { dayText, MenuRow, OperationWell, Section, useToday } from '@/ui';
+import { dayText, MenuRow, OperationWell, Section, useToday, useViewport } from '@/ui';
 import { t } from './strings';
 
 type OnPreview = (booklet: BookletRecord) => void;
@@ -35,6 +35,7 @@ const BookletRow = memo(function BookletRow({
   booklet: BookletRecord;
   open: OnPreview;
 }): ReactNode {
+  const { hugeText } = useViewport();
   const day = dayText(localDay(booklet.createdAt), useToday());
   const time = new Date(booklet.createdAt).toTimeString().slice(0, 5);
   const made = [
@@ -44,7 +45,7 @@ const BookletRow = memo(function BookletRow({
   ];
   return (
     <MenuRow
-      lead={<OperationWell operation={shownOperation(booklet)} size={44} />}
+      lead={<OperationWell operation={shownOperation(booklet)} size={hugeText ? 28 : 44} />}
       label={booklet.title}
       detail={`${bookletLabel(booklet)}\n${made.join(' · ')}`}
       onPress={() => open(booklet)}

@@ -133,7 +133,7 @@ function RosterRow({ table, pupil, withTask, standing, onPress }: RowProps): Rea
         <>
           <Row style={columns.pupil}>
             {avatar}
-            <Txt look="strong" grow>
+            <Txt look={LONG_WORD.test(nickname) ? 'tag' : 'strong'} grow>
               {nickname}
             </Txt>
           </Row>
@@ -166,6 +166,9 @@ function RosterRow({ table, pupil, withTask, standing, onPress }: RowProps): Rea
     </Tappable>
   );
 }
+
+/** Too long for the table's narrowest name column at full size. */
+const LONG_WORD = /[^ -]{13}/;
 
 const columns = StyleSheet.create({
   pupil: { flex: 1 },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Column,
+  fitFigures,
   Icon,
   palette,
   radius,
@@ -19,13 +20,21 @@ interface Props {
   face: Face;
   dense: boolean;
   avatarSize: number;
+  width: number;
   onPick: (playerId: string) => void;
   onRemove: (playerId: string) => void;
 }
 
-export function PlayerTile({ face, dense, avatarSize, onPick, onRemove }: Props): ReactNode {
+const NAME_ZOOM = { least: 0.75, most: 1.4 };
+
+export function PlayerTile({ face, dense, avatarSize, width, onPick, onRemove }: Props): ReactNode {
   const { playerId, avatarId, nickname, note } = face;
   const { largeText } = useViewport();
+  // Letters are narrower than figures on average, so a word fitted as figures stays whole.
+  const fit = Math.min(
+    ...nickname.split(/[ -]/).map((word) => fitFigures(word, 'strong', width - 2 * space.xs)),
+  );
+  const fitted = fit < (largeText ? NAME_ZOOM.most : 1);
   return (
     <Tappable
       aria-label={note ? `${nickname}, ${note}` : nickname}
@@ -37,9 +46,10 @@ export function PlayerTile({ face, dense, avatarSize, onPick, onRemove }: Props)
     >
       <Avatar id={avatarId} size={avatarSize} />
       <Txt
-        look={dense || nickname.length > (largeText ? 6 : 10) ? 'strong' : 'name'}
+        look={fitted || dense || nickname.length > (largeText ? 6 : 10) ? 'strong' : 'name'}
         center
-        maxFontSizeMultiplier={1.4}
+        zoom={fitted ? Math.max(fit, NAME_ZOOM.least) : undefined}
+        maxFontSizeMultiplier={NAME_ZOOM.most}
         style={styles.name}
       >
         {nickname}
