@@ -34,10 +34,8 @@ export function LinkRequests({ classId, pupils }: { classId: string; pupils: Pup
         <InfoCard
           hue="gold"
           icon="link"
-          text={[
-            t('request.several', { count: together.length }),
-            ...together.map((request) => t('request.pair', whoAsks(request))),
-          ].join('\n')}
+          text={t('request.several', { count: together.length })}
+          items={together.map((request) => t('request.pair', whoAsks(request)))}
           problem={approving.problem}
         >
           <PillButton
