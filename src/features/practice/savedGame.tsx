@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Player } from '@/services/players';
-import { Button, Column, Dialog, FrogOnPad, Row, Tag, Txt, useViewport } from '@/ui';
+import { Button, Column, Dialog, FrogOnPad, Pinned, Row, Tag, Txt, useViewport } from '@/ui';
 import { t } from './strings';
 
 /** A game with no answer holds nothing to lose, and a challenge can't be carried on later. */
@@ -27,7 +27,7 @@ interface Starter {
 /** For a button that starts a game in one tap: asks first, if that would end a saved one. */
 export function useStart(player: Player, onStarted: () => void): Starter {
   const [waiting, setWaiting] = useState<{ begin: () => void } | null>(null);
-  const { low } = useViewport();
+  const { low, hugeText } = useViewport();
 
   function play(begin?: () => void): void {
     setWaiting(null);
@@ -43,11 +43,13 @@ export function useStart(player: Player, onStarted: () => void): Starter {
     question: waiting && (
       <Dialog title={t('saved.title')} onClose={() => setWaiting(null)}>
         <Column center>
-          {!low && <FrogOnPad mood="thinking" size={110} />}
+          {!low && !hugeText && <FrogOnPad mood="thinking" size={110} />}
           <Txt center>{t('saved.detail')}</Txt>
         </Column>
-        <Button icon="play" label={t('saved.startNew')} onPress={() => play(waiting.begin)} />
-        <Button hue="white" icon="arrow-forward" label={t('saved.keep')} onPress={() => play()} />
+        <Pinned>
+          <Button icon="play" label={t('saved.startNew')} onPress={() => play(waiting.begin)} />
+          <Button hue="white" icon="arrow-forward" label={t('saved.keep')} onPress={() => play()} />
+        </Pinned>
       </Dialog>
     ),
   };

@@ -35,6 +35,8 @@ interface Props {
   onBack?: () => void;
 }
 
+const SHORT_PHONE = 660;
+
 export function WelcomeScreen({
   onPupil,
   onAdult,
@@ -48,6 +50,9 @@ export function WelcomeScreen({
   const canBringBack = useStore(players.removed).length > 0;
   const action = useAction();
   const beside = sideways && wide;
+  const frogRoom = beside ? height / 2 : (height - 2 * size.touch) / 3;
+  // On a short phone the frog gives way to a problem, so that every choice stays in view.
+  const crowded = Boolean(action.problem) && !beside && height < SHORT_PHONE;
 
   const joinClass = async (): Promise<void> => {
     backendSetup();
@@ -77,7 +82,7 @@ export function WelcomeScreen({
             </Column>
             <FrogOnPad
               mood="waving"
-              size={Math.min(width * 0.66, beside ? height / 2 : (height - 2 * size.touch) / 3)}
+              size={Math.min(width * 0.66, crowded ? frogRoom / 2 : frogRoom)}
             />
           </Column>
           <Column style={[styles.choices, beside && styles.half]}>

@@ -141,8 +141,10 @@ export function DialogPage({
       {asked && (
         <ScrollView contentContainerStyle={styles.body}>
           <Txt>{stakeText(`${asked}.detail`)}</Txt>
-          <Button label={stakeText(`${asked}.stay`)} onPress={close} />
-          <Button hue="white" label={stakeText(`${asked}.leave`)} onPress={onClose} />
+          <Pinned>
+            <Button label={stakeText(`${asked}.stay`)} onPress={close} />
+            <Button hue="white" label={stakeText(`${asked}.leave`)} onPress={onClose} />
+          </Pinned>
         </ScrollView>
       )}
     </NoteStake>
