@@ -46,16 +46,17 @@ export function PondScene({ mood, frogSize, style }: Props): ReactNode {
 }
 
 const LEAST_SPARE = 190;
+/** A pond that is wider than a phone looks well as a low strip too. */
+const STRIP = { width: 420, height: 120 };
 
 /** Ends a column with the pond, if the rest leaves enough height for it. It takes none of its own. */
 export function SparePond({ mood = 'waving' }: { mood?: Props['mood'] }): ReactNode {
   const [box, onLayout] = useBox();
   const side = box ? Math.min(box.width, box.height) : 0;
+  const least = box && box.width >= STRIP.width ? STRIP.height : LEAST_SPARE;
   return (
     <View onLayout={onLayout} style={styles.spare}>
-      {side >= LEAST_SPARE && (
-        <PondScene mood={mood} frogSize={side * 0.45} style={styles.filling} />
-      )}
+      {side >= least && <PondScene mood={mood} frogSize={side * 0.45} style={styles.filling} />}
     </View>
   );
 }
