@@ -15,7 +15,7 @@ export function SlowStart(): ReactNode {
   return (
     slow && (
       <PondNotice mood="waving" title={t('starting')} detail={t('startingDetail')}>
-        <Loading />
+        <Loading bare />
       </PondNotice>
     )
   );

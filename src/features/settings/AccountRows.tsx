@@ -33,7 +33,7 @@ export function AccountRows({
   const [becoming, setBecoming] = useState(false);
   const [deleting, setDeleting] = useState(false);
 
-  if (busy) return <Loading />;
+  if (busy) return <Loading bare />;
   if (!adult?.role) {
     return (
       <>

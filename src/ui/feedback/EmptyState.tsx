@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FrogOnPad, type FrogMood } from '../art';
 import { clamp } from '../layout/clamp';
-import { Column } from '../layout/stacks';
+import { Column, Row } from '../layout/stacks';
 import { useViewport } from '../layout/useViewport';
 import { Txt } from '../text/Txt';
 import { words } from '../text/words';
-import { hues, measure, space } from '../tokens';
+import { hues, measure, palette, radius, space } from '../tokens';
 
 interface Props {
   mood: FrogMood;
@@ -37,7 +37,8 @@ export function EmptyState({ mood, title, detail, children }: Props): ReactNode 
   );
 }
 
-export function Loading(): ReactNode {
+/** `bare` leaves the picture out, where there is a frog already or only a row's room. */
+export function Loading({ bare }: { bare?: boolean }): ReactNode {
   return (
     <Column
       center
@@ -46,11 +47,33 @@ export function Loading(): ReactNode {
       aria-label={words('loading')}
       style={styles.notice}
     >
-      <ActivityIndicator aria-hidden size="large" color={hues.green.edge} />
-      <Txt soft aria-hidden>
-        {words('loading')}…
-      </Txt>
+      {!bare && <Porthole />}
+      <Row aria-hidden>
+        <ActivityIndicator color={hues.green.edge} />
+        <Txt soft look="heading">
+          {words('loading')}…
+        </Txt>
+      </Row>
     </Column>
+  );
+}
+
+const FROG_AFTER_MS = 500;
+
+/** A round view of the frog. It comes only to a long wait, so a short one draws no artwork. */
+function Porthole(): ReactNode {
+  const side = clamp(96, useViewport().height * 0.28, 190);
+  const [long, setLong] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLong(true), FROG_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!long) return null;
+  return (
+    <View style={[styles.porthole, { width: side, height: side }]}>
+      <View style={styles.water} />
+      <FrogOnPad mood="thinking" size={side * 0.68} />
+    </View>
   );
 }
 
@@ -61,6 +84,23 @@ const styles = StyleSheet.create({
     maxWidth: measure.dialog,
     alignSelf: 'center',
     padding: space.gap,
+  },
+  porthole: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: palette.water,
+    backgroundColor: palette.card,
+    overflow: 'hidden',
+  },
+  water: {
+    position: 'absolute',
+    top: '58%',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: palette.water,
   },
   broad: { maxWidth: measure.broadColumn },
 });

@@ -55,7 +55,7 @@ export function HistoryCard({ sources, records }: HistoryProps): ReactNode {
           <HistoryRow key={line.id} line={line} onPress={() => setOpened(line)} />
         ))}
       </Section>
-      {loading && lines.length === 0 && <Loading />}
+      {loading && lines.length === 0 && <Loading bare />}
       {failure && (
         <Txt look="small" soft center>
           {t(failure === 'offline' ? 'history.offline' : 'history.failed')}
