@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* Each view is otherwise a layer of its own, which every tap has to search. */
+      [data-listed] div {
+        position: static;
+        z-index: auto;
+      }
       #splash {
         position: fixed;
         inset: 0;

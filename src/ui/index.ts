@@ -31,6 +31,7 @@ export { showToast, ToastHost } from './feedback/Toast';
 export { useLeaveQuestion } from './feedback/useLeaveQuestion';
 export { Captioned } from './layout/Captioned';
 export { clamp } from './layout/clamp';
+export { LISTED } from './layout/listed';
 export { NoticeScreen } from './layout/NoticeScreen';
 export { styleForEachHue } from './hueStyles';
 export { Coverable } from './layout/Coverable';

@@ -1,5 +1,5 @@
 import type { Question } from '../arithmetic';
-import { factsOf, SKILLS, skillsOf, type Skill, type SkillId } from '../skills';
+import { factsOf, SKILLS, teaches, type Skill, type SkillId } from '../skills';
 import { historyOf, trickyFacts } from './facts';
 import { stateOf, wasMissed, wasQuick } from './history';
 import type { Recall } from './record';
@@ -28,9 +28,8 @@ export function helpWith(recall: Recall, startSkill: SkillId | null): Help {
     };
   }
 
-  const tricky = trickyFacts(recall).map((fact) => ({ fact, skills: skillsOf(fact) }));
-  const trickyIn = (skill: Skill): Question[] =>
-    tricky.filter(({ skills }) => skills.includes(skill)).map(({ fact }) => fact);
+  const tricky = trickyFacts(recall);
+  const trickyIn = (skill: Skill): Question[] => tricky.filter((fact) => teaches(skill, fact));
   const slowIn = ({ id, kind }: Skill): Question[] =>
     kind === 'fact' ? factsOf(id).filter((fact) => isSlow(recall, fact)) : [];
 

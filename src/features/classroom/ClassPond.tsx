@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pupil } from '@/services/server';
-import { Avatar, Column, hues, LilyPad, palette, radius, space, Txt, useBox, type Box } from '@/ui';
+import { Avatar, Column, LilyPad, palette, radius, space, Txt, useBox, type Box } from '@/ui';
 
 const WIDEST_PLACE = 132;
 /** A narrower place has no room for a name. */
 const NAMED_FROM = 62;
-/** In a narrower place nobody could make an avatar out, so a bud stands for it. */
-const PICTURED_FROM = 24;
 const NAME_HEIGHT = 18;
 
 /** The most width that each of `count` square places can have in a box. */
@@ -39,8 +37,7 @@ export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[]
             <Column key={pupil.id} center gap="none" style={{ width, height: side }}>
               <View style={[styles.pad, { height: picture }]}>
                 <LilyPad width={picture} pale={!seated.includes(pupil)} />
-                {seated.includes(pupil) && side < PICTURED_FROM && <View style={styles.bud} />}
-                {seated.includes(pupil) && side >= PICTURED_FROM && (
+                {seated.includes(pupil) && (
                   <View style={[styles.sitter, { top: picture * 0.1 }]}>
                     <Avatar id={pupil.avatarId} size={picture * 0.72} />
                   </View>
@@ -75,13 +72,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pad: { alignItems: 'center', justifyContent: 'flex-end' },
-  bud: {
-    position: 'absolute',
-    bottom: 4,
-    width: 9,
-    height: 9,
-    borderRadius: radius.round,
-    backgroundColor: hues.pink.face,
-  },
   sitter: { position: 'absolute' },
 });

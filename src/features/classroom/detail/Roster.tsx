@@ -10,6 +10,7 @@ import {
   Card,
   Column,
   EmptyState,
+  LISTED,
   palette,
   PillButton,
   RankTag,
@@ -124,6 +125,7 @@ function RosterRow({ table, pupil, withTask, standing, onPress }: RowProps): Rea
 
   return (
     <Tappable
+      {...LISTED}
       testID="roster-row"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}

@@ -5,6 +5,7 @@ import {
   Column,
   fitFigures,
   Icon,
+  LISTED,
   palette,
   radius,
   space,
@@ -37,6 +38,7 @@ export function PlayerTile({ face, dense, avatarSize, width, onPick, onRemove }:
   const fitted = fit < (largeText ? NAME_ZOOM.most : 1);
   return (
     <Tappable
+      {...LISTED}
       aria-label={note ? `${nickname}, ${note}` : nickname}
       accessibilityHint={t('picker.holdHint')}
       delayLongPress={800}
