@@ -19,6 +19,7 @@ import {
   Tiles,
   Txt,
   UpdateNeeded,
+  useInViewFirst,
   useViewport,
 } from '@/ui';
 import { aboutTask, StandingTag } from './labels';
@@ -32,8 +33,11 @@ interface Props {
   onStarted: () => void;
 }
 
+const CARD_HEIGHT = 180;
+
 export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
   const { twoColumns } = useViewport();
+  const drawn = useInViewFirst(tasks, CARD_HEIGHT, twoColumns ? 2 : 1);
   const online = useOnline();
   const { start, question } = useStart(player, onStarted);
 
@@ -45,7 +49,7 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
       ) : (
         <Section large title={t('title')}>
           <Tiles columns={twoColumns && tasks.length > 1 ? 2 : 1}>
-            {tasks.map((task, index) => (
+            {drawn.map((task, index) => (
               <TaskCard
                 key={task.id}
                 task={task}

@@ -13,6 +13,7 @@ import { callAsAdult } from '@/services/accounts';
 import type { Pupil } from '@/services/server';
 import {
   Avatar,
+  Captioned,
   Column,
   Icon,
   namesText,
@@ -59,12 +60,15 @@ export function GroupRow({ skill: id, pupils, onTask, onBooklet }: GroupProps): 
   return (
     <Column testID="stuck-group" gap="sm" style={styles.group}>
       <Row>
-        <OperationWell operation={shownOperation(focusOn([id]))} size={size.touch} />
-        <Column grow gap="none">
-          <Txt look="strong">{skill}</Txt>
-          <Txt look="small" soft>
-            {namesText(pupils)}
-          </Txt>
+        <Column grow>
+          <Captioned
+            picture={<OperationWell operation={shownOperation(focusOn([id]))} size={size.touch} />}
+            title={<Txt look="strong">{skill}</Txt>}
+          >
+            <Txt look="small" soft>
+              {namesText(pupils)}
+            </Txt>
+          </Captioned>
         </Column>
         {oneLine && <RoundButton hue="sand" label={bookletOn} {...booklet} />}
         {oneLine && task}
