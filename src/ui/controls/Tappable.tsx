@@ -29,11 +29,14 @@ export function Tappable({
         shieldTap(press);
         onPress();
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.plain, style, pressed && styles.pressed]}
       {...(role !== 'button' && spaceBarPresses(onPress))}
       {...pressable}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.8, transform: [{ scale: 0.97 }] } });
+const styles = StyleSheet.create({
+  plain: { userSelect: 'none' },
+  pressed: { opacity: 0.8, transform: [{ scale: 0.97 }] },
+});

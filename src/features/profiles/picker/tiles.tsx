@@ -84,7 +84,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
-    userSelect: 'none',
   },
   name: { alignSelf: 'stretch', marginTop: space.xs },
   add: {
