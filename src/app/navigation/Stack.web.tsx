@@ -3,9 +3,9 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Coverable } from '@/ui';
+import { afterPaint, Coverable } from '@/ui';
 
 /** These have a row for each pupil, so they are taken down only after the next screen has painted. */
 const LONG_LISTS = ['Picker', 'Class', 'GrownUpSettings'];
@@ -31,7 +31,9 @@ function PageStack(props: { children: ReactNode }): ReactNode {
 }
 
 function Pile({ pages }: { pages: Page[] }): ReactNode {
-  const leaving = useDeferredValue(pages).filter(
+  const [painted, setPainted] = useState(pages);
+  useEffect(() => afterPaint(() => setPainted(pages)), [pages]);
+  const leaving = painted.filter(
     (page) => LONG_LISTS.includes(page.name) && !pages.some(({ key }) => key === page.key),
   );
   return [...pages, ...leaving].map((page) => (

@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pupil } from '@/services/server';
-import { Avatar, Column, LilyPad, palette, radius, space, Txt, useBox, type Box } from '@/ui';
+import {
+  Avatar,
+  Column,
+  LilyPad,
+  LISTED,
+  palette,
+  radius,
+  space,
+  Txt,
+  useBox,
+  type Box,
+} from '@/ui';
 
 const WIDEST_PLACE = 132;
 /** A narrower place has no room for a name. */
@@ -31,14 +42,14 @@ export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[]
   const picture = (side - (named ? NAME_HEIGHT : 0)) * 0.92;
   return (
     <View aria-hidden style={styles.water}>
-      <View onLayout={onLayout} style={styles.places}>
+      <View {...LISTED} onLayout={onLayout} style={styles.places}>
         {side > 0 &&
           pupils.map((pupil) => (
             <Column key={pupil.id} center gap="none" style={{ width, height: side }}>
-              <View style={[styles.pad, { height: picture }]}>
+              <View style={[styles.pad, { height: picture, paddingTop: picture * 0.55 }]}>
                 <LilyPad width={picture} pale={!seated.includes(pupil)} />
                 {seated.includes(pupil) && (
-                  <View style={[styles.sitter, { top: picture * 0.1 }]}>
+                  <View style={{ marginTop: picture * -0.9 }}>
                     <Avatar id={pupil.avatarId} size={picture * 0.72} />
                   </View>
                 )}
@@ -71,6 +82,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'center',
   },
-  pad: { alignItems: 'center', justifyContent: 'flex-end' },
-  sitter: { position: 'absolute' },
+  pad: { alignItems: 'center' },
 });
