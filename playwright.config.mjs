@@ -39,8 +39,11 @@ export default defineConfig({
       testMatch: 'test/e2e/release/connected.spec.ts',
       use: on('connected'),
     },
+    // First, because the listeners that browsers leave in the emulator slow its writes.
+    { name: 'bench-server', testDir: 'bench/server', testMatch: '*.bench.ts', timeout: 900_000 },
     {
       name: 'bench',
+      testIgnore: 'bench/server/**',
       testDir: 'bench',
       testMatch: '*.bench.ts',
       timeout: 900_000,
