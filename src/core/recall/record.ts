@@ -107,7 +107,7 @@ export function pack(memory: Memory): Recall {
   return recall;
 }
 
-// A class's records name the same facts, and Needs unpacks sixty of them at once.
+// A class's records name the same facts, and its reports unpack sixty of them at once.
 const namedFacts = new Map<string, Pick<FactEntry, 'key' | 'question'>>();
 
 function factNamed(name: string): Pick<FactEntry, 'key' | 'question'> {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, Picture, type IconName, type PictureName } from '../art';
 import { Txt } from '../text/Txt';
-import { hues, palette, radius, shadow, size, space, type Hue } from '../tokens';
+import { hues, radius, shadow, size, space, type Hue } from '../tokens';
+import { BusyMark } from './BusyMark';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -27,11 +28,7 @@ export function RoundButton({
       onPress={() => !busy && onPress()}
       style={[styles.round, ...fill(hue)]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={palette.ink} />
-      ) : (
-        <Icon name={icon} size={24} />
-      )}
+      {busy ? <BusyMark /> : <Icon name={icon} size={24} />}
     </Tappable>
   );
 }
@@ -62,11 +59,7 @@ export function PillButton({
       onPress={() => !busy && onPress()}
       style={[styles.round, styles.pill, ...fill(hue)]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={palette.ink} />
-      ) : (
-        icon && <Icon name={icon} size={18} />
-      )}
+      {busy ? <BusyMark /> : icon && <Icon name={icon} size={18} />}
       {picture && <Picture name={picture} size={22} />}
       <Txt look="strong" center zoom={fitted ? 1 : undefined}>
         {label}
