@@ -86,6 +86,39 @@ test('a last answer that is denied once, as after a failed look-up, is sent agai
   expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
 });
 
+test.each([
+  ['an answer', score(9, 9)],
+  ['a finish', finish(9)],
+])('%s that a stall delivers three times at once, all denied, is sent again', async (_, sent) => {
+  const { ana, ben } = await liveChallenge();
+  const held = [];
+  const sending = jest.spyOn(ana.own, 'sendProgress');
+  sending.mockImplementation(() => new Promise((_, deny) => held.push(deny)));
+  const feed = joinChallenge(ana, sent);
+  joinChallenge(ben, finish(8));
+  await until(() => held.length >= 3);
+  sending.mockRestore();
+  for (const deny of held) deny(new Failure('denied'));
+
+  await sees(ben, ana, sent.answered);
+  feed.report(finish(9));
+  expect(await agreedResult(ana, ben)).toEqual([ana.pupilId, 'higherScore']);
+  expect(feed.refusals).toBe(0);
+});
+
+test("a refused look at the rival's progress is tried again, and forfeits nothing", async () => {
+  const { ana, ben } = await liveChallenge();
+  jest.spyOn(ana.own, 'watchProgress').mockReturnValueOnce((_, onFailure) => {
+    setImmediate(onFailure, new Failure('denied'));
+    return () => {};
+  });
+  const feed = joinChallenge(ana);
+  joinChallenge(ben, score(4, 4));
+  await sees(ana, ben, 4);
+  expect(feed.refusals).toBe(0);
+  await ana.client.answer('leaveChallenge', ana.client.getState().challenge.id);
+});
+
 test('a write refused because the challenge has closed leads to the result', async () => {
   const { ana, ben, stored } = await liveChallenge();
   const feed = joinChallenge(ana, score(1, 1));

@@ -2,7 +2,7 @@
 import { planTask } from '@/core';
 import { openAdult, seen } from '../support/devices';
 import { sampleGame } from '../support/samples';
-import { newPupil, school } from './school';
+import { CLASS_SIZE, newPupil, school } from './school';
 
 const ids = (list) => list.map(({ id }) => id);
 
@@ -13,8 +13,8 @@ describe('the rules allow', () => {
     expect((await seen(teacher.watchSelf)).role).toBe('teacher');
     expect(ids(await seen(teacher.watchClasses))).toEqual([classId]);
     expect((await seen(teacher.watchClass(classId))).name).toBe('Elm');
-    expect(await seen(teacher.watchRoster(classId))).toHaveLength(30);
-    expect(await seen(teacher.watchTaught)).toHaveLength(30);
+    expect(await seen(teacher.watchRoster(classId))).toHaveLength(CLASS_SIZE);
+    expect(await seen(teacher.watchTaught)).toHaveLength(CLASS_SIZE);
   });
 
   test('setting, playing, editing and deleting a task', async () => {
@@ -28,7 +28,7 @@ describe('the rules allow', () => {
     lia.play(lia.id, '1111111100', planTask(task, 1));
     await lia.drain();
     expect(await seen(lia.own.watchTaskProgress(classId, 10))).toMatchObject([{ state: 'done' }]);
-    await seen(teacher.watchTaskProgress(task.id), (records) => records.length === 30);
+    await seen(teacher.watchTaskProgress(task.id), (records) => records.length === CLASS_SIZE);
     expect(await teacher.countFinished(task.id)).toBe(1);
     await teacher.saveTask(task);
     const denied = { reason: 'denied' };

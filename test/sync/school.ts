@@ -3,10 +3,11 @@ import { sampleNicknames } from '../support/samples';
 
 /** One class for the whole test file. Each test takes pupils from it that no other has used. */
 export const school = {};
+export const CLASS_SIZE = 40;
 
 beforeAll(async () => {
   const teacher = await openAdult('teacher');
-  Object.assign(school, { teacher }, await openClass(teacher, sampleNicknames(30)));
+  Object.assign(school, { teacher }, await openClass(teacher, sampleNicknames(CLASS_SIZE)));
 });
 afterAll(closeDevices);
 

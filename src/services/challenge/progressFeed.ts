@@ -9,7 +9,7 @@ import {
   type ChallengeScore,
 } from '@/core';
 import type { Clock } from '../clock';
-import { isTemporary, reasonOf } from '../errors';
+import { isTemporary, logAs, reasonOf } from '../errors';
 import { keepTrying } from '../retry';
 import type { ClassChallenge } from '../server/types';
 import { URGENTLY, type ChallengeClient } from './client';
@@ -47,6 +47,7 @@ export function openProgressFeed(
   let saidAll = false;
   let refusals = 0;
   let latestSend = 0;
+  const writes = { begun: 0, ended: 0 };
   let heardAt = startsAt! - CHALLENGE_COUNTDOWN_MS;
 
   const hasMoreToSay = (): boolean =>
@@ -61,16 +62,23 @@ export function openProgressFeed(
     if (unexplained && !stopped) onRefused();
     return true;
   }
-  const explainRefusal = (): void =>
-    void keepTrying(askWhyRefused, { ...trying, wanted: () => !stopped });
 
   function follow(playerId: string): void {
     if (stopped || following.has(playerId)) return;
     const stop = server.watchProgress(id, playerId)(
       (progress) => progress && client.noteProgress(id, playerId, progress),
-      explainRefusal,
+      () => void followAgain(playerId),
     );
     following.set(playerId, stop);
+  }
+
+  // The challenge has gone, which the server will say, or a look-up in the listener's rule failed.
+  async function followAgain(playerId: string): Promise<void> {
+    following.get(playerId)?.();
+    following.delete(playerId);
+    client.answer('settleChallenge', id).catch(logAs(trying.during));
+    await clock.sleep(CHALLENGE_HEARTBEAT_MS);
+    if (now() < closingTime(endsAt!)) follow(playerId);
   }
 
   function noteTaken(score: ChallengeScore): void {
@@ -81,15 +89,32 @@ export function openProgressFeed(
     saidAll ||= isLastWord(score);
   }
 
-  function noteFailure(score: ChallengeScore, error: unknown): void {
+  function noteFailure(score: ChallengeScore, error: unknown, wasAlone: boolean): void {
     const reason = reasonOf(error);
-    const refused = reason === 'denied' || reason === 'signedOut';
+    // After a stall the waiting writes arrive together, and the rules take one a millisecond.
+    const refused = (reason === 'denied' && wasAlone) || reason === 'signedOut';
     // The rules also deny a good write when a look-up fails, so one refusal proves nothing.
     if (!refused || saidAll || score !== standing || ++refusals === 1) return;
     // A finish can be written only once, so that refusal may be of a write whose reply was lost.
     if (isLastWord(score) && reason === 'denied') return noteTaken(score);
     saidAll = true;
-    explainRefusal();
+    void keepTrying(askWhyRefused, { ...trying, wanted: () => !stopped });
+  }
+
+  /** Resolves to whether the server took it. */
+  async function write(score: ChallengeScore): Promise<boolean> {
+    const endedBefore = writes.ended;
+    writes.begun += 1;
+    try {
+      await server.sendProgress(id, score);
+      noteTaken(score);
+      return true;
+    } catch (error) {
+      noteFailure(score, error, writes.begun === endedBefore + 1);
+      return false;
+    } finally {
+      writes.ended += 1;
+    }
   }
 
   // A request can hang for long after a cut has ended, so the next never waits for it.
@@ -97,21 +122,15 @@ export function openProgressFeed(
     const mine = ++latestSend;
     while (mine === latestSend && hasMoreToSay()) {
       if (standing === 'left') {
-        const leave = () => client.answer('leaveChallenge', id);
-        return keepTrying(leave, { ...trying, wanted: hasMoreToSay });
+        client.answer('leaveChallenge', id).then(() => (saidAll = true), logAs(trying.during));
+        await clock.sleep(CHALLENGE_RESEND_MS);
+        continue;
       }
       if (!isLastWord(standing) && now() >= endsAt!)
         standing = { ...standing, tookMs: CHALLENGE_MS };
 
-      const score = standing;
       let taken = false;
-      server.sendProgress(id, score).then(
-        () => {
-          taken = true;
-          noteTaken(score);
-        },
-        (error: unknown) => noteFailure(score, error),
-      );
+      void write(standing).then((wasTaken) => (taken = wasTaken));
       await clock.sleep(CHALLENGE_RESEND_MS);
       const restMs = Math.min(CHALLENGE_HEARTBEAT_MS - CHALLENGE_RESEND_MS, endsAt! - now());
       if (taken && mine === latestSend && restMs > 0) await clock.sleep(restMs);

@@ -76,6 +76,7 @@ function openServer(time, dice) {
     const before = documents[pupilId];
     const running = documents.race.state === 'live' && time.now() <= closingTime(END);
     if (!running || before.tookMs !== null || score.answered < before.answered) return DENIED;
+    if (before.beats.includes(time.now())) return DENIED;
     write(pupilId, { ...score, beats: [...before.beats, time.now()] });
   }
   return { documents, watchers, settle, takeProgress };
