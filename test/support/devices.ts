@@ -14,14 +14,22 @@ import { openNetwork } from './network';
 import { sampleTask } from './samples';
 
 const running = new Set<() => Promise<void>>();
+/** The emulator now and then misses a write that lands just as a listener opens. */
+const REOPEN_MS = 5000;
+const reopeners = new Set<() => void>();
 
 export const closeDevices = () => Promise.all([...running].map((close) => close()));
 
 /** Resolves to the first truthy result. */
 export async function until(look, patienceMs = 40_000) {
-  for (const end = Date.now() + patienceMs; Date.now() < end; await sleep(10)) {
-    const found = await look();
-    if (found) return found;
+  const reopening = setInterval(() => reopeners.forEach((reopen) => reopen()), REOPEN_MS);
+  try {
+    for (const end = Date.now() + patienceMs; Date.now() < end; await sleep(10)) {
+      const found = await look();
+      if (found) return found;
+    }
+  } finally {
+    clearInterval(reopening);
   }
   throw new Error(`Never came true: ${look}`);
 }
@@ -29,7 +37,10 @@ export async function until(look, patienceMs = 40_000) {
 export async function openDevice({ name = randomUUID(), disk = memoryDisk(), ...given } = {}) {
   const network = await openNetwork(given.projectId);
   const server = createServer(network.settings, inMemoryPersistence, name);
-  const stops = [];
+  // After a cut it is the app that must reopen them.
+  const reopen = () => network.wasEverBroken() || server.reconnect();
+  reopeners.add(reopen);
+  const stops = [() => reopeners.delete(reopen)];
   // A closed device's timers never fire, as if the app had been killed.
   const clock = createClock({
     wall: given.clock?.now ?? Date.now,
@@ -138,8 +149,7 @@ export function seen(watch, isReady = () => true) {
       stop?.();
       stop = watch((value) => isReady(value) && resolve(value), reject);
     };
-    // The emulator now and then misses a write that lands just as a listener opens.
-    reopening = setInterval(open, 5000).unref();
+    reopening = setInterval(open, REOPEN_MS).unref();
     open();
   }).finally(() => {
     clearInterval(reopening);

@@ -21,6 +21,7 @@ export async function openNetwork(projectId = PROJECT_ID) {
   const requests: string[] = [];
   const traps = new Map<string, { lose: 'request' | 'reply'; sprung: () => void }>();
   let up = true;
+  let everBroken = false;
 
   function carry(near: Socket, address: string) {
     if (!up) return near.resetAndDestroy();
@@ -32,6 +33,7 @@ export async function openNetwork(projectId = PROJECT_ID) {
     let trap;
     const pass = (part: 'request' | 'reply', to: Socket, bytes: Buffer) => {
       if (trap?.lose !== part) return to.write(bytes);
+      everBroken = true;
       drop();
       trap.sprung();
     };
@@ -65,6 +67,7 @@ export async function openNetwork(projectId = PROJECT_ID) {
 
   function cut() {
     up = false;
+    everBroken = true;
     sockets.forEach((socket) => socket.destroy());
   }
 
@@ -72,6 +75,7 @@ export async function openNetwork(projectId = PROJECT_ID) {
     settings,
     requests,
     cut,
+    wasEverBroken: () => everBroken,
     mend: () => void (up = true),
     /** Loses the next request of that name, or its reply, and resolves when it has. */
     lose: (lose: 'request' | 'reply', name: string) =>
