@@ -1,18 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pupil } from '@/services/server';
-import {
-  Avatar,
-  Column,
-  LilyPad,
-  LISTED,
-  palette,
-  radius,
-  space,
-  Txt,
-  useBox,
-  type Box,
-} from '@/ui';
+import { Collage, palette, radius, seat, space, Txt, useBox, type Box } from '@/ui';
 
 const WIDEST_PLACE = 132;
 /** A narrower place has no room for a name. */
@@ -27,46 +16,59 @@ function placeWidth(count: number, { width, height }: Box): number {
   return Math.floor(Math.min(WIDEST_PLACE, Math.max(...widths)));
 }
 
-/** Shares the width out so that the rows are as even as they can be. */
-function evenWidth(count: number, side: number, { width }: Box): number {
-  const rows = Math.ceil(count / Math.floor(width / side));
-  return Math.floor((width - 1) / Math.ceil(count / rows));
+/** Centred rows, as even as they can be, with each pupil's place in them. */
+function layOut(pupils: Pupil[], seated: Pupil[], box: Box) {
+  const side = Math.max(1, placeWidth(pupils.length, box));
+  const rows = Math.ceil(pupils.length / Math.floor(box.width / side));
+  const columns = Math.ceil(pupils.length / rows);
+  const width = box.width / columns;
+  const named = side >= NAMED_FROM;
+  const picture = (side - (named ? NAME_HEIGHT : 0)) * 0.92;
+
+  const places = pupils.map((pupil, order) => {
+    const row = Math.floor(order / columns);
+    const inRow = Math.min(columns, pupils.length - row * columns);
+    const left = ((order % columns) + (columns - inRow) / 2) * width;
+    const top = (box.height - rows * side) / 2 + row * side + picture * 0.04;
+    return { pupil, left, top };
+  });
+  return {
+    pieces: places.flatMap(({ pupil, left, top }) =>
+      seat(seated.includes(pupil) ? pupil.avatarId : null, {
+        left: left + (width - picture) / 2,
+        top,
+        width: picture,
+      }),
+    ),
+    names: named
+      ? places.map(({ pupil, left, top }) => ({
+          pupil,
+          place: { left, top: top + picture, width },
+        }))
+      : [],
+  };
 }
 
 /** A pad for each pupil, fitted to whatever room the card has. All but the `seated` leave theirs empty. */
 export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[] }): ReactNode {
   const [box, onLayout] = useBox();
-  const side = box ? placeWidth(pupils.length, box) : 0;
-  const width = box && side > 0 ? evenWidth(pupils.length, side, box) : 0;
-  const named = side >= NAMED_FROM;
-  const picture = (side - (named ? NAME_HEIGHT : 0)) * 0.92;
+  const pond = box && layOut(pupils, seated, box);
   return (
     <View aria-hidden style={styles.water}>
-      <View {...LISTED} onLayout={onLayout} style={styles.places}>
-        {side > 0 &&
-          pupils.map((pupil) => (
-            <Column key={pupil.id} center gap="none" style={{ width, height: side }}>
-              <View style={[styles.pad, { height: picture, paddingTop: picture * 0.55 }]}>
-                <LilyPad width={picture} pale={!seated.includes(pupil)} />
-                {seated.includes(pupil) && (
-                  <View style={{ marginTop: picture * -0.9 }}>
-                    <Avatar id={pupil.avatarId} size={picture * 0.72} />
-                  </View>
-                )}
-              </View>
-              {named && (
-                <Txt
-                  look="fine"
-                  center
-                  zoom={1}
-                  numberOfLines={1}
-                  style={{ width: width - space.xs }}
-                >
-                  {pupil.nickname}
-                </Txt>
-              )}
-            </Column>
-          ))}
+      <View onLayout={onLayout} style={styles.places}>
+        {box && pond && <Collage pieces={pond.pieces} width={box.width} height={box.height} />}
+        {pond?.names.map(({ pupil, place }) => (
+          <Txt
+            key={pupil.id}
+            look="fine"
+            center
+            zoom={1}
+            numberOfLines={1}
+            style={[styles.name, place]}
+          >
+            {pupil.nickname}
+          </Txt>
+        ))}
       </View>
     </View>
   );
@@ -74,13 +76,6 @@ export function ClassPond({ pupils, seated }: { pupils: Pupil[]; seated: Pupil[]
 
 const styles = StyleSheet.create({
   water: { flexGrow: 1, minHeight: 116, borderRadius: radius.md, backgroundColor: palette.water },
-  places: {
-    position: 'absolute',
-    inset: space.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'center',
-  },
-  pad: { alignItems: 'center' },
+  places: { position: 'absolute', inset: space.sm },
+  name: { position: 'absolute', paddingHorizontal: space.xs / 2 },
 });

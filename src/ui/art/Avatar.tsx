@@ -28,7 +28,7 @@ import { hues, type Hue } from '../tokens';
 import type { Artwork } from './artwork';
 import { Medallion } from './Medallion';
 
-const AVATARS: Record<AvatarId, [Artwork, Hue]> = {
+export const AVATARS: Record<AvatarId, [Artwork, Hue]> = {
   fox: [fox, 'orange'],
   panda: [panda, 'blue'],
   unicorn: [unicorn, 'pink'],

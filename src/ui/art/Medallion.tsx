@@ -10,9 +10,12 @@ interface Props {
   size: number;
 }
 
+/** How much of a well's width its picture takes. */
+export const PICTURE_SHARE = 0.7;
+
 /** A picture in a round tinted well. */
 export function Medallion({ artwork, tint, size }: Props): ReactElement {
-  const width = Math.round(size * 0.7);
+  const width = Math.round(size * PICTURE_SHARE);
   return (
     <View aria-hidden style={[styles.well, { width: size, height: size, backgroundColor: tint }]}>
       <Shapes artwork={artwork} width={width} height={heightAt(width, artwork)} />

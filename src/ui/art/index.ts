@@ -1,5 +1,6 @@
 export { Avatar } from './Avatar';
 export { BadgePicture, RankPicture } from './Awards';
+export { Collage } from './Collage';
 export { Friend } from './Friend';
 export { Frog, FrogOnPad, HAT_ROOM } from './Frog';
 export type { FrogMood } from './frogArtwork';
@@ -12,6 +13,7 @@ export { Lily, LilyPad, Reeds } from './plants';
 export { Pond } from './Pond';
 export { PondScenery } from './PondScenery';
 export { Flotsam, River, Trail } from './River';
+export { seat } from './seat';
 export { STRETCH_LOOKS } from './stretchLooks';
 export { LightRays } from './LightRays';
 export { Wash } from './Wash';
