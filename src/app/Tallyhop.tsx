@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import { storage } from '@/services/storage';
 import { startSync } from '@/services/sync';
-import { TapShield, ToastHost } from '@/ui';
+import { StandingProblem, TapShield, ToastHost } from '@/ui';
 import { CrashGuard } from './CrashGuard';
 import { AppNavigator } from './navigation/AppNavigator';
 import { PondNotice } from './PondNotice';
@@ -37,11 +37,11 @@ function Screens(): ReactNode {
     return <PondNotice mood="asleep" title={t('elsewhere')} detail={t('elsewhereDetail')} />;
   }
   return (
-    <>
+    <StandingProblem text={notSaving ? t('notSaving') : null}>
       <AppNavigator onReady={afterFirstScreen} />
       <TapShield />
-      <ToastHost standing={notSaving ? t('notSaving') : null} />
-    </>
+      <ToastHost />
+    </StandingProblem>
   );
 }
 
