@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { offersHelp, shownAnswer, shownQuestion } from '@/core';
 import {
   Column,
@@ -25,7 +26,7 @@ import { Counters } from './Counters';
 import { Helpers } from './Helpers';
 import { spokenQuestion, spokenVerdict } from './spoken';
 import { Sum } from './Sum';
-import { useLoopAtOnce, type RunningLoop } from './useLoop';
+import type { RunningLoop } from './useLoop';
 
 const VERDICT_HEIGHT = 34;
 
@@ -36,13 +37,17 @@ export function QuestionCard({
   game: RunningLoop;
   teaches?: boolean;
 }): ReactNode {
-  const { store, send } = game;
-  const loop = useLoopAtOnce(store);
+  const { store, send, loop } = game;
+  // Only these can't wait for the verdict's paint, so a right answer does not draw the card again.
+  const miss = useStore(store, (now) =>
+    now.stage === 'correction' ? shownAnswer(now) : undefined,
+  );
+  const showMe = useStore(store, (now) => Boolean(teaches) && offersHelp(now));
   const [box, onLayout] = useBox();
 
   const question = shownQuestion(loop);
   const answer = shownAnswer(loop);
-  const missed = answer?.correct === false;
+  const missed = miss !== undefined;
   const hue = answer ? 'green' : OPERATION_HUES[question.op];
   const counting = loop.helped && !missed;
   const { width = 0, height = 0 } = box ?? {};
@@ -52,13 +57,13 @@ export function QuestionCard({
   return (
     <View style={styles.place} onLayout={onLayout} aria-live="polite">
       <Motion
-        move={answer && shownAnswer(game.loop) && (missed ? moves.shake : moves.swell)}
+        move={answer && (missed ? moves.shake : moves.swell)}
         style={[styles.card, edges[hue]]}
       >
         {box && !loop.paused && (
           <>
             <Column grow center gap="sm">
-              {missed && <Verdict given={answer.given} zoom={zoom} />}
+              {miss && <Verdict given={miss.given} zoom={zoom} />}
               <Sum
                 question={question}
                 missed={missed}
@@ -68,14 +73,7 @@ export function QuestionCard({
               />
               {counting && <Counters question={question} solved={false} zoom={zoom} />}
             </Column>
-            {!missed && (
-              <Helpers
-                question={question}
-                showMe={Boolean(teaches) && offersHelp(loop)}
-                store={store}
-                send={send}
-              />
-            )}
+            {!missed && <Helpers question={question} showMe={showMe} store={store} send={send} />}
           </>
         )}
       </Motion>

@@ -1,7 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'zustand';
-import { shallow, useShallow } from 'zustand/shallow';
+import { shallow } from 'zustand/shallow';
 import type { Loop, Round, ShownLoop } from '@/core';
 import { prepareSounds } from '@/services/sound';
 import { speaking, stopSpeaking } from '@/services/speech';
@@ -17,11 +16,6 @@ const RIGHT_SHOWN_MS = 280;
 
 /** Leaves out the entry, so that a digit redraws only what reads that from the store. */
 const shownPart = ({ entry, ...shown }: Loop): ShownLoop => shown;
-
-/** The loop with no delay, for the little that a child waits to see. */
-export function useLoopAtOnce(store: LoopRunner['store']): ShownLoop {
-  return useStore(store, useShallow(shownPart));
-}
 
 /**
  * Runs the Game loop for a round, and moves on after a right answer. A correction waits for the
