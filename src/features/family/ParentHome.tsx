@@ -13,6 +13,7 @@ import {
   Section,
   Shore,
   Tiles,
+  useInViewFirst,
   useViewport,
   Waiting,
 } from '@/ui';
@@ -29,6 +30,7 @@ interface Props extends AdultHomeProps, ChildActions {
 
 /** From this width, three cards side by side are each as wide as on a small phone. */
 const THREE_ABREAST = 1000;
+const CARD_HEIGHT = 400;
 
 export function ParentHome(props: Props): ReactNode {
   const { width, wide, tight, tablet } = useViewport();
@@ -43,6 +45,7 @@ export function ParentHome(props: Props): ReactNode {
   const columns = Math.min(children.length, broad && children.length % 3 === 0 ? 3 : pair);
   const oneRow = pair > 1 && children.length === columns;
   const empty = children.length === 0;
+  const drawn = useInViewFirst(children, CARD_HEIGHT, { columns });
 
   function roomFor({ classId }: Pupil): Room {
     if (oneRow && columns === 1) return 'page';
@@ -79,11 +82,12 @@ export function ParentHome(props: Props): ReactNode {
       )}
       {!empty && (
         <Tiles columns={columns} style={oneRow && styles.fill}>
-          {children.map((child) => (
+          {drawn.map((child, place) => (
             <ChildCard
               key={child.id}
               child={child}
               room={roomFor(child)}
+              lower={place >= columns}
               onManage={() => setManagedId(child.id)}
               {...props}
             />

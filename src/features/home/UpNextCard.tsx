@@ -5,7 +5,7 @@ import { roundLength, shownOperation, upNext } from '@/core';
 import { FrogAtHome } from '@/features/pond';
 import { startTask } from '@/features/practice';
 import { gameHeading, GameWell } from '@/features/progress';
-import type { PupilTask } from '@/features/tasks';
+import { dueText, type PupilTask } from '@/features/tasks';
 import { progressOf } from '@/services/players';
 import {
   Button,
@@ -15,6 +15,7 @@ import {
   Row,
   space,
   Txt,
+  useNow,
   useToday,
   useViewport,
   words,
@@ -31,6 +32,7 @@ export function UpNextCard({
   const { player, onStarted } = actions;
   const { tablet, sideways, low, tight, height } = useViewport();
   const insets = useSafeAreaInsets();
+  const now = useNow(60_000);
   const next = upNext({
     round: player.round,
     task,
@@ -79,7 +81,7 @@ export function UpNextCard({
             <Heading
               picture={<OperationWell operation={shownOperation(next.task)} size={wellSize} />}
               title={next.task.title}
-              why={t('upNext.task', { due: next.task.due })}
+              why={t('upNext.task', { due: dueText(next.task.dueDate, now) })}
             />
             <Button
               icon="play"

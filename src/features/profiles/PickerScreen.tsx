@@ -62,7 +62,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
     useInViewFirst(
       parts.flatMap(({ faces }) => faces),
       ROW_HEIGHT,
-      columns,
+      { columns },
     ),
   );
 

@@ -19,6 +19,7 @@ import {
   Spread,
   TitleBar,
   useInViewFirst,
+  useViewport,
   Waiting,
 } from '@/ui';
 import { AccountRows } from './AccountRows';
@@ -37,6 +38,8 @@ interface Props {
 }
 
 const ROW_HEIGHT = 100;
+/** The title and the account's rows. */
+const ABOVE_PROFILES = 340;
 
 export function GrownUpSettings({
   onAdultHome,
@@ -47,7 +50,11 @@ export function GrownUpSettings({
   onBack,
 }: Props): ReactNode {
   const adult = useAdult();
-  const everyone = useInViewFirst(usePlayers(), ROW_HEIGHT);
+  const players = usePlayers();
+  const everyone = useInViewFirst(players, ROW_HEIGHT, { taken: ABOVE_PROFILES });
+  const { wide } = useViewport();
+  const rowsFillView =
+    !wide && everyone !== players && everyone.every(({ profile }) => !profile.enrolment);
   return (
     <Screen header={<TitleBar title={t('grownUps')} onBack={onBack} />}>
       <Spread>
@@ -66,11 +73,13 @@ export function GrownUpSettings({
           <StartingPointRows everyone={everyone} />
         </Column>
         <Column>
-          <Section title={t('device')}>
-            <WorksheetsRow onPress={onWorksheets} />
-            <PreferenceRows />
-            <ErrorLogRow />
-          </Section>
+          {!rowsFillView && (
+            <Section title={t('device')}>
+              <WorksheetsRow onPress={onWorksheets} />
+              <PreferenceRows />
+              <ErrorLogRow />
+            </Section>
+          )}
           {adult?.role === 'teacher' && <ClassRows uid={adult.uid} />}
           {everyone.length > 0 && (
             <FurtherDown>

@@ -20,9 +20,10 @@ import {
   Txt,
   UpdateNeeded,
   useInViewFirst,
+  useNow,
   useViewport,
 } from '@/ui';
-import { aboutTask, StandingTag } from './labels';
+import { aboutTask, dueText, StandingTag } from './labels';
 import { OlderTasks } from './OlderTasks';
 import { t } from './strings';
 import type { PupilTask } from './usePupilTasks';
@@ -34,10 +35,16 @@ interface Props {
 }
 
 const CARD_HEIGHT = 180;
+/** The player's bar, the heading and the tabs. */
+const AROUND_CARDS = 200;
 
 export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
   const { twoColumns } = useViewport();
-  const drawn = useInViewFirst(tasks, CARD_HEIGHT, twoColumns ? 2 : 1);
+  const drawn = useInViewFirst(tasks, CARD_HEIGHT, {
+    columns: twoColumns ? 2 : 1,
+    taken: AROUND_CARDS,
+  });
+  const now = useNow(60_000);
   const online = useOnline();
   const { start, question } = useStart(player, onStarted);
 
@@ -53,6 +60,7 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
               <TaskCard
                 key={task.id}
                 task={task}
+                due={dueText(task.dueDate, now)}
                 first={index === 0}
                 onStart={() =>
                   start(() => startTask(player.id, task), task.begun ? task.id : undefined)
@@ -71,11 +79,12 @@ export function TasksTab({ player, tasks, onStarted }: Props): ReactNode {
 
 interface CardProps {
   task: PupilTask;
+  due: string;
   first: boolean;
   onStart: () => void;
 }
 
-function TaskCard({ task, first, onStart }: CardProps): ReactNode {
+function TaskCard({ task, due, first, onStart }: CardProps): ReactNode {
   const { title, state, begun, changed } = task;
   const { hugeText } = useViewport();
   const open = state === 'assigned' || state === 'missed';
@@ -97,13 +106,13 @@ function TaskCard({ task, first, onStart }: CardProps): ReactNode {
         </Txt>
         <Row wrap gap="xs">
           {state === 'assigned' ? (
-            <Tag hue={first ? 'gold' : 'blue'} icon="calendar" label={task.due} />
+            <Tag hue={first ? 'gold' : 'blue'} icon="calendar" label={due} />
           ) : (
             <StandingTag {...task} />
           )}
           {state === 'missed' && (
             <Txt look="small" soft>
-              {task.due}
+              {due}
             </Txt>
           )}
         </Row>

@@ -3,10 +3,9 @@ import { isUnderWay, pupilTaskState, type TaskState } from '@/core';
 import { classTasks, hasFinishedOnce, resultOf, type Player } from '@/services/players';
 import type { ClassTask } from '@/services/server';
 import { useNow } from '@/ui';
-import { dueText, type Standing } from './labels';
+import type { Standing } from './labels';
 
 export interface PupilTask extends ClassTask, Standing {
-  due: string;
   begun: boolean;
   /** The teacher changed the work after this pupil had started on it. */
   changed: boolean;
@@ -29,7 +28,7 @@ export function usePupilTasks({ profile: { enrolment }, ledger, round }: Player)
       const begun = isUnderWay(task, round);
       const changed =
         !result && !begun && (round?.taskId === task.id || hasFinishedOnce(ledger, task.id));
-      return { ...task, ...result, state, begun, changed, due: dueText(task.dueDate, now) };
+      return { ...task, ...result, state, begun, changed };
     })
     .sort(
       (one, other) =>

@@ -119,8 +119,15 @@ export function namesText(people: readonly { nickname: string }[], most = Infini
   return names.length > 0 ? words('and', { most: names.join(', '), last }) : last;
 }
 
+// Making a format takes far longer than using one.
+const dayFormats: Record<string, Intl.DateTimeFormat> = {};
+
 export function formatDay(day: Day, parts: Intl.DateTimeFormatOptions): string {
-  return new Date(day).toLocaleDateString('en-GB', { ...parts, timeZone: 'UTC' });
+  const format = (dayFormats[JSON.stringify(parts)] ??= new Intl.DateTimeFormat('en-GB', {
+    ...parts,
+    timeZone: 'UTC',
+  }));
+  return format.format(new Date(day));
 }
 
 /** "Today", "Yesterday" or a short date, with the year when it is not this one. */

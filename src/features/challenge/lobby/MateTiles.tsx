@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Classmate } from '@/services/server';
 import {
@@ -31,20 +31,23 @@ export function MateTiles({ mates, onChoose }: Props): ReactNode {
   const columns = Math.min(mates.length, clamp(2, Math.floor(width / 180), 6));
   return (
     <Tiles columns={columns}>
-      {useInViewFirst(mates, ROW_HEIGHT, columns).map((mate) => (
-        <MateTile key={mate.id} mate={mate} onPress={() => onChoose(mate)} />
+      {useInViewFirst(mates, ROW_HEIGHT, { columns }).map((mate) => (
+        <MateTile key={mate.id} mate={mate} onChoose={onChoose} />
       ))}
     </Tiles>
   );
 }
 
 /** A classmate, waiting on a lily pad. */
-function MateTile({ mate, onPress }: { mate: Classmate; onPress: () => void }): ReactNode {
+const MateTile = memo(function MateTile({
+  mate,
+  onChoose,
+}: { mate: Classmate } & Pick<Props, 'onChoose'>): ReactNode {
   const { nickname: name, avatarId } = mate;
   return (
     <Tappable
       aria-label={t('lobby.challengeName', { name })}
-      onPress={onPress}
+      onPress={() => onChoose(mate)}
       style={[surfaces.card, styles.tile]}
     >
       <View style={styles.water}>
@@ -65,7 +68,7 @@ function MateTile({ mate, onPress }: { mate: Classmate; onPress: () => void }): 
       <Tag hue="gold" icon="flash" label={t('lobby.challenge')} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAdultLive } from '@/services/accounts';
 import {
   classWatches,
@@ -18,6 +19,7 @@ import {
   Screen,
   space,
   TitleBar,
+  Uncovered,
   useViewport,
   Waiting,
 } from '@/ui';
@@ -79,6 +81,8 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
     () => <Overview schoolClass={schoolClass} roster={roster} latestTasks={tasks} go={go} />,
     [schoolClass, roster, tasks, go],
   );
+  // Its top is drawn under the roster as soon as it is known, so that its tab has only to show it.
+  const needsView = useMemo(() => needs && <NeedsView needs={needs} go={go} />, [needs, go]);
   const newTask = <Button icon="add" label={t('detail.newTask')} onPress={() => go.onTask(null)} />;
 
   return (
@@ -110,11 +114,14 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
     >
       {room < 760 && tabs}
       {!online && <InfoCard icon="cloud-offline" text={t('detail.offline')} />}
-      <Coverable covered={tab !== 'overview'} style={{ flexGrow: 1, gap: space.gap }}>
+      <Coverable covered={tab !== 'overview'} style={styles.tab}>
         {overview}
       </Coverable>
-      {tab === 'needs' &&
-        (needs ? <NeedsView needs={needs} go={go} /> : <Waiting on={[liveNeeds]} />)}
+      <Coverable covered={tab !== 'needs'} style={styles.tab}>
+        <Uncovered value={tab === 'needs'}>
+          {needsView ?? (tab === 'needs' && <Waiting on={[liveNeeds]} />)}
+        </Uncovered>
+      </Coverable>
       {menu === 'paper' && (
         <MenuDialog
           title={t('detail.paper')}
@@ -137,3 +144,5 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tab: { flexGrow: 1, gap: space.gap } });

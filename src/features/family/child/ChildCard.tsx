@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { accuracyBand } from '@/core';
 import { FrogScene } from '@/features/pond';
@@ -36,6 +36,8 @@ export type Room = 'card' | 'tall' | 'page';
 interface Props extends ChildActions {
   child: Pupil;
   room: Room;
+  /** It is under the first row, whose figures are painted first. */
+  lower: boolean;
   onManage: () => void;
 }
 
@@ -43,6 +45,7 @@ interface Props extends ChildActions {
 export function ChildCard({
   child,
   room,
+  lower,
   onManage,
   onPlay,
   onReport,
@@ -51,7 +54,8 @@ export function ChildCard({
   const { sideways, low } = useViewport();
   const { id: pupilId, nickname: name } = child;
   const live = useAdultLive(pupilId, (server) => server.recordsOf(pupilId).watchSummary);
-  const summary = live.value;
+  const unhurried = useDeferredValue(lower ? live.value : undefined);
+  const summary = lower ? unhurried : live.value;
   const onJoin = (): void => onJoinClass(joinerOf(child));
   const apart = room === 'page' && summary;
   const school = <AtSchool child={child} onJoin={onJoin} />;
