@@ -33,8 +33,8 @@ export function connect(
 ): Connection {
   const app = initializeApp(settings.project, name);
   const auth = initializeAuth(app, { persistence });
-  settings.configure?.(app);
   const listeners = createListeners(app, signedIn);
+  settings.configure?.(app);
   let wasCutOff = false;
 
   async function signedIn(): Promise<void> {

@@ -4,10 +4,11 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
-  getFirestore,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   onSnapshot,
   query,
-  type Firestore,
   type QueryConstraint,
   type Unsubscribe,
 } from 'firebase/firestore';
@@ -27,11 +28,14 @@ export interface Listeners {
 const WITH_METADATA = { includeMetadataChanges: true };
 
 export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>): Listeners {
+  // Nothing is shown from the cache, so keeping old documents would only have each list built twice.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  const db = initializeFirestore(app, { localCache });
   let listening = 0;
 
   // A class tablet holds many sign-ins, so one with no listener keeps no connection open.
   function listen(
-    start: (db: Firestore, fail: (error: unknown) => void) => Unsubscribe,
+    start: (fail: (error: unknown) => void) => Unsubscribe,
     onFailure: (failure: Failure) => void,
   ): Unsubscribe {
     let stopped = false;
@@ -46,8 +50,8 @@ export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>)
     signedIn()
       .then(() => {
         if (stopped) return;
-        if (listening++ === 0) void enableNetwork(getFirestore(app));
-        unsubscribe = start(getFirestore(app), fail);
+        if (listening++ === 0) void enableNetwork(db);
+        unsubscribe = start(fail);
       })
       .catch(fail);
 
@@ -55,14 +59,14 @@ export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>)
       if (stopped) return;
       stopped = true;
       unsubscribe?.();
-      if (unsubscribe && --listening === 0) void disableNetwork(getFirestore(app));
+      if (unsubscribe && --listening === 0) void disableNetwork(db);
     };
   }
 
   return {
     watchDocument: (path) => (onValue, onFailure) =>
       listen(
-        (db, error) =>
+        (error) =>
           onSnapshot(doc(db, path), WITH_METADATA, {
             error,
             next: (found) => found.metadata.fromCache || onValue(readDocument(found)),
@@ -73,7 +77,7 @@ export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>)
       <Value>(path: string, filters: QueryConstraint[]): Watch<Value[]> =>
       (onValue, onFailure) =>
         listen(
-          (db, error) =>
+          (error) =>
             onSnapshot(query(collection(db, path), ...filters), WITH_METADATA, {
               error,
               next: (found) =>
@@ -84,8 +88,8 @@ export function createListeners(app: FirebaseApp, signedIn: () => Promise<void>)
         ),
     reconnect() {
       if (listening === 0) return;
-      void disableNetwork(getFirestore(app));
-      void enableNetwork(getFirestore(app));
+      void disableNetwork(db);
+      void enableNetwork(db);
     },
   };
 }
