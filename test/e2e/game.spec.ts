@@ -167,6 +167,8 @@ test('a failed save is shown, and retried until nothing is lost', async ({ page 
   await answer(page, right(2));
   await sees(page, "can't save just now");
   await look(page, 'not-saving');
+  const notice = await page.getByRole('alert').boundingBox();
+  expect((await button(page, 'Pause').boundingBox()).y).toBeGreaterThan(notice.y + notice.height);
 
   await mend.evaluate((restore) => restore());
   await expect(text(page, "can't save just now")).toHaveCount(0);

@@ -24,7 +24,7 @@ import {
   requests,
   startRace,
 } from '../../../test/phone/server';
-import { ANDROID, dialogs, pressBack, tap, wait } from '../../../test/phone/system';
+import { ANDROID, dialogs, pressBack, setAppState, tap, wait } from '../../../test/phone/system';
 
 jest.mock('@/services/server/firebase', () => jest.requireActual('../../../test/phone/server'));
 provideBackend({});
@@ -318,3 +318,18 @@ if (ANDROID) {
     expect([inFront(), dialogs()]).toEqual(['Picker', 0]);
   });
 }
+
+test('a name that is half typed in a dialog outlasts the lock, but not Discard', async () => {
+  const typed = () => screen.getByLabelText('Class name').props.value;
+  await take(...CLASS, 'More', 'Rename class', type('Class name', 'El'));
+  setAppState('background');
+  jest.setSystemTime(Date.now() + 300_000);
+  setAppState('active');
+  await wait();
+  expect(dialogs()).toBe(0);
+
+  await take(...PIN, () => wait(500));
+  expect(typed()).toBe('El');
+  await take(back, shows(UNSAVED), 'Discard', 'More', 'Rename class');
+  expect(typed()).toBe('Oak');
+});

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useDraft } from '../feedback/drafts';
 import { Problem } from '../feedback/Problem';
 import { useAtStake } from '../feedback/stakes';
 import { Column } from '../layout/stacks';
@@ -43,6 +44,7 @@ export function Field({ label, hint, problem, code, ...input }: Props): ReactNod
   const { low } = useViewport();
   const [opening] = useState(input.value);
   useAtStake('unsaved', input.value !== opening);
+  useDraft(label, input.value, input.onChangeText);
   return (
     <FieldFrame label={label} hint={hint} problem={problem}>
       <TextInput

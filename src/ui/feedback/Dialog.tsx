@@ -10,7 +10,6 @@ import {
 } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../controls/Button';
 import { RoundButton } from '../controls/RoundButton';
 import { TapShield } from '../controls/TapShield';
 import { Row } from '../layout/stacks';
@@ -21,7 +20,9 @@ import { Txt } from '../text/Txt';
 import { words } from '../text/words';
 import { measure, palette, radius, shadow, space } from '../tokens';
 import { useAnnouncement } from './announce';
+import { DialogDrafts, useDrafts } from './drafts';
 import { Problem } from './Problem';
+import { StakeQuestion } from './StakeQuestion';
 import { NoteStake, stakeText, type Stake } from './stakes';
 
 interface Props {
@@ -62,7 +63,9 @@ export function DialogFrame({ title, children }: Pick<Props, 'title' | 'children
   const closePage = useRef<() => void>(null);
   const back = (): void => closePage.current?.();
   useSystemBack(back);
-  if (!use(ScreenInUse)) return null;
+  const shown = use(ScreenInUse);
+  const drafts = useDrafts(shown);
+  if (!shown) return null;
   return (
     <Modal
       transparent
@@ -81,7 +84,9 @@ export function DialogFrame({ title, children }: Pick<Props, 'title' | 'children
             { marginTop: insets.top + space.gap, marginBottom: insets.bottom + space.gap },
           ]}
         >
-          <PageClose value={closePage}>{children}</PageClose>
+          <PageClose value={closePage}>
+            <DialogDrafts value={drafts}>{children}</DialogDrafts>
+          </PageClose>
         </View>
       </KeyboardAvoidingView>
       <TapShield />
@@ -140,11 +145,7 @@ export function DialogPage({
       </Pinned>
       {asked && (
         <ScrollView contentContainerStyle={styles.body}>
-          <Txt>{stakeText(`${asked}.detail`)}</Txt>
-          <Pinned>
-            <Button label={stakeText(`${asked}.stay`)} onPress={close} />
-            <Button hue="white" label={stakeText(`${asked}.leave`)} onPress={onClose} />
-          </Pinned>
+          <StakeQuestion stake={asked} onStay={close} onLeave={onClose} />
         </ScrollView>
       )}
     </NoteStake>

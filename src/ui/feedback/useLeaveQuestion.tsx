@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../controls/Button';
 import { useSystemBack } from '../layout/useSystemBack';
-import { Txt } from '../text/Txt';
 import { Dialog } from './Dialog';
+import { StakeQuestion } from './StakeQuestion';
 import { stakeText } from './stakes';
 
 /** Going back from a form that has unsaved changes asks first. Draw `question` in the screen. */
@@ -16,9 +15,7 @@ export function useLeaveQuestion(
 
   const question = asking && (
     <Dialog title={stakeText('unsaved.title')} onClose={() => setAsking(false)}>
-      <Txt>{stakeText('unsaved.detail')}</Txt>
-      <Button label={stakeText('unsaved.stay')} onPress={() => setAsking(false)} />
-      <Button hue="white" label={stakeText('unsaved.leave')} onPress={onLeave} />
+      <StakeQuestion stake="unsaved" onStay={() => setAsking(false)} onLeave={onLeave} />
     </Dialog>
   );
   return { back, question };

@@ -153,7 +153,9 @@ function RosterRow({ table, pupil, withTask, standing, onPress }: RowProps): Rea
           {avatar}
           <Column grow gap="xs">
             <Row wrap gap="xs" style={styles.line}>
-              <Txt look="strong">{nickname}</Txt>
+              <Txt look="strong" {...(LONG_WORD.test(nickname) && { maxFontSizeMultiplier: 1.3 })}>
+                {nickname}
+              </Txt>
               {state}
             </Row>
             <Row wrap gap="xs" style={styles.line}>
@@ -169,7 +171,7 @@ function RosterRow({ table, pupil, withTask, standing, onPress }: RowProps): Rea
   );
 }
 
-/** Too long for the table's narrowest name column at full size. */
+/** Too long for the table's narrowest name column, or for a phone's row in large text. */
 const LONG_WORD = /[^ -]{13}/;
 
 const columns = StyleSheet.create({
