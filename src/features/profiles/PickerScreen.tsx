@@ -14,6 +14,7 @@ import {
   Screen,
   Shore,
   space,
+  SparePond,
   Tiles,
   Txt,
   useInViewFirst,
@@ -138,7 +139,7 @@ export function PickerScreen({ onPick, onRemove, onAdd, onAdult, onSettings }: P
           </Tiles>
         </Column>
       ))}
-      {parts.length === 1 && <FrogOnShore />}
+      {parts.length === 1 ? <FrogOnShore /> : <SparePond />}
     </Screen>
   );
 }
