@@ -27,6 +27,7 @@ export { MenuDialog, type MenuItem } from './feedback/MenuDialog';
 export { InfoCard } from './feedback/InfoCard';
 export { EmptyState, Loading } from './feedback/EmptyState';
 export { Problem } from './feedback/Problem';
+export { Replies } from './feedback/Replies';
 export { StandingProblem } from './feedback/StandingProblem';
 export { showToast, ToastHost } from './feedback/Toast';
 export { useLeaveQuestion } from './feedback/useLeaveQuestion';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { hasSavedGame } from '@/features/practice';
 import type { Player } from '@/services/players';
-import { Button, Column, Dialog, FrogOnPad, Txt, useViewport } from '@/ui';
+import { Button, Column, Dialog, FrogOnPad, Replies, Txt, useViewport } from '@/ui';
 import { t } from './strings';
 
 /** The id of the saved game that its player last agreed to end for a race. */
@@ -26,8 +26,10 @@ export function SavedGameQuestion({ player, onRace, onKeep }: Props): ReactNode 
         {!low && <FrogOnPad mood="thinking" outfit={player.profile.outfitId} size={110} />}
         <Txt center>{title ? t('saved.task', { title }) : t('saved.game')}</Txt>
       </Column>
-      <Button icon="flash" label={t('saved.race')} onPress={() => agree(player, onRace)} />
-      <Button hue="white" label={t('saved.keep')} onPress={onKeep} />
+      <Replies>
+        <Button icon="flash" label={t('saved.race')} onPress={() => agree(player, onRace)} />
+        <Button hue="white" label={t('saved.keep')} onPress={onKeep} />
+      </Replies>
     </>
   );
 }
@@ -38,8 +40,10 @@ export function SavedGameOrRace({ rival, ...choice }: Props & { rival: string })
   return leaving ? (
     <Dialog title={t('live.leaveTitle')} onClose={() => setLeaving(false)}>
       <Txt>{t('live.leaveDetail', { name: rival })}</Txt>
-      <Button label={t('live.stay')} onPress={() => setLeaving(false)} />
-      <Button hue="white" icon="exit" label={t('live.confirmLeave')} onPress={choice.onKeep} />
+      <Replies>
+        <Button label={t('live.stay')} onPress={() => setLeaving(false)} />
+        <Button hue="white" icon="exit" label={t('live.confirmLeave')} onPress={choice.onKeep} />
+      </Replies>
     </Dialog>
   ) : (
     <Dialog title={t('saved.title')} onClose={() => setLeaving(true)}>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Player } from '@/services/players';
-import { Button, Column, Dialog, FrogOnPad, Pinned, Row, Tag, Txt, useViewport } from '@/ui';
+import { Button, Column, Dialog, FrogOnPad, Replies, Row, Tag, Txt, useViewport } from '@/ui';
 import { t } from './strings';
 
 /** A game with no answer holds nothing to lose, and a challenge can't be carried on later. */
@@ -46,10 +46,10 @@ export function useStart(player: Player, onStarted: () => void): Starter {
           {!low && !hugeText && <FrogOnPad mood="thinking" size={110} />}
           <Txt center>{t('saved.detail')}</Txt>
         </Column>
-        <Pinned>
+        <Replies>
           <Button icon="play" label={t('saved.startNew')} onPress={() => play(waiting.begin)} />
           <Button hue="white" icon="arrow-forward" label={t('saved.keep')} onPress={() => play()} />
-        </Pinned>
+        </Replies>
       </Dialog>
     ),
   };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { chooseRole } from '@/services/accounts';
-import { Button, Dialog, Problem, showToast, Txt, useAction } from '@/ui';
+import { Button, Dialog, Problem, Replies, showToast, Txt, useAction } from '@/ui';
 import { t } from './strings';
 
 export function BecomeTeacher({ onClose }: { onClose: () => void }): ReactNode {
@@ -16,13 +16,15 @@ export function BecomeTeacher({ onClose }: { onClose: () => void }): ReactNode {
     <Dialog title={t('account.becomeTeacherAsk')} onClose={onClose}>
       <Txt>{t('account.becomeTeacherAbout')}</Txt>
       <Problem text={problem} />
-      <Button
-        icon="school"
-        label={t('account.becomeTeacherYes')}
-        busy={busy}
-        onPress={() => run(become)}
-      />
-      <Button hue="white" label={t('account.becomeTeacherNo')} onPress={onClose} />
+      <Replies>
+        <Button
+          icon="school"
+          label={t('account.becomeTeacherYes')}
+          busy={busy}
+          onPress={() => run(become)}
+        />
+        <Button hue="white" label={t('account.becomeTeacherNo')} onPress={onClose} />
+      </Replies>
     </Dialog>
   );
 }

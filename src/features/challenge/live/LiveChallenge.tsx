@@ -10,6 +10,7 @@ import {
   clockText,
   Dialog,
   Readout,
+  Replies,
   RoundButton,
   Txt,
   useAction,
@@ -76,14 +77,16 @@ export function LiveChallenge({ racing, challenge, round }: Props): ReactNode {
           <Txt>
             {t(onlyWaiting ? 'live.leaveFinished' : 'live.leaveDetail', { name: rival.nickname })}
           </Txt>
-          <Button label={t('live.stay')} onPress={() => setAsking(false)} />
-          <Button
-            hue="white"
-            icon="exit"
-            label={t('live.confirmLeave')}
-            busy={leaving.busy}
-            onPress={() => (onlyWaiting ? racing.leave(challenge) : leaving.run(forfeit))}
-          />
+          <Replies>
+            <Button label={t('live.stay')} onPress={() => setAsking(false)} />
+            <Button
+              hue="white"
+              icon="exit"
+              label={t('live.confirmLeave')}
+              busy={leaving.busy}
+              onPress={() => (onlyWaiting ? racing.leave(challenge) : leaving.run(forfeit))}
+            />
+          </Replies>
         </Dialog>
       )}
     </>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { callAsAdult } from '@/services/accounts';
-import { Button, Problem, Txt, useAction } from '@/ui';
+import { Button, Problem, Replies, Txt, useAction } from '@/ui';
 import { t } from './strings';
 
 interface Props {
@@ -19,8 +19,10 @@ export function CodeQuestion({ call, classId, detail, label, onClose }: Props): 
     <>
       <Txt>{detail}</Txt>
       <Problem text={action.problem} />
-      <Button label={label} busy={action.busy} onPress={() => action.run(send)} />
-      {!action.busy && <Button hue="white" label={t('code.keep')} onPress={onClose} />}
+      <Replies>
+        <Button label={label} busy={action.busy} onPress={() => action.run(send)} />
+        {!action.busy && <Button hue="white" label={t('code.keep')} onPress={onClose} />}
+      </Replies>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { FrogOutfitId } from '@/core';
-import { Button, Column, Dialog, FrogOnPad, Txt, useViewport } from '@/ui';
+import { Button, Column, Dialog, FrogOnPad, Replies, Txt, useViewport } from '@/ui';
 import { t } from '../strings';
 
 export function PauseDialog({
@@ -35,16 +35,23 @@ export function PauseDialog({
         )}
       </Column>
       {/* The buttons change places, so that a double tap on Quit does not confirm it too. */}
-      {quitting ? (
-        <Button hue="white" icon="exit" label={t('pause.confirmQuit')} onPress={onQuit} />
-      ) : (
-        resume
-      )}
-      {quitting ? (
-        resume
-      ) : (
-        <Button hue="white" icon="exit" label={t('pause.quit')} onPress={() => setQuitting(true)} />
-      )}
+      <Replies>
+        {quitting ? (
+          <Button hue="white" icon="exit" label={t('pause.confirmQuit')} onPress={onQuit} />
+        ) : (
+          resume
+        )}
+        {quitting ? (
+          resume
+        ) : (
+          <Button
+            hue="white"
+            icon="exit"
+            label={t('pause.quit')}
+            onPress={() => setQuitting(true)}
+          />
+        )}
+      </Replies>
     </Dialog>
   );
 }
