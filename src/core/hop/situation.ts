@@ -50,6 +50,11 @@ export interface Situation {
 /** A skill can take days to pass, so the next few give something new meanwhile. */
 const MOST_OPEN_SKILLS = 3;
 
+// A hop asks for the same skills' keys at every question.
+const keySets: Record<string, ReadonlySet<string>> = {};
+const keysIn = (ids: SkillId[]): ReadonlySet<string> =>
+  (keySets[ids.join()] ??= new Set(ids.flatMap((id) => keysOf(id))));
+
 export function situationOf({ recall: before, skills, day, seed, answers }: HopSoFar): Situation {
   const path = skills.length > 0 ? skills.map(skillById) : SKILLS;
   // All on the hop's own day, so that one carried on tomorrow goes on the same.
@@ -66,7 +71,7 @@ export function situationOf({ recall: before, skills, day, seed, answers }: HopS
 
   const stretch = ahead[0]?.level ?? Math.max(...path.map(({ level }) => level));
   const reached = SKILLS.filter((skill) => skill.level <= stretch || open.includes(skill));
-  const reachedKeys = new Set(reached.flatMap(({ id }) => keysOf(id)));
+  const reachedKeys = keysIn(reached.map(({ id }) => id));
   const isReached = (question: Question): boolean =>
     reached.some((skill) => teaches(skill, question)) ||
     (skillsOf(question).length === 0 &&
