@@ -13,7 +13,6 @@ import {
   Section,
   Shore,
   Tiles,
-  useInViewFirst,
   useViewport,
   Waiting,
 } from '@/ui';
@@ -30,7 +29,6 @@ interface Props extends AdultHomeProps, ChildActions {
 
 /** From this width, three cards side by side are each as wide as on a small phone. */
 const THREE_ABREAST = 1000;
-const CARD_HEIGHT = 400;
 
 export function ParentHome(props: Props): ReactNode {
   const { width, wide, tight, tablet } = useViewport();
@@ -45,7 +43,6 @@ export function ParentHome(props: Props): ReactNode {
   const columns = Math.min(children.length, broad && children.length % 3 === 0 ? 3 : pair);
   const oneRow = pair > 1 && children.length === columns;
   const empty = children.length === 0;
-  const drawn = useInViewFirst(children, CARD_HEIGHT, { columns });
 
   function roomFor({ classId }: Pupil): Room {
     if (oneRow && columns === 1) return 'page';
@@ -82,7 +79,7 @@ export function ParentHome(props: Props): ReactNode {
       )}
       {!empty && (
         <Tiles columns={columns} style={oneRow && styles.fill}>
-          {drawn.map((child, place) => (
+          {children.map((child, place) => (
             <ChildCard
               key={child.id}
               child={child}
