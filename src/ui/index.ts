@@ -37,13 +37,7 @@ export { LISTED } from './layout/listed';
 export { NoticeScreen } from './layout/NoticeScreen';
 export { styleForEachHue } from './hueStyles';
 export { Coverable } from './layout/Coverable';
-export {
-  afterPaint,
-  FurtherDown,
-  Uncovered,
-  useFirstPaint,
-  useInViewFirst,
-} from './layout/firstPaint';
+export { afterPaint, FurtherDown, useFirstPaint, useInViewFirst } from './layout/firstPaint';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Column, Row, Spread, Tiles, type StackProps } from './layout/stacks';

@@ -1,4 +1,4 @@
-import { createContext, use, useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useViewport } from './useViewport';
 
 // What is in view paints first, and whatever has to be scrolled to follows at once.
@@ -8,14 +8,10 @@ export function useFirstPaint(): boolean {
   return useDeferredValue(false, true);
 }
 
-/** False around a view that is drawn before it is asked for. */
-export const Uncovered = createContext(true);
-
 /** For what a narrow screen has out of view when it opens. A wide one has room, and draws it at once. */
 export function FurtherDown({ children }: { children: ReactNode }): ReactNode {
   const { wide } = useViewport();
-  const painted = useDeferredValue(use(Uncovered), false);
-  return painted || wide ? children : null;
+  return useFirstPaint() && !wide ? null : children;
 }
 
 const HEADER_HEIGHT = 72;

@@ -19,11 +19,10 @@ import {
   Screen,
   space,
   TitleBar,
-  Uncovered,
   useViewport,
   Waiting,
 } from '@/ui';
-import { NeedsView, type NeedsActions } from '../needs/NeedsView';
+import { NeedsShown, NeedsView, type NeedsActions } from '../needs/NeedsView';
 import { useNeeds } from '../needs/useNeeds';
 import { t } from '../strings';
 import { useClassLists } from '../useClassLists';
@@ -81,7 +80,7 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
     () => <Overview schoolClass={schoolClass} roster={roster} latestTasks={tasks} go={go} />,
     [schoolClass, roster, tasks, go],
   );
-  // Its top is drawn under the roster as soon as it is known, so that its tab has only to show it.
+  // It is drawn under the roster as soon as it is known, so that its tab has only to show it.
   const needsView = useMemo(() => needs && <NeedsView needs={needs} go={go} />, [needs, go]);
   const newTask = <Button icon="add" label={t('detail.newTask')} onPress={() => go.onTask(null)} />;
 
@@ -118,9 +117,9 @@ function ClassDetail({ schoolClass, roster, tasks, go }: DetailProps): ReactNode
         {overview}
       </Coverable>
       <Coverable covered={tab !== 'needs'} style={styles.tab}>
-        <Uncovered value={tab === 'needs'}>
+        <NeedsShown value={tab === 'needs'}>
           {needsView ?? (tab === 'needs' && <Waiting on={[liveNeeds]} />)}
-        </Uncovered>
+        </NeedsShown>
       </Coverable>
       {menu === 'paper' && (
         <MenuDialog

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ClassNeeds, SkillId } from '@/core';
 import type { Pupil } from '@/services/server';
-import { Column, EmptyState, FurtherDown, InfoCard, namesText, useViewport } from '@/ui';
+import { Column, Coverable, EmptyState, InfoCard, namesText, useViewport } from '@/ui';
 import { ClassMap } from './ClassMap';
 import { HopsCard } from './HopsCard';
 import { GroupRow, WorryRow } from './rows';
@@ -34,6 +34,16 @@ export function NeedsView({ needs, go }: Props): ReactNode {
       {played && <NeedsCards needs={needs} go={go} />}
     </>
   );
+}
+
+/** False while Needs waits, ready drawn, behind the roster. */
+export const NeedsShown = createContext(true);
+
+/** A narrow screen has it out of view, and lays it out once the top has been painted. */
+function LowerCard({ children }: { children: ReactNode }): ReactNode {
+  const { wide } = useViewport();
+  const painted = useDeferredValue(use(NeedsShown));
+  return wide ? children : <Coverable covered={!painted}>{children}</Coverable>;
 }
 
 /** So many fill a phone. */
@@ -70,13 +80,13 @@ function NeedsCards({ needs, go }: Props): ReactNode {
             />
           ))}
         </ShortList>
-        {needs.groups.length < FEW_GROUPS ? worries : <FurtherDown>{worries}</FurtherDown>}
-        {!hopsUnderMap && <FurtherDown>{hops}</FurtherDown>}
+        {needs.groups.length < FEW_GROUPS ? worries : <LowerCard>{worries}</LowerCard>}
+        {!hopsUnderMap && <LowerCard>{hops}</LowerCard>}
       </Column>
       <Column grow={wide}>
-        <FurtherDown>
+        <LowerCard>
           <ClassMap facts={needs.facts} style={hopsUnderMap ? {} : styles.fill} />
-        </FurtherDown>
+        </LowerCard>
         {hopsUnderMap && hops}
       </Column>
     </Column>
