@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { hasSavedGame } from '@/features/practice';
 import type { Player } from '@/services/players';
 import { Button, Column, Dialog, FrogOnPad, Replies, Txt, useViewport } from '@/ui';
+import { StayOrLeave } from './StayOrLeave';
 import { t } from './strings';
 
 /** The id of the saved game that its player last agreed to end for a race. */
@@ -40,10 +41,7 @@ export function SavedGameOrRace({ rival, ...choice }: Props & { rival: string })
   return leaving ? (
     <Dialog title={t('live.leaveTitle')} onClose={() => setLeaving(false)}>
       <Txt>{t('live.leaveDetail', { name: rival })}</Txt>
-      <Replies>
-        <Button label={t('live.stay')} onPress={() => setLeaving(false)} />
-        <Button hue="white" icon="exit" label={t('live.confirmLeave')} onPress={choice.onKeep} />
-      </Replies>
+      <StayOrLeave onStay={() => setLeaving(false)} onLeave={choice.onKeep} />
     </Dialog>
   ) : (
     <Dialog title={t('saved.title')} onClose={() => setLeaving(true)}>

@@ -6,17 +6,16 @@ import { deviceClock } from '@/services/clock';
 import { logAs } from '@/services/errors';
 import type { ClassChallenge } from '@/services/server';
 import {
-  Button,
   clockText,
   Dialog,
   Readout,
-  Replies,
   RoundButton,
   Txt,
   useAction,
   useNow,
   useSystemBack,
 } from '@/ui';
+import { StayOrLeave } from '../StayOrLeave';
 import { t } from '../strings';
 import { Countdown } from './Countdown';
 import { FinishLine } from './FinishLine';
@@ -77,16 +76,11 @@ export function LiveChallenge({ racing, challenge, round }: Props): ReactNode {
           <Txt>
             {t(onlyWaiting ? 'live.leaveFinished' : 'live.leaveDetail', { name: rival.nickname })}
           </Txt>
-          <Replies>
-            <Button label={t('live.stay')} onPress={() => setAsking(false)} />
-            <Button
-              hue="white"
-              icon="exit"
-              label={t('live.confirmLeave')}
-              busy={leaving.busy}
-              onPress={() => (onlyWaiting ? racing.leave(challenge) : leaving.run(forfeit))}
-            />
-          </Replies>
+          <StayOrLeave
+            busy={leaving.busy}
+            onStay={() => setAsking(false)}
+            onLeave={() => (onlyWaiting ? racing.leave(challenge) : leaving.run(forfeit))}
+          />
         </Dialog>
       )}
     </>
