@@ -1,5 +1,5 @@
 /**
- * Props for a view that holds dozens of others, or is one of dozens, with nothing positioned inside
- * it. By a rule in public/index.html, a browser then makes no layer for each view within.
+ * Props for a view that is one of dozens, with nothing positioned inside it. By a rule in
+ * public/index.html, a browser then makes no layer for each view within.
  */
 export const LISTED = { dataSet: { listed: '' } };

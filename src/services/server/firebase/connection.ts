@@ -33,6 +33,7 @@ export function connect(
 ): Connection {
   const app = initializeApp(settings.project, name);
   const auth = initializeAuth(app, { persistence });
+  // First, because `configure` may ask for Firestore, whose cache can't be chosen after that.
   const listeners = createListeners(app, signedIn);
   settings.configure?.(app);
   let wasCutOff = false;
